@@ -1,0 +1,128 @@
+// The inbox, and what can be done to a chat apart from assigning and sending.
+import { z } from 'zod';
+import { byId, idField, pageOf, pageQuery, queryFlag, queryTags, textField } from '../fields';
+import { LIMITS } from '../limits';
+import { Conversation, FoundConversation } from '../records/conversations';
+import { Message, Note, ThreadItem } from '../records/messages';
+import type { Call } from './call';
+
+/** Several tags match a chat that has any of them. `status` defaults to open, and in a search to any. */
+export const inboxFilterQuery = z
+  .object({
+    assignee: z.union([z.enum(['me', 'unassigned']), idField]),
+    channel_id: idField,
+    status: z.enum(['open', 'archived', 'any']),
+    unread: queryFlag,
+    is_group: queryFlag,
+    needs_reply: queryFlag,
+    tags: queryTags,
+  })
+  .partial();
+
+export const conversationCalls = {
+  listConversations: {
+    method: 'GET',
+    path: '/conversations',
+    access: 'member',
+    summary: 'Chats, newest first. `q` searches names, phones and message text',
+    query: inboxFilterQuery
+      .extend(pageQuery.shape)
+      .extend({ q: z.string().trim().max(LIMITS.searchChars).optional() }),
+    response: pageOf(FoundConversation),
+  },
+  countConversations: {
+    method: 'GET',
+    path: '/conversations/counts',
+    access: 'member',
+    summary: 'The size of each tab under a filter, capped at 1,000',
+    query: inboxFilterQuery.omit({ assignee: true }),
+    response: z.object({ mine: z.number(), unassigned: z.number(), all: z.number() }),
+  },
+  openConversation: {
+    method: 'POST',
+    path: '/conversations',
+    access: 'member',
+    summary: 'Find or create the chat with a contact on a channel',
+    body: z.object({ contact_id: idField, channel_id: idField }),
+    response: Conversation,
+  },
+  getConversation: {
+    method: 'GET',
+    path: '/conversations/:id',
+    access: 'member',
+    summary: 'One chat',
+    params: byId,
+    response: Conversation,
+  },
+  listContactConversations: {
+    method: 'GET',
+    path: '/contacts/:id/conversations',
+    access: 'member',
+    summary: "All of a contact's chats",
+    params: byId,
+    response: pageOf(Conversation),
+  },
+  getThread: {
+    method: 'GET',
+    path: '/conversations/:id/thread',
+    access: 'member',
+    summary:
+      'Messages, notes and assignments, newest first, before the position `cursor`. With `from`: oldest first from that position on, and `next_cursor` is the next `from`. `quoted` holds the messages they quote',
+    params: byId,
+    query: pageQuery.extend({ from: z.string().max(300).optional() }),
+    response: pageOf(ThreadItem).extend({ quoted: z.array(Message) }),
+  },
+  addNote: {
+    method: 'POST',
+    path: '/conversations/:id/notes',
+    access: 'member',
+    summary: 'Add an internal note. Repeating a `client_id` returns the same note',
+    params: byId,
+    body: z.object({
+      body: textField(LIMITS.noteChars),
+      client_id: idField.optional(),
+      mention_ids: z.array(idField).max(50).default([]),
+    }),
+    response: Note,
+  },
+  markRead: {
+    method: 'POST',
+    path: '/conversations/:id/read',
+    access: 'member',
+    summary: "Clear the unread count and the caller's alerts, and send the read mark",
+    params: byId,
+    response: Conversation,
+  },
+  markUnread: {
+    method: 'POST',
+    path: '/conversations/:id/unread',
+    access: 'member',
+    summary: 'Show the chat as unread',
+    params: byId,
+    response: Conversation,
+  },
+  archive: {
+    method: 'POST',
+    path: '/conversations/:id/archive',
+    access: 'member',
+    summary: 'Archive the chat, which ends its wait and keeps its assignee',
+    params: byId,
+    response: Conversation,
+  },
+  unarchive: {
+    method: 'POST',
+    path: '/conversations/:id/unarchive',
+    access: 'member',
+    summary: 'Reopen the chat, with the wait that archiving ended',
+    params: byId,
+    response: Conversation,
+  },
+  noReplyNeeded: {
+    method: 'POST',
+    path: '/conversations/:id/no-reply-needed',
+    access: 'member',
+    summary: 'End the wait without replying',
+    params: byId,
+    response: Conversation,
+  },
+} as const satisfies Record<string, Call>;

@@ -1,0 +1,81 @@
+// Sending, and the files that messages carry. Uploading is multipart: POST /media with `kind`, then `file`.
+import { z } from 'zod';
+import { byId, idField, nameField, pageOf, pageQuery, textField, timeField } from '../fields';
+import { LIMITS } from '../limits';
+import { MediaKind, Message, Place } from '../records/messages';
+import type { Call } from './call';
+
+const templateValue = z
+  .string()
+  .max(LIMITS.captionChars)
+  .transform((value) => value.replace(/\s+/g, ' ').trim())
+  .pipe(z.string().min(1, 'Fill in every variable'));
+const cardField = z.object({
+  name: nameField,
+  phones: z.array(textField(60)).max(10).default([]),
+  emails: z.array(textField(254)).max(10).default([]),
+});
+
+/** The kind says which other field is needed: `body`, `media_id`, `location`, `contacts` or `template_id`. */
+export const sendMessageBody = z.object({
+  client_id: idField.optional(),
+  kind: z.enum(['text', ...MediaKind.options, 'location', 'contact', 'template']).default('text'),
+  body: z
+    .string()
+    .trim()
+    .max(LIMITS.messageChars, `Use at most ${LIMITS.messageChars} characters`)
+    .default(''),
+  media_id: idField.optional(),
+  location: Place.optional(),
+  contacts: z.array(cardField).min(1).max(20).optional(),
+  template_id: idField.optional(),
+  variables: z.array(templateValue).max(100).default([]),
+  reply_to_id: idField.optional(),
+  send_at: timeField.nullish(),
+});
+
+export const messageCalls = {
+  listMessages: {
+    method: 'GET',
+    path: '/conversations/:id/messages',
+    access: 'member',
+    summary: "A chat's messages alone, newest first",
+    params: byId,
+    query: pageQuery,
+    response: pageOf(Message),
+  },
+  sendMessage: {
+    method: 'POST',
+    path: '/conversations/:id/messages',
+    access: 'member',
+    summary: 'Send or schedule a message. Repeating a `client_id` returns the same message',
+    params: byId,
+    body: sendMessageBody,
+    response: Message,
+  },
+  cancelMessage: {
+    method: 'POST',
+    path: '/messages/:id/cancel',
+    access: 'member',
+    summary: 'Cancel a message that has not left yet',
+    params: byId,
+    response: Message,
+  },
+  retryMessage: {
+    method: 'POST',
+    path: '/messages/:id/retry',
+    access: 'member',
+    summary: 'Send a failed message again. One known to have arrived needs `confirmed`',
+    params: byId,
+    body: z.object({ confirmed: z.boolean().default(false) }),
+    response: Message,
+  },
+  mediaLink: {
+    method: 'GET',
+    path: '/media/:id',
+    access: 'member',
+    summary: "A short-lived link to one file, relative to the server's address",
+    params: byId,
+    response: z.object({ url: z.string(), expires_at: z.string() }),
+  },
+} as const satisfies Record<string, Call>;

@@ -1,0 +1,41 @@
+// The caller's notifications.
+import { z } from 'zod';
+import { done, idField, pageOf, pageQuery } from '../fields';
+import { LIMITS } from '../limits';
+import { Notification } from '../records/notifications';
+import { AlertPreferences } from '../records/team';
+import type { Call } from './call';
+
+export const notificationCalls = {
+  listNotifications: {
+    method: 'GET',
+    path: '/notifications',
+    access: 'member',
+    summary: 'What the caller has yet to look at, newest first',
+    query: pageQuery,
+    response: pageOf(Notification),
+  },
+  dismissNotifications: {
+    method: 'POST',
+    path: '/notifications/dismiss',
+    access: 'member',
+    summary: 'Dismiss some, or with no ids all',
+    body: z.object({ ids: z.array(idField).max(LIMITS.maxPageSize).optional() }),
+    response: done,
+  },
+  sendTestNotification: {
+    method: 'POST',
+    path: '/notifications/test',
+    access: 'member',
+    summary: 'Send yourself a test',
+    response: Notification,
+  },
+  updatePreferences: {
+    method: 'PATCH',
+    path: '/me/preferences',
+    access: 'member',
+    summary: 'Mute kinds of push, or hide previews',
+    body: AlertPreferences.partial(),
+    response: AlertPreferences,
+  },
+} as const satisfies Record<string, Call>;

@@ -1,0 +1,78 @@
+// The input fields that calls share. Each accepts what people really type and yields the clean form.
+import { z } from 'zod';
+import { LIMITS } from './limits';
+
+export const idField = z.guid('Not a valid id').toLowerCase();
+
+export function textField(max: number): z.ZodString {
+  return z.string().trim().min(1, 'This cannot be empty').max(max, `Use at most ${max} characters`);
+}
+
+export const nameField = textField(LIMITS.nameChars);
+
+export const emailField = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .max(254)
+  .pipe(z.email({ pattern: z.regexes.html5Email, error: 'Enter an e-mail address such as ana@example.com' }));
+
+export const timeField = z.iso
+  .datetime({ offset: true, error: 'Give a date and time with its zone, such as 2030-01-31T09:00:00Z' })
+  .refine((time) => /^[12]/.test(time), 'That year is out of range')
+  .transform((time) => new Date(time).toISOString());
+
+export const tagField = z
+  .string()
+  .normalize('NFC')
+  .trim()
+  .toLowerCase()
+  .min(1, 'A tag cannot be empty')
+  .max(LIMITS.tagChars, `A tag has at most ${LIMITS.tagChars} characters`);
+
+export const tagsField = z
+  .array(tagField)
+  .max(LIMITS.tagsPerContact)
+  .transform((tags) => [...new Set(tags)]);
+
+export const phoneField = z
+  .string()
+  .max(60)
+  .transform((typed) =>
+    typed
+      .normalize('NFKC')
+      .replace(/\(0\)|[\s\p{Pd}\p{Cf}()./]/gu, '')
+      .replace(/^00/, '+'),
+  )
+  .pipe(
+    z
+      .string()
+      .regex(/^\+?\d+$/, { error: 'A phone number has only digits after the +', abort: true })
+      .regex(/^\+/, { error: 'Start with the country code, such as +44', abort: true })
+      .regex(/^\+[1-9]\d{6,14}$/, 'A phone number has a country code and 7 to 15 digits in all'),
+  );
+
+/** A query string carries booleans as words, and a list as a repeated key. */
+export const queryFlag = z.union([z.boolean(), z.stringbool()]);
+export const queryTags = z.union([tagField.transform((tag) => [tag]), tagsField]);
+
+export const byId = z.object({ id: idField });
+
+export const pageQuery = z.object({
+  cursor: z.string().max(300).optional(),
+  limit: z.coerce.number<number>().int().min(1).max(LIMITS.maxPageSize).default(LIMITS.pageSize),
+});
+
+export interface Page<Item> {
+  items: Item[];
+  next_cursor: string | null;
+}
+
+export function pageOf<Item extends z.ZodType>(item: Item) {
+  return z.object({ items: z.array(item), next_cursor: z.string().nullable() });
+}
+
+export const done = z.object({ ok: z.literal(true) });
+
+/** `seq` is the number of a record's last change: of two copies, the higher is the newer. */
+export const recordBase = z.object({ id: z.string(), seq: z.number() });

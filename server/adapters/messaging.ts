@@ -1,0 +1,165 @@
+// What the server needs from a messaging provider, in the product's own terms.
+import type { Readable } from 'node:stream';
+import type {
+  ChannelKind,
+  ContactCard,
+  MediaFile,
+  MediaKind,
+  MessageKind,
+  MessageMeta,
+  Place,
+  ReportedStatus,
+  Template,
+} from '@team-inbox/contract';
+
+export interface ProviderAccount {
+  kind: ChannelKind;
+  /** The phone number, Page or Instagram account. */
+  externalId: string;
+  /** Its owner at the provider: the WhatsApp business account or the Page. */
+  ownerId: string;
+  credential: string;
+}
+
+/** At least one of the two is set. On Messenger and Instagram, and for a group, it is `userId`. */
+export interface CustomerAddress {
+  userId: string | null;
+  /** E.164 with its plus, as the provider spells it. */
+  phone: string | null;
+}
+
+export interface Customer extends CustomerAddress {
+  name: string | null;
+  handle: string | null;
+}
+
+/**
+ * `retry` means the provider surely did not act. `uncertain` means it may have: a timeout or a
+ * connection lost after the request left. The rest are final.
+ */
+export type FailureClass = 'retry' | NonNullable<MessageMeta['failure']>;
+
+/** Its message is in plain words, for agents, and never holds a credential. */
+export class ProviderError extends Error {
+  constructor(
+    readonly failure: FailureClass,
+    message: string,
+  ) {
+    super(message);
+  }
+}
+
+/** Where to copy an inbound file from: a WhatsApp media id, or a Messenger URL. */
+export type RemoteFile = Omit<MediaFile, 'id' | 'state'> & { source: string };
+
+export interface ReceivedContent {
+  kind: MessageKind;
+  body: string;
+  meta: MessageMeta;
+  files: RemoteFile[];
+  quotedExternalId: string | null;
+}
+
+interface ProviderEventBase {
+  channelKind: ChannelKind;
+  /** The channel's external id; for a template event, the business account's id. */
+  accountId: string;
+  /** The provider's time, in milliseconds. */
+  at: number;
+}
+
+export type ProviderEvent = ProviderEventBase &
+  (
+    | {
+        type: 'message';
+        /** `out` is an echo: the business wrote, from here or from Meta's own apps. */
+        direction: 'in' | 'out';
+        externalId: string;
+        customer: Customer;
+        groupId: string | null;
+        content: ReceivedContent;
+        /** Our own message id, when an echo carries it. */
+        localId: string | null;
+        /** Another app owns the thread, so bots keep quiet. */
+        standby: boolean;
+      }
+    | {
+        type: 'status';
+        externalId: string;
+        status: ReportedStatus;
+        /** The `reference` that the send carried. */
+        reference: string | null;
+        customer: CustomerAddress | null;
+        error: { failure: FailureClass; message: string } | null;
+      }
+    | { type: 'watermark'; customer: CustomerAddress; status: 'delivered' | 'read'; upTo: number }
+    | { type: 'reaction'; targetId: string; reactorId: string; emoji: string | null }
+    | { type: 'edit'; targetId: string; body: string }
+    | { type: 'revoke'; targetId: string }
+    | {
+        type: 'identity';
+        externalId: string;
+        previous: CustomerAddress;
+        current: CustomerAddress;
+        notice: string;
+      }
+    | { type: 'marketing'; customer: CustomerAddress; stopped: boolean }
+    | {
+        type: 'template';
+        templateId: string;
+        /** Null when the event only says that the template should be read again. */
+        review: Pick<Template, 'approval' | 'rejection_reason'> | null;
+      }
+  );
+
+export interface OutgoingFile {
+  mimeType: string;
+  filename: string;
+  size: number;
+  open(): Readable;
+  /** For Instagram, which fetches files itself. */
+  publicUrl: string;
+}
+
+/** There is no variant for a note, so none can reach a provider. */
+export type OutgoingContent =
+  | { kind: 'text'; body: string; choices: { id: string; title: string }[] }
+  | { kind: MediaKind; caption: string; file: OutgoingFile }
+  | { kind: 'location'; location: Place }
+  | { kind: 'contact'; contacts: ContactCard[] }
+  | { kind: 'template'; name: string; language: string; variables: { name: string; value: string }[] };
+
+export interface OutgoingMessage {
+  to: CustomerAddress;
+  isGroup: boolean;
+  content: OutgoingContent;
+  quotedExternalId: string | null;
+  /** Comes back in statuses and echoes, which can overtake the call's answer. */
+  reference: string;
+}
+
+/** Every method rejects with a `ProviderError`. */
+export interface MessagingProvider {
+  /** The test call. It also finds the owning account and subscribes to its events. */
+  connect(
+    account: Omit<ProviderAccount, 'ownerId'>,
+  ): Promise<{ ownerId: string; name: string; address: string }>;
+  isSubscribed(account: ProviderAccount): Promise<boolean>;
+  /** Resolves to the provider's id for the message. */
+  send(account: ProviderAccount, message: OutgoingMessage): Promise<string>;
+  markRead(account: ProviderAccount, customer: CustomerAddress, externalId: string): Promise<void>;
+  download(account: ProviderAccount, source: string): Promise<{ stream: Readable; mimeType: string }>;
+  /** The name of a customer or group that webhooks leave out. */
+  lookUpName(account: ProviderAccount, id: string): Promise<{ name: string | null; handle: string | null }>;
+}
+
+export type TemplateDraft = Pick<Template, 'name' | 'language' | 'category' | 'body'>;
+export type ProviderTemplate = TemplateDraft &
+  Pick<Template, 'approval' | 'rejection_reason'> & { externalId: string };
+
+export interface TemplateProvider {
+  list(account: ProviderAccount): Promise<ProviderTemplate[]>;
+  create(account: ProviderAccount, draft: TemplateDraft): Promise<ProviderTemplate>;
+  edit(account: ProviderAccount, externalId: string, draft: TemplateDraft): Promise<void>;
+  remove(account: ProviderAccount, externalId: string, name: string): Promise<void>;
+}
