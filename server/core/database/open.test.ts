@@ -1,0 +1,95 @@
+import { afterAll, beforeAll, expect, test, vi } from 'vitest';
+import { createTestDatabase, type TestDatabase, testDatabaseKind } from '../../testing/databases';
+import { analyzeGrownTable } from './postgresUpkeep';
+import type { Database } from './types';
+
+let home: TestDatabase;
+let database: Database;
+const one = async (text, values?) => (await database.pool.query(text, values)).rows[0];
+
+beforeAll(async () => {
+  home = await createTestDatabase();
+  database = await home.open();
+});
+afterAll(() => home.drop());
+
+test('times come back in toISOString form and big integers as numbers', async () => {
+  for (const time of ['2027-01-06T07:08:51.000Z', '2027-01-06T07:08:51.120Z', '1999-12-31T23:59:59.007Z']) {
+    expect(await one('select $1::timestamptz as time', [time])).toEqual({ time });
+  }
+  expect(
+    await one(`select '2027-01-06 09:00:00.123456+02'::timestamptz as time, (2^52)::int8 as big`),
+  ).toEqual({
+    time: '2027-01-06T07:00:00.123Z',
+    big: 2 ** 52,
+  });
+  expect(await one(`select current_setting('timezone') as zone, current_setting('jit') as jit`)).toEqual({
+    zone: 'UTC',
+    jit: 'off',
+  });
+});
+
+test('a failed statement disturbs neither prepared statements nor later answers', async () => {
+  const divide = (by) => ({ name: 'divide', text: 'select 6 / $1::int as result', values: [by] });
+  for (let round = 0; round < 3; round++) {
+    await expect(database.pool.query(divide(0))).rejects.toMatchObject({ code: '22012' });
+    expect(await one(divide(2))).toEqual({ result: 3 });
+  }
+  const client = await database.pool.connect();
+  await client.query('begin');
+  await expect(client.query(divide(0))).rejects.toMatchObject({ code: '22012' });
+  await expect(client.query('select nonsense')).rejects.toMatchObject({ code: '25P02' });
+  await client.query('rollback');
+  expect((await client.query(divide(3))).rows).toEqual([{ result: 2 }]);
+  client.release();
+});
+
+test('a connection dropped inside a transaction commits nothing', async () => {
+  await one('create table dropped (id int)');
+  const client = await database.pool.connect();
+  await client.query('begin; insert into dropped values (1)');
+  client.release(true);
+  expect(await one('select count(*) from dropped')).toEqual({ count: 0 });
+});
+
+test('large values pass both ways', async () => {
+  const text = 'aé😀'.repeat(1_000_000);
+  expect((await one('select $1::text as text', [text])).text === text).toBe(true);
+});
+
+test('a table that has grown is analyzed once', async () => {
+  await one('create table grown as select generate_series(1, 20000) as id');
+  await vi.waitFor(
+    async () =>
+      expect(await one(`select reltuples from pg_class where relname = 'grown'`)).toEqual({
+        reltuples: 20000,
+      }),
+    20_000,
+  );
+  expect(await analyzeGrownTable(database.pool)).toBe(false);
+});
+
+test('rows are there after closing and opening', async () => {
+  await one(`create table kept as select 'yes' as answer`);
+  await database.close();
+  database = await home.open();
+  expect(await one('select answer from kept')).toEqual({ answer: 'yes' });
+});
+
+test.runIf(testDatabaseKind === 'postgres')(
+  'queries and notices resume after every connection is cut',
+  async () => {
+    const notices = [];
+    const onGap = vi.fn();
+    await database.listen('Changes', (payload) => notices.push(payload), onGap);
+    const held = await database.pool.connect();
+    await one(`select pg_terminate_backend(pid, 5000) from pg_stat_activity
+             where datname = current_database() and pid <> pg_backend_pid()`);
+    await expect(held.query('select 1')).rejects.toThrow();
+    held.release();
+
+    await vi.waitFor(() => expect(onGap).toHaveBeenCalledOnce(), 20_000);
+    await one(`select pg_notify('Changes', 'after')`);
+    await vi.waitFor(() => expect(notices).toEqual(['after']), 20_000);
+  },
+);

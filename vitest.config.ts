@@ -1,0 +1,18 @@
+// The test projects. The app's own tests run under jest.
+import { defineConfig } from 'vitest/config';
+
+const project = (name: string, include: string[], settings = {}) => ({
+  test: { name, include, testTimeout: 60_000, hookTimeout: 120_000, ...settings },
+});
+
+export default defineConfig({
+  test: {
+    projects: [
+      project('embedded', ['{contract,server,standins}/**/*.test.ts']),
+      ...(process.env.TEST_DATABASE_URL
+        ? [project('postgres', ['server/**/*.test.ts'], { env: { TEST_DATABASE_KIND: 'postgres' } })]
+        : []),
+      project('e2e', ['e2e/**/*.test.ts'], { testTimeout: 120_000, expect: { poll: { timeout: 10_000 } } }),
+    ],
+  },
+});
