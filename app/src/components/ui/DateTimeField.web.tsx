@@ -1,0 +1,63 @@
+// A date, a time or both, with the browser's own input.
+import { lightFormat } from 'date-fns/lightFormat';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import { fontOf, TYPE, usePalette, useScheme } from '../../theme';
+import type { DateTimeFieldProps } from './dateTimeProps';
+import { Field, fieldBox } from './Field';
+
+// `read` gives a string with no zone, which Date takes as local time.
+const INPUTS = {
+  datetime: { type: 'datetime-local', pattern: "yyyy-MM-dd'T'HH:mm", read: (text: string) => text },
+  date: { type: 'date', pattern: 'yyyy-MM-dd', read: (text: string) => `${text}T00:00` },
+  time: {
+    type: 'time',
+    pattern: 'HH:mm',
+    read: (text: string) => `${lightFormat(Date.now(), 'yyyy-MM-dd')}T${text}`,
+  },
+};
+
+export function DateTimeField({
+  mode = 'datetime',
+  value,
+  onChange,
+  min,
+  max,
+  ...field
+}: DateTimeFieldProps): ReactNode {
+  const palette = usePalette();
+  const [focused, setFocused] = useState(false);
+  const { type, pattern, read } = INPUTS[mode];
+  const write = (date: Date | null | undefined): string => (date ? lightFormat(date, pattern) : '');
+  return (
+    <Field {...field}>
+      <View style={fieldBox(palette, field.error, focused)}>
+        <input
+          type={type}
+          aria-label={field.label}
+          aria-invalid={Boolean(field.error)}
+          value={write(value)}
+          min={write(min)}
+          max={write(max)}
+          onFocus={() => setFocused(true)}
+          onBlur={() => setFocused(false)}
+          onChange={(event) => {
+            const date = new Date(read(event.target.value));
+            onChange(Number.isNaN(date.getTime()) ? null : date);
+          }}
+          style={{
+            flex: 1,
+            minWidth: 0,
+            padding: 12,
+            border: 0,
+            background: 'none',
+            color: palette.text,
+            colorScheme: useScheme(),
+            fontFamily: fontOf(400).fontFamily,
+            fontSize: TYPE.body.fontSize,
+          }}
+        />
+      </View>
+    </Field>
+  );
+}

@@ -1,0 +1,132 @@
+// The one sheet: it rises from the bottom on a phone and is a centred dialog on a wide screen.
+import X from 'lucide-react-native/icons/x';
+import { type ReactNode, useEffect } from 'react';
+import { Pressable, ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { t } from '../../locales';
+import { FLOATING_SHADOW, RADIUS, SPRING, useIsWide, usePalette, WIDTH } from '../../theme';
+import { IconButton } from './Button';
+import { KeyboardAvoidingView } from './keyboard';
+import { Overlay } from './Overlay';
+import { XStack, YStack } from './Stack';
+import { Text } from './Text';
+
+const DISMISS_DRAG = 120;
+
+export interface SheetProps {
+  /** Leave it out when the sheet is mounted only while open. */
+  open?: boolean;
+  onClose: () => void;
+  title: string;
+  /** Replaces the title and its close button. */
+  header?: ReactNode;
+  footer?: ReactNode;
+  /** `form` scrolls with padding, `rows` without. `list` gives a fixed height to a list that scrolls itself. */
+  body?: 'form' | 'rows' | 'list';
+  children?: ReactNode;
+}
+
+export function Sheet({ open = true, ...props }: SheetProps): ReactNode {
+  if (!open) return null;
+  return (
+    <Overlay label={props.title} onClose={props.onClose}>
+      <Panel {...props} />
+    </Overlay>
+  );
+}
+
+function Panel({ onClose, title, header, footer, body = 'form', children }: SheetProps): ReactNode {
+  const palette = usePalette();
+  const insets = useSafeAreaInsets();
+  const centred = useIsWide();
+  const offset = useSharedValue(centred ? 12 : 160);
+  useEffect(() => offset.set(withSpring(0, SPRING)), [offset]);
+  const slide = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
+  const drag = Gesture.Pan()
+    .enabled(!centred)
+    .runOnJS(true)
+    .activeOffsetY(10)
+    .onUpdate((event) => offset.set(Math.max(0, event.translationY)))
+    .onEnd((event) => {
+      offset.set(withSpring(0, SPRING));
+      if (event.translationY > DISMISS_DRAG) onClose();
+    });
+  const shape: ViewStyle = centred
+    ? { maxWidth: WIDTH.dialog, maxHeight: '88%', borderRadius: RADIUS.large, paddingBottom: 4 }
+    : {
+        borderTopLeftRadius: RADIUS.bubble,
+        borderTopRightRadius: RADIUS.bubble,
+        paddingBottom: insets.bottom,
+      };
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={{
+        flex: 1,
+        alignItems: 'center',
+        justifyContent: centred ? 'center' : 'flex-end',
+        paddingTop: insets.top + 24,
+        backgroundColor: palette.scrim,
+      }}
+    >
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        testID="sheet-scrim"
+        onPress={onClose}
+        style={StyleSheet.absoluteFill}
+      />
+      <Animated.View
+        style={[
+          {
+            width: '100%',
+            flexShrink: 1,
+            overflow: 'hidden',
+            backgroundColor: palette.sheet,
+            boxShadow: FLOATING_SHADOW,
+          },
+          body === 'list' && { height: 640 },
+          shape,
+          slide,
+        ]}
+      >
+        <GestureDetector gesture={drag}>
+          <View collapsable={false} style={{ paddingTop: 8 }}>
+            {!centred && (
+              <YStack alignSelf="center" width={36} height={4} borderRadius={2} backgroundColor="track" />
+            )}
+            {header ?? (
+              <XStack paddingLeft={16} paddingRight={8} paddingVertical={2}>
+                <Text role="heading" aria-level={2} variant="heading" grow numberOfLines={2}>
+                  {title}
+                </Text>
+                <IconButton icon={X} color="muted" label={t('common.close')} onPress={onClose} />
+              </XStack>
+            )}
+          </View>
+        </GestureDetector>
+        {body === 'list' ? (
+          <View style={{ flex: 1 }}>{children}</View>
+        ) : (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            style={{ flexGrow: 0 }}
+            contentContainerStyle={
+              body === 'form' ? { gap: 16, padding: 16, paddingTop: 8 } : { paddingBottom: 8 }
+            }
+          >
+            {children}
+          </ScrollView>
+        )}
+        {footer && (
+          <YStack gap={8} padding={16} paddingTop={8}>
+            {footer}
+          </YStack>
+        )}
+      </Animated.View>
+    </KeyboardAvoidingView>
+  );
+}

@@ -1,0 +1,78 @@
+// What stands in for content that is empty, on its way, or failed to load.
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import { type ReactNode, useEffect } from 'react';
+import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
+import { t } from '../../locales';
+import { errorText } from '../../utils/errorText';
+import { Button } from './Button';
+import { type Glyph, Icon } from './Icon';
+import { XStack, YStack } from './Stack';
+import { Text } from './Text';
+
+interface EmptyStateProps {
+  icon: Glyph;
+  title: string;
+  message?: string;
+  action?: { label: string; onPress: () => void };
+}
+
+export function EmptyState({ icon, title, message, action }: EmptyStateProps): ReactNode {
+  return (
+    <YStack
+      flexGrow={1}
+      alignItems="center"
+      justifyContent="center"
+      gap={8}
+      paddingHorizontal={32}
+      paddingVertical={48}
+    >
+      <YStack padding={14} marginBottom={8} borderRadius={26} backgroundColor="accentTint">
+        <Icon icon={icon} size={24} color="accent" />
+      </YStack>
+      <Text role="heading" aria-level={2} variant="title" center>
+        {title}
+      </Text>
+      {message ? (
+        <Text color="muted" center style={{ maxWidth: 340 }}>
+          {message}
+        </Text>
+      ) : null}
+      {action && (
+        <YStack marginTop={12}>
+          <Button kind="tinted" {...action} />
+        </YStack>
+      )}
+    </YStack>
+  );
+}
+
+export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => void }): ReactNode {
+  return (
+    <EmptyState
+      icon={CloudOff}
+      title={t('common.loadFailed')}
+      message={errorText(error)}
+      action={{ label: t('common.retry'), onPress: onRetry }}
+    />
+  );
+}
+
+export function Skeleton({ rows = 6 }: { rows?: number }): ReactNode {
+  const opacity = useSharedValue(0.8);
+  // Reanimated skips the pulse under reduced motion.
+  useEffect(() => opacity.set(withRepeat(withTiming(0.4, { duration: 1200 }), -1, true)), [opacity]);
+  const pulse = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+  return (
+    <Animated.View accessible role="progressbar" aria-label={t('common.loading')} style={pulse}>
+      {[...Array(rows).keys()].map((row) => (
+        <XStack key={row} gap={12} padding={16}>
+          <YStack width={40} height={40} borderRadius={20} backgroundColor="track" />
+          <YStack flex={1} gap={8}>
+            <YStack height={12} width="40%" borderRadius={6} backgroundColor="track" />
+            <YStack height={12} width="85%" borderRadius={6} backgroundColor="track" />
+          </YStack>
+        </XStack>
+      ))}
+    </Animated.View>
+  );
+}

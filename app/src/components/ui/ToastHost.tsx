@@ -1,0 +1,68 @@
+// Draws toasts. One sits at the root and one in each open sheet, and the topmost is used.
+import { type ReactNode, useEffect } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig } from 'react-native-toast-message';
+import { raiseToast, type ToastContent, toast } from '../../services/toast';
+import { AlwaysDark, FLOATING_SHADOW, PALETTES, RADIUS, TONES, WIDTH } from '../../theme';
+import { TONE_ICONS } from './Banner';
+import { Button } from './Button';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+const TONE_OF = { success: 'accent', info: 'neutral', error: 'danger' } as const;
+
+function ToastCard({ kind, title, detail, action }: ToastContent): ReactNode {
+  const tone = TONE_OF[kind];
+  return (
+    <View
+      role={kind === 'error' ? 'alert' : 'status'}
+      testID="toast"
+      style={{
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: 10,
+        width: '92%',
+        maxWidth: WIDTH.dialog,
+        paddingLeft: 16,
+        paddingRight: action ? 4 : 16,
+        borderRadius: RADIUS.large,
+        borderWidth: 1,
+        borderColor: PALETTES.dark.divider,
+        backgroundColor: PALETTES.dark.card,
+        boxShadow: FLOATING_SHADOW,
+      }}
+    >
+      <AlwaysDark>
+        <Icon icon={TONE_ICONS[tone]} size={18} color={TONES[tone].ink} />
+        <View style={{ flex: 1, paddingVertical: 14 }}>
+          <Text variant="label">{title}</Text>
+          {detail ? (
+            <Text variant="small" color="muted" numberOfLines={3}>
+              {detail}
+            </Text>
+          ) : null}
+        </View>
+        {action && (
+          <Button
+            kind="plain"
+            label={action.label}
+            onPress={() => {
+              toast.hide();
+              action.onPress();
+            }}
+          />
+        )}
+      </AlwaysDark>
+    </View>
+  );
+}
+
+const CONFIG: ToastConfig = { card: ({ props, isVisible }) => isVisible && <ToastCard {...props} /> };
+
+export function ToastHost(): ReactNode {
+  const { top } = useSafeAreaInsets();
+  // A toast shown as a sheet closes would close with it.
+  useEffect(() => raiseToast, []);
+  return <Toast config={CONFIG} topOffset={top + 60} />;
+}

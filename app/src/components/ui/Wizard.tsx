@@ -1,0 +1,111 @@
+// One step of a guided flow: progress dots, a centred title, the step's fields and its buttons.
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import { type ReactNode, useEffect } from 'react';
+import { BackHandler, Platform } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { t } from '../../locales';
+import { useIsWide, usePalette, WIDTH } from '../../theme';
+import { IconButton } from './Button';
+import { KeyboardAwareScrollView } from './keyboard';
+import { XStack, YStack } from './Stack';
+import { Text } from './Text';
+
+interface WizardProps {
+  /** Counted from 1. Without it there are no dots. */
+  progress?: { step: number; steps: number };
+  title: string;
+  hint?: string;
+  /** A picture above the title. */
+  mark?: ReactNode;
+  /** Shows Back, which Android's back button also presses. */
+  onBack?: () => void;
+  /** A control at the top right, such as Cancel. */
+  corner?: ReactNode;
+  /** The step's buttons, the main one first. */
+  footer?: ReactNode;
+  children?: ReactNode;
+}
+
+function Dots({ step, steps }: { step: number; steps: number }): ReactNode {
+  return (
+    <XStack role="img" aria-label={t('common.step', { step, steps })} gap={6}>
+      {[...Array(steps).keys()].map((dot) => (
+        <YStack
+          key={dot}
+          height={8}
+          width={dot + 1 === step ? 24 : 8}
+          borderRadius={4}
+          backgroundColor={dot < step ? 'accent' : 'track'}
+        />
+      ))}
+    </XStack>
+  );
+}
+
+export function Wizard({
+  progress,
+  title,
+  hint,
+  mark,
+  onBack,
+  corner,
+  footer,
+  children,
+}: WizardProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  const palette = usePalette();
+  const wide = useIsWide();
+  useEffect(() => {
+    if (!onBack || Platform.OS !== 'android') return;
+    const listener = BackHandler.addEventListener('hardwareBackPress', () => {
+      onBack();
+      return true;
+    });
+    return () => listener.remove();
+  }, [onBack]);
+
+  return (
+    <YStack flex={1} paddingTop={insets.top} backgroundColor="page">
+      <XStack minHeight={52} paddingHorizontal={4}>
+        <XStack flex={1}>
+          {onBack && <IconButton icon={ChevronLeft} label={t('common.back')} onPress={onBack} />}
+        </XStack>
+        {progress && <Dots {...progress} />}
+        <XStack flex={1} justifyContent="flex-end">
+          {corner}
+        </XStack>
+      </XStack>
+      <KeyboardAwareScrollView
+        key={progress?.step}
+        bottomOffset={96}
+        keyboardShouldPersistTaps="handled"
+        style={{ backgroundColor: palette.page }}
+        contentContainerStyle={{
+          width: '100%',
+          maxWidth: WIDTH.dialog,
+          alignSelf: 'center',
+          gap: 16,
+          padding: 24,
+          paddingTop: wide ? 48 : 16,
+          paddingBottom: 24 + insets.bottom,
+        }}
+      >
+        <YStack alignItems="center" gap={8} marginBottom={8}>
+          {mark && <YStack marginBottom={12}>{mark}</YStack>}
+          <Text role="heading" variant="display" center>
+            {title}
+          </Text>
+          {hint ? (
+            <Text variant="label" weight={400} color="muted" center>
+              {hint}
+            </Text>
+          ) : null}
+        </YStack>
+        {children}
+        <YStack gap={8} marginTop={8}>
+          {footer}
+        </YStack>
+      </KeyboardAwareScrollView>
+    </YStack>
+  );
+}

@@ -1,0 +1,11 @@
+// What the date-and-time field takes on every platform.
+import type { FieldProps } from './Field';
+
+export interface DateTimeFieldProps extends FieldProps {
+  mode?: 'datetime' | 'date' | 'time';
+  value: Date | null;
+  /** Null when a browser's field is emptied or half typed. */
+  onChange: (value: Date | null) => void;
+  min?: Date;
+  max?: Date;
+}

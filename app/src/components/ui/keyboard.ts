@@ -1,0 +1,6 @@
+// Views that keep clear of the phone's keyboard.
+export {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  KeyboardProvider,
+} from 'react-native-keyboard-controller';

@@ -1,0 +1,10 @@
+// Asks before a screen with unsaved changes is left.
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { confirmDiscard } from '../../components/ui/confirm';
+
+export function useDiscardGuard(dirty: boolean): void {
+  const navigation = useNavigation();
+  usePreventRemove(dirty, async ({ data }) => {
+    if (await confirmDiscard()) navigation.dispatch(data.action);
+  });
+}

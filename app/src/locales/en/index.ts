@@ -1,0 +1,6 @@
+// The English wording, one file per area.
+import { common } from './common';
+
+export const en = {
+  common,
+};

@@ -1,0 +1,55 @@
+// Every route: its params, its web address under /app/, and who may open it.
+import type { Access } from '@team-inbox/contract';
+
+export type RouteParams = {
+  /** The params name the chat beside the list, on a wide screen. */
+  Inbox: { conversationId?: string; position?: string } | undefined;
+  Chat: { conversationId: string; position?: string };
+  Notifications: undefined;
+  Contacts: undefined;
+  Contact: { contactId: string };
+  Workload: undefined;
+  Routing: undefined;
+  AssignmentLog: undefined;
+  Team: undefined;
+  Templates: undefined;
+  Broadcasts: undefined;
+  Broadcast: { broadcastId: string };
+  BroadcastBuilder: { broadcastId?: string } | undefined;
+  BotFlows: undefined;
+  BotFlow: { flowId?: string } | undefined;
+  Settings: undefined;
+  Channels: undefined;
+  CustomFields: undefined;
+};
+export type RouteName = keyof RouteParams;
+
+interface Route {
+  path: string;
+  access: Access;
+  /** The screen that Back leads to when this one was opened by a link. The drawer's screens have none. */
+  parent?: RouteName;
+}
+
+export const ROUTES: Record<RouteName, Route> = {
+  Inbox: { path: 'inbox/:conversationId?', access: 'member' },
+  Chat: { path: 'chats/:conversationId', access: 'member', parent: 'Inbox' },
+  Notifications: { path: 'notifications', access: 'member', parent: 'Inbox' },
+  Contacts: { path: 'contacts', access: 'member' },
+  Contact: { path: 'contacts/:contactId', access: 'member', parent: 'Contacts' },
+  Workload: { path: 'workload', access: 'admin' },
+  Routing: { path: 'routing', access: 'admin' },
+  AssignmentLog: { path: 'assignment-log', access: 'admin' },
+  Team: { path: 'team', access: 'admin' },
+  Templates: { path: 'templates', access: 'member' },
+  Broadcasts: { path: 'broadcasts', access: 'admin' },
+  Broadcast: { path: 'broadcasts/:broadcastId', access: 'admin', parent: 'Broadcasts' },
+  BroadcastBuilder: { path: 'broadcast-builder/:broadcastId?', access: 'admin', parent: 'Broadcasts' },
+  BotFlows: { path: 'bot-flows', access: 'admin' },
+  BotFlow: { path: 'bot-flow/:flowId?', access: 'admin', parent: 'BotFlows' },
+  Settings: { path: 'settings', access: 'member' },
+  Channels: { path: 'settings/channels', access: 'admin', parent: 'Settings' },
+  CustomFields: { path: 'settings/custom-fields', access: 'admin', parent: 'Settings' },
+};
+
+export const ROUTE_NAMES = Object.keys(ROUTES) as RouteName[];

@@ -1,0 +1,13 @@
+// The two widths at which the layout changes.
+import { useWindowDimensions } from 'react-native';
+import { WIDTH } from './tokens';
+
+/** The drawer is permanent, and sheets are centred dialogs. */
+export function useIsWide(): boolean {
+  return useWindowDimensions().width >= WIDTH.permanentDrawer;
+}
+
+/** Inbox shows the chat beside its list. */
+export function useIsSplit(): boolean {
+  return useWindowDimensions().width >= WIDTH.split;
+}
