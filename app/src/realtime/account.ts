@@ -1,0 +1,168 @@
+// Signing in and out, and what a refused token does.
+import { api, type CallInput, type Workspace } from '@team-inbox/contract';
+import { ApiError } from '../api/errors';
+import type { Credentials } from '../api/http';
+import { type Profile, signedOutAccount } from '../stores/slices/account';
+import type { Context } from './context';
+import type { Session } from './session';
+import { forgetSavedProfile, keepSettings, readSettings } from './settings';
+
+const TOKEN = 'token';
+/** A token that was signed out with no connection, and that the server has yet to end. */
+const TOKEN_TO_END = 'token_to_end';
+
+export interface Account {
+  restore(): Promise<void>;
+  setServerUrl(url: string): Promise<void>;
+  requestCode(email: string): Promise<void>;
+  verifyCode(email: string, code: string): Promise<void>;
+  createWorkspace(body: CallInput<typeof api.createWorkspace>['body']): Promise<Workspace>;
+  switchWorkspace(workspaceId: string): Promise<void>;
+  /** Wipes the cache, and this membership's outbox and drafts. Works offline too. */
+  signOut(): Promise<void>;
+  refresh(): Promise<void>;
+}
+
+/** People type "inbox.example.com", or paste the address of a page of the web app. */
+export function cleanServerUrl(typed: string): string {
+  const [, scheme = 'https', rest = ''] = /^(?:(https?):\/\/)?(.*)$/is.exec(typed.trim()) ?? [];
+  const address = rest.replace(/(?<=[^/])\/app(\/.*)?$|[?#].*$/, '').replace(/\/+$/, '');
+  return address && `${scheme.toLowerCase()}://${address}`;
+}
+
+export function createAccount(context: Context, session: Session): Account {
+  const { store, call, http, auth, platform, faults } = context;
+  const { secrets, cache } = platform.storage;
+  /** While a token is exchanged or ended on purpose, its refusal means nothing. */
+  let exchanging = false;
+
+  async function fetchProfile(): Promise<Profile> {
+    const { email, member, workspace } = await call(api.me);
+    return { email, me: member, workspace };
+  }
+
+  async function adopt(token: string): Promise<void> {
+    auth.token = token;
+    // A launch that finds the new token must not find the old profile beside it.
+    await forgetSavedProfile(context);
+    await secrets.write(TOKEN, token);
+    await session.open(await fetchProfile());
+  }
+
+  async function leave(reason: 'expired' | 'removed' | null): Promise<void> {
+    const { me } = store.getState();
+    auth.token = null;
+    session.close({ ...signedOutAccount, signedOutReason: reason });
+    await secrets.write(TOKEN, null);
+    if (me && reason !== 'expired') await session.wipeUnsent(me.id);
+    await cache.wipe().catch(faults.emit);
+  }
+
+  async function endToken(credentials: Credentials): Promise<void> {
+    await secrets.write(TOKEN_TO_END, JSON.stringify(credentials));
+    try {
+      await http.send(api.signOut, {}, credentials);
+    } catch (error) {
+      if (!(error instanceof ApiError && error.status === 401)) return;
+    }
+    await secrets.write(TOKEN_TO_END, null);
+  }
+
+  async function onUnauthorized(code: string): Promise<void> {
+    const refused = auth.token;
+    const saved = await secrets.read(TOKEN);
+    if (exchanging || auth.token !== refused) return;
+    // Another browser tab has switched workspace or signed in afresh.
+    if (saved && saved !== refused) await adopt(saved);
+    else await leave(code === 'member_removed' ? 'removed' : 'expired');
+  }
+  context.unauthorized.listen((code) => void onUnauthorized(code).catch(faults.emit));
+
+  async function refresh(): Promise<void> {
+    const profile = await fetchProfile();
+    if (profile.me && profile.me.id === store.getState().me?.id) store.setState(profile);
+    else await session.open(profile);
+  }
+
+  async function restore(): Promise<void> {
+    const [settings, token, toEnd] = await Promise.all([
+      readSettings(context),
+      secrets.read(TOKEN),
+      secrets.read(TOKEN_TO_END),
+    ]);
+    store.setState((state) => ({
+      serverUrl: settings.serverUrl || state.serverUrl,
+      preferences: { ...state.preferences, ...settings.preferences },
+    }));
+    keepSettings(context);
+    if (toEnd) endToken(JSON.parse(toEnd)).catch(faults.emit);
+    if (!token) {
+      store.setState(signedOutAccount);
+      cache.wipe().catch(faults.emit);
+      return;
+    }
+    auth.token = token;
+    const { email = '', me = null, workspace = null } = settings;
+    if (me && workspace) return session.open({ email, me, workspace });
+    // A newcomer may have been invited since.
+    await session.open(await fetchProfile());
+  }
+
+  return {
+    refresh,
+
+    async restore() {
+      try {
+        await restore();
+      } catch (error) {
+        if (!(error instanceof ApiError)) faults.emit(error);
+        if (store.getState().accountStatus === 'loading') store.setState({ accountStatus: 'signed_out' });
+      }
+    },
+
+    async setServerUrl(url) {
+      const serverUrl = cleanServerUrl(url);
+      if (serverUrl === store.getState().serverUrl) return;
+      // A token is never shown to a server other than the one that gave it.
+      auth.token = null;
+      await secrets.write(TOKEN, null);
+      store.setState({ serverUrl });
+    },
+
+    async requestCode(email) {
+      auth.token = null;
+      await call(api.requestCode, { body: { email } });
+    },
+
+    async verifyCode(email, code) {
+      // The code works once, so after a drop just past it, trying again only fetches the profile.
+      await adopt(auth.token ?? (await call(api.verifyCode, { body: { email, code } })).token);
+    },
+
+    async createWorkspace(body) {
+      const workspace = await call(api.createWorkspace, { body });
+      await refresh();
+      return workspace;
+    },
+
+    async switchWorkspace(workspace_id) {
+      await session.flush();
+      exchanging = true;
+      try {
+        const { token } = await call(api.switchWorkspace, { body: { workspace_id } });
+        session.close({ accountStatus: 'loading' });
+        await adopt(token);
+      } finally {
+        exchanging = false;
+        if (store.getState().accountStatus === 'loading') store.setState(signedOutAccount);
+      }
+    },
+
+    async signOut() {
+      const credentials = { serverUrl: store.getState().serverUrl, token: auth.token };
+      await leave(null);
+      store.setState(({ preferences }) => ({ preferences: { ...preferences, incognito: false } }));
+      await endToken(credentials);
+    },
+  };
+}

@@ -1,0 +1,38 @@
+// Takes one outbox entry to the server: its file first, then the message or note.
+import { api } from '@team-inbox/contract';
+import { ApiError } from '../api/errors';
+import type { Attachment, Outgoing } from '../stores/slices/outbox';
+import type { Context } from './context';
+
+/** Returns the id that the message then names as `media_id`. */
+export async function uploadAttachment(
+  { store, http, platform }: Context,
+  { client_id, kind, file }: { client_id: string; kind: string; file: Attachment },
+  abort: AbortController,
+): Promise<string> {
+  function showProgress(share: number | null): void {
+    const uploadProgress = new Map(store.getState().uploadProgress);
+    if (share === null) uploadProgress.delete(client_id);
+    else uploadProgress.set(client_id, share);
+    store.setState({ uploadProgress });
+  }
+
+  const form = new FormData();
+  form.append('kind', kind);
+  if (!(await platform.storage.files.attach(client_id, file, form))) {
+    throw new ApiError(410, { code: 'file_missing', message: 'The file is no longer on this device' });
+  }
+  try {
+    return (await http.upload(form, showProgress, abort)).id;
+  } finally {
+    showProgress(null);
+  }
+}
+
+/** Safe to repeat: the server knows the entry by its `client_id`. */
+export async function post({ call }: Context, entry: Outgoing): Promise<void> {
+  const { client_id } = entry;
+  const params = { id: entry.conversation_id };
+  if (entry.type === 'note') await call(api.addNote, { params, body: { ...entry.input, client_id } });
+  else await call(api.sendMessage, { params, body: { ...entry.input, client_id } });
+}

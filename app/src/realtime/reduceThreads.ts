@@ -1,0 +1,66 @@
+// How threads change: rows by position, and the range that pages have covered.
+import type { Message, ThreadItem } from '@team-inbox/contract';
+import { itemsInRange, type Range, type Thread, unloadedThread } from '../stores/slices/threads';
+import { type Revision, supersedes } from './revision';
+
+const MAX_THREADS = 80;
+
+export interface ThreadPage {
+  chatId: string;
+  items: ThreadItem[];
+  quoted: Message[];
+  covers: Range;
+  /** The reader asked to go there, so it replaces a range that it does not join. */
+  jump: boolean;
+}
+
+/** From here on the thread receives events, so none is missed while its first page is fetched. */
+export function trackThread(next: Revision, chatId: string): void {
+  const { threads, chatOnScreen } = next.state;
+  for (const id of new Set([chatOnScreen ?? chatId, chatId])) {
+    next.putRecent('threads', id, threads.get(id) ?? unloadedThread, MAX_THREADS);
+  }
+}
+
+export function putThreadItem(next: Revision, item: ThreadItem): void {
+  const { conversation_id: chatId, id, position } = item.data;
+  const clientId = item.type === 'assignment' ? null : item.data.client_id;
+  if (clientId && next.state.outbox.some((entry) => entry.client_id === clientId)) {
+    next.state.outbox = next.state.outbox.filter((entry) => entry.client_id !== clientId);
+  }
+
+  const thread = chatId === null ? undefined : next.state.threads.get(chatId);
+  if (chatId === null || !thread) return;
+  const at = thread.items.findLastIndex((held) => held.data.id === id);
+  if (!supersedes(item.data, thread.items[at]?.data)) return;
+  const items = next.editList(thread.items);
+  // A scheduled message moves when it goes out, so a known row is placed afresh too.
+  if (at >= 0) items.splice(at, 1);
+  items.splice(items.findLastIndex((held) => held.data.position <= position) + 1, 0, item);
+  const isQuoted = item.type === 'message' && id in thread.quoted;
+  const quoted = isQuoted ? { ...thread.quoted, [id]: item.data } : thread.quoted;
+  next.edit('threads').set(chatId, { ...thread, items, quoted });
+}
+
+function joinedRange(thread: Thread, { covers, jump }: ThreadPage): Range | null {
+  const held = thread.range;
+  if (!held) return jump ? covers : null;
+  const heldEnd = held.to ?? itemsInRange(thread).at(-1)?.data.position ?? '';
+  if (covers.from > heldEnd || (covers.to !== null && covers.to < held.from)) return jump ? covers : held;
+  return {
+    from: covers.from < held.from ? covers.from : held.from,
+    to: covers.to === null || held.to === null ? null : covers.to > held.to ? covers.to : held.to,
+  };
+}
+
+export function putThreadPage(next: Revision, page: ThreadPage): void {
+  const before = next.state.threads.get(page.chatId);
+  if (!before) return;
+  const range = joinedRange(before, page);
+  for (const item of page.items) putThreadItem(next, item);
+  const thread = next.state.threads.get(page.chatId) ?? before;
+  const quoted = { ...thread.quoted };
+  for (const message of page.quoted)
+    if (supersedes(message, quoted[message.id])) quoted[message.id] = message;
+  next.edit('threads').set(page.chatId, { ...thread, range, quoted });
+}

@@ -1,0 +1,89 @@
+// The local PushService: it logs a push and shows it on this device. A gateway covers a closed app.
+import { api } from '@team-inbox/contract';
+import { t } from '../locales';
+import type { Client } from '../realtime/createClient';
+import { createSignal } from '../realtime/timing';
+import { followAlerts } from './pushAlerts';
+import { notifier } from './pushNotifier';
+import type { PushPayload, PushService, PushTap } from './pushTypes';
+
+const received = createSignal<[PushPayload]>();
+let client: Client | undefined;
+let tapListener: ((tap: PushTap) => void) | undefined;
+let unheardTap: PushTap | undefined;
+
+export const pushService: PushService = {
+  register: () => notifier.token(),
+  onReceive: received.listen,
+  async send(memberId, payload) {
+    console.info(`[push] ${payload.id} for member ${memberId}, chat ${payload.conversationId ?? 'none'}`);
+    received.emit(payload);
+    await notifier.show(payload);
+  },
+};
+
+/** A tap that launched the app is handed to the first listener. */
+export function onPushOpen(listener: (tap: PushTap) => void): () => void {
+  tapListener = listener;
+  if (unheardTap) listener(unheardTap);
+  unheardTap = undefined;
+  return () => {
+    if (tapListener === listener) tapListener = undefined;
+  };
+}
+
+export async function requestPushPermission(): Promise<void> {
+  client?.store.setState({ pushPermission: await notifier.requestPermission() });
+}
+
+/** False in a browser, where the member has to change the site's settings themselves. */
+export const canOpenPushSettings: boolean = notifier.openSettings !== null;
+
+export async function openPushSettings(): Promise<void> {
+  await notifier.openSettings?.();
+}
+
+export function startPush(started: Client): void {
+  client = started;
+  const { store, call, faults } = started;
+  let registeredAt: number | undefined;
+
+  const readPermission = async () => store.setState({ pushPermission: await notifier.permission() });
+
+  async function registerDevice(): Promise<void> {
+    const { epoch, pushPermission } = store.getState();
+    // The server takes a phone's token to mean that the member can be reached.
+    if (registeredAt === epoch || (notifier.platform !== 'web' && pushPermission !== 'granted')) return;
+    const push_token = await pushService.register();
+    if (!push_token) return;
+    await call(api.registerDevice, { body: { push_token, platform: notifier.platform } });
+    registeredAt = epoch;
+  }
+
+  store.subscribe((state, previous) => {
+    if (state.inFront && !previous.inFront) readPermission().catch(faults.emit);
+    const changed =
+      state.syncCount !== previous.syncCount || state.pushPermission !== previous.pushPermission;
+    // A failure is reported like any call's, and the next connection tries again.
+    if (changed && state.syncCount > 0) registerDevice().catch(() => {});
+  });
+
+  followAlerts(started, {
+    send: pushService.send,
+    keepOnly: notifier.keepOnly,
+    setBadge: notifier.setBadge,
+    summaryTitle: (count) => t('inbox.push.summary', { count }),
+  });
+
+  notifier
+    .start({
+      channelName: t('inbox.push.channel'),
+      isLive: () => store.getState().connection === 'online',
+      onTap(tap) {
+        if (tapListener) tapListener(tap);
+        else unheardTap = tap;
+      },
+    })
+    .then(readPermission)
+    .catch(faults.emit);
+}

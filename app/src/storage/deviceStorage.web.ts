@@ -1,0 +1,73 @@
+// A browser's storage. Only one tab can open SQLite, so what must never be lost is kept where all can.
+import { del, get, set } from 'idb-keyval';
+import { sqliteRows } from './sqliteRows';
+import type { DeviceStorage, FileStore, RowStore, SecretStore } from './types';
+
+/** Long enough for a page that is being reloaded to let go. */
+const LOCK_WAIT_MS = 300;
+
+const noCache: RowStore = { read: async () => new Map(), write: async () => {}, wipe: async () => {} };
+
+const tabCache = new Promise<RowStore>((resolve) => {
+  // Locks, like SQLite's file system, exist only on https and localhost.
+  if (!navigator.locks) return resolve(noCache);
+  navigator.locks
+    .request('team-inbox-cache', { signal: AbortSignal.timeout(LOCK_WAIT_MS) }, () => {
+      resolve(sqliteRows('cache.db'));
+      return new Promise(() => {});
+    })
+    .catch(() => resolve(noCache));
+});
+
+const cache: RowStore = {
+  read: async (scope) => (await tabCache).read(scope),
+  write: async (scope, rows) => (await tabCache).write(scope, rows),
+  wipe: async (scope) => (await tabCache).wipe(scope),
+};
+
+const prefixOf = (scope?: string) => (scope === undefined ? 'team-inbox|' : `team-inbox|${scope}|`);
+const keysIn = (scope?: string) => Object.keys(localStorage).filter((key) => key.startsWith(prefixOf(scope)));
+
+function setOrRemove(key: string, value: string | null): void {
+  if (value === null) localStorage.removeItem(key);
+  else localStorage.setItem(key, value);
+}
+
+const own: RowStore = {
+  read: async (scope) =>
+    new Map(keysIn(scope).map((key) => [key.slice(prefixOf(scope).length), localStorage.getItem(key) ?? ''])),
+  async write(scope, rows) {
+    for (const [key, value] of rows) setOrRemove(prefixOf(scope) + key, value);
+  },
+  async wipe(scope) {
+    for (const key of keysIn(scope)) localStorage.removeItem(key);
+  },
+};
+
+const secrets: SecretStore = {
+  read: async (key) => localStorage.getItem(`team-inbox.${key}`),
+  write: async (key, value) => setOrRemove(`team-inbox.${key}`, value),
+};
+
+const objectUrls = new Map<string, string>();
+
+const files: FileStore = {
+  keep: async (id, { uri }) => set(id, await (await fetch(uri)).blob()),
+  async locate(id) {
+    const blob = await get<Blob>(id);
+    if (blob && !objectUrls.has(id)) objectUrls.set(id, URL.createObjectURL(blob));
+    return objectUrls.get(id) ?? null;
+  },
+  async attach(id, { name, mime_type }, form) {
+    const blob = await get<Blob>(id);
+    if (blob) form.append('file', blob.slice(0, blob.size, mime_type), name);
+    return blob !== undefined;
+  },
+  async remove(id) {
+    URL.revokeObjectURL(objectUrls.get(id) ?? '');
+    objectUrls.delete(id);
+    await del(id);
+  },
+};
+
+export const deviceStorage: DeviceStorage = { cache, own, secrets, files };

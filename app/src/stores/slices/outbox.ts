@@ -1,0 +1,48 @@
+// What the member has written and the server does not have yet.
+import type { sendMessageBody } from '@team-inbox/contract';
+import type { z } from 'zod';
+
+export type MessageInput = Omit<z.input<typeof sendMessageBody>, 'client_id'>;
+
+export interface NoteInput {
+  body: string;
+  mention_ids?: string[];
+}
+
+export interface Attachment {
+  uri: string;
+  name: string;
+  mime_type: string;
+  size: number;
+}
+
+export type OutgoingContent =
+  { type: 'message'; input: MessageInput; file?: Attachment } | { type: 'note'; input: NoteInput };
+
+export type Outgoing = OutgoingContent & {
+  client_id: string;
+  conversation_id: string;
+  created_at: string;
+  /** Its place in line, which holds even if the clock is set back. */
+  order: number;
+  /** Set once the server has refused it. It then waits to be retried or discarded. */
+  refusal: { code: string; message: string } | null;
+};
+
+export interface Draft {
+  text: string;
+  /** The text is an internal note, and must never come back as a reply. */
+  note?: boolean;
+  reply_to_id?: string;
+  mention_ids?: string[];
+}
+
+export interface OutboxSlice {
+  /** In sending order. */
+  outbox: readonly Outgoing[];
+  /** From 0 to 1, by client id. */
+  uploadProgress: ReadonlyMap<string, number>;
+  drafts: ReadonlyMap<string, Draft>;
+}
+
+export const emptyOutbox: OutboxSlice = { outbox: [], uploadProgress: new Map(), drafts: new Map() };
