@@ -4,6 +4,8 @@ import { Worker } from 'node:worker_threads';
 import type { WorkerReply } from './embeddedWorker';
 
 const TERMINATE = 'X'.charCodeAt(0);
+/** Enough that PostgreSQL's own depth check, an ordinary error, comes before the thread's stack overflows. */
+const STACK_MB = 64;
 const WORKER_FILE = import.meta.url.endsWith('.ts') ? 'embeddedWorkerFromSource.js' : 'embeddedWorker.js';
 
 /** What `pg` takes for a socket. It corks each query, so a query is one message each way. */
@@ -50,7 +52,11 @@ export function createBridge(folder: string): Bridge {
 
   function start(): Worker {
     let reason = 'its thread ended';
-    return new Worker(new URL(WORKER_FILE, import.meta.url), { workerData: folder, execArgv: [] })
+    return new Worker(new URL(WORKER_FILE, import.meta.url), {
+      workerData: folder,
+      execArgv: [],
+      resourceLimits: { stackSizeMb: STACK_MB },
+    })
       .on('message', (reply: WorkerReply) => {
         if ('crashed' in reply) reason = reply.crashed;
         else awaitingReply.shift()?.push(reply);

@@ -52,6 +52,11 @@ test('a connection dropped inside a transaction commits nothing', async () => {
   expect(await one('select count(*) from dropped')).toEqual({ count: 0 });
 });
 
+test('a value nested past the stack fails only its own query', async () => {
+  await expect(one(`select repeat('[', 1000000)::jsonb`)).rejects.toMatchObject({ code: '54001' });
+  expect(await one('select 1 as next')).toEqual({ next: 1 });
+});
+
 test('large values pass both ways', async () => {
   const text = 'aé😀'.repeat(1_000_000);
   expect((await one('select $1::text as text', [text])).text === text).toBe(true);

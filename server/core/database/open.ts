@@ -10,6 +10,8 @@ export interface DatabaseLocation {
   dataDir: string;
 }
 
+export const embeddedFolder = (dataDir: string): string => join(dataDir, 'database');
+
 export function openDatabase({ url, dataDir }: DatabaseLocation): Promise<Database> {
-  return url ? openPostgres(url) : openEmbedded(join(dataDir, 'database'));
+  return url ? openPostgres(url) : openEmbedded(embeddedFolder(dataDir));
 }

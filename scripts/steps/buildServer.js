@@ -1,0 +1,47 @@
+// Bundles the command line with its libraries, so that an installed copy runs the versions that were tested.
+import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { buildIfStale } from './freshness.js';
+import { root } from './shell.js';
+
+/** Bundled CommonJS libraries still expect these. */
+const COMMONJS_SCOPE = [
+  "import { createRequire as createBundleRequire } from 'node:module';",
+  'const require = createBundleRequire(import.meta.url), __dirname = import.meta.dirname;',
+].join('');
+
+function licencesOf(bundledFiles) {
+  const folders = bundledFiles.flatMap((path) => path.match(/^.*node_modules\/(@[^/]+\/)?[^/]+/)?.[0] ?? []);
+  return [...new Set(folders)].sort().flatMap((folder) =>
+    readdirSync(join(root, folder))
+      .filter((name) => /^(licen[cs]e|notice)/i.test(name))
+      .map(
+        (name) => `# ${folder.split('node_modules/').at(-1)}\n\n${readFileSync(join(root, folder, name))}`,
+      ),
+  );
+}
+
+export function buildServer() {
+  const sources = ['contract', 'server', 'standins', 'package.json'];
+  return buildIfStale({ name: 'server', sources }, async (outdir) => {
+    console.error('Building the server');
+    const { build } = await import('esbuild');
+    const { metafile } = await build({
+      absWorkingDir: root,
+      entryPoints: { main: 'server/cli/main.ts', embeddedWorker: 'server/core/database/embeddedWorker.ts' },
+      outdir,
+      bundle: true,
+      // Keeps the stand-ins in a file that only `demo` loads.
+      splitting: true,
+      format: 'esm',
+      platform: 'node',
+      target: 'node20.20',
+      // PGlite reads its WebAssembly from its own folder.
+      external: ['@electric-sql/pglite', 'pg-native'],
+      banner: { js: COMMONJS_SCOPE },
+      metafile: true,
+      logLevel: 'error',
+    });
+    writeFileSync(join(outdir, 'LICENSES.txt'), licencesOf(Object.keys(metafile.inputs)).join('\n\n'));
+  });
+}

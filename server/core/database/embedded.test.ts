@@ -1,0 +1,115 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { fsyncSync } from 'node:fs';
+import { mkdir, rename, rm, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
+import { createTestDatabase, testDatabaseKind } from '../../testing/databases';
+import { startEngine } from './embeddedEngine';
+import { embeddedFolder } from './open';
+
+vi.mock('node:fs', async (original) => {
+  const fs = await original<typeof import('node:fs')>();
+  return { ...fs, fsyncSync: vi.fn(fs.fsyncSync) };
+});
+
+async function newHome() {
+  const home = await createTestDatabase();
+  onTestFinished(() => home.drop());
+  return home;
+}
+
+const value = async ({ pool }, text) => Object.values((await pool.query(text)).rows[0])[0];
+
+function startWriter(dataDir, shellPrefix = '') {
+  const command = [process.execPath, '--import', 'tsx', 'server/testing/commitUntilStopped.ts', dataDir];
+  const child = spawn('bash', ['-c', `${shellPrefix} exec "$@"`, 'bash', ...command]);
+  const writer = { child, acknowledged: 0, errors: '', ended: once(child, 'close') };
+  child.stdout.on('data', (ids) => {
+    writer.acknowledged = Number(String(ids).trim().split('\n').at(-1));
+  });
+  child.stderr.on('data', (text) => {
+    writer.errors += text;
+  });
+  onTestFinished(() => void child.kill('SIGKILL'));
+  return writer;
+}
+
+describe.runIf(testDatabaseKind === 'embedded')('the embedded database', () => {
+  test('syncs its log to disk for every commit', async () => {
+    const engine = await startEngine(embeddedFolder((await newHome()).dataDir), expect.unreachable);
+    await engine.exec('create table synced (id int)');
+    vi.mocked(fsyncSync).mockClear();
+    for (let id = 0; id < 20; id++) await engine.exec(`insert into synced values (${id})`);
+    expect(fsyncSync).toHaveBeenCalledTimes(20);
+    await engine.close();
+  });
+
+  test('keeps every acknowledged row through a kill, and waits out the lock that it left', async () => {
+    const home = await newHome();
+    const writer = startWriter(home.dataDir);
+    await vi.waitFor(() => expect(writer.acknowledged).toBeGreaterThan(200), 40_000);
+    writer.child.kill('SIGKILL');
+    await writer.ended;
+    const stored = await value(
+      await home.open(),
+      `select count(*) from commits where id <= ${writer.acknowledged}`,
+    );
+    expect(stored).toBe(writer.acknowledged);
+  });
+
+  test('fails a write that the disk refuses, instead of hanging, and loses nothing', async () => {
+    const home = await newHome();
+    const writer = startWriter(home.dataDir, 'ulimit -f 14000;');
+    await writer.ended;
+    expect(writer.errors).toMatch(/The embedded database stopped: .*could not write to log file/);
+    expect(writer.acknowledged).toBeGreaterThan(0);
+    expect(await value(await home.open(), 'select count(*) from commits')).toBe(writer.acknowledged);
+  });
+
+  test('refuses a folder that is in use', async () => {
+    const home = await newHome();
+    await home.open();
+    await expect(home.open()).rejects.toThrow(`Another Team Inbox process is using ${home.dataDir}`);
+  });
+
+  test('starts again after its engine dies', async () => {
+    const home = await newHome();
+    const database = await home.open();
+    await database.pool.query('create table kept as select 7 as id');
+    const control = join(embeddedFolder(home.dataDir), 'global', 'pg_control');
+    await rename(control, `${control}.away`);
+    await expect(database.pool.query('checkpoint')).rejects.toThrow('The embedded database stopped');
+    await rename(`${control}.away`, control);
+    expect(await value(database, 'select id from kept')).toBe(7);
+  });
+
+  test('starts afresh after an interrupted first start', async () => {
+    const home = await newHome();
+    const folder = embeddedFolder(home.dataDir);
+    await rm(folder, { recursive: true });
+    await mkdir(`${folder}.new`);
+    await writeFile(join(`${folder}.new`, 'PG_VERSION'), '19');
+    expect(await value(await home.open(), 'select 1')).toBe(1);
+  });
+
+  test('checkpoints and vacuums by itself', async () => {
+    const database = await (await newHome()).open();
+    const before = await value(database, 'select pg_current_wal_insert_lsn()');
+    await database.pool.query('create table churn as select generate_series(1, 100000) as id');
+    await database.pool.query('delete from churn');
+    await vi.waitFor(async () => {
+      expect(await value(database, `select redo_lsn > '${before}' from pg_control_checkpoint()`)).toBe(true);
+      expect(await value(database, `select pg_stat_get_vacuum_count('churn'::regclass)`)).toBe(1);
+    }, 30_000);
+  });
+
+  test('leaves the event loop free during a slow query', async () => {
+    const database = await (await newHome()).open();
+    const slow = database.pool.query('select count(*) from generate_series(1, 2000000)').then(() => 'query');
+    expect(await Promise.race([slow, new Promise((resolve) => setTimeout(resolve, 1, 'timer'))])).toBe(
+      'timer',
+    );
+    await slow;
+  });
+});
