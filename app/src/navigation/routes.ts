@@ -37,7 +37,7 @@ export const ROUTES: Record<RouteName, Route> = {
   Notifications: { path: 'notifications', access: 'member', parent: 'Inbox' },
   Contacts: { path: 'contacts', access: 'member' },
   Contact: { path: 'contacts/:contactId', access: 'member', parent: 'Contacts' },
-  Workload: { path: 'workload', access: 'admin' },
+  Workload: { path: 'workload', access: 'member' },
   Routing: { path: 'routing', access: 'admin' },
   AssignmentLog: { path: 'assignment-log', access: 'admin' },
   Team: { path: 'team', access: 'admin' },

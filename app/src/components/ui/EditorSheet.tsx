@@ -13,6 +13,7 @@ interface EditorSheetProps extends Omit<SheetProps, 'header'> {
   dirty: boolean;
   saving?: boolean;
   saveLabel?: string;
+  destructive?: boolean;
   /** A failure that belongs to no one field. */
   error?: string;
 }
@@ -23,6 +24,7 @@ export function EditorSheet({
   dirty,
   saving,
   saveLabel = t('common.save'),
+  destructive,
   error,
   ...sheet
 }: EditorSheetProps): ReactNode {
@@ -36,7 +38,12 @@ export function EditorSheet({
         <Text role="heading" aria-level={2} variant="heading" center grow numberOfLines={2}>
           {sheet.title}
         </Text>
-        <Button kind="plain" label={saveLabel} loading={saving} onPress={onSave} />
+        <Button
+          kind={destructive ? 'dangerPlain' : 'plain'}
+          label={saveLabel}
+          loading={saving}
+          onPress={onSave}
+        />
       </XStack>
       {error ? <Banner strip tone="danger" message={error} /> : null}
     </YStack>

@@ -12,6 +12,11 @@ import { Icon } from './Icon';
 
 type InputProps = TextInputProps & { ref?: Ref<TextInput> };
 
+/** For ids, addresses and secrets, which a keyboard must not improve. */
+export const VERBATIM_INPUT = { autoCapitalize: 'none', autoCorrect: false, spellCheck: false } as const;
+export const EMAIL_INPUT = { ...VERBATIM_INPUT, inputMode: 'email' } as const;
+export const SECRET_INPUT = { ...VERBATIM_INPUT, secureTextEntry: true, autoComplete: 'off' } as const;
+
 /** A TextInput in the theme's font and colours, with no box. */
 export function BareInput({ style, ...rest }: InputProps): ReactNode {
   const palette = usePalette();
@@ -83,7 +88,10 @@ export function ControlledField<Values extends FieldValues, Output>({
       {...rest}
       ref={field.ref}
       value={String(field.value ?? '')}
-      onChangeText={field.onChange}
+      onChangeText={(text) => {
+        field.onChange(text);
+        rest.onChangeText?.(text);
+      }}
       onBlur={field.onBlur}
       error={fieldState.error?.message}
     />

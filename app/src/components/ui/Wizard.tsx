@@ -5,6 +5,7 @@ import { BackHandler, Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '../../locales';
 import { useIsWide, usePalette, WIDTH } from '../../theme';
+import { Banner } from './Banner';
 import { IconButton } from './Button';
 import { KeyboardAwareScrollView } from './keyboard';
 import { XStack, YStack } from './Stack';
@@ -21,6 +22,8 @@ interface WizardProps {
   onBack?: () => void;
   /** A control at the top right, such as Cancel. */
   corner?: ReactNode;
+  /** A failure that belongs to no one field. */
+  error?: string;
   /** The step's buttons, the main one first. */
   footer?: ReactNode;
   children?: ReactNode;
@@ -49,6 +52,7 @@ export function Wizard({
   mark,
   onBack,
   corner,
+  error,
   footer,
   children,
 }: WizardProps): ReactNode {
@@ -102,6 +106,7 @@ export function Wizard({
           ) : null}
         </YStack>
         {children}
+        {error ? <Banner tone="danger" message={error} /> : null}
         <YStack gap={8} marginTop={8}>
           {footer}
         </YStack>

@@ -18,6 +18,7 @@ export * from './ListRow';
 export * from './Overlay';
 export * from './PagedList';
 export * from './PickerSheet';
+export * from './RenameSheet';
 export * from './Screen';
 export * from './Segmented';
 export * from './Sheet';

@@ -1,10 +1,11 @@
 // Submitting a form: a refusal lands beside the field it names, and anything else above the form.
+import { useRef } from 'react';
 import { type FieldPath, type FieldValues, get, type UseFormReturn } from 'react-hook-form';
 import { ApiError } from '../../api/errors';
 import { haptic } from '../../services/haptics';
 import { errorText } from '../../utils/errorText';
 
-interface Submission {
+export interface Submission {
   onSave: () => void;
   saving: boolean;
   dirty: boolean;
@@ -17,6 +18,8 @@ export function useSubmit<Values extends FieldValues, Output>(
   save: (values: Output) => unknown,
 ): Submission {
   const { isSubmitting, isDirty, errors } = form.formState;
+  // A second press can come before the first has been drawn as busy.
+  const running = useRef(false);
   const submit = form.handleSubmit(async (values) => {
     try {
       await save(values);
@@ -28,7 +31,13 @@ export function useSubmit<Values extends FieldValues, Output>(
     }
   });
   return {
-    onSave: () => void (isSubmitting || submit()),
+    onSave: () => {
+      if (running.current) return;
+      running.current = true;
+      submit().finally(() => {
+        running.current = false;
+      });
+    },
     saving: isSubmitting,
     dirty: isDirty,
     error: errors.root?.message,

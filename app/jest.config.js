@@ -1,0 +1,25 @@
+// Every test runs twice, under jest-expo's iOS and Android presets.
+const path = require('node:path');
+
+const icons = path.join(path.dirname(require.resolve('lucide-react-native')), 'icons');
+const UNTRANSPILED =
+  '(jest-)?react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@sentry|@shopify|@tamagui';
+
+function project(platform) {
+  const { watchPlugins: _, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    ...preset,
+    testMatch: ['<rootDir>/src/**/*.test.ts?(x)'],
+    transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${UNTRANSPILED})`,
+      '/node_modules/@react-native/babel-preset/',
+      '/node_modules/react-native-(reanimated|worklets)/plugin/',
+    ],
+    moduleNameMapper: { ...preset.moduleNameMapper, '^lucide-react-native/icons/(.*)$': `${icons}/$1.js` },
+    setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/src/testing/setup.ts'],
+  };
+}
+
+module.exports = { projects: [project('ios'), project('android')], testTimeout: 30_000 };

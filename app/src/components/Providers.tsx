@@ -1,0 +1,24 @@
+// What every screen relies on: gestures, safe areas, the keyboard, the theme, confirmations and toasts.
+import type { ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { type Scheme, ThemeProvider } from '../theme';
+import { ConfirmHost } from './ui/confirm';
+import { KeyboardProvider } from './ui/keyboard';
+import { ToastHost } from './ui/ToastHost';
+
+export function Providers({ scheme, children }: { scheme: Scheme; children: ReactNode }): ReactNode {
+  return (
+    <GestureHandlerRootView style={{ flex: 1 }}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <KeyboardProvider>
+          <ThemeProvider scheme={scheme}>
+            {children}
+            <ToastHost />
+            <ConfirmHost />
+          </ThemeProvider>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,21 @@
+// A channel's name, address and status.
+import type { Channel } from '@team-inbox/contract';
+import type { ReactNode } from 'react';
+import { t } from '../../locales';
+import { Badge, CHANNEL_KINDS, CHANNEL_TONES, ListRow, XStack } from '../ui';
+
+export function ChannelRow({ channel, actions }: { channel: Channel; actions?: ReactNode }): ReactNode {
+  const { icon, label } = CHANNEL_KINDS[channel.kind];
+  return (
+    <ListRow
+      icon={icon}
+      title={channel.label}
+      subtitle={[label, channel.address].filter(Boolean).join(' · ')}
+      actions={actions}
+    >
+      <XStack marginTop={4}>
+        <Badge tone={CHANNEL_TONES[channel.status]} label={t(`common.channelStatus.${channel.status}`)} />
+      </XStack>
+    </ListRow>
+  );
+}

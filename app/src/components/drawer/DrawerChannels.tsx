@@ -1,0 +1,47 @@
+// The channels with their status. Choosing one narrows Inbox to it.
+import Layers from 'lucide-react-native/icons/layers';
+import type { ReactNode } from 'react';
+import { t } from '../../locales';
+import { openSection } from '../../navigation/navigate';
+import { selectChannel } from '../../stores/client';
+import { useChannels, useSelectedChannelId } from '../../stores/selectors';
+import { CHANNEL_KINDS, CHANNEL_TONES, GroupLabel, StatusDot, YStack } from '../ui';
+import { DrawerRow } from './DrawerRow';
+
+function showChannel(id: string | null): void {
+  selectChannel(id);
+  openSection('Inbox');
+}
+
+export function DrawerChannels(): ReactNode {
+  const channels = useChannels();
+  const selectedId = useSelectedChannelId();
+  if (channels.length === 0) return null;
+  return (
+    <YStack>
+      <YStack paddingHorizontal={12} paddingVertical={6}>
+        <GroupLabel>{t('account.drawer.channels')}</GroupLabel>
+      </YStack>
+      <YStack role="radiogroup" aria-label={t('account.drawer.channels')}>
+        <DrawerRow
+          kind="radio"
+          icon={Layers}
+          label={t('account.drawer.allChannels')}
+          active={selectedId === null}
+          onPress={() => showChannel(null)}
+        />
+        {channels.map(({ id, kind, label, status }) => (
+          <DrawerRow
+            key={id}
+            kind="radio"
+            icon={CHANNEL_KINDS[kind].icon}
+            label={label}
+            trailing={<StatusDot tone={CHANNEL_TONES[status]} label={t(`common.channelStatus.${status}`)} />}
+            active={id === selectedId}
+            onPress={() => showChannel(id)}
+          />
+        ))}
+      </YStack>
+    </YStack>
+  );
+}

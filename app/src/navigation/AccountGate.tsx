@@ -1,0 +1,29 @@
+// Chooses Sign-in, Onboarding or the app. A link waits in the address bar until the app can open it.
+import { type ReactNode, useState } from 'react';
+import { NameSheet } from '../components/NameSheet';
+import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
+import { useOnboardingStep } from '../screens/onboarding/progress';
+import { SignInScreen } from '../screens/signin/SignInScreen';
+import { useAccountStatus, useMe } from '../stores/selectors';
+import { MainNavigator } from './MainNavigator';
+
+function AskNameOnce(): ReactNode {
+  const me = useMe();
+  const [closed, setClosed] = useState(false);
+  return me && !me.has_name && !closed && <NameSheet me={me} onClose={() => setClosed(true)} />;
+}
+
+export function AccountGate(): ReactNode {
+  const status = useAccountStatus();
+  const step = useOnboardingStep();
+  const memberId = useMe()?.id;
+  if (status === 'signed_out') return <SignInScreen />;
+  if (status === 'newcomer') return <OnboardingScreen step="workspace" />;
+  if (step) return <OnboardingScreen step={step} />;
+  return (
+    <>
+      <MainNavigator key={memberId} />
+      <AskNameOnce />
+    </>
+  );
+}

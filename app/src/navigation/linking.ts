@@ -1,0 +1,26 @@
+// Addresses of screens: /app/… on the web, and teaminbox://app/… on a phone.
+import { getStateFromPath, type LinkingOptions, type PathConfigMap } from '@react-navigation/native';
+import type { ShellParams } from './navigate';
+import { ROUTE_NAMES, ROUTES, type RouteName, type RouteParams } from './routes';
+
+/** The screens that Back passes through from `name`, Inbox first. */
+function screensBeneath(name: RouteName): { name: RouteName }[] {
+  if (name === 'Inbox') return [];
+  const parent = ROUTES[name].parent ?? 'Inbox';
+  return [...screensBeneath(parent), { name: parent }];
+}
+
+const paths: PathConfigMap<RouteParams> = Object.fromEntries(
+  ROUTE_NAMES.map((name) => [name, ROUTES[name].path]),
+);
+
+export const linking: LinkingOptions<ShellParams> = {
+  prefixes: ['teaminbox://'],
+  config: { screens: { Main: { path: 'app', screens: paths } } },
+  getStateFromPath(path, config) {
+    const target = getStateFromPath(path, config)?.routes[0]?.state?.routes.at(-1);
+    if (!target) return undefined;
+    const routes = [...screensBeneath(target.name as RouteName), target];
+    return { routes: [{ name: 'Main', state: { routes } }] };
+  },
+};

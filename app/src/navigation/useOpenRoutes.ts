@@ -1,0 +1,10 @@
+// The routes that the signed-in member's role may open.
+import { roleAllows } from '@team-inbox/contract';
+import { useMe } from '../stores/selectors';
+import { ROUTE_NAMES, ROUTES, type RouteName } from './routes';
+import { SCREENS } from './screens';
+
+export function useOpenRoutes(): RouteName[] {
+  const role = useMe()?.role ?? 'agent';
+  return ROUTE_NAMES.filter((name) => SCREENS[name] && roleAllows(role, ROUTES[name].access));
+}

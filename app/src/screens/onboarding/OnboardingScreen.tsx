@@ -1,0 +1,15 @@
+// Onboarding: name the workspace, connect a channel, invite the team.
+import { type ReactNode, useEffect } from 'react';
+import { ChannelStep } from './ChannelStep';
+import { InviteStep } from './InviteStep';
+import { goToStep, type OnboardingStep } from './progress';
+import { WorkspaceStep } from './WorkspaceStep';
+
+const STEPS = { workspace: WorkspaceStep, channel: ChannelStep, invite: InviteStep };
+
+export function OnboardingScreen({ step }: { step: OnboardingStep }): ReactNode {
+  // Signing out midway must not leave a step open for whoever signs in next.
+  useEffect(() => () => goToStep(null), []);
+  const Step = STEPS[step];
+  return <Step />;
+}

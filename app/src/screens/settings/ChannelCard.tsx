@@ -1,0 +1,160 @@
+// One channel: its status, when it last heard from Meta, why it may hear nothing, and what can be changed.
+import { zodResolver } from '@hookform/resolvers/zod';
+import { api, type Channel, connectChannelBody } from '@team-inbox/contract';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import Pencil from 'lucide-react-native/icons/pencil';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Trash from 'lucide-react-native/icons/trash';
+import { type ReactNode, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+import { call } from '../../api/call';
+import { ChannelRow } from '../../components/channels/ChannelRow';
+import {
+  ActionSheet,
+  Banner,
+  Card,
+  ControlledField,
+  confirm,
+  Divider,
+  EditorSheet,
+  IconButton,
+  RenameSheet,
+  SECRET_INPUT,
+  Text,
+  XStack,
+  YStack,
+} from '../../components/ui';
+import { useCall } from '../../hooks/data/useCall';
+import { useSubmit } from '../../hooks/ui/useSubmit';
+import { t } from '../../locales';
+import { toast } from '../../services/toast';
+import { useMe } from '../../stores/selectors';
+import { emptyAsAbsent } from '../../utils/emptyAsAbsent';
+import { errorText } from '../../utils/errorText';
+import { formatAgo } from '../../utils/format';
+
+const { credential, app_secret } = connectChannelBody.shape;
+const credentialSchema = z.object({ credential, app_secret: emptyAsAbsent(app_secret) });
+
+function CredentialSheet({ id, onClose }: { id: string; onClose: () => void }): ReactNode {
+  const form = useForm({
+    resolver: zodResolver(credentialSchema),
+    defaultValues: { credential: '', app_secret: '' },
+  });
+  const submit = useSubmit(form, async (body) => {
+    await call(api.updateChannel, { params: { id }, body });
+    onClose();
+    toast.success(t('settings.channels.replaced'));
+  });
+  const shared = { ...SECRET_INPUT, control: form.control, onSubmitEditing: submit.onSave };
+  return (
+    <EditorSheet title={t('settings.channels.replace')} onClose={onClose} {...submit}>
+      <ControlledField
+        {...shared}
+        autoFocus
+        name="credential"
+        label={t('settings.channels.credential')}
+        hint={t('settings.channels.credentialHint')}
+      />
+      <ControlledField
+        {...shared}
+        name="app_secret"
+        label={t('settings.channels.appSecret')}
+        hint={t('settings.channels.appSecretKeep')}
+      />
+    </EditorSheet>
+  );
+}
+
+function Health({ channel }: { channel: Channel }): ReactNode {
+  const { data, error, loading, refetch } = useCall(
+    api.diagnoseChannel,
+    { params: { id: channel.id } },
+    { refetchOn: ['channel.updated'] },
+  );
+  const problems = data?.problems.map(({ message }) => message) ?? (channel.error ? [channel.error] : []);
+  const lastEvent = data?.last_event_at
+    ? t('settings.channels.lastEvent', { ago: formatAgo(data.last_event_at) })
+    : t('settings.channels.noEvent');
+  return (
+    <>
+      <XStack paddingLeft={16} paddingRight={8}>
+        <Text variant="small" color="muted" grow>
+          {error ? errorText(error) : data ? lastEvent : t('common.loading')}
+        </Text>
+        <IconButton
+          icon={RefreshCw}
+          color="muted"
+          label={t('settings.channels.recheck', { name: channel.label })}
+          loading={loading}
+          onPress={refetch}
+        />
+      </XStack>
+      {problems.map((message) => (
+        <YStack key={message} paddingHorizontal={12} paddingBottom={12}>
+          <Banner tone={channel.status === 'error' ? 'danger' : 'warning'} message={message} />
+        </YStack>
+      ))}
+    </>
+  );
+}
+
+async function removeChannel({ id, label }: Channel): Promise<void> {
+  const sure = await confirm({
+    title: t('settings.channels.removeTitle', { name: label }),
+    message: t('settings.channels.removeMessage'),
+    confirmLabel: t('common.remove'),
+    destructive: true,
+  });
+  if (sure) await call(api.removeChannel, { params: { id } }).catch(toast.failure);
+}
+
+export function ChannelCard({ channel }: { channel: Channel }): ReactNode {
+  const isOwner = useMe()?.role === 'owner';
+  const [sheet, setSheet] = useState<'actions' | 'rename' | 'credential' | null>(null);
+  const close = (): void => setSheet(null);
+  const { id, label } = channel;
+  return (
+    <Card flush>
+      <ChannelRow
+        channel={channel}
+        actions={
+          <IconButton
+            icon={Ellipsis}
+            label={t('settings.channels.actions', { name: label })}
+            onPress={() => setSheet('actions')}
+          />
+        }
+      />
+      <Divider />
+      <Health channel={channel} />
+      <ActionSheet
+        open={sheet === 'actions'}
+        title={label}
+        onClose={close}
+        actions={[
+          { icon: Pencil, label: t('settings.channels.rename'), onPress: () => setSheet('rename') },
+          { icon: KeyRound, label: t('settings.channels.replace'), onPress: () => setSheet('credential') },
+          isOwner && {
+            icon: Trash,
+            label: t('settings.channels.remove'),
+            destructive: true,
+            onPress: () => removeChannel(channel),
+          },
+        ]}
+      />
+      {sheet === 'rename' && (
+        <RenameSheet
+          title={t('settings.channels.rename')}
+          label={t('settings.channels.label')}
+          name={label}
+          onSave={(typed) => call(api.updateChannel, { params: { id }, body: { label: typed } })}
+          onClose={close}
+        />
+      )}
+      {sheet === 'credential' && <CredentialSheet id={id} onClose={close} />}
+    </Card>
+  );
+}
