@@ -22,7 +22,7 @@ export function App(): ReactNode {
   useEffect(() => {
     if (ready) hide();
   }, [ready]);
-  if (!ready) return null;
+  if (!fontsReady) return null;
   return (
     <Providers scheme={scheme}>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />

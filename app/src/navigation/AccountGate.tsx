@@ -17,6 +17,7 @@ export function AccountGate(): ReactNode {
   const status = useAccountStatus();
   const step = useOnboardingStep();
   const memberId = useMe()?.id;
+  if (status === 'loading') return null;
   if (status === 'signed_out') return <SignInScreen />;
   if (status === 'newcomer') return <OnboardingScreen step="workspace" />;
   if (step) return <OnboardingScreen step={step} />;

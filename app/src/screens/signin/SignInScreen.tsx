@@ -9,12 +9,18 @@ import { BrandMark } from '../../components/BrandMark';
 import { Banner, Button, ControlledField, EMAIL_INPUT, VERBATIM_INPUT, Wizard } from '../../components/ui';
 import { useSubmit } from '../../hooks/ui/useSubmit';
 import { t } from '../../locales';
+import { cleanServerUrl } from '../../realtime/account';
 import { account } from '../../stores/client';
 import { useServerUrl, useSignedOutReason } from '../../stores/selectors';
 import { CodeStep } from './CodeStep';
-import { serverAddressField } from './serverAddress';
 
-const schema = z.object({ server: serverAddressField, email: emailField });
+const schema = z.object({
+  server: z
+    .string()
+    .transform(cleanServerUrl)
+    .pipe(z.url(t('account.signIn.serverInvalid'))),
+  email: emailField,
+});
 // The web app came from its server.
 const ASKS_SERVER = Platform.OS !== 'web';
 
