@@ -5,7 +5,7 @@ import type { Credentials } from '../api/http';
 import { type Profile, signedOutAccount } from '../stores/slices/account';
 import type { Context } from './context';
 import type { Session } from './session';
-import { forgetSavedProfile, keepSettings, readSettings } from './settings';
+import { forgetProfile, keepSettings, readProfile, readSettings } from './settings';
 
 const TOKEN = 'token';
 /** A token that was signed out with no connection, and that the server has yet to end. */
@@ -33,7 +33,7 @@ export function cleanServerUrl(typed: string): string {
 export function createAccount(context: Context, session: Session): Account {
   const { store, call, http, auth, platform, faults } = context;
   const { secrets, cache } = platform.storage;
-  /** While a token is exchanged or ended on purpose, its refusal means nothing. */
+  /** While a token is exchanged on purpose, its refusal means nothing. */
   let exchanging = false;
 
   async function fetchProfile(): Promise<Profile> {
@@ -43,17 +43,30 @@ export function createAccount(context: Context, session: Session): Account {
 
   async function adopt(token: string): Promise<void> {
     auth.token = token;
-    // A launch that finds the new token must not find the old profile beside it.
-    await forgetSavedProfile(context);
     await secrets.write(TOKEN, token);
     await session.open(await fetchProfile());
   }
 
+  /** The old membership stops first, so that its outbox never goes out under the new token. */
+  async function changeTo(token: string): Promise<void> {
+    const old = auth.token;
+    auth.token = null;
+    session.close({ accountStatus: 'loading' });
+    try {
+      if (old) await forgetProfile(context, old);
+      await adopt(token);
+    } finally {
+      if (store.getState().accountStatus === 'loading') store.setState(signedOutAccount);
+    }
+  }
+
   async function leave(reason: 'expired' | 'removed' | null): Promise<void> {
     const { me } = store.getState();
+    const { token } = auth;
     auth.token = null;
     session.close({ ...signedOutAccount, signedOutReason: reason });
-    await secrets.write(TOKEN, null);
+    if ((await secrets.read(TOKEN)) === token) await secrets.write(TOKEN, null);
+    if (token) await forgetProfile(context, token);
     if (me && reason !== 'expired') await session.wipeUnsent(me.id);
     await cache.wipe().catch(faults.emit);
   }
@@ -73,7 +86,7 @@ export function createAccount(context: Context, session: Session): Account {
     const saved = await secrets.read(TOKEN);
     if (exchanging || auth.token !== refused) return;
     // Another browser tab has switched workspace or signed in afresh.
-    if (saved && saved !== refused) await adopt(saved);
+    if (saved && saved !== refused) await changeTo(saved);
     else await leave(code === 'member_removed' ? 'removed' : 'expired');
   }
   context.unauthorized.listen((code) => void onUnauthorized(code).catch(faults.emit));
@@ -102,7 +115,7 @@ export function createAccount(context: Context, session: Session): Account {
       return;
     }
     auth.token = token;
-    const { email = '', me = null, workspace = null } = settings;
+    const { email = '', me = null, workspace = null } = await readProfile(context, token);
     if (me && workspace) return session.open({ email, me, workspace });
     // A newcomer may have been invited since.
     await session.open(await fetchProfile());
@@ -150,11 +163,9 @@ export function createAccount(context: Context, session: Session): Account {
       exchanging = true;
       try {
         const { token } = await call(api.switchWorkspace, { body: { workspace_id } });
-        session.close({ accountStatus: 'loading' });
-        await adopt(token);
+        await changeTo(token);
       } finally {
         exchanging = false;
-        if (store.getState().accountStatus === 'loading') store.setState(signedOutAccount);
       }
     },
 

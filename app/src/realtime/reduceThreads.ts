@@ -47,10 +47,9 @@ function joinedRange(thread: Thread, { covers, jump }: ThreadPage): Range | null
   if (!held) return jump ? covers : null;
   const heldEnd = held.to ?? itemsInRange(thread).at(-1)?.data.position ?? '';
   if (covers.from > heldEnd || (covers.to !== null && covers.to < held.from)) return jump ? covers : held;
-  return {
-    from: covers.from < held.from ? covers.from : held.from,
-    to: covers.to === null || held.to === null ? null : covers.to > held.to ? covers.to : held.to,
-  };
+  const startsEarlier = covers.from < held.from;
+  const endsLater = covers.to === null || (held.to !== null && covers.to > held.to);
+  return { from: (startsEarlier ? covers : held).from, to: (endsLater ? covers : held).to };
 }
 
 export function putThreadPage(next: Revision, page: ThreadPage): void {

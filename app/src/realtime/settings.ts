@@ -1,26 +1,42 @@
-// Remembers the server's address, the profile and the preferences, so that a launch needs no network.
+// Remembers the server's address, the preferences and the profile, so that a launch needs no network.
+import type { Profile } from '../stores/slices/account';
 import type { AppState } from '../stores/state';
 import type { Context } from './context';
 
-const SCOPE = 'device';
-const KEYS = ['serverUrl', 'preferences', 'email', 'me', 'workspace'] as const;
+const DEVICE = 'device';
+const DEVICE_KEYS = ['serverUrl', 'preferences'] as const;
+const PROFILE_KEYS = ['email', 'me', 'workspace'] as const;
 
-export type Settings = Partial<Pick<AppState, (typeof KEYS)[number]>>;
+/** By the token's tail, since two browser tabs can hold tokens of different people. */
+const profileScope = (token: string) => `profile ${token.slice(-6)}`;
 
-export async function readSettings({ platform }: Context): Promise<Settings> {
-  const rows = await platform.storage.own.read(SCOPE);
+async function read({ platform }: Context, scope: string): Promise<object> {
+  const rows = await platform.storage.own.read(scope);
   return Object.fromEntries([...rows].map(([key, text]) => [key, JSON.parse(text)]));
 }
 
-export function keepSettings({ store, platform, faults }: Context): void {
-  store.subscribe((state, previous) => {
-    const changed = KEYS.filter((key) => state[key] !== previous[key]);
-    if (changed.length === 0) return;
-    const rows = new Map(changed.map((key) => [key, JSON.stringify(state[key])]));
-    platform.storage.own.write(SCOPE, rows).catch(faults.emit);
-  });
+export function readSettings(
+  context: Context,
+): Promise<Partial<Pick<AppState, (typeof DEVICE_KEYS)[number]>>> {
+  return read(context, DEVICE);
 }
 
-export function forgetSavedProfile({ platform }: Context): Promise<void> {
-  return platform.storage.own.write(SCOPE, new Map([['me', null]]));
+export function readProfile(context: Context, token: string): Promise<Partial<Profile>> {
+  return read(context, profileScope(token));
+}
+
+export function forgetProfile({ platform }: Context, token: string): Promise<void> {
+  return platform.storage.own.wipe(profileScope(token));
+}
+
+export function keepSettings({ store, auth, platform, faults }: Context): void {
+  function save(scope: string, keys: readonly (keyof AppState)[], state: AppState): void {
+    const rows = new Map(keys.map((key) => [key, JSON.stringify(state[key])]));
+    platform.storage.own.write(scope, rows).catch(faults.emit);
+  }
+  store.subscribe((state, previous) => {
+    const changed = (key: keyof AppState) => state[key] !== previous[key];
+    if (DEVICE_KEYS.some(changed)) save(DEVICE, DEVICE_KEYS.filter(changed), state);
+    if (auth.token && PROFILE_KEYS.some(changed)) save(profileScope(auth.token), PROFILE_KEYS, state);
+  });
 }

@@ -11,7 +11,7 @@ import { useRefetch } from './useRefetch';
 export interface ThreadState {
   /** Oldest first. */
   items: ThreadItem[];
-  /** False until there is a page to show, and with `position` one that holds it. */
+  /** False until there is a page to show, at `position` or else at the live end. */
   loaded: boolean;
   error: ApiError | undefined;
   hasOlder: boolean;
@@ -51,11 +51,13 @@ export function useThread(chatId: string, position?: string): ThreadState {
   const { range } = thread;
   const hasOlder = Boolean(range?.from);
   const hasNewer = Boolean(range?.to);
-  const holdsPosition = !position || (range && range.from <= position && position <= (range.to ?? position));
+  const holdsGoal = position
+    ? range && range.from <= position && position <= (range.to ?? position)
+    : !hasNewer;
 
   return {
     items,
-    loaded: range !== null && (Boolean(holdsPosition) || opening.settled),
+    loaded: range !== null && (Boolean(holdsGoal) || opening.settled),
     error: opening.error ?? older.error ?? newer.error,
     hasOlder,
     hasNewer,

@@ -4,6 +4,8 @@ export interface Preferences {
   theme: 'system' | 'light' | 'dark';
   haptics: boolean;
   incognito: boolean;
+  /** The permission state whose banner the member has closed. */
+  pushBannerClosed: PushPermission | null;
 }
 
 export type PushPermission = 'unknown' | 'undetermined' | 'granted' | 'denied' | 'unsupported';
@@ -15,7 +17,7 @@ export interface DeviceSlice {
 }
 
 export const defaultDevice: DeviceSlice = {
-  preferences: { theme: 'system', haptics: true, incognito: false },
+  preferences: { theme: 'system', haptics: true, incognito: false, pushBannerClosed: null },
   pushPermission: 'unknown',
   inFront: true,
 };

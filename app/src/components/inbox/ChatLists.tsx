@@ -1,0 +1,108 @@
+// The two lists that the Inbox shows: the chats under its filter, and what a search found.
+import type { FlashListRef } from '@shopify/flash-list';
+import type { FoundConversation, InboxFilter } from '@team-inbox/contract';
+import Search from 'lucide-react-native/icons/search';
+import { memo, type ReactElement, type ReactNode, useCallback, useEffect, useRef } from 'react';
+import { useChatList } from '../../hooks/data/useChatList';
+import { useFoundChats } from '../../hooks/inbox/useFoundChats';
+import { usePrefetchThreads } from '../../hooks/inbox/usePrefetchThreads';
+import { t } from '../../locales';
+import { useConnection } from '../../stores/selectors';
+import { filterKey } from '../../stores/slices/inbox';
+import { EmptyState, type ListSource, PagedList, Text } from '../ui';
+import { ChatRow } from './ChatRow';
+import { InboxEmpty } from './InboxEmpty';
+import type { RowHandlers } from './rowActions';
+import { closeSwipedRow } from './SwipeRow';
+
+interface RowsProps {
+  handlers: RowHandlers;
+  currentId: string | undefined;
+  selectedIds: readonly string[] | null;
+}
+
+interface ListProps extends RowsProps {
+  source: ListSource<FoundConversation>;
+  empty: ReactElement;
+  /** The list returns to its top when this changes. */
+  topic: string;
+  typed?: string;
+}
+
+const idOf = (chat: FoundConversation) => chat.id;
+
+function Rows({ source, empty, topic, typed, handlers, currentId, selectedIds }: ListProps): ReactNode {
+  const list = useRef<FlashListRef<FoundConversation>>(null);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [topic]);
+
+  const renderItem = useCallback(
+    ({ item }: { item: FoundConversation }) => (
+      <ChatRow
+        chat={item}
+        match={item.match}
+        typed={typed}
+        handlers={handlers}
+        current={item.id === currentId}
+        checked={selectedIds?.includes(item.id)}
+      />
+    ),
+    [typed, handlers, currentId, selectedIds],
+  );
+
+  return (
+    <PagedList
+      ref={list}
+      testID="chat-list"
+      source={source}
+      empty={empty}
+      keyExtractor={idOf}
+      renderItem={renderItem}
+      keyboardDismissMode="on-drag"
+      onScrollBeginDrag={closeSwipedRow}
+    />
+  );
+}
+
+export const FilteredChats = memo(function FilteredChats({
+  filter,
+  ...rows
+}: RowsProps & { filter: InboxFilter }): ReactNode {
+  const { chats, loaded, error, hasMore, loadMore, refetch } = useChatList(filter);
+  const offline = useConnection() === 'offline';
+  usePrefetchThreads(chats);
+  const source = {
+    items: chats,
+    loading: (!loaded || hasMore) && !offline,
+    // The Offline banner has said it already.
+    error: offline ? undefined : error,
+    hasMore,
+    loadMore,
+    refetch,
+  };
+  return (
+    <Rows
+      {...rows}
+      source={source}
+      topic={filterKey(filter)}
+      empty={<InboxEmpty loaded={loaded && !hasMore} />}
+    />
+  );
+});
+
+export function FoundChats({ typed, ...rows }: RowsProps & { typed: string }): ReactNode {
+  const source = useFoundChats(typed);
+  const offline = useConnection() === 'offline';
+  const empty = (
+    <EmptyState icon={Search} title={t('inbox.empty.search')} message={t('inbox.empty.searchMessage')} />
+  );
+  return (
+    <>
+      {offline && (
+        <Text variant="small" color="muted" style={{ paddingHorizontal: 16, paddingBottom: 8 }}>
+          {t('inbox.searchOffline')}
+        </Text>
+      )}
+      <Rows {...rows} source={source} topic={typed} typed={typed} empty={empty} />
+    </>
+  );
+}

@@ -1,0 +1,108 @@
+// One chat in the list: pressed to open, swiped or held for its actions.
+import type { Conversation, FoundConversation } from '@team-inbox/contract';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { usePointerMenu } from '../../hooks/inbox/usePointerMenu';
+import { useRowFacts } from '../../hooks/inbox/useRowFacts';
+import { t } from '../../locales';
+import { haptic } from '../../services/haptics';
+import { useChat } from '../../stores/selectors';
+import { RADIUS, usePalette } from '../../theme';
+import { IconButton, Tappable } from '../ui';
+import { ChatRowBody } from './ChatRowBody';
+import { type RowHandlers, rowActions } from './rowActions';
+import { SwipeRow } from './SwipeRow';
+
+const HOLD_MS = 400;
+
+interface ChatRowProps {
+  chat: Conversation;
+  handlers: RowHandlers;
+  /** Open beside the list. */
+  current: boolean;
+  /** Undefined when chats are not being selected. */
+  checked?: boolean;
+  /** The message that a search for `typed` matched. */
+  match?: FoundConversation['match'];
+  typed?: string;
+}
+
+export const ChatRow = memo(function ChatRow(props: ChatRowProps): ReactNode {
+  const { handlers, current, checked, match, typed = '' } = props;
+  // A search result is a snapshot, and the store has the chat as it is now.
+  const chat = useChat(props.chat.id) ?? props.chat;
+  const palette = usePalette();
+  const facts = useRowFacts(chat);
+  const selecting = checked !== undefined;
+  const actions = rowActions(chat, handlers);
+  const showMenu = () => handlers.showMenu(chat.id);
+  const pointer = usePointerMenu(showMenu);
+  const marked = checked ?? current;
+
+  function press(): void {
+    if (selecting) handlers.select(chat.id);
+    else handlers.open(chat.id, match?.position);
+  }
+
+  function hold(): void {
+    haptic('medium');
+    showMenu();
+  }
+
+  return (
+    <View
+      {...pointer.props}
+      style={[styles.card, { borderColor: marked ? palette.accent : palette.divider }]}
+    >
+      <SwipeRow id={chat.id} enabled={!selecting} actions={actions.filter(({ swipe }) => swipe)}>
+        {(swiped) => (
+          <View style={{ backgroundColor: palette.card }}>
+            <Tappable
+              testID="chat-row"
+              role={selecting ? 'checkbox' : 'button'}
+              aria-checked={checked}
+              aria-label={match ? `${facts.spoken}, ${match.body}` : facts.spoken}
+              accessibilityActions={actions.map(({ name, label }) => ({ name, label }))}
+              onAccessibilityAction={({ nativeEvent }) =>
+                actions.find(({ name }) => name === nativeEvent.actionName)?.onPress()
+              }
+              delayLongPress={HOLD_MS}
+              onPress={swiped ? undefined : press}
+              onLongPress={swiped || selecting ? undefined : hold}
+              style={[styles.row, marked && { backgroundColor: palette.accentTint }]}
+            >
+              <ChatRowBody
+                chat={chat}
+                facts={facts}
+                checked={checked}
+                hit={match && { body: match.body, typed }}
+              />
+            </Tappable>
+            {pointer.showButton && !selecting && !swiped && (
+              <View style={[styles.more, { backgroundColor: palette.card, borderColor: palette.divider }]}>
+                <IconButton
+                  icon={Ellipsis}
+                  label={t('inbox.row.more', { name: chat.contact.name })}
+                  onPress={showMenu}
+                />
+              </View>
+            )}
+          </View>
+        )}
+      </SwipeRow>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: {
+    marginHorizontal: 16,
+    marginVertical: 2,
+    overflow: 'hidden',
+    borderRadius: RADIUS.medium,
+    borderWidth: 1,
+  },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingHorizontal: 12, paddingVertical: 9 },
+  more: { position: 'absolute', top: 4, right: 4, borderWidth: 1, borderRadius: RADIUS.medium },
+});

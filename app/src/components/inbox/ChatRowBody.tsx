@@ -1,0 +1,167 @@
+// What a row shows: who, the last message, and a line of marks ending in the assignee.
+import type { Conversation } from '@team-inbox/contract';
+import Archive from 'lucide-react-native/icons/archive';
+import Bot from 'lucide-react-native/icons/bot';
+import Check from 'lucide-react-native/icons/check';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { firstName, type RowFacts } from '../../hooks/inbox/useRowFacts';
+import { t } from '../../locales';
+import { TONES, usePalette } from '../../theme';
+import { Avatar, Badge, CHANNEL_KINDS, CountBadge, Icon, Text } from '../ui';
+import { hitSnippet } from './hitSnippet';
+
+const AVATAR = 44;
+const TAGS_SHOWN = 2;
+
+export interface SearchHit {
+  body: string;
+  typed: string;
+}
+
+interface ChatRowBodyProps {
+  chat: Conversation;
+  facts: RowFacts;
+  hit?: SearchHit;
+  /** Undefined when chats are not being selected. */
+  checked?: boolean;
+}
+
+function Tick({ checked }: { checked: boolean }): ReactNode {
+  const { accent, inputBorder } = usePalette();
+  const colours = checked ? { borderColor: accent, backgroundColor: accent } : { borderColor: inputBorder };
+  return (
+    <View style={styles.tickBox}>
+      <View style={[styles.tick, colours]}>
+        {checked && <Icon icon={Check} size={16} color="onAccent" />}
+      </View>
+    </View>
+  );
+}
+
+function Hit({ body, typed }: SearchHit): ReactNode {
+  const [before, word, after] = hitSnippet(body, typed);
+  return (
+    <Text variant="label" weight={400} color="muted" numberOfLines={1} grow style={styles.start}>
+      {before}
+      <Text variant="label" weight={700}>
+        {word}
+      </Text>
+      {after}
+    </Text>
+  );
+}
+
+function Marks({ chat, facts }: Pick<ChatRowBodyProps, 'chat' | 'facts'>): ReactNode {
+  const { wait, isNewToMe, isMine, assignee, channelLabel } = facts;
+  const { tags } = chat.contact;
+  const shownTags = tags.slice(0, isNewToMe || channelLabel ? 1 : TAGS_SHOWN);
+  return (
+    <View style={styles.line}>
+      <View style={styles.marks}>
+        {isNewToMe && <Badge tone="accent" label={t('inbox.row.newToYou')} />}
+        {chat.status === 'archived' && <Badge icon={Archive} label={t('inbox.filter.archived')} />}
+        {chat.bot_flow_id !== null && <Badge icon={Bot} label={t('inbox.row.bot')} />}
+        {wait && (
+          <View style={styles.wait}>
+            <Icon icon={Hourglass} size={12} color={TONES[wait.tone].ink} />
+            <Text variant="caption" weight={600} color={TONES[wait.tone].ink}>
+              {wait.duration}
+            </Text>
+          </View>
+        )}
+        {shownTags.map((tag) => (
+          <Badge key={tag} label={tag} />
+        ))}
+        {tags.length > shownTags.length && (
+          <Text variant="caption" color="muted">{`+${tags.length - shownTags.length}`}</Text>
+        )}
+        {channelLabel && (
+          <Text variant="caption" color="muted" numberOfLines={1} style={styles.shrinks}>
+            {channelLabel}
+          </Text>
+        )}
+      </View>
+      {assignee && (
+        <>
+          <Text variant="caption" color="muted" numberOfLines={1} style={styles.assignee}>
+            {isMine ? t('inbox.row.you') : firstName(assignee)}
+          </Text>
+          <Avatar id={assignee.id} name={assignee.display_name} size={20} />
+        </>
+      )}
+    </View>
+  );
+}
+
+export function ChatRowBody({ chat, facts, hit, checked }: ChatRowBodyProps): ReactNode {
+  const { line, channel, time } = facts;
+  const unread = chat.unread_count > 0;
+  const corner = channel && <Icon icon={CHANNEL_KINDS[channel.kind].icon} size={14} />;
+  return (
+    <>
+      {checked === undefined ? (
+        <Avatar id={chat.contact_id} name={chat.contact.name} size={AVATAR} corner={corner} />
+      ) : (
+        <Tick checked={checked} />
+      )}
+      <View style={styles.lines}>
+        <View style={styles.line}>
+          {chat.is_group && <Icon icon={Users} size={14} color="muted" />}
+          <Text weight={unread ? 700 : 500} numberOfLines={1} grow style={styles.start}>
+            {chat.contact.name}
+          </Text>
+          <Text variant="caption" weight={unread ? 600 : 400} color={unread ? 'accent' : 'muted'}>
+            {time}
+          </Text>
+        </View>
+        <View style={styles.line}>
+          {!hit && line.mark && <Icon {...line.mark} size={15} />}
+          {hit ? (
+            <Hit {...hit} />
+          ) : (
+            <Text
+              variant="label"
+              weight={400}
+              color={unread ? 'text' : 'muted'}
+              numberOfLines={1}
+              grow
+              style={styles.start}
+            >
+              {line.lead && (
+                <Text variant="label" weight={400} color={line.lead.color}>
+                  {line.lead.text}
+                </Text>
+              )}
+              {line.text}
+            </Text>
+          )}
+          <CountBadge count={chat.unread_count} />
+        </View>
+        <Marks chat={chat} facts={facts} />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  lines: { flex: 1, gap: 2 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: 6, minHeight: 20 },
+  marks: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 6, overflow: 'hidden' },
+  wait: { flexDirection: 'row', alignItems: 'center', gap: 3 },
+  // Right-to-left text keeps its own direction, but lines up with the other rows.
+  start: { textAlign: 'left' },
+  shrinks: { flexShrink: 4 },
+  assignee: { maxWidth: 64 },
+  tickBox: { width: AVATAR, height: AVATAR, alignItems: 'center', justifyContent: 'center' },
+  tick: {
+    width: 26,
+    height: 26,
+    borderRadius: 13,
+    borderWidth: 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

@@ -1,0 +1,48 @@
+// The tabs with their counts, the filters in force, and "Take next".
+import Hand from 'lucide-react-native/icons/hand';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import { memo, type ReactNode } from 'react';
+import { changeFilter, useActiveFilters, useInboxFilter } from '../../hooks/inbox/useInboxFilter';
+import { t } from '../../locales';
+import { useCounts } from '../../stores/selectors';
+import { useTakeNext } from '../assignment/useTakeNext';
+import { Button, Chip, ChipRow, Segmented, XStack, YStack } from '../ui';
+
+const ALL = 'all';
+
+export const InboxFilters = memo(function InboxFilters(): ReactNode {
+  const filter = useInboxFilter();
+  const active = useActiveFilters();
+  const counts = useCounts(filter);
+  const { takeNext, taking } = useTakeNext();
+  return (
+    <YStack paddingHorizontal={16}>
+      <Segmented
+        label={t('inbox.tabs.label')}
+        value={filter.assignee ?? ALL}
+        onChange={(tab) => changeFilter({ assignee: tab === ALL ? undefined : tab })}
+        options={[
+          { value: 'me', label: t('inbox.tabs.mine'), count: counts?.mine },
+          { value: 'unassigned', label: t('inbox.tabs.unassigned'), count: counts?.unassigned },
+          { value: ALL, label: t('inbox.tabs.all'), count: counts?.all },
+        ]}
+      />
+      <XStack alignItems="flex-start" marginRight={-8} paddingTop={2}>
+        <YStack flex={1}>
+          <ChipRow>
+            <Chip
+              label={t('inbox.filter.needsReply')}
+              icon={Hourglass}
+              selected={filter.needs_reply === true}
+              onPress={() => changeFilter({ needs_reply: filter.needs_reply ? undefined : true })}
+            />
+            {active.map(({ label, off }) => (
+              <Chip key={JSON.stringify(off) + label} label={label} onRemove={() => changeFilter(off)} />
+            ))}
+          </ChipRow>
+        </YStack>
+        <Button kind="plain" icon={Hand} label={t('inbox.takeNext')} loading={taking} onPress={takeNext} />
+      </XStack>
+    </YStack>
+  );
+});

@@ -1,0 +1,50 @@
+// The bars above and below the list while chats are being selected.
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { Selection } from '../../hooks/inbox/useSelection';
+import { t } from '../../locales';
+import { Button, Header, IconButton, YStack } from '../ui';
+
+export function SelectionHeader({
+  selection,
+  offerAll,
+}: {
+  selection: Selection;
+  offerAll: boolean;
+}): ReactNode {
+  return (
+    <Header
+      leading="none"
+      title={t('inbox.selection.count', { count: selection.ids?.length ?? 0 })}
+      actions={
+        <>
+          {offerAll && <Button kind="plain" label={t('inbox.selection.all')} onPress={selection.selectAll} />}
+          <IconButton icon={X} label={t('inbox.selection.cancel')} onPress={selection.stop} />
+        </>
+      }
+    />
+  );
+}
+
+export function SelectionFooter({ count, onAssign }: { count: number; onAssign(): void }): ReactNode {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <YStack
+      padding={16}
+      paddingTop={12}
+      paddingBottom={Math.max(16, bottom)}
+      borderTopWidth={1}
+      borderColor="divider"
+    >
+      <Button
+        large
+        icon={UserPlus}
+        label={t('inbox.selection.assign', { count })}
+        disabled={count === 0}
+        onPress={onAssign}
+      />
+    </YStack>
+  );
+}

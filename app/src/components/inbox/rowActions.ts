@@ -1,0 +1,63 @@
+// What can be done to a chat from the list. The swipe, the menu and a screen reader all draw on this.
+import type { Conversation } from '@team-inbox/contract';
+import Archive from 'lucide-react-native/icons/archive';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Hand from 'lucide-react-native/icons/hand';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import Mail from 'lucide-react-native/icons/mail';
+import MailOpen from 'lucide-react-native/icons/mail-open';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import { archiveWithUndo, unarchive } from '../../hooks/inbox/chatCommands';
+import { t } from '../../locales';
+import { toast } from '../../services/toast';
+import { attention, chats } from '../../stores/client';
+import type { Glyph } from '../ui';
+
+/** The screen's part in a row's actions. */
+export interface RowHandlers {
+  open(chatId: string, position?: string): void;
+  take(chatId: string): void;
+  assign(chatId: string): void;
+  select(chatId: string): void;
+  showMenu(chatId: string): void;
+}
+
+export interface RowAction {
+  name: string;
+  label: string;
+  icon: Glyph;
+  swipe?: boolean;
+  onPress(): void;
+}
+
+const ACTIONS = {
+  take: { icon: Hand, swipe: true },
+  assign: { icon: UserPlus, swipe: true },
+  noReplyNeeded: { icon: CircleCheck },
+  markRead: { icon: MailOpen },
+  markUnread: { icon: Mail },
+  archive: { icon: Archive, swipe: true },
+  unarchive: { icon: ArchiveRestore, swipe: true },
+  select: { icon: ListChecks },
+};
+
+export function rowActions(chat: Conversation, handlers: RowHandlers): RowAction[] {
+  const action = (name: keyof typeof ACTIONS, run: (chatId: string) => unknown): RowAction => ({
+    ...ACTIONS[name],
+    name,
+    label: t(`inbox.action.${name}`),
+    onPress: () => void run(chat.id),
+  });
+  return [
+    chat.assignee_id === null && action('take', handlers.take),
+    action('assign', handlers.assign),
+    chat.waiting_since !== null &&
+      action('noReplyNeeded', (id) => chats.noReplyNeeded(id).catch(toast.failure)),
+    chat.unread_count > 0
+      ? action('markRead', attention.markRead)
+      : action('markUnread', (id) => chats.markUnread(id).catch(toast.failure)),
+    chat.status === 'open' ? action('archive', archiveWithUndo) : action('unarchive', unarchive),
+    action('select', handlers.select),
+  ].filter((offered) => offered !== false);
+}

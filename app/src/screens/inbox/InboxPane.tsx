@@ -1,0 +1,124 @@
+// The list side of the Inbox: its bars, search, rows and their sheets.
+import { LIMITS } from '@team-inbox/contract';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import ListFilter from 'lucide-react-native/icons/list-filter';
+import { type ReactNode, useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
+import { AssignSheet } from '../../components/assignment/AssignSheet';
+import { FilteredChats, FoundChats } from '../../components/inbox/ChatLists';
+import { FilterSheet } from '../../components/inbox/FilterSheet';
+import { InboxBanners } from '../../components/inbox/InboxBanners';
+import { NoChannel } from '../../components/inbox/InboxEmpty';
+import { InboxFilters } from '../../components/inbox/InboxFilters';
+import { InboxHeader } from '../../components/inbox/InboxHeader';
+import { type RowHandlers, rowActions } from '../../components/inbox/rowActions';
+import { SelectionFooter, SelectionHeader } from '../../components/inbox/SelectionBars';
+import { closeSwipedRow } from '../../components/inbox/SwipeRow';
+import { ActionSheet, IconButton, SearchField, XStack, YStack } from '../../components/ui';
+import { takeChat } from '../../hooks/inbox/chatCommands';
+import { useActiveFilters, useInboxFilter } from '../../hooks/inbox/useInboxFilter';
+import { useSelection } from '../../hooks/inbox/useSelection';
+import { t } from '../../locales';
+import { openChat } from '../../navigation/navigate';
+import { useChat, useSelector } from '../../stores/selectors';
+
+type OpenSheet =
+  { type: 'filter' } | { type: 'menu'; chatId: string } | { type: 'assign'; chatIds: readonly string[] };
+
+function RowMenu(props: { chatId: string; handlers: RowHandlers; onClose(): void }): ReactNode {
+  const chat = useChat(props.chatId);
+  if (!chat) return null;
+  const actions = rowActions(chat, props.handlers).map(({ label, icon, onPress }) => ({
+    label,
+    icon,
+    onPress,
+  }));
+  return <ActionSheet title={chat.contact.name} actions={actions} onClose={props.onClose} />;
+}
+
+export function InboxPane({ currentId }: { currentId: string | undefined }): ReactNode {
+  const filter = useInboxFilter();
+  const filterCount = useActiveFilters().length;
+  const hasNoChannel = useSelector((state) => state.directoryLoaded && state.channels.size === 0);
+  const selection = useSelection(filter);
+  const [search, setSearch] = useState('');
+  const [sheet, setSheet] = useState<OpenSheet | null>(null);
+  const closeSheet = () => setSheet(null);
+  const typed = search.trim();
+  const { ids } = selection;
+
+  const toggle = useRef(selection.toggle);
+  useLayoutEffect(() => {
+    toggle.current = selection.toggle;
+  });
+  const handlers = useMemo<RowHandlers>(
+    () => ({
+      open(chatId, position) {
+        closeSwipedRow();
+        Keyboard.dismiss();
+        openChat(chatId, position);
+      },
+      take: takeChat,
+      assign: (chatId) => setSheet({ type: 'assign', chatIds: [chatId] }),
+      select: (chatId) => toggle.current(chatId),
+      showMenu: (chatId) => setSheet({ type: 'menu', chatId }),
+    }),
+    [],
+  );
+  const rows = { handlers, currentId, selectedIds: ids };
+
+  return (
+    <YStack flex={1} backgroundColor="page">
+      {ids ? <SelectionHeader selection={selection} offerAll={!typed} /> : <InboxHeader />}
+      <InboxBanners />
+      {hasNoChannel ? (
+        <NoChannel />
+      ) : (
+        <YStack flex={1}>
+          <XStack paddingLeft={16} paddingRight={typed ? 16 : 4} paddingVertical={8} gap={4}>
+            <YStack flex={1}>
+              <SearchField
+                label={t('inbox.search')}
+                value={search}
+                onChangeText={setSearch}
+                maxLength={LIMITS.searchChars}
+              />
+            </YStack>
+            {!typed && (
+              <>
+                <IconButton
+                  icon={ListFilter}
+                  label={t('inbox.filter.open')}
+                  count={filterCount}
+                  onPress={() => setSheet({ type: 'filter' })}
+                />
+                <IconButton
+                  icon={ListChecks}
+                  label={t('inbox.selection.start')}
+                  color={ids ? 'accent' : 'text'}
+                  onPress={ids ? selection.stop : selection.start}
+                />
+              </>
+            )}
+          </XStack>
+          {!typed && <InboxFilters />}
+          {typed ? <FoundChats {...rows} typed={typed} /> : <FilteredChats {...rows} filter={filter} />}
+        </YStack>
+      )}
+      {ids && (
+        <SelectionFooter count={ids.length} onAssign={() => setSheet({ type: 'assign', chatIds: ids })} />
+      )}
+
+      {sheet?.type === 'filter' && <FilterSheet onClose={closeSheet} />}
+      {sheet?.type === 'menu' && <RowMenu chatId={sheet.chatId} handlers={handlers} onClose={closeSheet} />}
+      {sheet?.type === 'assign' && (
+        <AssignSheet
+          open
+          conversationIds={[...sheet.chatIds]}
+          onClose={closeSheet}
+          onAssigned={selection.stop}
+        />
+      )}
+    </YStack>
+  );
+}

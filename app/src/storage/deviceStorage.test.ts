@@ -1,0 +1,79 @@
+// A phone's storage against stand-ins for its native modules. The SQL itself runs in the browser tests.
+import { deviceStorage } from './deviceStorage';
+
+const mockFiles = new Set(['file:///picker/photo.jpg']);
+const mockKeychain = new Map();
+const mockStatements = [];
+
+jest.mock('expo-file-system', () => ({
+  Paths: { document: 'file:///documents' },
+  Directory: class {
+    create() {}
+  },
+  File: class {
+    constructor(...parts) {
+      this.uri = parts.join('/');
+    }
+    get exists() {
+      return mockFiles.has(this.uri);
+    }
+    async copy(to) {
+      if (!this.exists) throw new Error('No such file');
+      mockFiles.add(to.uri);
+    }
+    delete() {
+      mockFiles.delete(this.uri);
+    }
+  },
+}));
+jest.mock('expo-secure-store', () => ({
+  getItemAsync: async (key) => mockKeychain.get(key) ?? null,
+  setItemAsync: async (key, value) => mockKeychain.set(key, value),
+  deleteItemAsync: async (key) => mockKeychain.delete(key),
+}));
+jest.mock('expo-sqlite', () => ({
+  openDatabaseAsync: async () => ({
+    async execAsync() {},
+    async runAsync(sql, values) {
+      if (values.includes('too much')) throw new Error('database or disk is full');
+      mockStatements.push(sql.split(' ')[0]);
+    },
+    async withTransactionAsync(work) {
+      mockStatements.push('BEGIN');
+      await work();
+      mockStatements.push('COMMIT');
+    },
+  }),
+}));
+
+test("a queued file outlives the picker's copy, is uploaded from disk and is then removed", async () => {
+  const { files } = deviceStorage;
+  const photo = { uri: 'file:///picker/photo.jpg', name: 'photo.jpg', mime_type: 'image/jpeg', size: 9 };
+  const form = { append: jest.fn() };
+  await files.keep('one', photo);
+  mockFiles.delete(photo.uri);
+
+  expect(await files.attach('one', photo, form)).toBe(true);
+  const part = { uri: 'file:///documents/outbox/one', name: 'photo.jpg', type: 'image/jpeg' };
+  expect(form.append).toHaveBeenCalledWith('file', part);
+  await files.remove('one');
+  expect(await files.attach('one', photo, form)).toBe(false);
+});
+
+test('the token lives in the keychain', async () => {
+  await deviceStorage.secrets.write('token', 'secret');
+  expect([...mockKeychain]).toEqual([['token', 'secret']]);
+  await deviceStorage.secrets.write('token', null);
+  expect(await deviceStorage.secrets.read('token')).toBeNull();
+});
+
+test('writes take turns, each as one transaction, and a failed one throws without blocking the next', async () => {
+  const write = (rows) => deviceStorage.own.write('scope', new Map(Object.entries(rows)));
+  const results = await Promise.allSettled([
+    write({ a: '1', b: null }),
+    write({ c: 'too much' }),
+    write({ d: '4' }),
+  ]);
+  expect(results.map(({ status }) => status)).toEqual(['fulfilled', 'rejected', 'fulfilled']);
+  expect(mockStatements.join(' ')).toBe('BEGIN DELETE INSERT COMMIT BEGIN BEGIN INSERT COMMIT');
+});
