@@ -12,8 +12,6 @@ const SETTINGS = {
   wal_sync_method: 'fsync',
   timezone: 'UTC',
   jit: 'off',
-  // PostgreSQL sees only part of the stack that WebAssembly uses, so it has to give up early.
-  max_stack_depth: '512kB',
   // A smaller sample keeps ANALYZE, which stalls every request, short.
   default_statistics_target: '20',
 };
