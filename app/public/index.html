@@ -12,13 +12,14 @@
       #root { display: flex; }
       * { scrollbar-width: thin; }
       :focus-visible { outline: 2px solid #10a37f; outline-offset: -2px; }
+      [tabindex="-1"]:focus-visible { outline: none; }
       /* Fields draw their own focus border. */
       input:not([type="checkbox"]):focus-visible, textarea:focus-visible { outline: none; }
       /*
        * The stack hides a covered screen with display: none. A list in it then measures nothing and mounts
        * every row, which freezes the page, and it loses its scroll position. Keep the layout instead.
        */
-      #root [aria-hidden="true"]:has([data-keeps-layout]) {
+      #root [aria-hidden="true"][style*="display: none"]:has([data-keeps-layout]) {
         /* biome-ignore lint/complexity/noImportantStyles: it overrides the stack's inline style */
         display: flex !important;
         visibility: hidden;

@@ -3,8 +3,9 @@ import { createDrawerNavigator } from '@react-navigation/drawer';
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type ComponentType, type ReactElement, type ReactNode, Suspense, useEffect, useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+import { SafeAreaView } from 'react-native-safe-area-context';
 import { DrawerPanel } from '../components/drawer/DrawerPanel';
 import { ErrorBoundary } from '../components/ErrorBoundary';
 import { Header, Screen, Skeleton } from '../components/ui';
@@ -26,7 +27,7 @@ const KEEPS_LAYOUT = { dataSet: { keepsLayout: true } };
 function frameScreen({ route, children }: { route: { name: RouteName }; children: ReactNode }): ReactElement {
   const title = t(`common.screens.${route.name}`);
   return (
-    <View {...KEEPS_LAYOUT} role="main" style={{ flex: 1 }}>
+    <SafeAreaView {...KEEPS_LAYOUT} role="main" edges={['left', 'right']} style={{ flex: 1 }}>
       <ErrorBoundary header={<Header title={title} />}>
         <Suspense
           fallback={
@@ -38,7 +39,7 @@ function frameScreen({ route, children }: { route: { name: RouteName }; children
           {children}
         </Suspense>
       </ErrorBoundary>
-    </View>
+    </SafeAreaView>
   );
 }
 

@@ -1,19 +1,19 @@
 // A screen's top bar: menu or back, the title with its status dot, and actions.
 import { NavigationRouteContext } from '@react-navigation/native';
-import { BlurView } from 'expo-blur';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Menu from 'lucide-react-native/icons/menu';
 import { type ReactNode, use } from 'react';
-import { Platform, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '../../locales';
 import { goBack, openDrawer } from '../../navigation/navigate';
 import { ROUTES, type RouteName } from '../../navigation/routes';
-import { type Tone, useIsWide, useScheme } from '../../theme';
+import { type Tone, useIsWide } from '../../theme';
 import { StatusDot } from './Badge';
 import { IconButton } from './Button';
 import { XStack, YStack } from './Stack';
 import { Text } from './Text';
+
+export const HEADER_HEIGHT = 52;
 
 export interface HeaderProps {
   /** Text, or a control of the screen's own such as a switcher. */
@@ -35,15 +35,13 @@ export function Header({
   actions,
 }: HeaderProps): ReactNode {
   const { top } = useSafeAreaInsets();
-  const scheme = useScheme();
   const drawerIsPermanent = useIsWide();
   const route = use(NavigationRouteContext);
   const wanted = leading ?? (route && ROUTES[route.name as RouteName]?.parent ? 'back' : 'menu');
   const button = wanted === 'menu' && drawerIsPermanent ? 'none' : wanted;
   return (
-    <YStack paddingTop={top} borderBottomWidth={1} borderColor="divider" position="relative">
-      {Platform.OS === 'ios' && <BlurView intensity={80} tint={scheme} style={StyleSheet.absoluteFill} />}
-      <XStack minHeight={52} gap={4} paddingLeft={button === 'none' ? 16 : 4} paddingRight={4}>
+    <YStack paddingTop={top} borderBottomWidth={1} borderColor="divider">
+      <XStack minHeight={HEADER_HEIGHT} gap={4} paddingLeft={button === 'none' ? 16 : 4} paddingRight={4}>
         {button === 'menu' && <IconButton icon={Menu} label={t('common.menu')} onPress={openDrawer} />}
         {button === 'back' && <IconButton icon={ChevronLeft} label={t('common.back')} onPress={onBack} />}
         <YStack flex={1}>

@@ -1,9 +1,10 @@
-// A page under its header, in a column of readable width.
-import type { ReactNode } from 'react';
-import { View, type ViewStyle } from 'react-native';
+// A page under its header, in a column of readable width. On iOS it scrolls beneath a frosted header.
+import { BlurView } from 'expo-blur';
+import { type ReactNode, useState } from 'react';
+import { Platform, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { usePalette, WIDTH } from '../../theme';
-import { Header, type HeaderProps } from './Header';
+import { usePalette, useScheme, WIDTH } from '../../theme';
+import { HEADER_HEIGHT, Header, type HeaderProps } from './Header';
 import { KeyboardAvoidingView, KeyboardAwareScrollView } from './keyboard';
 
 interface ScreenProps extends HeaderProps {
@@ -18,27 +19,53 @@ interface ScreenProps extends HeaderProps {
 }
 
 export function Screen({ scroll, fullWidth, banner, footer, children, ...header }: ScreenProps): ReactNode {
-  const { bottom } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
+  const palette = usePalette();
+  const scheme = useScheme();
+  const [barHeight, setBarHeight] = useState(top + HEADER_HEIGHT);
+  const frosted = scroll && Platform.OS === 'ios';
   const column: ViewStyle = {
     width: '100%',
     maxWidth: fullWidth ? undefined : WIDTH.content,
     alignSelf: 'center',
   };
+  const bar = (
+    <>
+      <Header {...header} />
+      {banner}
+    </>
+  );
   return (
     <KeyboardAvoidingView
       behavior="padding"
       enabled={Boolean(footer)}
-      style={{ flex: 1, backgroundColor: usePalette().page }}
+      style={{ flex: 1, backgroundColor: palette.page }}
     >
-      <Header {...header} />
-      {banner}
+      {frosted ? (
+        <BlurView
+          intensity={80}
+          tint={scheme}
+          onLayout={(event) => setBarHeight(event.nativeEvent.layout.height)}
+          style={{ position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1 }}
+        >
+          {bar}
+        </BlurView>
+      ) : (
+        bar
+      )}
       {scroll ? (
         <KeyboardAwareScrollView
           bottomOffset={48}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[
             column,
-            { flexGrow: 1, gap: 16, padding: 16, paddingBottom: footer ? 16 : 24 + bottom },
+            {
+              flexGrow: 1,
+              gap: 16,
+              padding: 16,
+              paddingTop: 16 + (frosted ? barHeight : 0),
+              paddingBottom: footer ? 16 : 24 + bottom,
+            },
           ]}
         >
           {children}

@@ -72,18 +72,12 @@ function Panel({ onClose, title, header, footer, body = 'form', children }: Shee
         backgroundColor: palette.scrim,
       }}
     >
-      <Pressable
-        aria-hidden
-        tabIndex={-1}
-        testID="sheet-scrim"
-        onPress={onClose}
-        style={StyleSheet.absoluteFill}
-      />
       <Animated.View
         style={[
           {
             width: '100%',
             flexShrink: 1,
+            zIndex: 1,
             overflow: 'hidden',
             backgroundColor: palette.sheet,
             boxShadow: FLOATING_SHADOW,
@@ -127,6 +121,14 @@ function Panel({ onClose, title, header, footer, body = 'form', children }: Shee
           </YStack>
         )}
       </Animated.View>
+      {/* Last, so that a browser gives the first focus to the sheet's own controls. */}
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        testID="sheet-scrim"
+        onPress={onClose}
+        style={StyleSheet.absoluteFill}
+      />
     </KeyboardAvoidingView>
   );
 }

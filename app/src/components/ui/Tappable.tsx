@@ -1,6 +1,13 @@
 // The base of every control: a button that shows hover, press and disabled.
 import type { ReactNode } from 'react';
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  type GestureResponderEvent,
+  Platform,
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { usePalette } from '../../theme';
 
 export interface TappableProps extends Omit<PressableProps, 'style' | 'children'> {
@@ -8,6 +15,18 @@ export interface TappableProps extends Omit<PressableProps, 'style' | 'children'
   feedback?: 'fill' | 'dim';
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
+}
+
+/** In a browser, Pressable leaves Enter on a link, and Space on anything but a button, to us. */
+function missingKey({ role = 'button', onPress }: TappableProps): object | null {
+  if (Platform.OS !== 'web' || role === 'button') return null;
+  return {
+    onKeyDown(event: GestureResponderEvent & { key: string }) {
+      if (event.key !== (role === 'link' ? 'Enter' : ' ')) return;
+      event.preventDefault();
+      onPress?.(event);
+    },
+  };
 }
 
 export function Tappable({ feedback = 'fill', style, disabled, ...rest }: TappableProps): ReactNode {
@@ -18,5 +37,13 @@ export function Tappable({ feedback = 'fill', style, disabled, ...rest }: Tappab
     if (feedback === 'dim') return { opacity: pressed ? 0.7 : 0.92 };
     return { backgroundColor: pressed ? palette.pressed : palette.hovered };
   };
-  return <Pressable role="button" disabled={disabled} {...rest} style={(state) => [style, shade(state)]} />;
+  return (
+    <Pressable
+      role="button"
+      disabled={disabled}
+      {...(!disabled && missingKey(rest))}
+      {...rest}
+      style={(state) => [style, shade(state)]}
+    />
+  );
 }

@@ -28,7 +28,8 @@ export function Text({
       maxFontSizeMultiplier={2}
       {...rest}
       style={[
-        { fontSize, lineHeight, color: palette[color], ...fontOf(weight ?? usualWeight) },
+        // Without minWidth, a browser lets one long word push its row wider.
+        { minWidth: 0, fontSize, lineHeight, color: palette[color], ...fontOf(weight ?? usualWeight) },
         center && { textAlign: 'center' },
         grow && { flex: 1 },
         style,

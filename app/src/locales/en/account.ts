@@ -38,7 +38,7 @@ export const account = {
     channelHint: 'Copy these from your app in Meta’s developer dashboard. We check them with a test call.',
     later: 'Later',
     connectedTitle: 'Channel connected',
-    connectedHint: 'One more thing lets customers’ messages reach you.',
+    connectedHint: 'Now tell Meta where to deliver messages.',
     inviteTitle: 'Invite your team',
     inviteHint: 'Each person gets a mail and signs in with a code.',
     role: 'Role',
