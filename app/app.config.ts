@@ -18,7 +18,7 @@ const config: ExpoConfig = {
     googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     // The cache holds customers' messages, which do not belong in a cloud backup.
     allowBackup: false,
-    blockedPermissions: ['android.permission.WRITE_CONTACTS'],
+    blockedPermissions: ['android.permission.WRITE_CONTACTS', 'android.permission.SYSTEM_ALERT_WINDOW'],
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon.png',
@@ -64,6 +64,7 @@ const config: ExpoConfig = {
       'expo-location',
       {
         locationWhenInUsePermission: 'Send your current location to a customer.',
+        motionUsagePermission: false,
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
       },

@@ -7,10 +7,16 @@ const UNTRANSPILED =
 
 function project(platform) {
   const { watchPlugins: _, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  const source = '\\.[jt]sx?$';
+  // Jest cannot run import(), which lazy screens use.
+  const babel = [
+    'babel-jest',
+    { ...preset.transform[source][1], plugins: ['@babel/plugin-transform-dynamic-import'] },
+  ];
   return {
     ...preset,
     testMatch: ['<rootDir>/src/**/*.test.ts?(x)'],
-    transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transform: { ...preset.transform, [source]: babel, '\\.mjs$': babel },
     transformIgnorePatterns: [
       `/node_modules/(?!${UNTRANSPILED})`,
       '/node_modules/@react-native/babel-preset/',

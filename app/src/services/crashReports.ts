@@ -31,7 +31,13 @@ export function startCrashReports(): void {
   if (typeof dsn !== 'string' || dsn === '') return;
   // Imported on demand, so that a web app with no DSN never downloads it.
   sentry = import('@sentry/react-native').then((Sentry) => {
-    Sentry.init({ dsn, sendDefaultPii: false, maxBreadcrumbs: 0, beforeSend: withoutUserText });
+    Sentry.init({
+      dsn,
+      sendDefaultPii: false,
+      enableAutoSessionTracking: false,
+      maxBreadcrumbs: 0,
+      beforeSend: withoutUserText,
+    });
     return Sentry;
   });
   client.faults.listen(reportCrash);
