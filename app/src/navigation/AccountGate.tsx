@@ -1,5 +1,6 @@
 // Chooses Sign-in, Onboarding or the app. A link waits in the address bar until the app can open it.
 import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
 import { NameSheet } from '../components/NameSheet';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
 import { useOnboardingStep } from '../screens/onboarding/progress';
@@ -18,9 +19,13 @@ export function AccountGate(): ReactNode {
   const step = useOnboardingStep();
   const memberId = useMe()?.id;
   if (status === 'loading') return null;
-  if (status === 'signed_out') return <SignInScreen />;
-  if (status === 'newcomer') return <OnboardingScreen step="workspace" />;
-  if (step) return <OnboardingScreen step={step} />;
+  if (status !== 'member' || step) {
+    return (
+      <View role="main" style={{ flex: 1 }}>
+        {status === 'signed_out' ? <SignInScreen /> : <OnboardingScreen step={step ?? 'workspace'} />}
+      </View>
+    );
+  }
   return (
     <>
       <MainNavigator key={memberId} />

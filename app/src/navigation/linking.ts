@@ -1,5 +1,8 @@
 // Addresses of screens: /app/… on the web, and teaminbox://app/… on a phone.
 import { getStateFromPath, type LinkingOptions, type PathConfigMap } from '@react-navigation/native';
+import { Linking, Platform } from 'react-native';
+import { t } from '../locales';
+import { store } from '../stores/client';
 import type { ShellParams } from './navigate';
 import { ROUTE_NAMES, ROUTES, type RouteName, type RouteParams } from './routes';
 
@@ -14,8 +17,20 @@ const paths: PathConfigMap<RouteParams> = Object.fromEntries(
   ROUTE_NAMES.map((name) => [name, ROUTES[name].path]),
 );
 
+let launchLinkStands = true;
+
+// An address names one membership's records. Whoever comes next starts at Inbox, unless the session only expired.
+store.subscribe(({ me, signedOutReason }, previous) => {
+  if (!previous.me || me?.id === previous.me.id || signedOutReason === 'expired') return;
+  launchLinkStands = false;
+  if (Platform.OS !== 'web') return;
+  history.replaceState(null, '', '/');
+  document.title = t('common.appName');
+});
+
 export const linking: LinkingOptions<ShellParams> = {
   prefixes: ['teaminbox://'],
+  getInitialURL: () => (launchLinkStands ? Linking.getInitialURL() : null),
   config: { screens: { Main: { path: 'app', screens: paths } } },
   getStateFromPath(path, config) {
     const target = getStateFromPath(path, config)?.routes[0]?.state?.routes.at(-1);

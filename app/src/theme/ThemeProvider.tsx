@@ -4,10 +4,11 @@ import { createContext, type ReactNode, use } from 'react';
 import { tamaguiConfig } from './tamagui';
 import { PALETTES, type Palette, type Scheme } from './tokens';
 
-const SchemeContext = createContext<Scheme>('light');
+const AppScheme = createContext<Scheme>('light');
+const LocalScheme = createContext<Scheme | null>(null);
 
 export function useScheme(): Scheme {
-  return use(SchemeContext);
+  return use(LocalScheme) ?? use(AppScheme);
 }
 
 export function usePalette(): Palette {
@@ -17,7 +18,7 @@ export function usePalette(): Palette {
 export function ThemeProvider({ scheme, children }: { scheme: Scheme; children: ReactNode }): ReactNode {
   return (
     <TamaguiProvider config={tamaguiConfig} defaultTheme={scheme}>
-      <SchemeContext value={scheme}>{children}</SchemeContext>
+      <AppScheme value={scheme}>{children}</AppScheme>
     </TamaguiProvider>
   );
 }
@@ -25,7 +26,16 @@ export function ThemeProvider({ scheme, children }: { scheme: Scheme; children: 
 export function AlwaysDark({ children }: { children: ReactNode }): ReactNode {
   return (
     <Theme name="dark">
-      <SchemeContext value="dark">{children}</SchemeContext>
+      <LocalScheme value="dark">{children}</LocalScheme>
+    </Theme>
+  );
+}
+
+/** Returns to the app's own scheme, for a sheet that was opened from something always dark. */
+export function AppTheme({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <Theme name={use(AppScheme)} forceClassName>
+      <LocalScheme value={null}>{children}</LocalScheme>
     </Theme>
   );
 }

@@ -6,7 +6,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 import { useCall } from '../../hooks/data/useCall';
 import { t } from '../../locales';
-import { closeChat, openSection } from '../../navigation/navigate';
 import { goToStep } from '../../screens/onboarding/progress';
 import { toast } from '../../services/toast';
 import { account } from '../../stores/client';
@@ -25,12 +24,6 @@ import {
   Text,
 } from '../ui';
 
-/** The open screen's address would outlive the switch, and name a record of the old workspace. */
-function returnToInbox(): void {
-  openSection('Inbox');
-  closeChat();
-}
-
 function WorkspaceList({ currentId, onClose }: { currentId: string; onClose: () => void }): ReactNode {
   const { data, error, refetch } = useCall(api.listWorkspaces, {});
   const [openingId, setOpeningId] = useState<string | null>(null);
@@ -38,7 +31,6 @@ function WorkspaceList({ currentId, onClose }: { currentId: string; onClose: () 
   async function open(id: string): Promise<void> {
     if (id !== currentId) {
       setOpeningId(id);
-      returnToInbox();
       await account.switchWorkspace(id).catch(toast.failure);
     }
     onClose();
@@ -68,7 +60,6 @@ export function WorkspaceSwitcher(): ReactNode {
   if (!workspace) return null;
 
   async function create(name: string): Promise<void> {
-    returnToInbox();
     await account.createWorkspace({ name, display_name: me?.has_name ? me.display_name : undefined });
     goToStep('channel');
   }

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Modal, Platform } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { FullWindowOverlay } from 'react-native-screens';
+import { AppTheme } from '../../theme';
 import { ToastHost } from './ToastHost';
 
 export function Overlay({
@@ -16,8 +17,10 @@ export function Overlay({
 }): ReactNode {
   const layer = (
     <GestureHandlerRootView style={{ flex: 1 }} onAccessibilityEscape={onClose}>
-      {children}
-      <ToastHost />
+      <AppTheme>
+        {children}
+        <ToastHost />
+      </AppTheme>
     </GestureHandlerRootView>
   );
   // iOS presents one Modal at a time, and a confirmation must open over an editor.
