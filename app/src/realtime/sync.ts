@@ -9,7 +9,7 @@ import { backoffMs, createSignal, type Signal, throttle } from './timing';
 import { trimChats } from './trim';
 
 /** A lone event shows at once; a stream of them redraws the screen only this often. */
-const APPLY_EVERY_MS = 80;
+const APPLY_EVERY_MS = 125;
 const MEMORY = { maxChats: 30_000, chatsPerList: 12_000 };
 
 export interface Sync extends LiveSocket {

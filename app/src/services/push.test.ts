@@ -1,9 +1,9 @@
 // The local PushService on a phone, against a stand-in for the system's notification centre.
 import { aNotification, at, signedInAsAna } from '../stores/testing/records';
 
-let mockShown;
-let mockPermission;
-let mockLaunchedBy;
+let mockShown = new Map();
+let mockPermission = {};
+let mockLaunchedBy = null;
 
 jest.mock('../storage/deviceStorage', () => ({
   deviceStorage: { own: { read: async () => new Map(), write: async () => {} } },

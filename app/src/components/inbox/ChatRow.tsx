@@ -2,7 +2,7 @@
 import type { Conversation, FoundConversation } from '@team-inbox/contract';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { usePointerMenu } from '../../hooks/inbox/usePointerMenu';
 import { useRowFacts } from '../../hooks/inbox/useRowFacts';
 import { t } from '../../locales';
@@ -15,6 +15,8 @@ import { type RowHandlers, rowActions } from './rowActions';
 import { SwipeRow } from './SwipeRow';
 
 const HOLD_MS = 400;
+/** A browser names a button by its content, so there the sentence labels the content. */
+const IS_WEB = Platform.OS === 'web';
 
 interface ChatRowProps {
   chat: Conversation;
@@ -38,6 +40,8 @@ export const ChatRow = memo(function ChatRow(props: ChatRowProps): ReactNode {
   const actions = rowActions(chat, handlers);
   const showMenu = () => handlers.showMenu(chat.id);
   const pointer = usePointerMenu(showMenu);
+  const showButton = pointer.showButton && !selecting;
+  const spoken = match ? `${facts.spoken}, ${match.body}` : facts.spoken;
   const marked = checked ?? current;
 
   function press(): void {
@@ -62,7 +66,7 @@ export const ChatRow = memo(function ChatRow(props: ChatRowProps): ReactNode {
               testID="chat-row"
               role={selecting ? 'checkbox' : 'button'}
               aria-checked={checked}
-              aria-label={match ? `${facts.spoken}, ${match.body}` : facts.spoken}
+              aria-label={IS_WEB ? undefined : spoken}
               accessibilityActions={actions.map(({ name, label }) => ({ name, label }))}
               onAccessibilityAction={({ nativeEvent }) =>
                 actions.find(({ name }) => name === nativeEvent.actionName)?.onPress()
@@ -70,16 +74,22 @@ export const ChatRow = memo(function ChatRow(props: ChatRowProps): ReactNode {
               delayLongPress={HOLD_MS}
               onPress={swiped ? undefined : press}
               onLongPress={swiped || selecting ? undefined : hold}
-              style={[styles.row, marked && { backgroundColor: palette.accentTint }]}
+              style={marked && { backgroundColor: palette.hovered }}
             >
-              <ChatRowBody
-                chat={chat}
-                facts={facts}
-                checked={checked}
-                hit={match && { body: match.body, typed }}
-              />
+              <View
+                role={IS_WEB ? 'img' : undefined}
+                aria-label={IS_WEB ? spoken : undefined}
+                style={styles.row}
+              >
+                <ChatRowBody
+                  chat={chat}
+                  facts={showButton ? { ...facts, time: '' } : facts}
+                  checked={checked}
+                  hit={match && { body: match.body, typed }}
+                />
+              </View>
             </Tappable>
-            {pointer.showButton && !selecting && !swiped && (
+            {showButton && !swiped && (
               <View style={[styles.more, { backgroundColor: palette.card, borderColor: palette.divider }]}>
                 <IconButton
                   icon={Ellipsis}

@@ -84,13 +84,17 @@ function Marks({ chat, facts }: Pick<ChatRowBodyProps, 'chat' | 'facts'>): React
           </Text>
         )}
       </View>
-      {assignee && (
+      {assignee ? (
         <>
           <Text variant="caption" color="muted" numberOfLines={1} style={styles.assignee}>
             {isMine ? t('inbox.row.you') : firstName(assignee)}
           </Text>
           <Avatar id={assignee.id} name={assignee.display_name} size={20} />
         </>
+      ) : (
+        <Text variant="caption" color="muted">
+          {t('inbox.tabs.unassigned')}
+        </Text>
       )}
     </View>
   );

@@ -2,9 +2,9 @@
 import Bell from 'lucide-react-native/icons/bell';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import Inbox from 'lucide-react-native/icons/inbox';
+import Layers from 'lucide-react-native/icons/layers';
 import { memo, type ReactNode, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { setIncognito } from '../../hooks/inbox/chatCommands';
 import { t } from '../../locales';
 import { navigate } from '../../navigation/navigate';
@@ -70,7 +70,7 @@ function ChannelSwitcher(): ReactNode {
         selected={selected?.id ?? ALL}
         onPick={(id) => selectChannel(id === ALL ? null : id)}
         options={[
-          { value: ALL, label: t('inbox.allChannels'), icon: Inbox },
+          { value: ALL, label: t('inbox.allChannels'), icon: Layers },
           ...channels.map(({ id, label, kind, address, status }) => ({
             value: id,
             label,
@@ -94,8 +94,10 @@ function OwnAvailability(): ReactNode {
   const dot = <StatusDot tone={AVAILABILITY_TONES[me.availability]} size={9} />;
   return (
     <>
-      <Tappable aria-label={label} onPress={() => setOpen(true)} style={styles.avatar}>
-        <Avatar id={me.id} name={me.display_name} size={30} corner={dot} />
+      <Tappable onPress={() => setOpen(true)} style={styles.avatar}>
+        <View role="img" aria-label={label}>
+          <Avatar id={me.id} name={me.display_name} size={30} corner={dot} />
+        </View>
       </Tappable>
       {open && <AvailabilitySheet memberId={me.id} open onClose={() => setOpen(false)} />}
     </>
