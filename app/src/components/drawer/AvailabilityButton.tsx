@@ -90,7 +90,8 @@ export function AvailabilityButton(): ReactNode {
   return (
     <>
       <Tappable
-        aria-label={t('account.availability.change', { state })}
+        testID="own-availability"
+        aria-haspopup="dialog"
         onPress={() => setChoosing(true)}
         style={{
           flex: 1,

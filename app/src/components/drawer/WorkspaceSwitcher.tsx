@@ -67,7 +67,9 @@ export function WorkspaceSwitcher(): ReactNode {
   return (
     <>
       <Tappable
-        aria-label={t('account.drawer.switchWorkspace', { name: workspace.name })}
+        testID="workspace-switcher"
+        aria-haspopup="dialog"
+        accessibilityHint={t('account.drawer.switchWorkspace')}
         onPress={() => setSheet('list')}
         style={{
           flexDirection: 'row',

@@ -80,11 +80,7 @@ export function StatTile({ value, label, hint, color = 'accent', onPress }: Stat
   );
   if (!onPress) return tile;
   return (
-    <Tappable
-      aria-label={`${label}, ${value}`}
-      onPress={onPress}
-      style={{ flex: 1, borderRadius: RADIUS.medium }}
-    >
+    <Tappable onPress={onPress} style={{ flex: 1, borderRadius: RADIUS.medium }}>
       {tile}
     </Tappable>
   );

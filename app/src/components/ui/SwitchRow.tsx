@@ -1,6 +1,6 @@
 // A switch with its label. The whole row is the target.
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { haptic } from '../../services/haptics';
 import { SwitchMark } from './SwitchMark';
 import { Tappable } from './Tappable';
@@ -20,7 +20,8 @@ export function SwitchRow({ label, hint, hideLabel, value, onChange, disabled }:
   return (
     <Tappable
       role="switch"
-      aria-label={label}
+      // A browser has no hints, and wants all visible words in the name.
+      aria-label={Platform.OS === 'web' && hint ? `${label} ${hint}` : label}
       aria-checked={value}
       accessibilityHint={hint}
       feedback="dim"

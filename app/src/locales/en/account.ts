@@ -53,7 +53,7 @@ export const account = {
   },
   drawer: {
     label: 'Main menu',
-    switchWorkspace: '{{name}}, switch workspace',
+    switchWorkspace: 'Switch workspace',
     workspaces: 'Workspaces',
     newWorkspace: 'New workspace',
     create: 'Create',

@@ -34,7 +34,6 @@ export function SettingsScreen(): ReactNode {
       <Card flush>
         <ListRow
           chevron
-          aria-label={`${me.display_name}, ${t('account.name.change')}`}
           leading={<Avatar id={me.id} name={me.display_name} size={48} />}
           title={me.display_name}
           subtitle={`${me.email} · ${t(`common.role.${me.role}`)}`}
