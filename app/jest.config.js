@@ -22,7 +22,13 @@ function project(platform) {
       '/node_modules/@react-native/babel-preset/',
       '/node_modules/react-native-(reanimated|worklets)/plugin/',
     ],
-    moduleNameMapper: { ...preset.moduleNameMapper, '^lucide-react-native/icons/(.*)$': `${icons}/$1.js` },
+    moduleNameMapper: {
+      ...preset.moduleNameMapper,
+      // As on a phone: only in its source does Babel find the worklets.
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable/index.ts',
+      '^lucide-react-native/icons/(.*)$': `${icons}/$1.js`,
+    },
     setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/src/testing/setup.ts'],
   };
