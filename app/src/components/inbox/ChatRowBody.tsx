@@ -6,15 +6,17 @@ import Check from 'lucide-react-native/icons/check';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 import { firstName, type RowFacts } from '../../hooks/inbox/useRowFacts';
 import { t } from '../../locales';
-import { TONES, usePalette } from '../../theme';
-import { Avatar, Badge, CHANNEL_KINDS, CountBadge, Icon, Text } from '../ui';
+import { RADIUS, TONES, usePalette } from '../../theme';
+import { Avatar, CHANNEL_KINDS, CountBadge, type Glyph, Icon, Text } from '../ui';
 import { hitSnippet } from './hitSnippet';
 
 const AVATAR = 44;
 const TAGS_SHOWN = 2;
+const MARKS_HEIGHT = 20;
+const MARKS_GAP = 6;
 
 export interface SearchHit {
   body: string;
@@ -54,16 +56,43 @@ function Hit({ body, typed }: SearchHit): ReactNode {
   );
 }
 
+/** Outlined or solid, since a Badge's tint loses its contrast on a hovered row. */
+function Pill({ label, icon, solid }: { label: string; icon?: Glyph; solid?: boolean }): ReactNode {
+  const { accent, divider } = usePalette();
+  return (
+    <View
+      style={[
+        styles.pill,
+        solid ? { borderColor: accent, backgroundColor: accent } : { borderColor: divider },
+      ]}
+    >
+      {icon && <Icon icon={icon} size={12} color="muted" />}
+      <Text
+        variant="caption"
+        weight={solid ? 600 : 500}
+        color={solid ? 'onAccent' : 'muted'}
+        numberOfLines={1}
+        style={styles.shrinks}
+      >
+        {label}
+      </Text>
+    </View>
+  );
+}
+
 function Marks({ chat, facts }: Pick<ChatRowBodyProps, 'chat' | 'facts'>): ReactNode {
   const { wait, isNewToMe, isMine, assignee, channelLabel } = facts;
   const { tags } = chat.contact;
   const shownTags = tags.slice(0, isNewToMe || channelLabel ? 1 : TAGS_SHOWN);
+  // Marks that do not fit wrap out of sight whole, instead of all being cut short.
+  const height = MARKS_HEIGHT * Math.max(1, Math.min(2, PixelRatio.getFontScale()));
   return (
     <View style={styles.line}>
-      <View style={styles.marks}>
-        {isNewToMe && <Badge tone="accent" label={t('inbox.row.newToYou')} />}
-        {chat.status === 'archived' && <Badge icon={Archive} label={t('inbox.filter.archived')} />}
-        {chat.bot_flow_id !== null && <Badge icon={Bot} label={t('inbox.row.bot')} />}
+      <View style={[styles.marks, { height }]}>
+        <View style={{ height, marginRight: -MARKS_GAP }} />
+        {isNewToMe && <Pill solid label={t('inbox.row.newToYou')} />}
+        {chat.status === 'archived' && <Pill icon={Archive} label={t('inbox.filter.archived')} />}
+        {chat.bot_flow_id !== null && <Pill icon={Bot} label={t('inbox.row.bot')} />}
         {wait && (
           <View style={styles.wait}>
             <Icon icon={Hourglass} size={12} color={TONES[wait.tone].ink} />
@@ -73,13 +102,13 @@ function Marks({ chat, facts }: Pick<ChatRowBodyProps, 'chat' | 'facts'>): React
           </View>
         )}
         {shownTags.map((tag) => (
-          <Badge key={tag} label={tag} />
+          <Pill key={tag} label={tag} />
         ))}
         {tags.length > shownTags.length && (
           <Text variant="caption" color="muted">{`+${tags.length - shownTags.length}`}</Text>
         )}
         {channelLabel && (
-          <Text variant="caption" color="muted" numberOfLines={1} style={styles.shrinks}>
+          <Text variant="caption" color="muted" numberOfLines={1} style={styles.channel}>
             {channelLabel}
           </Text>
         )}
@@ -153,11 +182,29 @@ export function ChatRowBody({ chat, facts, hit, checked }: ChatRowBodyProps): Re
 const styles = StyleSheet.create({
   lines: { flex: 1, gap: 2 },
   line: { flexDirection: 'row', alignItems: 'center', gap: 6, minHeight: 20 },
-  marks: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 6, overflow: 'hidden' },
+  marks: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: MARKS_GAP,
+    overflow: 'hidden',
+  },
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+    maxWidth: 120,
+    paddingHorizontal: 7,
+    paddingVertical: 1,
+    borderWidth: 1,
+    borderRadius: RADIUS.pill,
+  },
+  channel: { flexBasis: 40, flexGrow: 1 },
   wait: { flexDirection: 'row', alignItems: 'center', gap: 3 },
   // Right-to-left text keeps its own direction, but lines up with the other rows.
   start: { textAlign: 'left' },
-  shrinks: { flexShrink: 4 },
+  shrinks: { flexShrink: 1 },
   assignee: { maxWidth: 64 },
   tickBox: { width: AVATAR, height: AVATAR, alignItems: 'center', justifyContent: 'center' },
   tick: {

@@ -2,6 +2,7 @@
 import Hand from 'lucide-react-native/icons/hand';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import { memo, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { changeFilter, useActiveFilters, useInboxFilter } from '../../hooks/inbox/useInboxFilter';
 import { t } from '../../locales';
 import { useCounts } from '../../stores/selectors';
@@ -9,10 +10,13 @@ import { useTakeNext } from '../assignment/useTakeNext';
 import { Button, Chip, ChipRow, Segmented, XStack, YStack } from '../ui';
 
 const ALL = 'all';
+const FULL_TABS_WIDTH = 375;
 
 export const InboxFilters = memo(function InboxFilters(): ReactNode {
   const filter = useInboxFilter();
   const active = useActiveFilters();
+  const { width, fontScale } = useWindowDimensions();
+  const tight = width / fontScale < FULL_TABS_WIDTH;
   const counts = useCounts(filter);
   const { takeNext, taking } = useTakeNext();
   return (
@@ -22,7 +26,7 @@ export const InboxFilters = memo(function InboxFilters(): ReactNode {
         value={filter.assignee ?? ALL}
         onChange={(tab) => changeFilter({ assignee: tab === ALL ? undefined : tab })}
         options={[
-          { value: 'me', label: t('inbox.tabs.mine'), count: counts?.mine },
+          { value: 'me', label: t(tight ? 'inbox.tabs.mineShort' : 'inbox.tabs.mine'), count: counts?.mine },
           { value: 'unassigned', label: t('inbox.tabs.unassigned'), count: counts?.unassigned },
           { value: ALL, label: t('inbox.tabs.all'), count: counts?.all },
         ]}

@@ -11,7 +11,13 @@ export const inbox = {
   connection: { online: 'Connected', connecting: 'Connecting', offline: 'Not connected' },
   search: 'Search chats',
   searchOffline: 'Offline, only the chats saved on this device are searched.',
-  tabs: { label: 'Whose chats', mine: 'Assigned to me', unassigned: 'Unassigned', all: 'All' },
+  tabs: {
+    label: 'Whose chats',
+    mine: 'Assigned to me',
+    mineShort: 'Mine',
+    unassigned: 'Unassigned',
+    all: 'All',
+  },
   takeNext: 'Take next',
   filter: {
     open: 'Filters',
@@ -39,8 +45,6 @@ export const inbox = {
   row: {
     you: 'You',
     bot: 'Bot',
-    withBot: 'With bot',
-    byAuthor: '{{author}}: {{text}}',
     draft: 'Draft: ',
     notSent: 'Not sent',
     sending: 'Waiting to send',
@@ -79,7 +83,6 @@ export const inbox = {
     markUnread: 'Mark unread',
     noReplyNeeded: 'No reply needed',
     select: 'Select',
-    menu: 'More actions',
   },
   archived: 'Chat archived',
   unarchived: 'Chat moved to the inbox',
