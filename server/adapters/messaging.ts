@@ -112,6 +112,10 @@ export type ProviderEvent = ProviderEventBase &
       }
   );
 
+type Detail<Event> = Event extends unknown ? Omit<Event, keyof ProviderEventBase> : never;
+/** An event without its account and time. */
+export type EventDetail = Detail<ProviderEvent>;
+
 export interface OutgoingFile {
   mimeType: string;
   filename: string;

@@ -1,0 +1,86 @@
+// An outgoing message as the WhatsApp Cloud API wants it.
+import type { ContactCard, MediaKind } from '@team-inbox/contract';
+import { titlesFit, withNumberedChoices } from '../graph/choices';
+import type { OutgoingContent, OutgoingMessage } from '../messaging';
+
+type Content<Kind> = Extract<OutgoingContent, { kind: Kind }>;
+
+const BUTTON_BODY_CHARS = 1024;
+
+function textBody({ body, choices }: Content<'text'>, isGroup: boolean): object {
+  if (!isGroup && titlesFit(choices, 3, 20) && body.length <= BUTTON_BODY_CHARS) {
+    const buttons = choices.map(({ id, title }) => ({ type: 'reply', reply: { id, title } }));
+    return {
+      type: 'interactive',
+      interactive: { type: 'button', body: { text: body }, action: { buttons } },
+    };
+  }
+  if (!isGroup && titlesFit(choices, 10, 24)) {
+    const action = {
+      button: 'Choose',
+      sections: [{ rows: choices.map(({ id, title }) => ({ id, title })) }],
+    };
+    return { type: 'interactive', interactive: { type: 'list', body: { text: body }, action } };
+  }
+  return { type: 'text', text: { body: withNumberedChoices(body, choices), preview_url: true } };
+}
+
+function mediaBody({ kind, caption, file }: Content<MediaKind>, id: string | null): object {
+  return {
+    type: kind,
+    [kind]: {
+      id,
+      ...(caption && kind !== 'audio' && { caption }),
+      ...(kind === 'document' && { filename: file.filename }),
+    },
+  };
+}
+
+function cardBody({ name, phones, emails }: ContactCard): object {
+  return {
+    name: { formatted_name: name, first_name: name },
+    phones: phones.map((phone) => ({ phone })),
+    emails: emails.map((email) => ({ email })),
+  };
+}
+
+function templateBody({ name, language, variables }: Content<'template'>): object {
+  const parameters = variables.map((variable) => ({
+    type: 'text',
+    text: variable.value,
+    ...(!/^\d+$/.test(variable.name) && { parameter_name: variable.name }),
+  }));
+  const components = parameters.length > 0 ? [{ type: 'body', parameters }] : undefined;
+  return { type: 'template', template: { name, language: { code: language }, components } };
+}
+
+function contentBody({ content, isGroup }: OutgoingMessage, mediaId: string | null): object {
+  switch (content.kind) {
+    case 'text':
+      return textBody(content, isGroup);
+    case 'location':
+      return { type: 'location', location: content.location };
+    case 'contact':
+      return { type: 'contacts', contacts: content.contacts.map(cardBody) };
+    case 'template':
+      return templateBody(content);
+    default:
+      return mediaBody(content, mediaId);
+  }
+}
+
+function addressBody({ to, isGroup }: OutgoingMessage): object {
+  if (isGroup) return { recipient_type: 'group', to: to.userId };
+  // A phone number takes every kind of template, which a user id does not.
+  return { recipient_type: 'individual', ...(to.phone ? { to: to.phone } : { recipient: to.userId }) };
+}
+
+export function whatsappMessageBody(message: OutgoingMessage, mediaId: string | null): object {
+  return {
+    messaging_product: 'whatsapp',
+    ...addressBody(message),
+    ...contentBody(message, mediaId),
+    ...(message.quotedExternalId && { context: { message_id: message.quotedExternalId } }),
+    biz_opaque_callback_data: message.reference,
+  };
+}

@@ -1,0 +1,90 @@
+// Messaging through the WhatsApp Cloud API.
+import { type Caller, type Graph, ignoreRefusal } from '../graph/client';
+import { formPayload, jsonPayload, unanswered } from '../graph/exchange';
+import { fieldsOf, idOf, itemsOf, labelOf, mimeTypeOf, textOf } from '../graph/loose';
+import { type MessagingProvider, type OutgoingFile, type ProviderAccount, ProviderError } from '../messaging';
+import { whatsappMessageBody } from './outgoing';
+
+async function findBusinessAccount(graph: Graph, caller: Caller, phoneId: string): Promise<string> {
+  const health = await graph
+    .call(caller, { path: [phoneId], query: { fields: 'health_status' } })
+    .catch(ignoreRefusal);
+  const entities = itemsOf(fieldsOf(health.health_status).entities);
+  const named = idOf(entities.find((entity) => entity.entity_type === 'WABA')?.id);
+  if (named) return named;
+
+  const token = await graph
+    .call(caller, { path: ['debug_token'], query: { input_token: caller.credential } })
+    .catch(ignoreRefusal);
+  const targets = itemsOf(fieldsOf(token.data).granular_scopes).flatMap((scope) => scope.target_ids ?? []);
+  for (const target of new Set(targets.map(textOf))) {
+    const numbers = await graph.call(caller, { path: [target, 'phone_numbers'] }).catch(ignoreRefusal);
+    if (itemsOf(numbers.data).some((number) => idOf(number.id) === phoneId)) return target;
+  }
+  throw new ProviderError(
+    'credential',
+    'The credential cannot see this number’s business account. It needs whatsapp_business_management.',
+  );
+}
+
+async function upload(graph: Graph, account: ProviderAccount, file: OutgoingFile): Promise<string> {
+  const answer = await graph.call(account, {
+    method: 'POST',
+    path: [account.externalId, 'media'],
+    payload: formPayload({ messaging_product: 'whatsapp', type: file.mimeType }, 'file', file),
+  });
+  return idOf(answer.id) ?? Promise.reject(unanswered(false));
+}
+
+export function createWhatsApp(graph: Graph): MessagingProvider {
+  return {
+    async connect(account) {
+      const number = await graph.call(account, {
+        path: [account.externalId],
+        query: { fields: 'display_phone_number,verified_name,quality_rating' },
+      });
+      const address = labelOf(number.display_phone_number);
+      if (!address) throw new ProviderError('rejected', 'This is not the id of a WhatsApp phone number.');
+      const ownerId = await findBusinessAccount(graph, account, account.externalId);
+      await graph.call(account, { method: 'POST', path: [ownerId, 'subscribed_apps'] });
+      return { ownerId, name: labelOf(number.verified_name) ?? address, address };
+    },
+
+    async isSubscribed(account) {
+      const apps = await graph.call(account, { path: [account.ownerId, 'subscribed_apps'] });
+      return itemsOf(apps.data).length > 0;
+    },
+
+    async send(account, message) {
+      const mediaId = 'file' in message.content ? await upload(graph, account, message.content.file) : null;
+      const answer = await graph.call(account, {
+        method: 'POST',
+        path: [account.externalId, 'messages'],
+        payload: jsonPayload(whatsappMessageBody(message, mediaId)),
+        once: true,
+      });
+      return idOf(itemsOf(answer.messages)[0]?.id) ?? Promise.reject(unanswered(true));
+    },
+
+    async markRead(account, _customer, externalId) {
+      await graph.call(account, {
+        method: 'POST',
+        path: [account.externalId, 'messages'],
+        payload: jsonPayload({ messaging_product: 'whatsapp', status: 'read', message_id: externalId }),
+      });
+    },
+
+    async download(account, mediaId) {
+      const media = await graph.call(account, { path: [mediaId] });
+      const { stream, mimeType } = await graph.download(textOf(media.url), account.credential);
+      return { stream, mimeType: mimeTypeOf(media.mime_type ?? mimeType) };
+    },
+
+    async lookUpName(account, groupId) {
+      const group = await graph
+        .call(account, { path: [groupId], query: { fields: 'subject' } })
+        .catch(ignoreRefusal);
+      return { name: labelOf(group.subject), handle: null };
+    },
+  };
+}
