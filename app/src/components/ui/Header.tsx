@@ -47,7 +47,13 @@ export function Header({
         <YStack flex={1}>
           <XStack gap={8}>
             {typeof title === 'string' ? (
-              <Text role="heading" variant="heading" numberOfLines={1} style={{ flexShrink: 1 }}>
+              <Text
+                role="heading"
+                aria-level={1}
+                variant="heading"
+                numberOfLines={1}
+                style={{ flexShrink: 1 }}
+              >
                 {title}
               </Text>
             ) : (

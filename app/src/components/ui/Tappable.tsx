@@ -34,7 +34,7 @@ export function Tappable({ feedback = 'fill', style, disabled, ...rest }: Tappab
   const shade = ({ pressed, hovered }: { pressed: boolean; hovered?: boolean }): ViewStyle | null => {
     if (disabled) return { opacity: 0.4 };
     if (!pressed && !hovered) return null;
-    if (feedback === 'dim') return { opacity: pressed ? 0.7 : 0.92 };
+    if (feedback === 'dim') return pressed ? { opacity: 0.7 } : { filter: 'brightness(0.96)' };
     return { backgroundColor: pressed ? palette.pressed : palette.hovered };
   };
   return (

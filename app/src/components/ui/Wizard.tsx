@@ -96,7 +96,7 @@ export function Wizard({
       >
         <YStack alignItems="center" gap={8} marginBottom={8}>
           {mark && <YStack marginBottom={12}>{mark}</YStack>}
-          <Text role="heading" variant="display" center>
+          <Text role="heading" aria-level={1} variant="display" center>
             {title}
           </Text>
           {hint ? (

@@ -11,6 +11,7 @@ import { call } from '../../api/call';
 import { Badge, Banner, Card, ListRow, RenameSheet } from '../../components/ui';
 import { t } from '../../locales';
 import { navigate } from '../../navigation/navigate';
+import { useOpenRoutes } from '../../navigation/useOpenRoutes';
 import { billing, type Plan } from '../../services/billing';
 import { toast } from '../../services/toast';
 import { account } from '../../stores/client';
@@ -40,6 +41,7 @@ async function deleteWorkspace(name: string): Promise<void> {
 
 export function WorkspaceCard({ isOwner }: { isOwner: boolean }): ReactNode {
   const name = useWorkspace()?.name ?? '';
+  const openRoutes = useOpenRoutes();
   const channels = useChannels();
   const [sheet, setSheet] = useState<'rename' | 'delete' | null>(null);
   const close = (): void => setSheet(null);
@@ -57,13 +59,15 @@ export function WorkspaceCard({ isOwner }: { isOwner: boolean }): ReactNode {
         }
         onPress={() => navigate('Channels')}
       />
-      <ListRow
-        chevron
-        icon={ListPlus}
-        title={t('common.screens.CustomFields')}
-        subtitle={t('settings.workspace.customFieldsHint')}
-        onPress={() => navigate('CustomFields')}
-      />
+      {openRoutes.includes('CustomFields') && (
+        <ListRow
+          chevron
+          icon={ListPlus}
+          title={t('common.screens.CustomFields')}
+          subtitle={t('settings.workspace.customFieldsHint')}
+          onPress={() => navigate('CustomFields')}
+        />
+      )}
       <ListRow
         chevron
         icon={Pencil}
