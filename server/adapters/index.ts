@@ -23,7 +23,7 @@ export interface AdapterSettings {
 }
 
 export function createAdapters(settings: AdapterSettings): Adapters {
-  const { pushGatewayUrl, ai, iosBundleId = 'app.teaminbox', timeoutMs = 20_000 } = settings;
+  const { pushGatewayUrl, ai, iosBundleId = 'app.teaminbox.mobile', timeoutMs = 20_000 } = settings;
   const graph = createGraph(settings.metaGraphUrl, timeoutMs);
   const messenger = createMessenger(graph);
   return {
