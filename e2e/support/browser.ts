@@ -1,0 +1,64 @@
+// Chromium, with a context of its own for each person.
+import { mkdir } from 'node:fs/promises';
+import { createRequire } from 'node:module';
+import { join } from 'node:path';
+import { type Browser, chromium, type Page } from 'playwright-core';
+import { findChromium } from '../../scripts/steps/chromium.js';
+
+export const SIZES = { phone: { width: 390, height: 844 }, desktop: { width: 1280, height: 800 } };
+
+export interface Device {
+  size?: keyof typeof SIZES;
+  scheme?: 'light' | 'dark';
+  permissions?: string[];
+}
+
+export interface Visitor {
+  page: Page;
+  /** Everything the page has written to its console. */
+  logs: string[];
+  /** Exceptions that nothing in the page caught. */
+  crashes: Error[];
+}
+
+const ACTION_TIMEOUT_MS = 20_000;
+
+export async function launchBrowser(): Promise<Browser> {
+  const executablePath = await findChromium();
+  if (!executablePath) throw new Error('No Chromium found. `npm test` installs one, or set CHROMIUM_PATH.');
+  return chromium.launch({ executablePath, args: ['--disable-gpu', '--disable-quic'] });
+}
+
+export async function newVisitor(browser: Browser, baseURL: string, device: Device): Promise<Visitor> {
+  const { size = 'phone', scheme = 'light', permissions = ['notifications'] } = device;
+  const context = await browser.newContext({
+    baseURL,
+    viewport: SIZES[size],
+    colorScheme: scheme,
+    permissions,
+    locale: 'en-US',
+    timezoneId: 'UTC',
+  });
+  context.setDefaultTimeout(ACTION_TIMEOUT_MS);
+  const visitor: Visitor = { page: await context.newPage(), logs: [], crashes: [] };
+  visitor.page.on('console', (message) => visitor.logs.push(message.text()));
+  visitor.page.on('pageerror', (error) => visitor.crashes.push(error));
+  return visitor;
+}
+
+/** Saves e2e/screenshots/<name>.png, or into SCREENSHOT_DIR. */
+export async function screenshot(page: Page, name: string): Promise<void> {
+  const folder = process.env.SCREENSHOT_DIR ?? 'e2e/screenshots';
+  await mkdir(folder, { recursive: true });
+  await page.screenshot({ path: join(folder, `${name}.png`), animations: 'disabled' });
+}
+
+/** axe's serious and critical findings, as "rule: element". */
+export async function accessibilityFaults(page: Page): Promise<string[]> {
+  // Evaluated rather than added as a script, which the app's content security policy refuses.
+  await page.evaluate(createRequire(import.meta.url)('axe-core').source);
+  const { violations } = await page.evaluate<import('axe-core').AxeResults>('axe.run()');
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`));
+}
