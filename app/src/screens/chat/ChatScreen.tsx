@@ -1,0 +1,9 @@
+// A chat as a screen of its own, where there is no room for it beside the list.
+import type { ReactNode } from 'react';
+import type { ScreenProps } from '../../navigation/navigate';
+import { ChatView } from './ChatView';
+
+export function ChatScreen({ route }: ScreenProps<'Chat'>): ReactNode {
+  const { conversationId, position } = route.params;
+  return <ChatView key={conversationId} conversationId={conversationId} position={position} />;
+}
