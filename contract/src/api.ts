@@ -1,11 +1,13 @@
 // Every REST call, by name.
 import { accountCalls } from './calls/account';
 import { assignmentCalls } from './calls/assignment';
+import { botCalls } from './calls/bots';
 import { channelCalls } from './calls/channels';
 import { contactCalls } from './calls/contacts';
 import { conversationCalls } from './calls/conversations';
 import { messageCalls } from './calls/messages';
 import { notificationCalls } from './calls/notifications';
+import { paymentCalls } from './calls/payments';
 import { teamCalls } from './calls/team';
 import { templateCalls } from './calls/templates';
 
@@ -19,4 +21,6 @@ export const api = {
   ...notificationCalls,
   ...contactCalls,
   ...templateCalls,
+  ...botCalls,
+  ...paymentCalls,
 } as const;

@@ -2,6 +2,7 @@
 import { z } from 'zod';
 import { idField } from './fields';
 import type { Assignment } from './records/assignments';
+import type { BotFlow } from './records/bots';
 import type { Channel } from './records/channels';
 import type { Contact } from './records/contacts';
 import type { Conversation } from './records/conversations';
@@ -38,6 +39,8 @@ export interface EventData {
   'template.deleted': Gone;
   'quick_reply.updated': QuickReply;
   'quick_reply.deleted': Gone;
+  'bot_flow.updated': BotFlow;
+  'bot_flow.deleted': Gone;
 }
 
 export type EventType = keyof EventData;

@@ -1,12 +1,16 @@
 // The English wording, one file per area.
 import { account } from './account';
+import { assignment } from './assignment';
+import { bots } from './bots';
 import { common } from './common';
 import { inbox } from './inbox';
 import { settings } from './settings';
 
 export const en = {
   account,
+  assignment,
   common,
+  bots,
   settings,
   inbox,
 };
