@@ -9,6 +9,7 @@ import { Store } from './meta/store';
 import type { MetaSettings } from './meta/types';
 import { Webhooks } from './meta/webhooks';
 import type { World } from './meta/world';
+import { servePage } from './page/routes';
 import { type PushStandin, servePush } from './push';
 
 export type { Mail } from './mailbox';
@@ -76,6 +77,7 @@ export async function startStandins(options: StandinOptions): Promise<Standins> 
   serveMeta(app, world, traffic);
   const push = servePush(app);
   const ai = serveAi(app);
+  servePage(app, world, mail.mailbox, push);
 
   async function close(): Promise<void> {
     world.webhooks.close();

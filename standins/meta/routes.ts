@@ -1,4 +1,5 @@
 // The Meta stand-in over HTTP: it records each call and applies the faults that it was told to have.
+import type { Readable } from 'node:stream';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { accountsOf, answerCall } from './graph';
@@ -50,6 +51,17 @@ function takeFault({ faults }: Traffic, call: RecordedCall): Fault | undefined {
   return planned?.fault;
 }
 
+/** The sandbox keeps a customer's file from running as a page. */
+export function mediaBody(world: World, reply: FastifyReply, media: StoredMedia): Readable {
+  reply.headers({
+    'content-type': media.mimeType,
+    'content-length': media.size,
+    'content-security-policy': 'sandbox',
+    'x-content-type-options': 'nosniff',
+  });
+  return world.store.openMedia(media);
+}
+
 export function serveMeta(app: FastifyInstance, world: World, traffic: Traffic): void {
   async function handle(
     request: FastifyRequest,
@@ -98,13 +110,7 @@ export function serveMeta(app: FastifyInstance, world: World, traffic: Traffic):
       if (request.params.access !== 'open') accountsOf(world, credential);
       const media = world.store.media.get(request.params.id);
       if (!media) throw unknownObject(request.params.id);
-      reply.headers({
-        'content-type': media.mimeType,
-        'content-length': media.size,
-        'content-security-policy': 'sandbox',
-        'x-content-type-options': 'nosniff',
-      });
-      return world.store.openMedia(media);
+      return mediaBody(world, reply, media);
     }),
   );
 }
