@@ -5,6 +5,7 @@ import ListFilter from 'lucide-react-native/icons/list-filter';
 import { type ReactNode, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { AssignSheet } from '../../components/assignment/AssignSheet';
+import { assignWithUndo } from '../../components/assignment/assignWithUndo';
 import { FilteredChats, FoundChats } from '../../components/inbox/ChatLists';
 import { FilterSheet } from '../../components/inbox/FilterSheet';
 import { InboxBanners } from '../../components/inbox/InboxBanners';
@@ -15,11 +16,11 @@ import { type RowHandlers, rowActions } from '../../components/inbox/rowActions'
 import { SelectionFooter, SelectionHeader } from '../../components/inbox/SelectionBars';
 import { closeSwipedRow } from '../../components/inbox/SwipeRow';
 import { ActionSheet, IconButton, SearchField, XStack, YStack } from '../../components/ui';
-import { takeChat } from '../../hooks/inbox/chatCommands';
 import { useActiveFilters, useInboxFilter } from '../../hooks/inbox/useInboxFilter';
 import { useSelection } from '../../hooks/inbox/useSelection';
 import { t } from '../../locales';
 import { openChat } from '../../navigation/navigate';
+import { store } from '../../stores/client';
 import { useChat, useSelector } from '../../stores/selectors';
 
 type OpenSheet =
@@ -58,7 +59,10 @@ export function InboxPane({ currentId }: { currentId: string | undefined }): Rea
         Keyboard.dismiss();
         openChat(chatId, position);
       },
-      take: takeChat,
+      take(chatId) {
+        const { me } = store.getState();
+        if (me) void assignWithUndo(chatId, me.id);
+      },
       assign: (chatId) => setSheet({ type: 'assign', chatIds: [chatId] }),
       select: (chatId) => toggle.current(chatId),
       showMenu: (chatId) => setSheet({ type: 'menu', chatId }),

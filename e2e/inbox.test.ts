@@ -1,0 +1,196 @@
+// The Inbox in a browser.
+import { api } from '@team-inbox/contract';
+import { afterAll, afterEach, beforeAll, expect, test } from 'vitest';
+import { accessibilityFaults, screenshot } from './support/browser';
+import { fill, press } from './support/controls';
+import { startSystem } from './support/system';
+
+let system = null;
+beforeAll(async () => {
+  system = await startSystem();
+});
+afterEach(() => system.closePages());
+afterAll(() => system.close());
+
+const MARIA = { name: 'María González', phone: '+34600111222' };
+const OMAR = { name: 'Omar Haddad', phone: '+447700900123' };
+const LENA = { name: 'Lena Fischer', phone: '+4915112345678' };
+
+const row = (page, { name }) => page.getByTestId('chat-row').filter({ hasText: name });
+const tab = (page, name) => page.getByRole('tab', { name });
+const expectRows = (page, customers) =>
+  expect
+    .poll(async () =>
+      (await page.getByTestId('chat-row').allInnerTexts())
+        .map((text) => text.match(/\p{L}+ \p{L}+/u)[0])
+        .sort(),
+    )
+    .toEqual(customers.map(({ name }) => name).sort());
+
+/** María waits unassigned, Omar is the agent's, and Lena is a read vip. */
+async function busyTeam() {
+  const team = await system.createTeam();
+  const write = (customer, text) => system.standins.meta.write(team.number, customer, text);
+  await write(LENA, 'Thanks, that worked');
+  await write(OMAR, 'Can I change my address?');
+  await write(MARIA, 'Where is my parcel?');
+  const { items } = await team.owner.call(api.listConversations);
+  const chatOf = ({ name }) => items.find(({ contact }) => contact.name === name);
+  const params = (customer) => ({ id: chatOf(customer).id });
+  await team.owner.call(api.assign, { params: params(OMAR), body: { member_id: team.agent.id } });
+  await team.owner.call(api.markRead, { params: params(LENA) });
+  await team.owner.call(api.noReplyNeeded, { params: params(LENA) });
+  await team.owner.call(api.changeTags, { params: { id: chatOf(LENA).contact_id }, body: { add: ['vip'] } });
+  return { ...team, write, params };
+}
+
+async function swipe(page, customer) {
+  await row(page, customer).hover({ position: { x: 250, y: 70 } });
+  const { y } = await row(page, customer).boundingBox();
+  await page.mouse.down();
+  await page.mouse.move(30, y + 70, { steps: 8 });
+  await page.mouse.up();
+}
+
+test('a first message replaces the empty state, unread and with a push that logs no text', async () => {
+  const { agent, number } = await system.createTeam();
+  const { page, logs } = await system.open(agent);
+  await page.getByText('No conversations yet').waitFor();
+  await system.standins.meta.write(number, MARIA, 'Where is my parcel?');
+  await page
+    .getByRole('button', { name: /^María González, 1 unread, Where is my parcel.*Waiting/ })
+    .waitFor();
+  await page.getByRole('button', { name: 'Notifications, 1' }).waitFor();
+  await expect.poll(() => logs.join()).toContain('[push]');
+  expect(logs.join()).not.toContain('parcel');
+});
+
+test('tabs count and narrow the list, as do the filters', async () => {
+  const { agent } = await busyTeam();
+  const { page } = await system.open(agent);
+  await expect
+    .poll(() => page.getByRole('tab').allTextContents())
+    .toEqual(['Assigned to me1', 'Unassigned2', 'All3']);
+  await tab(page, 'Assigned to me').click();
+  await expectRows(page, [OMAR]);
+  await page.getByText('New to you').waitFor();
+
+  await tab(page, 'Unassigned').click();
+  await page.getByRole('checkbox', { name: 'Needs reply' }).click();
+  await expectRows(page, [MARIA]);
+  await press(page, 'Filters');
+  await page.getByRole('checkbox', { name: 'vip' }).click();
+  await press(page, 'Show chats');
+  await page.getByText('No chats match these filters').waitFor();
+  await page.getByRole('checkbox', { name: 'Needs reply' }).click();
+  await expectRows(page, [LENA]);
+});
+
+test('a swipe archives with undo, and takes a chat in one tap', async () => {
+  const { agent, params } = await busyTeam();
+  const { page } = await system.open(agent);
+  await swipe(page, MARIA);
+  await press(page, 'Archive');
+  await expectRows(page, [OMAR, LENA]);
+  await press(page, 'Undo');
+  await expectRows(page, [MARIA, OMAR, LENA]);
+
+  await swipe(page, LENA);
+  await press(page, 'Take');
+  await expect
+    .poll(() => agent.call(api.getConversation, { params: params(LENA) }))
+    .toMatchObject({ assignee_id: agent.id });
+});
+
+test("a row's menu marks unread and ends a wait", async () => {
+  const { agent } = await busyTeam();
+  const { page } = await system.open(agent);
+  await row(page, LENA).click({ button: 'right' });
+  await press(page, 'Mark unread');
+  await page.getByRole('button', { name: /^Lena Fischer, 1 unread/ }).waitFor();
+  await row(page, MARIA).click({ button: 'right' });
+  await press(page, 'No reply needed');
+  await page.getByRole('checkbox', { name: 'Needs reply' }).click();
+  await expectRows(page, [OMAR]);
+});
+
+test('selected chats are assigned together', async () => {
+  const { admin, agent } = await busyTeam();
+  const { page } = await system.open(admin);
+  await tab(page, 'Unassigned').click();
+  await expectRows(page, [MARIA, LENA]);
+  await press(page, 'Select chats');
+  await press(page, 'Select all');
+  await press(page, 'Assign 2 chats');
+  await page.getByRole('dialog').getByText(agent.name).click();
+  await page.getByText('Every chat has someone').waitFor();
+  await expect.poll(() => agent.call(api.countConversations)).toMatchObject({ mine: 3 });
+});
+
+test('search finds a name, a phone however typed and an old message, and opens at that message', async () => {
+  const { agent, write } = await busyTeam();
+  await write(OMAR, 'Leave it at the café');
+  for (let number = 0; number < 70; number++) await write(OMAR, `Later message ${number}`);
+  const { page } = await system.open(agent);
+  await fill(page, 'Search chats', 'MARIA gonz');
+  await expectRows(page, [MARIA]);
+  await fill(page, 'Search chats', '0049 151 1234-5678');
+  await expectRows(page, [LENA]);
+  await fill(page, 'Search chats', 'cafe');
+  await row(page, OMAR).filter({ hasText: 'café' }).click();
+  await page.getByText('Later message 0', { exact: true }).waitFor();
+});
+
+test('scrolling pages to the last chat', async () => {
+  const { agent, number } = await system.createTeam();
+  const write = (index) =>
+    system.standins.meta.write(
+      number,
+      { name: `Customer ${index}`, phone: `+1555030${1000 + index}` },
+      'Hi',
+      { at: Date.now() - (index + 1) * 60_000 },
+    );
+  await write(150);
+  for (let index = 149; index >= 0; index--) await write(index);
+  const { page } = await system.open(agent);
+  await row(page, { name: 'Customer 0' }).hover();
+  await expect
+    .poll(
+      async () => {
+        await page.mouse.wheel(0, 1500);
+        return row(page, { name: 'Customer 150' }).count();
+      },
+      { timeout: 30_000 },
+    )
+    .toBe(1);
+});
+
+test("a refused credential shows admins a banner that leads to the fix, and a break shows one's own", async () => {
+  const { admin, number, params } = await busyTeam();
+  const { page } = await system.open(admin);
+  system.standins.meta.revokeCredential(number);
+  await admin.call(api.sendMessage, { params: params(MARIA), body: { body: 'On its way' } });
+  await admin.call(api.updateMember, { params: { id: admin.id }, body: { availability: 'break' } });
+  await press(page, 'I’m back');
+  await page.getByRole('button', { name: 'Your availability: Available' }).waitFor();
+  await press(page, 'Fix');
+  await page.waitForURL('**/settings/channels');
+});
+
+test.each([
+  ['phone', 'light'],
+  ['phone', 'dark'],
+  ['desktop', 'light'],
+  ['desktop', 'dark'],
+])('axe finds nothing serious on a %s in %s', async (size, scheme) => {
+  const { agent } = await busyTeam();
+  const { page, crashes } = await system.open(agent, { size, scheme });
+  await expectRows(page, [MARIA, OMAR, LENA]);
+  if (size === 'desktop') {
+    await row(page, MARIA).click();
+    await expect.poll(() => page.getByText('Where is my parcel?').count()).toBe(2);
+  }
+  await screenshot(page, `inbox-${size}-${scheme}`);
+  expect(await accessibilityFaults(page)).toEqual([]);
+  expect(crashes).toEqual([]);
+});
