@@ -1,0 +1,167 @@
+// Setting a member's availability. A break may end by itself, and going off offers a hand-over.
+import { type Availability, api, HOUR, type Member, MINUTE } from '@team-inbox/contract';
+import { addDays } from 'date-fns/addDays';
+import Check from 'lucide-react-native/icons/check';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Coffee from 'lucide-react-native/icons/coffee';
+import Moon from 'lucide-react-native/icons/moon';
+import { type ReactNode, useState } from 'react';
+import { call } from '../../api/call';
+import { t } from '../../locales';
+import { haptic } from '../../services/haptics';
+import { toast } from '../../services/toast';
+import { useMember, useMyId } from '../../stores/selectors';
+import { formatDateTime, formatDuration } from '../../utils/format';
+import { Button, Chip, ChipRow, DateTimeField, type Glyph, Icon, ListRow, Sheet, YStack } from '../ui';
+import { availabilityText } from './memberFacts';
+import { type Choice, PersonSheet } from './PersonSheet';
+import { agreesToLoad } from './questions';
+
+const BREAK_LENGTHS = [15 * MINUTE, 30 * MINUTE, HOUR];
+const ICONS: Record<Availability, Glyph> = { available: CircleCheck, break: Coffee, off: Moon };
+
+interface AvailabilitySheetProps {
+  memberId: string;
+  open?: boolean;
+  onClose: () => void;
+}
+
+export function AvailabilitySheet({ memberId, open = true, onClose }: AvailabilitySheetProps): ReactNode {
+  const member = useMember(memberId);
+  return open && member && <Choices member={member} onClose={onClose} />;
+}
+
+function Choices({ member, onClose }: { member: Member; onClose: () => void }): ReactNode {
+  const isMine = useMyId() === member.id;
+  const [choosingEnd, setChoosingEnd] = useState(false);
+  const [waiting, setWaiting] = useState(0);
+
+  async function change(availability: Availability, until?: Date): Promise<void> {
+    const params = { id: member.id };
+    haptic('select');
+    try {
+      await call(api.updateMember, {
+        params,
+        body: { availability, break_until: until?.toISOString() ?? null },
+      });
+      const holdings = availability === 'off' ? await call(api.memberHoldings, { params }) : undefined;
+      if (holdings?.waiting_chats) setWaiting(holdings.waiting_chats);
+      else onClose();
+    } catch (error) {
+      toast.failure(error);
+    }
+  }
+
+  function choice(availability: Availability): ReactNode {
+    const chosen = member.availability === availability;
+    return (
+      <ListRow
+        role="radio"
+        aria-checked={chosen}
+        selected={chosen}
+        icon={ICONS[availability]}
+        title={chosen ? availabilityText(member) : t(`common.availability.${availability}`)}
+        subtitle={t(`assignment.availability.${availability}Hint`)}
+        trailing={chosen && <Icon icon={Check} color="accent" />}
+        onPress={() => change(availability)}
+      />
+    );
+  }
+
+  if (waiting > 0) return <HandOver member={member} count={waiting} onClose={onClose} />;
+  if (choosingEnd)
+    return <BreakEnd onStart={(until) => change('break', until)} onClose={() => setChoosingEnd(false)} />;
+  return (
+    <Sheet
+      body="rows"
+      title={
+        isMine
+          ? t('assignment.availability.title')
+          : t('assignment.availability.titleOf', { name: member.display_name })
+      }
+      onClose={onClose}
+    >
+      {choice('available')}
+      {choice('break')}
+      <YStack paddingLeft={48} paddingRight={8}>
+        <ChipRow>
+          {BREAK_LENGTHS.map((ms) => (
+            <Chip
+              key={ms}
+              label={formatDuration(ms)}
+              onPress={() => change('break', new Date(Date.now() + ms))}
+            />
+          ))}
+          <Chip label={t('assignment.availability.breakUntil')} onPress={() => setChoosingEnd(true)} />
+        </ChipRow>
+      </YStack>
+      {choice('off')}
+    </Sheet>
+  );
+}
+
+/** The next moment at which the clock shows that time. */
+function nextOccurrence(time: Date): Date {
+  const today = new Date();
+  today.setHours(time.getHours(), time.getMinutes(), 0, 0);
+  return today.getTime() > Date.now() ? today : addDays(today, 1);
+}
+
+function BreakEnd({ onStart, onClose }: { onStart: (until: Date) => void; onClose: () => void }): ReactNode {
+  const [time, setTime] = useState<Date | null>(() => new Date(Date.now() + HOUR));
+  const until = time && nextOccurrence(time);
+  return (
+    <Sheet title={t('common.availability.break')} onClose={onClose}>
+      <DateTimeField
+        mode="time"
+        label={t('assignment.availability.breakEnd')}
+        hint={
+          until
+            ? t('assignment.availability.breakEndHint', { when: formatDateTime(until) })
+            : t('assignment.availability.breakEndMissing')
+        }
+        value={time}
+        onChange={setTime}
+      />
+      <Button
+        label={t('assignment.availability.startBreak')}
+        disabled={!until}
+        onPress={() => until && onStart(until)}
+      />
+    </Sheet>
+  );
+}
+
+function HandOver({
+  member,
+  count,
+  onClose,
+}: {
+  member: Member;
+  count: number;
+  onClose: () => void;
+}): ReactNode {
+  async function handOver({ memberId, carried }: Choice): Promise<void> {
+    if (memberId !== null && !(await agreesToLoad(memberId, count, carried))) return;
+    try {
+      const { moved } = await call(api.handOverWaiting, {
+        params: { id: member.id },
+        body: { member_id: memberId },
+      });
+      onClose();
+      toast.success(t('assignment.handOver.done', { count: moved }));
+    } catch (error) {
+      toast.failure(error);
+    }
+  }
+  return (
+    <PersonSheet
+      title={t('assignment.handOver.title', { count })}
+      offers={({ id, availability }) => id !== member.id && availability !== 'off'}
+      nobody={{ label: t('assignment.handOver.queue'), hint: t('assignment.handOver.queueHint') }}
+      footer={<Button kind="secondary" label={t('assignment.handOver.keep')} onPress={onClose} />}
+      onChoose={handOver}
+      onClose={onClose}
+    />
+  );
+}

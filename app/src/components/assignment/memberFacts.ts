@@ -1,0 +1,29 @@
+// How a member's availability and load are worded and ordered.
+import type { Availability, Member } from '@team-inbox/contract';
+import type { Carried } from '../../hooks/assignment/useWorkload';
+import { t } from '../../locales';
+import { formatTime } from '../../utils/format';
+
+const READINESS: Record<Availability, number> = { available: 0, break: 1, off: 2 };
+
+export function availabilityText({ availability, break_until }: Member): string {
+  return availability === 'break' && break_until
+    ? t('assignment.breakUntil', { time: formatTime(break_until) })
+    : t(`common.availability.${availability}`);
+}
+
+export function loadText({ load, limit }: Carried): string {
+  return limit === null
+    ? t('assignment.load', { count: load })
+    : t('assignment.loadOfLimit', { load, limit });
+}
+
+export function isAtLimit({ load, limit }: Carried): boolean {
+  return limit !== null && load >= limit;
+}
+
+/** Those who can be assigned: me, then the available, those on a break and those who are off. */
+export function assignable(members: readonly Member[], myId?: string): Member[] {
+  const rank = (member: Member): number => (member.id === myId ? -1 : READINESS[member.availability]);
+  return members.filter((member) => member.status === 'active').sort((a, b) => rank(a) - rank(b));
+}
