@@ -91,7 +91,7 @@ export function ListRow(props: ListRowProps): ReactNode {
       ]}
     >
       {onPress ? (
-        <Tappable {...rest} onPress={() => onPress()} style={ROW}>
+        <Tappable {...rest} feedback={selected ? 'dim' : 'fill'} onPress={() => onPress()} style={ROW}>
           {content}
         </Tappable>
       ) : (
