@@ -1,0 +1,22 @@
+// Files from the browser's file dialog.
+import { type MediaKind, SENDABLE_TYPES } from '@team-inbox/contract';
+import { getDocumentAsync } from 'expo-document-picker';
+import type { Attachment } from '../stores/slices/outbox';
+
+export async function sizeOfFile(uri: string): Promise<number> {
+  return (await (await fetch(uri)).blob()).size;
+}
+
+export async function pickFiles(kind: MediaKind): Promise<Attachment[]> {
+  const type = kind === 'document' ? [...SENDABLE_TYPES.document] : `${kind}/*`;
+  const { assets } = await getDocumentAsync({ type, multiple: true, base64: false });
+  return (assets ?? []).map(({ uri, name, mimeType = '', size = 0 }) => ({
+    uri,
+    name,
+    mime_type: mimeType,
+    size,
+  }));
+}
+
+/** A phone's browser offers the camera in its own dialog for photos. */
+export const takePhoto: (() => Promise<Attachment[]>) | null = null;
