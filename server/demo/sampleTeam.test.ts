@@ -1,0 +1,31 @@
+import { api, isWindowOpen } from '@team-inbox/contract';
+import { afterAll, expect, test } from 'vitest';
+import { startSystem } from '../../e2e/support/system';
+import { seedSampleTeam } from './sampleTeam';
+
+const system = await startSystem();
+afterAll(() => system.close());
+
+test('the sample team has chats of every sort, and a number left to connect', async () => {
+  const { people, spareNumber } = await seedSampleTeam(system);
+  await system.server().context.jobs.idle();
+  const { call } = await system.signIn(people[0].email);
+  const { items: chats } = await call(api.listConversations, { query: {} });
+  const theo = chats.find(({ contact }) => contact.name === 'Théo Marchand');
+  const { items: messages } = await call(api.listMessages, { params: { id: theo.id }, query: {} });
+
+  expect(chats).toHaveLength(23);
+  expect(new Set(chats.map((chat) => chat.channel_id)).size).toBe(4);
+  expect(chats.filter((chat) => !chat.assignee_id)).toHaveLength(7);
+  expect(chats.filter((chat) => chat.is_group)).toHaveLength(1);
+  expect(chats.filter((chat) => !isWindowOpen(chat.last_inbound_at, Date.now()))).toHaveLength(1);
+  expect(messages).toMatchObject([
+    { direction: 'in' },
+    { direction: 'out', status: 'read' },
+    { meta: { files: [{ state: 'ready' }] } },
+    { direction: 'in' },
+  ]);
+  expect((await call(api.listTemplates, { query: {} })).items).toHaveLength(6);
+  const body = { external_id: spareNumber.id, credential: spareNumber.credential };
+  expect(await call(api.connectChannel, { body })).toMatchObject({ status: 'connected' });
+});

@@ -1,0 +1,67 @@
+// Copies a customer's file on arrival, since the provider keeps it only for days.
+import { LIMITS } from '@team-inbox/contract';
+import { ProviderError } from '../../adapters/messaging';
+import type { Context } from '../../core/context';
+import { sql } from '../../core/database/reader';
+import type { Job } from '../../core/jobs/job';
+import type { ChannelRow, MediaRow } from '../../core/schema/rows';
+import { channels, mediaFiles, messages } from '../../core/schema/tables';
+import type { Write } from '../../core/writes/write';
+import { providerAccount } from '../channels/account';
+import { getChat } from '../conversations/chats';
+import { updateMessage } from '../conversations/messageRows';
+import { limited } from './content';
+import { readMedia } from './download';
+import { deleteFilesJob } from './jobs';
+
+/** After this many tries the chat shows the file as failed, while the tries go on. */
+const PATIENT_ATTEMPTS = 4;
+
+type Outcome = { state: 'ready'; size: number; mime_type: string } | { state: 'failed' };
+
+async function record(write: Write, mediaId: string, outcome: Outcome): Promise<void> {
+  const file = await write.get(mediaFiles, mediaId);
+  // The message was erased during the copy.
+  if (!file) return write.enqueue(deleteFilesJob, { mediaIds: [mediaId] });
+  const message = file.message_id ? await write.get(messages, file.message_id) : undefined;
+  const chat = message && (await getChat(write, message.conversation_id));
+  write.update(mediaFiles, file, outcome);
+  if (!chat || !message?.meta.files) return;
+  const files = message.meta.files.map((one) => (one.id === mediaId ? { ...one, ...outcome } : one));
+  updateMessage(write, chat, message, { meta: { ...message.meta, files } });
+}
+
+async function fetchFile({ db, adapters, secrets }: Context, file: MediaRow): Promise<Outcome> {
+  const channel = await db.row<ChannelRow>(sql`select ${channels.all} from channels
+    where id = (select channel_id from conversations where id = ${file.conversation_id})`);
+  if (!channel || !file.source) return { state: 'failed' };
+  const { stream, mimeType } = await adapters.messaging[channel.kind].download(
+    providerAccount(secrets, channel),
+    file.source,
+  );
+  const content = limited(
+    stream,
+    LIMITS.mediaBytes.document,
+    new ProviderError('rejected', 'The file is too large.'),
+  );
+  const size = await adapters.files.save(file.workspace_id, file.id, content).finally(() => stream.destroy());
+  return { state: 'ready', size, mime_type: mimeType };
+}
+
+export async function copyMedia(
+  context: Context,
+  { workspaceId, payload, attempt }: Job<{ mediaId: string }>,
+): Promise<void> {
+  const file = await readMedia(context.db, payload.mediaId);
+  if (!file || file.state === 'ready') return;
+  const settle = (outcome: Outcome): Promise<void> =>
+    context.writes.run(workspaceId, (write) => record(write, file.id, outcome));
+  try {
+    await settle(await fetchFile(context, file));
+  } catch (error) {
+    const isFinal = error instanceof ProviderError && error.failure === 'rejected';
+    if (file.state === 'copying' && (isFinal || attempt >= PATIENT_ATTEMPTS))
+      await settle({ state: 'failed' });
+    if (!isFinal) throw error;
+  }
+}
