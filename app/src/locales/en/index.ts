@@ -1,15 +1,25 @@
 // The English wording, one file per area.
 import { account } from './account';
 import { assignment } from './assignment';
+import { assignmentLog } from './assignmentLog';
 import { bots } from './bots';
 import { chat } from './chat';
 import { common } from './common';
 import { inbox } from './inbox';
+import { notifications } from './notifications';
+import { routing } from './routing';
 import { settings } from './settings';
+import { team } from './team';
+import { workload } from './workload';
 
 export const en = {
   account,
   assignment,
+  assignmentLog,
+  notifications,
+  routing,
+  team,
+  workload,
   chat,
   common,
   bots,

@@ -1,0 +1,71 @@
+// Choosing the days that the log covers.
+import { addDays } from 'date-fns/addDays';
+import { startOfDay } from 'date-fns/startOfDay';
+import { type ReactNode, useState } from 'react';
+import { Button, Chip, ChipRow, DateTimeField, Sheet } from '../../components/ui';
+import { t } from '../../locales';
+import { formatDay } from '../../utils/format';
+
+/** Both days are included, and either end may be open. */
+export interface Days {
+  first: Date | null;
+  last: Date | null;
+}
+
+export function daysText({ first, last }: Days): string {
+  if (!first || !last)
+    return t(first ? 'assignmentLog.since' : 'assignmentLog.until', { day: formatDay(first ?? last ?? 0) });
+  const ends = { first: formatDay(first), last: formatDay(last) };
+  return ends.first === ends.last ? ends.first : t('assignmentLog.between', ends);
+}
+
+export function daysQuery({ first, last }: Days): { since?: string; until?: string } {
+  return {
+    since: first ? startOfDay(first).toISOString() : undefined,
+    until: last ? addDays(startOfDay(last), 1).toISOString() : undefined,
+  };
+}
+
+export function DaysSheet({
+  onPick,
+  onClose,
+}: {
+  onPick: (days: Days) => void;
+  onClose: () => void;
+}): ReactNode {
+  const [first, setFirst] = useState<Date | null>(null);
+  const [last, setLast] = useState<Date | null>(null);
+  const backwards = first !== null && last !== null && startOfDay(last) < startOfDay(first);
+
+  function pick(days: Days): void {
+    onClose();
+    onPick(days);
+  }
+
+  return (
+    <Sheet title={t('assignmentLog.date')} onClose={onClose}>
+      <ChipRow>
+        {[1, 7, 30].map((count) => (
+          <Chip
+            key={count}
+            label={count === 1 ? t('assignmentLog.today') : t('assignmentLog.lastDays', { count })}
+            onPress={() => pick({ first: addDays(new Date(), 1 - count), last: new Date() })}
+          />
+        ))}
+      </ChipRow>
+      <DateTimeField mode="date" label={t('assignmentLog.from')} value={first} onChange={setFirst} />
+      <DateTimeField
+        mode="date"
+        label={t('assignmentLog.to')}
+        error={backwards ? t('assignmentLog.backwards') : undefined}
+        value={last}
+        onChange={setLast}
+      />
+      <Button
+        label={t('assignmentLog.apply')}
+        disabled={backwards || !(first || last)}
+        onPress={() => pick({ first, last })}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,123 @@
+// What the member has yet to look at. Opening a chat clears its alerts, so the list empties as they work.
+import type { InboxFilter, Notification, NotificationKind } from '@team-inbox/contract';
+import AtSign from 'lucide-react-native/icons/at-sign';
+import Bell from 'lucide-react-native/icons/bell';
+import Bot from 'lucide-react-native/icons/bot';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Forward from 'lucide-react-native/icons/forward';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Timer from 'lucide-react-native/icons/timer';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { ConnectionBanner } from '../../components/inbox/ConnectionBanner';
+import {
+  Button,
+  EmptyState,
+  type Glyph,
+  Icon,
+  IconButton,
+  ListRow,
+  PagedList,
+  Screen,
+  Text,
+  YStack,
+} from '../../components/ui';
+import { useNow } from '../../hooks/inbox/useNow';
+import { t } from '../../locales';
+import { openChat, openSection } from '../../navigation/navigate';
+import { toast } from '../../services/toast';
+import { chats, selectChannel, setInboxFilter } from '../../stores/client';
+import { useDirectoryLoaded, useNotifications } from '../../stores/selectors';
+import { TONES, type Tone } from '../../theme';
+import { formatAgo } from '../../utils/format';
+
+/** `filter` is where the chats are found when a notification is about several. */
+const KINDS: Record<NotificationKind, { icon: Glyph; tone: Tone; filter?: InboxFilter }> = {
+  message: { icon: MessageCircle, tone: 'neutral', filter: { needs_reply: true } },
+  assignment: { icon: UserPlus, tone: 'accent', filter: { assignee: 'me' } },
+  moved_away: { icon: Forward, tone: 'neutral', filter: {} },
+  handoff: { icon: Bot, tone: 'warning', filter: { assignee: 'unassigned' } },
+  mention: { icon: AtSign, tone: 'accent', filter: {} },
+  send_failed: { icon: CircleAlert, tone: 'danger', filter: {} },
+  unanswered: { icon: Timer, tone: 'warning', filter: { needs_reply: true } },
+  summary: { icon: ListChecks, tone: 'accent', filter: { assignee: 'me' } },
+  test: { icon: Bell, tone: 'neutral' },
+};
+
+function dismiss(ids?: string[]): void {
+  chats.dismissNotifications(ids).catch(toast.failure);
+}
+
+function open({ id, kind, conversation_id }: Notification): void {
+  if (conversation_id) {
+    openChat(conversation_id);
+    return;
+  }
+  dismiss([id]);
+  const { filter } = KINDS[kind];
+  if (!filter) return;
+  selectChannel(null);
+  setInboxFilter(filter);
+  openSection('Inbox');
+}
+
+function NotificationRow({ notification }: { notification: Notification }): ReactNode {
+  const { id, kind, title, body, count, at } = notification;
+  const { icon, tone } = KINDS[kind];
+  const now = useNow();
+  const messages = kind === 'message' && count > 1 && t('notifications.messages', { count });
+  return (
+    <ListRow
+      card
+      testID="notification"
+      leading={
+        <YStack padding={9} borderRadius={18} backgroundColor={TONES[tone].fill}>
+          <Icon icon={icon} size={18} color={TONES[tone].ink} />
+        </YStack>
+      }
+      title={title}
+      subtitle={body}
+      actions={
+        <IconButton
+          icon={X}
+          color="muted"
+          label={t('notifications.dismiss', { title })}
+          onPress={() => dismiss([id])}
+        />
+      }
+      onPress={() => open(notification)}
+    >
+      <Text variant="caption" color="muted">
+        {[formatAgo(at, now), messages].filter(Boolean).join(' · ')}
+      </Text>
+    </ListRow>
+  );
+}
+
+export function NotificationsScreen(): ReactNode {
+  const items = useNotifications();
+  const loaded = useDirectoryLoaded();
+  return (
+    <Screen
+      title={t('common.screens.Notifications')}
+      banner={<ConnectionBanner />}
+      actions={
+        items.length > 0 && (
+          <Button kind="plain" label={t('notifications.clearAll')} onPress={() => dismiss()} />
+        )
+      }
+    >
+      <PagedList
+        source={{ items, loading: !loaded }}
+        contentContainerStyle={{ paddingTop: 8 }}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <NotificationRow notification={item} />}
+        empty={
+          <EmptyState icon={Bell} title={t('notifications.emptyTitle')} message={t('notifications.empty')} />
+        }
+      />
+    </Screen>
+  );
+}

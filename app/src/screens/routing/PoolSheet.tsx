@@ -1,0 +1,68 @@
+// Narrowing a channel to chosen people. Saved whole, or the first one ticked would get the entire queue.
+import type { Channel, Routing } from '@team-inbox/contract';
+import { type ReactNode, useMemo, useState } from 'react';
+import { MemberAvatar } from '../../components/assignment/MemberAvatar';
+import { Button, confirmDiscard, PickerSheet, toggled, XStack } from '../../components/ui';
+import { t } from '../../locales';
+import { toast } from '../../services/toast';
+import { useMembers } from '../../stores/selectors';
+import { formatNumber } from '../../utils/format';
+import { changeRouting } from './changeRouting';
+
+interface PoolSheetProps {
+  channel: Channel;
+  pools: Routing['pools'];
+  onClose: () => void;
+}
+
+export function PoolSheet({ channel, pools, onClose }: PoolSheetProps): ReactNode {
+  const members = useMembers();
+  const { [channel.id]: pool, ...otherPools } = pools;
+  const [saved] = useState(() => members.map(({ id }) => id).filter((id) => pool?.includes(id)));
+  const [chosen, setChosen] = useState(saved);
+  const options = useMemo(
+    () =>
+      [...members]
+        .sort((a, b) => Number(saved.includes(b.id)) - Number(saved.includes(a.id)))
+        .map((member) => ({
+          value: member.id,
+          label: member.display_name,
+          hint: member.status === 'invited' ? t('team.invited') : t(`common.role.${member.role}`),
+          leading: <MemberAvatar member={member} />,
+        })),
+    [members, saved],
+  );
+
+  const save = (next: Routing['pools']): void =>
+    void changeRouting({ pools: next }).then(onClose, toast.failure);
+
+  async function leave(): Promise<void> {
+    if (chosen === saved || (await confirmDiscard())) onClose();
+  }
+
+  return (
+    <PickerSheet
+      title={t('routing.pools.choose', { channel: channel.label })}
+      options={options}
+      selected={chosen}
+      onPick={(id) => setChosen((ids) => toggled(ids, id))}
+      onClose={leave}
+      footer={
+        <XStack gap={8} alignItems="stretch">
+          <Button
+            grow
+            kind="secondary"
+            label={t('routing.pools.everyone')}
+            onPress={() => save(otherPools)}
+          />
+          <Button
+            grow
+            label={t('routing.pools.save', { count: chosen.length, number: formatNumber(chosen.length) })}
+            disabled={chosen.length === 0}
+            onPress={() => save({ ...otherPools, [channel.id]: chosen })}
+          />
+        </XStack>
+      }
+    />
+  );
+}

@@ -1,0 +1,81 @@
+// Round-robin routing: the switch, what is waiting, the rules and the pools.
+import type { Routing, Workload } from '@team-inbox/contract';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import type { ReactNode } from 'react';
+import { ConnectionBanner } from '../../components/inbox/ConnectionBanner';
+import { Card, confirm, Divider, ListRow, Screen, Skeleton, SwitchRow, YStack } from '../../components/ui';
+import { useWorkload } from '../../hooks/assignment/useWorkload';
+import { useNow } from '../../hooks/inbox/useNow';
+import { t } from '../../locales';
+import { openSection } from '../../navigation/navigate';
+import { toast } from '../../services/toast';
+import { useRouting } from '../../stores/selectors';
+import { formatDuration, formatNumber } from '../../utils/format';
+import { changeRouting } from './changeRouting';
+import { PoolsCard } from './PoolsCard';
+import { RECOMMENDED_LIMIT, RulesCard } from './RulesCard';
+
+function SwitchCard({
+  routing,
+  queue,
+}: {
+  routing: Routing;
+  queue: Workload['queue'] | undefined;
+}): ReactNode {
+  const now = useNow();
+  const count = queue?.size ?? 0;
+  const number = formatNumber(count);
+
+  async function turn(enabled: boolean): Promise<void> {
+    const floods = enabled && routing.limit === null && count > RECOMMENDED_LIMIT;
+    const question = {
+      title: t('routing.flood.title', { number }),
+      message: t('routing.flood.message'),
+      confirmLabel: t('routing.flood.confirm'),
+    };
+    if (!floods || (await confirm(question))) await changeRouting({ enabled }).catch(toast.failure);
+  }
+
+  return (
+    <Card flush>
+      <YStack padding={16}>
+        <SwitchRow
+          label={t('routing.switch')}
+          hint={t(routing.enabled ? 'routing.onHint' : 'routing.offHint')}
+          value={routing.enabled}
+          onChange={turn}
+        />
+      </YStack>
+      <Divider />
+      <ListRow
+        chevron
+        icon={Hourglass}
+        title={queue ? t('routing.waiting', { count, number }) : t('common.screens.Workload')}
+        subtitle={
+          queue?.oldest_wait_since
+            ? t('routing.longest', { duration: formatDuration(now - Date.parse(queue.oldest_wait_since)) })
+            : undefined
+        }
+        onPress={() => openSection('Workload')}
+      />
+    </Card>
+  );
+}
+
+export function RoutingScreen(): ReactNode {
+  const routing = useRouting();
+  const { data } = useWorkload();
+  return (
+    <Screen scroll title={t('common.screens.Routing')} banner={<ConnectionBanner />}>
+      {routing ? (
+        <>
+          <SwitchCard routing={routing} queue={data?.queue} />
+          <RulesCard routing={routing} />
+          <PoolsCard routing={routing} turns={data?.channels ?? []} />
+        </>
+      ) : (
+        <Skeleton />
+      )}
+    </Screen>
+  );
+}

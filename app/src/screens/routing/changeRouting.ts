@@ -1,0 +1,7 @@
+// Saves part of the routing settings. The answer updates the store.
+import { api, type CallInput, type Routing } from '@team-inbox/contract';
+import { call } from '../../api/call';
+
+export function changeRouting(body: CallInput<typeof api.updateRouting>['body']): Promise<Routing> {
+  return call(api.updateRouting, { body });
+}

@@ -1,0 +1,107 @@
+// The head of the queue, longest wait first, with reply windows that are about to close marked.
+import { type Conversation, HOUR, type Workload, windowClosesAt } from '@team-inbox/contract';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Timer from 'lucide-react-native/icons/timer';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import { type ReactNode, useState } from 'react';
+import { AssignSheet } from '../../components/assignment/AssignSheet';
+import { Avatar, Badge, EmptyState, IconButton, ListRow, PagedList, Text, XStack } from '../../components/ui';
+import { useNow } from '../../hooks/inbox/useNow';
+import { t } from '../../locales';
+import { openChat } from '../../navigation/navigate';
+import { chatUpdate } from '../../realtime/answers';
+import { client } from '../../stores/client';
+import { useChannel, useMember } from '../../stores/selectors';
+import { formatDuration, formatNumber } from '../../utils/format';
+
+const CLOSING_SOON_MS = 4 * HOUR;
+
+export function isClosingSoon(chat: Conversation, now: number): boolean {
+  const left = windowClosesAt(chat.last_inbound_at) - now;
+  return left > 0 && left <= CLOSING_SOON_MS;
+}
+
+function QueueRow({ chat, onAssign }: { chat: Conversation; onAssign: () => void }): ReactNode {
+  const now = useNow();
+  const channel = useChannel(chat.channel_id);
+  const holder = useMember(chat.assignee_id);
+  const { id, name } = chat.contact;
+  const left = windowClosesAt(chat.last_inbound_at) - now;
+  const facts = [
+    chat.waiting_since &&
+      t('workload.waiting', { duration: formatDuration(now - Date.parse(chat.waiting_since)) }),
+    channel?.label,
+    holder && t('workload.holderOff', { name: holder.display_name }),
+  ];
+  return (
+    <ListRow
+      card
+      testID="queue-row"
+      leading={<Avatar id={id} name={name} />}
+      title={name}
+      subtitle={facts.filter(Boolean).join(' · ')}
+      actions={
+        <IconButton
+          icon={UserPlus}
+          color="accent"
+          label={t('workload.assign', { name })}
+          onPress={onAssign}
+        />
+      }
+      onPress={() => openChat(chat.id)}
+    >
+      {chat.preview?.body ? (
+        <Text variant="small" numberOfLines={1}>
+          {chat.preview.body}
+        </Text>
+      ) : null}
+      {left <= CLOSING_SOON_MS && (
+        <XStack marginTop={2}>
+          <Badge
+            icon={Timer}
+            tone={left > 0 ? 'danger' : 'neutral'}
+            label={
+              left > 0
+                ? t('workload.windowCloses', { duration: formatDuration(left) })
+                : t('workload.windowClosed')
+            }
+          />
+        </XStack>
+      )}
+    </ListRow>
+  );
+}
+
+export function QueueList({ queue: { items, size } }: { queue: Workload['queue'] }): ReactNode {
+  const [assigningId, setAssigningId] = useState<string | null>(null);
+
+  function assign(chat: Conversation): void {
+    // The longest waits are often older than anything that the Inbox has loaded.
+    client.dispatch([chatUpdate(chat)]);
+    setAssigningId(chat.id);
+  }
+
+  const rest = size - items.length;
+  return (
+    <>
+      <PagedList
+        source={{ items }}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item, index }) => (
+          <>
+            <QueueRow chat={item} onAssign={() => assign(item)} />
+            {rest > 0 && index === items.length - 1 && (
+              <Text variant="small" color="muted" center style={{ paddingTop: 16 }}>
+                {t('workload.more', { number: formatNumber(rest) })}
+              </Text>
+            )}
+          </>
+        )}
+        empty={
+          <EmptyState icon={CircleCheck} title={t('workload.emptyTitle')} message={t('workload.empty')} />
+        }
+      />
+      {assigningId && <AssignSheet conversationIds={[assigningId]} onClose={() => setAssigningId(null)} />}
+    </>
+  );
+}
