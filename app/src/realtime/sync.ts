@@ -18,9 +18,13 @@ export interface Sync extends LiveSocket {
   events: Signal<[events: WorkspaceEvent[], before: AppState]>;
 }
 
-/** Whatever decides which shared notifications are this member's. */
-function audienceKey({ me, routing }: AppState): string {
-  return JSON.stringify([me?.availability, me?.role, routing?.pools, routing?.serving_admin_ids]);
+/**
+ * Own availability, role and the pools decide which shared notifications are this member's. Numbers are
+ * compared, not values, since one frame can take the member out of a pool and back in.
+ */
+function audienceMayDiffer(state: AppState, previous: AppState): boolean {
+  if (!previous.routing || state.epoch !== previous.epoch) return false;
+  return state.me?.seq !== previous.me?.seq || state.routing?.seq !== previous.routing.seq;
 }
 
 /** Work that is owed until it has once succeeded since it was last asked for. */
@@ -103,8 +107,7 @@ export function createSync(context: Context): Sync {
   function start(): void {
     stop();
     stopWatching = store.subscribe((state, previous) => {
-      if (!previous.routing || (state.me === previous.me && state.routing === previous.routing)) return;
-      if (audienceKey(state) !== audienceKey(previous)) notifications.run();
+      if (audienceMayDiffer(state, previous)) notifications.run();
     });
     socket = keepSocket({
       url: `${store.getState().serverUrl.replace(/^http/, 'ws')}/realtime`,
