@@ -1,7 +1,8 @@
-// Local stand-ins for Meta, mail, the push gateway and an AI endpoint, on loopback only.
+// Local stand-ins for Meta, mail, the push gateway, an AI endpoint and a checkout, on loopback only.
 import multipart from '@fastify/multipart';
 import Fastify from 'fastify';
 import { type AiStandin, serveAi } from './ai';
+import { type CheckoutStandin, serveCheckout } from './checkout';
 import { type Mail, type Mailbox, startMailbox } from './mailbox';
 import { MetaStandin } from './meta/handles';
 import { serveMeta, type Traffic } from './meta/routes';
@@ -16,11 +17,11 @@ export type { Mail } from './mailbox';
 export type { MetaStandin } from './meta/handles';
 export type {
   Account,
-  ChatMessage,
   Customer,
   CustomerContent,
   Fault,
   Group,
+  PhoneMessage,
   RecordedCall,
 } from './meta/types';
 
@@ -49,6 +50,7 @@ export interface Standins {
   mailbox: Mailbox;
   push: PushStandin;
   ai: AiStandin;
+  checkout: CheckoutStandin;
   /** The whole address, ending in /webhooks/meta. */
   setWebhookUrl(url: string): void;
   close(): Promise<void>;
@@ -77,6 +79,7 @@ export async function startStandins(options: StandinOptions): Promise<Standins> 
   serveMeta(app, world, traffic);
   const push = servePush(app);
   const ai = serveAi(app);
+  const checkout = serveCheckout(app, { seed: options.appSecret, serverUrl: () => world.webhooks.url ?? '' });
   servePage(app, world, mail.mailbox, push);
 
   async function close(): Promise<void> {
@@ -99,6 +102,7 @@ export async function startStandins(options: StandinOptions): Promise<Standins> 
     mailbox: mail.mailbox,
     push,
     ai,
+    checkout,
     setWebhookUrl(webhookUrl) {
       world.webhooks.url = webhookUrl;
     },

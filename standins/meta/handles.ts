@@ -9,13 +9,13 @@ import type {
   AccountKind,
   AccountRef,
   Chat,
-  ChatMessage,
   Customer,
   CustomerContent,
   DeliveryStatus,
   Fault,
   Group,
   MetaSettings,
+  PhoneMessage,
   RecordedCall,
   StoredMedia,
   StoredTemplate,
@@ -118,7 +118,7 @@ export class MetaStandin {
   }
 
   /** What the business has sent to this customer or group, oldest first. */
-  received(account: AccountRef, who: Customer | Group): ChatMessage[] {
+  received(account: AccountRef, who: Customer | Group): PhoneMessage[] {
     return this.chatOf(account, who)?.messages.filter(({ from }) => from === 'business') ?? [];
   }
 

@@ -1,6 +1,6 @@
 // What becomes of a business's message once Meta has accepted it.
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import type { Chat, ChatMessage, DeliveryStatus, Shown } from './types';
+import type { Chat, DeliveryStatus, PhoneMessage, Shown } from './types';
 import { announceOnNumber, announceOnPage, seconds, type World, whatsappContact } from './world';
 
 const PROGRESS = ['accepted', 'sent', 'delivered', 'read', 'failed'];
@@ -8,7 +8,7 @@ const PROGRESS = ['accepted', 'sent', 'delivered', 'read', 'failed'];
 function announceWhatsApp(
   world: World,
   chat: Chat,
-  message: ChatMessage,
+  message: PhoneMessage,
   status: string,
   code: number,
 ): Promise<number> {
@@ -70,7 +70,7 @@ export function acceptFromBusiness(
   chat: Chat,
   shown: Shown,
   reference: string | undefined,
-): ChatMessage {
+): PhoneMessage {
   const message = world.store.addMessage(chat, {
     ...shown,
     from: 'business',
@@ -97,7 +97,7 @@ export async function readChat(world: World, chat: Chat): Promise<void> {
 }
 
 /** The business's read mark covers every earlier message too. */
-export function markCustomerRead(world: World, chat: Chat, upTo?: ChatMessage): void {
+export function markCustomerRead(world: World, chat: Chat, upTo?: PhoneMessage): void {
   for (const message of chat.messages) {
     if (message.from === 'customer') message.status = 'read';
     if (message === upTo) break;

@@ -19,9 +19,9 @@ import type {
   Account,
   AccountRef,
   Chat,
-  ChatMessage,
   Customer,
   Group,
+  PhoneMessage,
   StoredMedia,
   StoredTemplate,
 } from './types';
@@ -62,7 +62,7 @@ export class Store {
   readonly chats = new Set<Chat>();
   readonly templates = new Map<string, StoredTemplate>();
   readonly media = new Map<string, StoredMedia>();
-  readonly messages = new Map<string, { chat: Chat; message: ChatMessage }>();
+  readonly messages = new Map<string, { chat: Chat; message: PhoneMessage }>();
   private readonly chatsByAddress = new Map<string, Chat>();
   private readonly mediaDir: string;
   private saveTimer: NodeJS.Timeout | undefined;
@@ -108,7 +108,7 @@ export class Store {
     return chat;
   }
 
-  addMessage(chat: Chat, content: Omit<ChatMessage, 'id'>): ChatMessage {
+  addMessage(chat: Chat, content: Omit<PhoneMessage, 'id'>): PhoneMessage {
     const prefix = this.account({ id: chat.accountId }).kind === 'whatsapp' ? 'wamid.' : 'm_';
     const message = { id: `${prefix}${randomUUID().replaceAll('-', '')}`, ...content };
     chat.messages.push(message);

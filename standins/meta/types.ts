@@ -64,7 +64,7 @@ export interface Shown {
   quotedId?: string;
 }
 
-export interface ChatMessage extends Shown {
+export interface PhoneMessage extends Shown {
   id: string;
   from: 'customer' | 'business';
   at: number;
@@ -81,7 +81,7 @@ export interface Chat {
   customer: Customer & { userId: string };
   group?: Group;
   lastInboundAt: number;
-  messages: ChatMessage[];
+  messages: PhoneMessage[];
 }
 
 export interface StoredTemplate {

@@ -1,6 +1,6 @@
 // The customer's phone, with the accounts and people to its left and the mailbox and pushes to its right.
 import type { Mail } from '../mailbox';
-import type { Account, Chat, ChatMessage, StoredMedia } from '../meta/types';
+import type { Account, Chat, PhoneMessage, StoredMedia } from '../meta/types';
 import type { RecordedPush } from '../push';
 import { type Html, html } from './html';
 
@@ -29,7 +29,7 @@ function attachment(kind: string, media: StoredMedia): Html {
   return html`<a class="file" href="${link}" download="${media.filename}">${media.filename}</a>`;
 }
 
-function bubble(chat: Chat, message: ChatMessage): Html {
+function bubble(chat: Chat, message: PhoneMessage): Html {
   const { id, from, kind, body, media, choices, quotedId, senderName, status, at } = message;
   const quoted = quotedId && chat.messages.find((other) => other.id === quotedId);
   const isPlain = kind === 'text' || kind === 'choice' || media;

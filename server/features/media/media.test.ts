@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { request } from 'node:http';
 import { api, DAY, LIMITS, MINUTE } from '@team-inbox/contract';
 import { afterAll, describe, expect, test, vi } from 'vitest';
 import { startSystem } from '../../../e2e/support/system';
@@ -11,6 +12,8 @@ const { jobs, chores, adapters } = system.server().context;
 const { agent, number, workspace } = await system.createTeam();
 const png = crackedMugPng();
 const mp4 = Buffer.from('\0\0\0\x18ftypmp42\0\0\0\0mp42isom', 'latin1');
+const HALF_A_FORM =
+  '--b\r\nContent-Disposition: form-data; name="kind"\r\n\r\nimage\r\n--b\r\nContent-Disposition: form-data; name="file"; filename="a"\r\n\r\nhalf';
 
 async function post(body, headers = {}) {
   const response = await fetch(`${system.url}/media`, {
@@ -76,10 +79,7 @@ describe('uploading', () => {
       await upload('image', padded(3 * LIMITS.mediaBytes.image), 'image/png'),
       await upload('hologram', png, 'image/png'),
       await post('{}', { 'content-type': 'application/json' }),
-      await post(
-        '--b\r\nContent-Disposition: form-data; name="kind"\r\n\r\nimage\r\n--b\r\nContent-Disposition: form-data; name="file"; filename="a"\r\n\r\nhalf',
-        { 'content-type': 'multipart/form-data; boundary=b' },
-      ),
+      await post(HALF_A_FORM, { 'content-type': 'multipart/form-data; boundary=b' }),
     ];
     expect(answers.map(({ status, error }) => `${status} ${error?.code}`)).toEqual(
       ['wrong_type', 'wrong_type', 'empty', 'too_large', 'too_large', 'invalid', 'invalid', 'invalid'].map(
@@ -89,6 +89,20 @@ describe('uploading', () => {
     expect(await storedIds()).toEqual(before);
     expect((await upload('image', padded(LIMITS.mediaBytes.image), 'image/png')).status).toBe(200);
   });
+});
+
+test('an upload that the client abandons leaves nothing', async () => {
+  const unfinished = async () =>
+    (await system.database.pool.query(`select id from media_files where state = 'copying'`)).rowCount;
+  const headers = {
+    authorization: `Bearer ${agent.token}`,
+    'content-type': 'multipart/form-data; boundary=b',
+  };
+  const sending = request(`${system.url}/media`, { method: 'POST', headers }).on('error', () => {});
+  sending.write(HALF_A_FORM);
+  await expect.poll(unfinished, { timeout: 10_000 }).toBe(1);
+  sending.destroy();
+  await expect.poll(unfinished, { timeout: 10_000 }).toBe(0);
 });
 
 describe('links', () => {
