@@ -2,9 +2,11 @@
 import { accountCalls } from './calls/account';
 import { assignmentCalls } from './calls/assignment';
 import { botCalls } from './calls/bots';
+import { broadcastCalls } from './calls/broadcasts';
 import { channelCalls } from './calls/channels';
 import { contactCalls } from './calls/contacts';
 import { conversationCalls } from './calls/conversations';
+import { customFieldCalls } from './calls/customFields';
 import { messageCalls } from './calls/messages';
 import { notificationCalls } from './calls/notifications';
 import { paymentCalls } from './calls/payments';
@@ -20,7 +22,9 @@ export const api = {
   ...assignmentCalls,
   ...notificationCalls,
   ...contactCalls,
+  ...customFieldCalls,
   ...templateCalls,
+  ...broadcastCalls,
   ...botCalls,
   ...paymentCalls,
 } as const;

@@ -3,8 +3,9 @@ import { z } from 'zod';
 import { idField } from './fields';
 import type { Assignment } from './records/assignments';
 import type { BotFlow } from './records/bots';
+import type { Broadcast } from './records/broadcasts';
 import type { Channel } from './records/channels';
-import type { Contact } from './records/contacts';
+import type { Contact, CustomField, Segment } from './records/contacts';
 import type { Conversation } from './records/conversations';
 import type { Message, Note } from './records/messages';
 import type { Notification } from './records/notifications';
@@ -39,6 +40,14 @@ export interface EventData {
   'template.deleted': Gone;
   'quick_reply.updated': QuickReply;
   'quick_reply.deleted': Gone;
+  'segment.updated': Segment;
+  'segment.deleted': Gone;
+  'custom_field.updated': CustomField;
+  /** Its values go from every contact, with no event for each. */
+  'custom_field.deleted': Gone;
+  /** For admins. Progress comes at most once a second. */
+  'broadcast.updated': Broadcast;
+  'broadcast.deleted': Gone;
   'bot_flow.updated': BotFlow;
   'bot_flow.deleted': Gone;
 }

@@ -76,3 +76,13 @@ export const done = z.object({ ok: z.literal(true) });
 
 /** `seq` is the number of a record's last change: of two copies, the higher is the newer. */
 export const recordBase = z.object({ id: z.string(), seq: z.number() });
+
+/** "Café menu" becomes "cafe_menu". Text with no Latin letters or digits becomes empty. */
+export function slugOf(text: string): string {
+  return text
+    .normalize('NFKD')
+    .replace(/\p{M}/gu, '')
+    .toLowerCase()
+    .replace(/[^a-z0-9_]+/g, '_')
+    .replace(/^_+|_+$/g, '');
+}

@@ -1,8 +1,10 @@
-// Contacts and their tags.
+// Contacts, their tags, and segments.
 import { z } from 'zod';
-import { byId, idField, nameField, pageOf, phoneField, tagsField } from '../fields';
-import { Contact } from '../records/contacts';
+import { byId, idField, nameField, pageOf, pageQuery, phoneField, queryTags, tagsField } from '../fields';
+import { LIMITS } from '../limits';
+import { Contact, Segment } from '../records/contacts';
 import type { Call } from './call';
+import { deleteCall } from './crud';
 
 /** In `custom`, only the given keys change, and null clears one. */
 export const contactBody = z
@@ -17,7 +19,30 @@ export const contactBody = z
   })
   .partial();
 
+const segmentBody = z.object({ name: nameField, include_tags: tagsField, exclude_tags: tagsField }).partial();
+
 export const contactCalls = {
+  listContacts: {
+    method: 'GET',
+    path: '/contacts',
+    access: 'member',
+    summary: 'Contacts by name: those that match `q`, have any of `tags` and none of `exclude_tags`',
+    query: pageQuery.extend({
+      q: z.string().trim().max(LIMITS.searchChars).optional(),
+      tags: queryTags.optional(),
+      exclude_tags: queryTags.optional(),
+    }),
+    response: pageOf(Contact),
+  },
+  createContact: {
+    method: 'POST',
+    path: '/contacts',
+    access: 'member',
+    summary: 'Add a contact. A number in use answers 409, with its holder in `details.contact_id`',
+    body: contactBody,
+    response: Contact,
+  },
+  deleteContact: deleteCall('/contacts/:id', 'admin', 'Erase a contact with all their chats and files'),
   getContact: {
     method: 'GET',
     path: '/contacts/:id',
@@ -51,4 +76,29 @@ export const contactCalls = {
     summary: 'Tags in use, most used first',
     response: pageOf(z.object({ tag: z.string(), contacts: z.number() })),
   },
+  listSegments: {
+    method: 'GET',
+    path: '/segments',
+    access: 'member',
+    summary: 'Saved segments by name',
+    response: pageOf(Segment),
+  },
+  createSegment: {
+    method: 'POST',
+    path: '/segments',
+    access: 'member',
+    summary: 'Save a tag filter under a name',
+    body: segmentBody.required({ name: true }),
+    response: Segment,
+  },
+  updateSegment: {
+    method: 'PATCH',
+    path: '/segments/:id',
+    access: 'member',
+    summary: 'Change a segment',
+    params: byId,
+    body: segmentBody,
+    response: Segment,
+  },
+  deleteSegment: deleteCall('/segments/:id', 'member', 'Delete a segment. Its contacts stay'),
 } as const satisfies Record<string, Call>;

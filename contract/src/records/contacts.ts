@@ -17,3 +17,21 @@ export const Contact = recordBase.extend({
   created_at: z.string(),
 });
 export type Contact = z.infer<typeof Contact>;
+
+/** Contacts with any of the include tags, or all when there are none, and none of the exclude tags. */
+export const Segment = recordBase.extend({
+  workspace_id: z.string(),
+  name: z.string(),
+  include_tags: z.array(z.string()),
+  exclude_tags: z.array(z.string()),
+});
+export type Segment = z.infer<typeof Segment>;
+
+export const CustomField = recordBase.extend({
+  workspace_id: z.string(),
+  key: z.string(),
+  label: z.string(),
+  type: z.enum(['text', 'number', 'date', 'select']),
+  options: z.array(z.string()),
+});
+export type CustomField = z.infer<typeof CustomField>;

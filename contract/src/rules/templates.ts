@@ -13,3 +13,8 @@ export function fillTemplate(body: string, values: readonly string[]): string {
   const names = templateVariableNames(body);
   return body.replace(VARIABLE, (written, name: string) => values[names.indexOf(name)] || written);
 }
+
+/** The provider knows a variable only in lower case and without spaces inside its braces. */
+export function tidyVariables(body: string): string {
+  return body.replace(VARIABLE, (_, name: string) => `{{${name.toLowerCase()}}}`);
+}

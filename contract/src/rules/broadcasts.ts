@@ -1,0 +1,30 @@
+// A broadcast's values and rates.
+import type { Broadcast, BroadcastCounts } from '../records/broadcasts';
+import { templateVariableNames } from './templates';
+
+/** In a value, this stands for each recipient's name. */
+export const NAME_PLACEHOLDER = '{{name}}';
+
+/** In the template's order, with '' for a missing one. A variable goes by its name or its place from 1. */
+export function broadcastValues(body: string, vars: Broadcast['vars'], contactName?: string): string[] {
+  const given = new Map(Object.entries(vars));
+  return templateVariableNames(body).map((variable, index) => {
+    const value = given.get(variable) ?? given.get(String(index + 1)) ?? '';
+    const filled = contactName === undefined ? value : value.split(NAME_PLACEHOLDER).join(contactName);
+    return filled.replace(/\s+/g, ' ').trim();
+  });
+}
+
+/** Whole percentages of the messages sent; null while none has been. */
+export function broadcastRates({
+  sent,
+  delivered,
+  read,
+}: BroadcastCounts): { delivered: number; read: number } | null {
+  if (sent === 0) return null;
+  return { delivered: Math.round((100 * delivered) / sent), read: Math.round((100 * read) / sent) };
+}
+
+export function isUnstarted({ status }: Pick<Broadcast, 'status'>): boolean {
+  return status === 'draft' || status === 'scheduled';
+}

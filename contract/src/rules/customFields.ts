@@ -1,0 +1,70 @@
+// Reading what a person typed as a custom field's value.
+import { z } from 'zod';
+import type { CustomField } from '../records/contacts';
+
+export type CustomValue = { value: string | number } | { problem: string };
+
+export const CUSTOM_TEXT_CHARS = 1000;
+const MAX_EXACT_DIGITS = 15;
+
+function readNumber(typed: string): CustomValue {
+  const text = typed
+    .normalize('NFKC')
+    .replace(/(?<=\d)[ '’](?=\d{3}\b)/g, '')
+    .replace('−', '-');
+  if (/^[+-]?[1-9]\d{0,2},\d{3}$/.test(text)) {
+    return {
+      problem: `“${typed}” can be read two ways. Write ${text.replace(',', '')} or ${text.replace(',', '.')}`,
+    };
+  }
+  let plain = text.replace(',', '.');
+  if (/^[+-]?[1-9]\d{0,2}(,\d{3})+(\.\d+)?$/.test(text)) plain = text.replaceAll(',', '');
+  else if (/^[+-]?[1-9]\d{0,2}(\.\d{3})+(,\d+|\.\d{3})$/.test(text))
+    plain = text.replaceAll('.', '').replace(',', '.');
+  if (!/^[+-]?\d*\.?\d+$/.test(plain)) return { problem: 'Enter a number, such as 42 or 3.5' };
+  if (plain.replace(/\D/g, '').length > MAX_EXACT_DIGITS) {
+    return { problem: `A number has at most ${MAX_EXACT_DIGITS} digits` };
+  }
+  return { value: Number(plain) };
+}
+
+function readDate(typed: string): CustomValue {
+  const parts = /^(\d{1,4})[-./ ]+(\d{1,2})[-./ ]+(\d{1,4})$/.exec(typed.normalize('NFKC')) ?? [];
+  const [first = '', second = '', third = ''] = parts.slice(1).map((part) => part.padStart(2, '0'));
+  const readings = [
+    `${first}-${second}-${third}`,
+    `${third}-${second}-${first}`,
+    `${third}-${first}-${second}`,
+  ];
+  const [date, other] = new Set(readings.filter((reading) => z.iso.date().safeParse(reading).success));
+  if (!date) return { problem: 'Enter a date as year-month-day, such as 2030-01-31' };
+  return other ? { problem: `“${typed}” can be read two ways. Write ${date} or ${other}` } : { value: date };
+}
+
+function readOption(typed: string, options: readonly string[]): CustomValue {
+  const value =
+    options.find((option) => option === typed) ??
+    options.find((option) => option.localeCompare(typed, 'en', { sensitivity: 'base' }) === 0);
+  return value === undefined ? { problem: `Choose one of: ${options.join(', ')}` } : { value };
+}
+
+/** The value to store, or what is wrong in words fit for an agent or a customer. A date is stored as 2030-01-31. */
+export function readCustomValue(
+  field: Pick<CustomField, 'type' | 'options'>,
+  given: string | number,
+): CustomValue {
+  const typed = String(given).trim();
+  switch (field.type) {
+    case 'number':
+      return typeof given === 'number' ? { value: given } : readNumber(typed);
+    case 'date':
+      return readDate(typed);
+    case 'select':
+      return readOption(typed, field.options);
+    case 'text':
+      if (typed === '') return { problem: 'This cannot be empty' };
+      return typed.length > CUSTOM_TEXT_CHARS
+        ? { problem: `Use at most ${CUSTOM_TEXT_CHARS} characters` }
+        : { value: typed };
+  }
+}

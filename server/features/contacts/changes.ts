@@ -1,0 +1,91 @@
+// Creating, changing and erasing a contact at a person's request.
+import { type api, type CheckedInput, LIMITS } from '@team-inbox/contract';
+import { sql } from '../../core/database/reader';
+import { invalid, Refusal } from '../../core/errors';
+import { phoneKey } from '../../core/schema/derived';
+import type { ContactRow } from '../../core/schema/rows';
+import { contacts, conversations } from '../../core/schema/tables';
+import type { Write } from '../../core/writes/write';
+import { checkAssignable, setUsualPerson } from '../assignment/move';
+import { selectChats } from '../conversations/chats';
+import { eraseChats } from '../conversations/erasure';
+import { withCustomValues } from './customFields';
+import { insertContact } from './insertContact';
+
+type ContactInput = CheckedInput<typeof api.updateContact>['body'];
+
+async function refuseDuplicate(write: Write, phone: string, ownId?: string): Promise<void> {
+  const [holder] = await write.select(
+    contacts,
+    sql`workspace_id = ${write.workspace.id} and phone_key = ${phoneKey(phone)}`,
+  );
+  if (!holder || holder.id === ownId) return;
+  throw new Refusal(409, 'duplicate_contact', `${holder.name} already has this number.`, {
+    field: 'phone',
+    details: { contact_id: holder.id },
+  });
+}
+
+/** Every refusal comes from here, before anything has changed. */
+async function checkedFields(
+  write: Write,
+  { assignee_id, custom, ...fields }: ContactInput,
+  contact?: ContactRow,
+): Promise<Partial<ContactRow>> {
+  if (assignee_id && assignee_id !== contact?.assignee_id) checkAssignable(write, assignee_id, 'assignee_id');
+  if (fields.phone && contact?.is_group) throw invalid('A group has no phone number.', 'phone');
+  if (fields.phone) await refuseDuplicate(write, fields.phone, contact?.id);
+  return custom
+    ? { ...fields, custom: await withCustomValues(write, contact?.custom ?? {}, custom) }
+    : fields;
+}
+
+export async function createContact(write: Write, input: ContactInput, by: string): Promise<ContactRow> {
+  const name = input.name ?? input.phone ?? input.handle;
+  if (!name) throw invalid('Give the contact a name.', 'name');
+  const fields = await checkedFields(write, input);
+  const contact = insertContact(write, { ...fields, name, has_name: input.name !== undefined });
+  return input.assignee_id ? setUsualPerson(write, contact, { to: input.assignee_id, by }) : contact;
+}
+
+/** Until the customer has written, a chat's address is only the number that was typed, which may have been wrong. */
+async function forgetTypedAddress(write: Write, contact: ContactRow): Promise<void> {
+  for (const chat of await selectChats(write, sql`contact_id = ${contact.id} and last_inbound_at is null`)) {
+    write.update(conversations, chat, { customer_phone: null, customer_user_id: null }, { quiet: true });
+  }
+  await write.execute(sql`delete from contact_identities where contact_id = ${contact.id}
+    and not exists (select 1 from conversations where contact_id = ${contact.id} and last_inbound_at is not null)`);
+}
+
+export async function updateContact(
+  write: Write,
+  contact: ContactRow,
+  input: ContactInput,
+  by: string,
+): Promise<ContactRow> {
+  const fields = await checkedFields(write, input, contact);
+  if (input.phone !== undefined && input.phone !== contact.phone) await forgetTypedAddress(write, contact);
+  const renamed = input.name !== undefined && input.name !== contact.name;
+  write.update(contacts, contact, { ...fields, has_name: contact.has_name || renamed });
+  const to = input.assignee_id;
+  return to === undefined || to === contact.assignee_id
+    ? contact
+    : setUsualPerson(write, contact, { to, by });
+}
+
+export function changeTags(
+  write: Write,
+  contact: ContactRow,
+  { add, remove }: { add: string[]; remove: string[] },
+): ContactRow {
+  const tags = [...new Set([...contact.tags, ...add])].filter((tag) => !remove.includes(tag));
+  if (tags.length > LIMITS.tagsPerContact)
+    throw invalid(`A contact has at most ${LIMITS.tagsPerContact} tags.`, 'add');
+  return write.update(contacts, contact, { tags });
+}
+
+/** Needs a write made `alone`. */
+export async function eraseContact(write: Write, contact: ContactRow): Promise<void> {
+  await eraseChats(write, sql`contact_id = ${contact.id}`);
+  write.delete(contacts, contact);
+}

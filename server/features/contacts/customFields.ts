@@ -1,0 +1,132 @@
+// Custom fields: their definitions, and the check on a contact's values.
+import {
+  api,
+  type Contact,
+  CUSTOM_KEY_CHARS,
+  CustomField,
+  readCustomValue,
+  slugOf,
+} from '@team-inbox/contract';
+import type { Context } from '../../core/context';
+import { sql } from '../../core/database/reader';
+import { found, invalid } from '../../core/errors';
+import { OK } from '../../core/http/routes';
+import { newId } from '../../core/ids';
+import { wholeList } from '../../core/paging';
+import { readOwn } from '../../core/records';
+import { defineTable } from '../../core/writes/table';
+import type { Write } from '../../core/writes/write';
+
+const MAX_FIELDS = 100;
+
+export const customFields = defineTable<CustomField>({
+  name: 'custom_fields',
+  columns: CustomField.keyof().options,
+  announce: (data) => ({ type: 'custom_field.updated', data }),
+  announceDeletion: ({ id }) => ({ type: 'custom_field.deleted', data: { id } }),
+});
+
+export function loadCustomFields(write: Write): Promise<CustomField[]> {
+  return write.select(customFields, sql`workspace_id = ${write.workspace.id} order by id`);
+}
+
+/** `current` with the changes applied. Null or blank clears a value. */
+export async function withCustomValues(
+  write: Write,
+  current: Contact['custom'],
+  changes: Record<string, string | number | null>,
+): Promise<Contact['custom']> {
+  const fields = await loadCustomFields(write);
+  const values = new Map(Object.entries(current));
+  for (const [key, given] of Object.entries(changes)) {
+    if (given === null || String(given).trim() === '') {
+      values.delete(key);
+      continue;
+    }
+    const field = fields.find((one) => one.key === key);
+    if (!field) throw invalid(`There is no custom field with the key “${key}”.`, `custom.${key}`);
+    const read = readCustomValue(field, given);
+    if ('problem' in read) throw invalid(`${field.label}: ${read.problem}`, `custom.${key}`);
+    values.set(key, read.value);
+  }
+  return Object.fromEntries(values);
+}
+
+function keyFor(label: string, taken: Set<string>): string {
+  const base = slugOf(label).slice(0, CUSTOM_KEY_CHARS - 4) || 'field';
+  let key = base;
+  for (let suffix = 2; taken.has(key); suffix++) key = `${base}_${suffix}`;
+  return key;
+}
+
+function checked(field: CustomField, all: CustomField[]): CustomField {
+  const others = all.filter((other) => other.id !== field.id);
+  if (others.some((other) => other.key === field.key))
+    throw invalid('Another field has this key.', 'key', 'duplicate');
+  if (others.some((other) => other.label.toLowerCase() === field.label.toLowerCase())) {
+    throw invalid('Another field has this name.', 'label', 'duplicate');
+  }
+  if (field.type !== 'select') return { ...field, options: [] };
+  if (field.options.length === 0) throw invalid('Add at least one option.', 'options');
+  return field;
+}
+
+async function refuseToStrandValues(write: Write, field: CustomField, kept: string[]): Promise<void> {
+  const dropped = field.options.filter((option) => !kept.includes(option));
+  if (dropped.length === 0) return;
+  const [used] = await write.query<{ name: string; value: string }>(sql`
+    select name, custom ->> ${field.key} as value from contacts
+    where workspace_id = ${write.workspace.id} and custom ->> ${field.key} = any(${dropped}) limit 1`);
+  if (used) throw invalid(`“${used.value}” is still chosen for ${used.name}. Change that first.`, 'options');
+}
+
+export function addCustomFieldRoutes({ route, db, writes }: Context): void {
+  route(api.listCustomFields, async ({ workspaceId }) =>
+    wholeList(
+      await db.rows<CustomField>(
+        sql`select ${customFields.all} from custom_fields where workspace_id = ${workspaceId} order by id`,
+      ),
+    ),
+  );
+  route(api.getCustomField, (input) => readOwn(db, customFields, input, 'custom field'));
+
+  route(api.createCustomField, ({ workspaceId, body }) =>
+    writes.run(workspaceId, async (write) => {
+      const { type = 'text', options = [], label = body.key } = body;
+      if (!label) throw invalid('Give the field a name.', 'label');
+      const all = await loadCustomFields(write);
+      if (all.length >= MAX_FIELDS) throw invalid(`A workspace has at most ${MAX_FIELDS} custom fields.`);
+      const key = body.key ?? keyFor(label, new Set(all.map((field) => field.key)));
+      const field = { id: newId(), seq: 0, workspace_id: workspaceId, key, label, type, options };
+      return write.insert(customFields, checked(field, all));
+    }),
+  );
+
+  route(api.updateCustomField, ({ workspaceId, params, body }) =>
+    writes.run(workspaceId, async (write) => {
+      const all = await loadCustomFields(write);
+      const field = found(write.peek(customFields, params.id), 'custom field');
+      const changed = checked({ ...field, ...body }, all);
+      for (const fixed of ['key', 'type'] as const) {
+        if (changed[fixed] !== field[fixed])
+          throw invalid(`A field’s ${fixed} cannot change. Add a new field.`, fixed);
+      }
+      await refuseToStrandValues(write, field, changed.options);
+      return write.update(customFields, field, changed);
+    }),
+  );
+
+  route(api.deleteCustomField, ({ workspaceId, params }) =>
+    writes.run(
+      workspaceId,
+      async (write) => {
+        const field = found(await write.get(customFields, params.id), 'custom field');
+        await write.execute(sql`update contacts set custom = custom - ${field.key}::text
+          where workspace_id = ${workspaceId} and custom ? ${field.key}::text`);
+        write.delete(customFields, field);
+        return OK;
+      },
+      { alone: true },
+    ),
+  );
+}

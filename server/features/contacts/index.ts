@@ -1,0 +1,45 @@
+// Routes for contacts, their tags, segments and custom fields.
+import { api } from '@team-inbox/contract';
+import type { Context } from '../../core/context';
+import { found } from '../../core/errors';
+import { OK } from '../../core/http/routes';
+import { readOwn } from '../../core/records';
+import type { ContactRow } from '../../core/schema/rows';
+import { contacts } from '../../core/schema/tables';
+import type { Write } from '../../core/writes/write';
+import { changeTags, createContact, eraseContact, updateContact } from './changes';
+import { addCustomFieldRoutes } from './customFields';
+import { readContactPage, readTags } from './queries';
+import { addSegmentRoutes } from './segments';
+
+async function getContact(write: Write, id: string): Promise<ContactRow> {
+  return found(await write.get(contacts, id), 'contact');
+}
+
+export function contactsFeature(context: Context): void {
+  const { route, db, writes } = context;
+  addSegmentRoutes(context);
+  addCustomFieldRoutes(context);
+
+  route(api.listContacts, ({ workspaceId, query }) => readContactPage(db, workspaceId, query));
+  route(api.listTags, ({ workspaceId }) => readTags(db, workspaceId));
+  route(api.getContact, (input) => readOwn(db, contacts, input, 'contact'));
+
+  route(api.createContact, ({ workspaceId, member, body }) =>
+    writes.run(workspaceId, (write) => createContact(write, body, member.id)),
+  );
+  route(api.updateContact, ({ workspaceId, member, params, body }) =>
+    writes.run(workspaceId, async (write) =>
+      updateContact(write, await getContact(write, params.id), body, member.id),
+    ),
+  );
+  route(api.changeTags, ({ workspaceId, params, body }) =>
+    writes.run(workspaceId, async (write) => changeTags(write, await getContact(write, params.id), body)),
+  );
+  route(api.deleteContact, async ({ workspaceId, params }) => {
+    await writes.run(workspaceId, async (write) => eraseContact(write, await getContact(write, params.id)), {
+      alone: true,
+    });
+    return OK;
+  });
+}
