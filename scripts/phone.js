@@ -2,6 +2,7 @@
 import { once } from 'node:events';
 import { ensureBuilt } from './steps/build.js';
 import { EXPO_OPTIONS } from './steps/buildWeb.js';
+import { stopWithParent } from './steps/commandLine.js';
 import { start, tool } from './steps/shell.js';
 
 await ensureBuilt();
@@ -13,6 +14,7 @@ const stopAll = () => {
   for (const child of children) child.kill();
 };
 process.on('SIGINT', stopAll).on('SIGTERM', stopAll);
+stopWithParent();
 
 demo.once('message', ({ url }) => {
   const env = {

@@ -1,11 +1,10 @@
 // The whole product for one test file: real server and database, stand-ins, built web app and Chromium.
-import { randomBytes } from 'node:crypto';
 import { api } from '@team-inbox/contract';
 import type { Browser, Page } from 'playwright-core';
 import { checkPort, findWebApp } from '../../server/cli/running';
 import type { Config } from '../../server/core/config';
 import { startLocalSystem } from '../../server/demo/localSystem';
-import { createTestDatabase } from '../../server/testing/databases';
+import { createTestDatabase, type TestDatabase } from '../../server/testing/databases';
 import type { StandinOptions } from '../../standins';
 import { type Device, launchBrowser, newVisitor, type Visitor } from './browser';
 import { callerFor, type Person } from './person';
@@ -13,13 +12,18 @@ import { callerFor, type Person } from './person';
 /** Where the web app keeps its token. */
 const TOKEN_KEY = 'team-inbox.token';
 
+interface SystemOptions {
+  config?: Partial<Config>;
+  standins?: Partial<StandinOptions>;
+  /** In place of an empty database. Closing the system drops it. */
+  home?: TestDatabase;
+}
+
 export type System = Awaited<ReturnType<typeof startSystem>>;
 
-export async function startSystem(
-  options: { config?: Partial<Config>; standins?: Partial<StandinOptions> } = {},
-) {
+export async function startSystem(options: SystemOptions = {}) {
   const webRoot = findWebApp(process.env.WEB_ROOT);
-  const home = await createTestDatabase();
+  const home = options.home ?? (await createTestDatabase());
   const database = await home.open();
   let skew = 0;
   const clock = { now: () => Date.now() + skew };
@@ -29,7 +33,7 @@ export async function startSystem(
     host: '127.0.0.1',
     port: await checkPort('127.0.0.1', 0, 'try again'),
     clock,
-    config: { secretKey: randomBytes(32).toString('hex'), webRoot, logLevel: 'error', ...options.config },
+    config: { secretKey: 'k'.repeat(32), webRoot, logLevel: 'error', ...options.config },
     standins: { appSecret: 'test-app-secret', ...options.standins },
   });
   const { url, standins } = local;

@@ -2,7 +2,7 @@
 const PARENT_CHECK_MS = 500;
 
 /** Some shells stay between npm and its script, and die of the SIGTERM that npm passes on. */
-function stopWithParent() {
+export function stopWithParent() {
   const parent = process.ppid;
   const timer = setInterval(() => {
     if (process.ppid === parent) return;

@@ -9,13 +9,36 @@ async function outdateCursors(client: PoolClient, now: number): Promise<void> {
 /** Marked as started, a send is never made again by itself: it fails as "may have been sent". */
 async function doubtWaitingSends(client: PoolClient, now: number): Promise<void> {
   await client.query(
-    `update messages set status = 'queued', reached = 'queued', started_at = $1
+    `update messages set started_at = $1
      where started_at is null and (status = 'queued' or (status = 'scheduled' and send_at <= $1))`,
     [new Date(now)],
+  );
+}
+
+/** The old server may have gone on through the list of recipients. */
+async function cancelRunningBroadcasts(client: PoolClient, now: number): Promise<void> {
+  await client.query(
+    `update broadcasts set status = 'cancelled', error = $2
+     where status = 'sending' or (status = 'scheduled' and send_at <= $1)`,
+    [new Date(now), 'Cancelled when a backup was restored. Some contacts may have received it already.'],
+  );
+}
+
+/** The backup does not know whom a broadcast reached after it was made. */
+async function stopDueBroadcasts(client: PoolClient, now: number): Promise<void> {
+  await client.query(
+    `update broadcasts set status = 'cancelled', error = $2
+     where status = 'sending' or (status = 'scheduled' and send_at <= $1)`,
+    [
+      new Date(now),
+      'The server was restored from a backup. More people may have received it than the counts show.',
+    ],
   );
 }
 
 export async function settleRestoredData(client: PoolClient, now: number): Promise<void> {
   await outdateCursors(client, now);
   await doubtWaitingSends(client, now);
+  await stopDueBroadcasts(client, now);
+  await cancelRunningBroadcasts(client, now);
 }
