@@ -15,7 +15,8 @@ export type RouteParams = {
   Templates: undefined;
   Broadcasts: undefined;
   Broadcast: { broadcastId: string };
-  BroadcastBuilder: { broadcastId?: string } | undefined;
+  /** With `parentId`, the new broadcast goes to that one's non-repliers. */
+  BroadcastBuilder: { broadcastId?: string; parentId?: string } | undefined;
   BotFlows: undefined;
   BotFlow: { flowId?: string } | undefined;
   Settings: undefined;

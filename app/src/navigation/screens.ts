@@ -18,6 +18,21 @@ export const SCREENS: { [Name in RouteName]?: ComponentType<ScreenProps<Name>> }
     async () => (await import('../screens/assignmentLog/AssignmentLogScreen')).AssignmentLogScreen,
   ),
   Team: lazyScreen(async () => (await import('../screens/team/TeamScreen')).TeamScreen),
+  BotFlows: lazyScreen(async () => (await import('../screens/bots')).BotFlowsScreen),
+  BotFlow: lazyScreen(async () => (await import('../screens/bots')).BotFlowScreen),
+  Contacts: lazyScreen(async () => (await import('../screens/contacts/ContactsScreen')).ContactsScreen),
+  Contact: lazyScreen(async () => (await import('../screens/contacts/ContactScreen')).ContactScreen),
+  CustomFields: lazyScreen(
+    async () => (await import('../screens/contacts/CustomFieldsScreen')).CustomFieldsScreen,
+  ),
+  Templates: lazyScreen(async () => (await import('../screens/templates/TemplatesScreen')).TemplatesScreen),
+  Broadcasts: lazyScreen(
+    async () => (await import('../screens/broadcasts/BroadcastsScreen')).BroadcastsScreen,
+  ),
+  Broadcast: lazyScreen(async () => (await import('../screens/broadcasts/BroadcastScreen')).BroadcastScreen),
+  BroadcastBuilder: lazyScreen(
+    async () => (await import('../screens/broadcasts/BuilderScreen')).BuilderScreen,
+  ),
   Settings: lazyScreen(async () => (await import('../screens/settings/SettingsScreen')).SettingsScreen),
   Channels: lazyScreen(async () => (await import('../screens/settings/ChannelsScreen')).ChannelsScreen),
 };

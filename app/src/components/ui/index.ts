@@ -6,6 +6,7 @@ export * from './Banner';
 export * from './Button';
 export * from './Card';
 export * from './Chip';
+export * from './ConfirmedButton';
 export * from './channelKinds';
 export * from './confirm';
 export * from './DateTimeField';

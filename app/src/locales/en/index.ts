@@ -3,13 +3,16 @@ import { account } from './account';
 import { assignment } from './assignment';
 import { assignmentLog } from './assignmentLog';
 import { bots } from './bots';
+import { broadcasts } from './broadcasts';
 import { chat } from './chat';
 import { common } from './common';
+import { contacts } from './contacts';
 import { inbox } from './inbox';
 import { notifications } from './notifications';
 import { routing } from './routing';
 import { settings } from './settings';
 import { team } from './team';
+import { templates } from './templates';
 import { workload } from './workload';
 
 export const en = {
@@ -22,6 +25,9 @@ export const en = {
   workload,
   chat,
   common,
+  contacts,
+  templates,
+  broadcasts,
   bots,
   settings,
   inbox,

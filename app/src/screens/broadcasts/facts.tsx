@@ -1,0 +1,46 @@
+// How a broadcast's state, audience and message are shown, wherever it appears.
+import { type Broadcast, broadcastValues, fillTemplate } from '@team-inbox/contract';
+import type { ReactNode } from 'react';
+import { Badge, Text, YStack } from '../../components/ui';
+import { t } from '../../locales';
+import { RADIUS, type Tone } from '../../theme';
+
+const STATUS_TONES: Record<Broadcast['status'], Tone> = {
+  draft: 'neutral',
+  scheduled: 'warning',
+  sending: 'warning',
+  done: 'accent',
+  cancelled: 'neutral',
+};
+
+export function StatusBadge({ broadcast: { status, error } }: { broadcast: Broadcast }): ReactNode {
+  if (error) return <Badge label={t('broadcasts.stopped')} tone="danger" />;
+  return <Badge label={t(`broadcasts.status.${status}`)} tone={STATUS_TONES[status]} />;
+}
+
+export function audienceText({ parent_id, include_tags, exclude_tags }: Broadcast): string {
+  const tagged = include_tags.length > 0 && t('broadcasts.tagged', { tags: include_tags.join(', ') });
+  return [
+    parent_id ? t('broadcasts.nonRepliers') : !tagged && t('broadcasts.everyone'),
+    tagged,
+    exclude_tags.length > 0 && t('broadcasts.except', { tags: exclude_tags.join(', ') }),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+export function MessagePreview({
+  body,
+  vars,
+  name,
+}: {
+  body: string;
+  vars: Broadcast['vars'];
+  name?: string;
+}): ReactNode {
+  return (
+    <YStack testID="broadcast-preview" padding={12} borderRadius={RADIUS.medium} backgroundColor="hovered">
+      <Text>{fillTemplate(body, broadcastValues(body, vars, name))}</Text>
+    </YStack>
+  );
+}

@@ -1,0 +1,181 @@
+// The four steps of the builder.
+import {
+  api,
+  BroadcastAudience,
+  broadcastValues,
+  HOUR,
+  LIMITS,
+  type Template,
+  templateVariableNames,
+} from '@team-inbox/contract';
+import { startOfHour } from 'date-fns/startOfHour';
+import Check from 'lucide-react-native/icons/check';
+import FileText from 'lucide-react-native/icons/file-text';
+import type { ReactNode } from 'react';
+import { SegmentChips, TagFilterFields, useSegments } from '../../components/contacts/tagFilter';
+import {
+  Card,
+  ChipRow,
+  DateTimeField,
+  EmptyState,
+  ErrorState,
+  ErrorText,
+  Field,
+  Icon,
+  ListRow,
+  Segmented,
+  Spinner,
+  Text,
+  TextField,
+} from '../../components/ui';
+import { useCall } from '../../hooks/data/useCall';
+import { t } from '../../locales';
+import { openSection } from '../../navigation/navigate';
+import { useChannels } from '../../stores/selectors';
+import { formatNumber } from '../../utils/format';
+import { MessagePreview } from './facts';
+import type { Builder } from './useBuilder';
+
+type StepProps = Builder & { template: Template };
+
+const REASONS = BroadcastAudience.shape.left_out.keyof().options;
+
+export function TemplateStep({ approved, template, choose, blocked }: Builder): ReactNode {
+  const channels = useChannels();
+  if (approved.length === 0) {
+    return (
+      <EmptyState
+        icon={FileText}
+        title={t('broadcasts.builder.noTemplatesTitle')}
+        message={t('broadcasts.builder.noTemplatesMessage')}
+        action={{ label: t('broadcasts.builder.openTemplates'), onPress: () => openSection('Templates') }}
+      />
+    );
+  }
+  return (
+    <>
+      <Card flush>
+        {approved.map(({ id, name, body, language, channel_id }) => (
+          <ListRow
+            key={id}
+            role="radio"
+            aria-checked={id === template?.id}
+            selected={id === template?.id}
+            title={name}
+            subtitle={body}
+            trailing={id === template?.id && <Icon icon={Check} color="accent" />}
+            onPress={() => choose({ templateId: id })}
+          >
+            <Text variant="caption" color="muted">
+              {[channels.find((channel) => channel.id === channel_id)?.label, language].join(' · ')}
+            </Text>
+          </ListRow>
+        ))}
+      </Card>
+      {blocked && <ErrorText>{t('broadcasts.builder.pickTemplate')}</ErrorText>}
+    </>
+  );
+}
+
+function AudienceCount({ template, choices, parentId }: StepProps): ReactNode {
+  const query = { channel_id: template.channel_id, ...choices.filter, parent_id: parentId };
+  const { data, error, refetch } = useCall(api.countAudience, { query });
+  if (error) return <ErrorState error={error} onRetry={refetch} />;
+  return (
+    <Card testID="audience">
+      {data ? (
+        <Text variant="heading">
+          {t('broadcasts.builder.willGet', { count: data.recipients, number: formatNumber(data.recipients) })}
+        </Text>
+      ) : (
+        <Spinner />
+      )}
+      {REASONS.filter((reason) => data?.left_out[reason]).map((reason) => (
+        <Text key={reason} variant="small" color="muted">
+          {t(`broadcasts.builder.leftOut.${reason}`, { number: formatNumber(data?.left_out[reason] ?? 0) })}
+        </Text>
+      ))}
+    </Card>
+  );
+}
+
+export function AudienceStep(props: StepProps): ReactNode {
+  const { segments } = useSegments();
+  const filter = {
+    value: props.choices.filter,
+    onChange: (value: typeof props.choices.filter) => props.choose({ filter: value }),
+  };
+  return (
+    <>
+      {segments.length > 0 && (
+        <Field label={t('contacts.segments.title')}>
+          <ChipRow>
+            <SegmentChips segments={segments} {...filter} />
+          </ChipRow>
+        </Field>
+      )}
+      <TagFilterFields {...filter} />
+      <AudienceCount {...props} />
+    </>
+  );
+}
+
+function Preview({ template, choices }: StepProps): ReactNode {
+  return (
+    <Field label={t('broadcasts.builder.preview')}>
+      <MessagePreview body={template.body} vars={choices.vars} name={t('broadcasts.builder.sampleName')} />
+    </Field>
+  );
+}
+
+export function VariablesStep(props: StepProps): ReactNode {
+  const { template, choices, choose, blocked } = props;
+  const values = broadcastValues(template.body, choices.vars);
+  return (
+    <>
+      {templateVariableNames(template.body).map((name, place) => (
+        <TextField
+          key={name}
+          label={t('broadcasts.builder.variable', { variable: `{{${name}}}` })}
+          maxLength={LIMITS.captionChars}
+          error={blocked && !values[place] ? t('broadcasts.builder.needsValue') : undefined}
+          value={Object.hasOwn(choices.vars, name) ? choices.vars[name] : values[place]}
+          onChangeText={(value) => choose({ vars: { ...choices.vars, [name]: value } })}
+        />
+      ))}
+      <Preview {...props} />
+    </>
+  );
+}
+
+export function TimeStep(props: StepProps): ReactNode {
+  const { choices, choose, blocked } = props;
+  return (
+    <>
+      <Segmented
+        kind="choice"
+        label={t('broadcasts.when')}
+        options={[
+          { value: 'now', label: t('broadcasts.builder.now') },
+          { value: 'later', label: t('broadcasts.builder.later') },
+        ]}
+        value={choices.later ? 'later' : 'now'}
+        onChange={(when) =>
+          choose({ later: when === 'later', sendAt: choices.sendAt ?? startOfHour(Date.now() + 2 * HOUR) })
+        }
+      />
+      {choices.later && (
+        <DateTimeField
+          label={t('broadcasts.builder.sendAt')}
+          error={blocked ? t('broadcasts.builder.badTime') : undefined}
+          min={new Date()}
+          max={new Date(Date.now() + LIMITS.scheduleMaxMs)}
+          value={choices.sendAt}
+          onChange={(sendAt) => choose({ sendAt })}
+        />
+      )}
+      <Preview {...props} />
+      <AudienceCount {...props} />
+    </>
+  );
+}

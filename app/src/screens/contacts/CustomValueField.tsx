@@ -1,0 +1,59 @@
+// The input for one custom field's value. An empty value clears it.
+import type { CustomField } from '@team-inbox/contract';
+import { type ReactNode, useState } from 'react';
+import { Platform } from 'react-native';
+import { PickerSheet, SelectField, TextField } from '../../components/ui';
+import { t } from '../../locales';
+
+interface CustomValueFieldProps {
+  field: CustomField;
+  value: string;
+  error: string | undefined;
+  onChange: (value: string) => void;
+}
+
+/** iOS's number pads have no minus sign or dash. */
+const FIGURES = Platform.select({
+  ios: 'numbers-and-punctuation',
+  android: 'numeric',
+  default: 'default',
+} as const);
+
+export function CustomValueField({ field, value, error, onChange }: CustomValueFieldProps): ReactNode {
+  const [picking, setPicking] = useState(false);
+  const { label, type, options } = field;
+  if (type !== 'select') {
+    return (
+      <TextField
+        label={label}
+        hint={type === 'date' ? t('contacts.dateHint') : undefined}
+        keyboardType={type === 'text' ? 'default' : FIGURES}
+        error={error}
+        value={value}
+        onChangeText={onChange}
+      />
+    );
+  }
+  return (
+    <>
+      <SelectField
+        label={label}
+        value={value}
+        error={error}
+        placeholder={t('contacts.notSet')}
+        onPress={() => setPicking(true)}
+      />
+      <PickerSheet
+        open={picking}
+        title={label}
+        options={[
+          { value: '', label: t('contacts.notSet') },
+          ...options.map((option) => ({ value: option, label: option })),
+        ]}
+        selected={value}
+        onPick={onChange}
+        onClose={() => setPicking(false)}
+      />
+    </>
+  );
+}

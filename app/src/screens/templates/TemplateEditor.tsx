@@ -1,0 +1,127 @@
+// The form that submits a template, or a change to one, to the provider.
+import { zodResolver } from '@hookform/resolvers/zod';
+import { api, type Channel, Template } from '@team-inbox/contract';
+import { type ReactNode, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { call } from '../../api/call';
+import {
+  Banner,
+  ConfirmedButton,
+  ControlledField,
+  EditorSheet,
+  PickerSheet,
+  SelectField,
+  VERBATIM_INPUT,
+} from '../../components/ui';
+import { useSubmit } from '../../hooks/ui/useSubmit';
+import { t } from '../../locales';
+import { toast } from '../../services/toast';
+
+const CATEGORIES = Template.shape.category.options;
+
+interface TemplateEditorProps {
+  template: Template | undefined;
+  numbers: Channel[];
+  onClose: () => void;
+}
+
+export function TemplateEditor({ template, numbers, onClose }: TemplateEditorProps): ReactNode {
+  const [picking, setPicking] = useState<'number' | 'category' | null>(null);
+  const form = useForm({
+    resolver: zodResolver(api.createTemplate.body),
+    defaultValues: template ?? {
+      channel_id: numbers[0]?.id,
+      name: '',
+      language: 'en',
+      category: 'marketing',
+      body: '',
+    },
+  });
+  const { control } = form;
+  const [channelId, category] = form.watch(['channel_id', 'category']);
+  const categories = CATEGORIES.map((value) => ({ value, label: t(`templates.categories.${value}`) }));
+  const submit = useSubmit(form, async (body) => {
+    const saved = await (template
+      ? call(api.updateTemplate, {
+          params: { id: template.id },
+          body: { body: body.body, category: body.category },
+        })
+      : call(api.createTemplate, { body }));
+    onClose();
+    if (saved.approval === 'pending') toast.success(t('templates.submitted'));
+  });
+
+  return (
+    <EditorSheet
+      title={template?.name ?? t('templates.add')}
+      saveLabel={t('templates.submit')}
+      onClose={onClose}
+      {...submit}
+    >
+      {template?.rejection_reason && <Banner tone="danger" message={template.rejection_reason} />}
+      {template?.approval === 'approved' && <Banner message={t('templates.editHint')} />}
+      {!template && numbers.length > 1 && (
+        <SelectField
+          label={t('templates.number')}
+          value={numbers.find((number) => number.id === channelId)?.label}
+          onPress={() => setPicking('number')}
+        />
+      )}
+      {!template && (
+        <>
+          <ControlledField
+            control={control}
+            name="name"
+            label={t('templates.name')}
+            hint={t('templates.nameHint')}
+            autoFocus
+            {...VERBATIM_INPUT}
+          />
+          <ControlledField
+            control={control}
+            name="language"
+            label={t('templates.language')}
+            hint={t('templates.languageHint')}
+            {...VERBATIM_INPUT}
+          />
+        </>
+      )}
+      <SelectField
+        label={t('templates.category')}
+        value={categories.find(({ value }) => value === category)?.label}
+        onPress={() => setPicking('category')}
+      />
+      <ControlledField
+        control={control}
+        name="body"
+        label={t('templates.body')}
+        hint={t('templates.bodyHint', { examples: '{{1}}, {{2}}' })}
+        multiline
+      />
+      {template && (
+        <ConfirmedButton
+          label={t('templates.delete')}
+          title={t('templates.deleteTitle', { name: template.name })}
+          message={t('templates.deleteMessage')}
+          onConfirmed={() => call(api.deleteTemplate, { params: { id: template.id } }).then(onClose)}
+        />
+      )}
+      <PickerSheet
+        open={picking === 'number'}
+        title={t('templates.number')}
+        options={numbers.map(({ id, label, address }) => ({ value: id, label, hint: address }))}
+        selected={channelId}
+        onPick={(id) => form.setValue('channel_id', id)}
+        onClose={() => setPicking(null)}
+      />
+      <PickerSheet<string>
+        open={picking === 'category'}
+        title={t('templates.category')}
+        options={categories}
+        selected={category}
+        onPick={(value) => form.setValue('category', value, { shouldDirty: true })}
+        onClose={() => setPicking(null)}
+      />
+    </EditorSheet>
+  );
+}
