@@ -29,6 +29,12 @@ function attachment(kind: string, media: StoredMedia): Html {
   return html`<a class="file" href="${link}" download="${media.filename}">${media.filename}</a>`;
 }
 
+function withLinks(body: string): Html {
+  const parts = body.split(/(https?:\/\/\S+)/);
+  const link = (url: string): Html => html`<a href="${url}" target="_blank" rel="noreferrer">${url}</a>`;
+  return html`${parts.map((part, index) => (index % 2 === 1 ? link(part) : part))}`;
+}
+
 function bubble(chat: Chat, message: PhoneMessage): Html {
   const { id, from, kind, body, media, choices, quotedId, senderName, status, at } = message;
   const quoted = quotedId && chat.messages.find((other) => other.id === quotedId);
@@ -39,7 +45,7 @@ function bubble(chat: Chat, message: PhoneMessage): Html {
     ${quoted && html`<blockquote dir="auto">${quoted.body || quoted.kind}</blockquote>`}
     ${!isPlain && html`<span class="kind">${kind}</span>`}
     ${media && attachment(kind, media)}
-    ${body && html`<p dir="auto">${body}</p>`}
+    ${body && html`<p dir="auto">${withLinks(body)}</p>`}
     <small>${clock(at)} ${from === 'customer' && html`<span class="${status}">✓✓ ${mark}</span>`}</small>
     ${choices?.map((choice) => html`<button type="button" data-choice="${choice.id}">${choice.title}</button>`)}
   </li>`;

@@ -1,10 +1,11 @@
 // Bot flows, and starting and stopping one in a chat.
 import { z } from 'zod';
-import { byId, done, idField, nameField, pageOf, pageQuery } from '../fields';
+import { byId, idField, nameField, pageOf, pageQuery } from '../fields';
 import { BotFlow, FLOW_LIMITS, FlowNode, FlowTrigger } from '../records/bots';
 import { Conversation } from '../records/conversations';
 import { flowProblem } from '../rules/flows';
 import type { Call } from './call';
+import { deleteCall, readCall } from './crud';
 
 const nodesField = z
   .array(FlowNode)
@@ -33,14 +34,7 @@ export const botCalls = {
     query: pageQuery,
     response: pageOf(BotFlow),
   },
-  getBotFlow: {
-    method: 'GET',
-    path: '/bot-flows/:id',
-    access: 'member',
-    summary: 'One flow',
-    params: byId,
-    response: BotFlow,
-  },
+  getBotFlow: readCall('/bot-flows/:id', 'member', 'One flow', BotFlow),
   createBotFlow: {
     method: 'POST',
     path: '/bot-flows',
@@ -61,14 +55,11 @@ export const botCalls = {
     body: flowFields.partial(),
     response: BotFlow,
   },
-  deleteBotFlow: {
-    method: 'DELETE',
-    path: '/bot-flows/:id',
-    access: 'admin',
-    summary: 'Delete a flow. Chats that are running it go to the team',
-    params: byId,
-    response: done,
-  },
+  deleteBotFlow: deleteCall(
+    '/bot-flows/:id',
+    'admin',
+    'Delete a flow. Chats that are running it go to the team',
+  ),
   runBotFlow: {
     method: 'POST',
     path: '/conversations/:id/bot',

@@ -1,0 +1,289 @@
+import { api, DAY, HOUR } from '@team-inbox/contract';
+import { afterAll, afterEach, expect, test, vi } from 'vitest';
+import { botTeam } from '../../../e2e/support/botTeam';
+import { startSystem } from '../../../e2e/support/system';
+import { Reader } from '../../core/database/reader';
+
+const system = await startSystem();
+const { ai, meta } = system.standins;
+afterEach(() => {
+  ai.mode = 'working';
+  vi.restoreAllMocks();
+});
+afterAll(() => system.close());
+
+const message = (text, more = {}) => ({ type: 'message', text, ...more });
+const MENU = [
+  {
+    type: 'buttons',
+    text: 'How can we help?',
+    options: [{ title: 'Hours' }, { title: 'A person', next: 'person' }],
+  },
+  message('Nine to five.', { next: 'end' }),
+  { id: 'person', type: 'handoff' },
+];
+const FAQ = [{ type: 'ai_answer', text: 'Ask away.', faq: 'When are you open? From nine to five.' }];
+
+async function expectHandedOff(customer) {
+  expect(await customer.chat()).toMatchObject({
+    bot_flow_id: null,
+    bot_node_id: null,
+    assignee_id: null,
+    waiting_since: expect.any(String),
+  });
+  expect(await customer.notes()).toEqual(['Bot handoff']);
+}
+
+test('a keyword starts a flow, which survives a restart and ends the wait when it finishes', async () => {
+  const team = await botTeam(system);
+  const flow = await team.addFlow(MENU);
+  const maya = team.customer();
+  expect(await maya.say('Any menus?')).toEqual([]);
+  expect(await maya.say('The MÉNU, please!')).toEqual(['How can we help?']);
+  expect(await maya.chat()).toMatchObject({ bot_flow_id: flow.id, bot_node_id: 'step1' });
+
+  await system.stopServer();
+  await system.startServer();
+  expect(await maya.tap(0)).toEqual(['Nine to five.']);
+  expect(await maya.chat()).toMatchObject({ bot_flow_id: null, waiting_since: null });
+  expect(await maya.say('menu')).toEqual(['How can we help?']);
+  expect(await maya.say('1.')).toEqual(['Nine to five.']);
+});
+
+test('case 13: a handoff leaves the chat unassigned with its note, tells the pool, and is routed', async () => {
+  const team = await botTeam(system);
+  await team.addFlow(MENU);
+  const maya = team.customer();
+  await maya.say('menu');
+  await team.admin.call(api.assign, { params: await maya.params(), body: { member_id: team.admin.id } });
+  await maya.say('a person');
+  await expectHandedOff(maya);
+  expect((await team.agent.call(api.listNotifications)).items).toMatchObject([{ kind: 'handoff' }]);
+  expect(await maya.say('menu')).toEqual([]);
+
+  await team.admin.call(api.updateRouting, { body: { enabled: true } });
+  const noor = team.customer('Noor');
+  await noor.say('menu');
+  expect((await noor.chat()).assignee_id).toBeNull();
+  await noor.tap(1);
+  expect(await noor.chat()).toMatchObject({ assignee_id: team.agent.id, bot_flow_id: null });
+  expect(await noor.notes()).toEqual(['Bot handoff']);
+});
+
+test('questions check and save answers, conditions branch, and a second unusable answer hands off', async () => {
+  const team = await botTeam(system);
+  await team.addField('seats', 'number');
+  await team.addField('plan', 'select', ['Basic', 'Pro']);
+  await team.addFlow(
+    [
+      { type: 'question', text: 'Which plan?', field: 'plan' },
+      { type: 'question', text: 'How many seats?', field: 'seats' },
+      { type: 'condition', field: 'seats', operator: 'greater_than', value: '9,5', otherwise: 'small' },
+      message('Sales will call.', { next: 'end' }),
+      message('Sign up online.', { id: 'small' }),
+    ],
+    { trigger: { type: 'first_message' } },
+  );
+  const [maya, noor, omar] = [team.customer(), team.customer('Noor'), team.customer('Omar')];
+  for (const one of [maya, noor, omar]) {
+    await one.say('Hello');
+    expect(await one.say('pro')).toEqual(['How many seats?']);
+  }
+  expect(await maya.say('lots')).toEqual(['Enter a number, such as 42 or 3.5.']);
+  expect(await maya.say('100')).toEqual(['Sales will call.']);
+  expect((await maya.chat()).contact.custom).toEqual({ plan: 'Pro', seats: 100 });
+  expect(await maya.say('Hello')).toEqual([]);
+  expect(await noor.say('9')).toEqual(['Sign up online.']);
+  await omar.say('lots');
+  expect(await omar.say('heaps')).toEqual([]);
+  await expectHandedOff(omar);
+});
+
+test('a flow that ends without a word leaves the customer waiting', async () => {
+  const team = await botTeam(system);
+  await team.addField('plan', 'text');
+  await team.addFlow([
+    { type: 'condition', field: 'plan', operator: 'is_set', otherwise: 'end' },
+    message('Hi'),
+  ]);
+  const maya = team.customer();
+  expect(await maya.say('menu')).toEqual([]);
+  expect(await maya.chat()).toMatchObject({ bot_flow_id: null, waiting_since: expect.any(String) });
+});
+
+test('a message in the same webhook, after a flow finishes, still needs a reply', async () => {
+  const team = await botTeam(system);
+  await team.addFlow([message('Nine to five.')]);
+  const timestamp = String(Math.floor(system.clock.now() / 1000));
+  const messages = ['menu', 'My order is lost'].map((body, index) => ({
+    id: `wamid.together${index}`,
+    from: '15555551001',
+    timestamp,
+    type: 'text',
+    text: { body },
+  }));
+  const value = { messaging_product: 'whatsapp', metadata: { phone_number_id: team.number.id }, messages };
+  const maya = team.customer();
+  await maya.say('Hello');
+  await meta.postWebhook({
+    object: 'whatsapp_business_account',
+    entry: [{ id: team.number.ownerId, changes: [{ field: 'messages', value }] }],
+  });
+  await team.settle();
+  expect(maya.heard()).toMatchObject([{ body: 'Nine to five.' }]);
+  expect((await maya.chat()).waiting_since).not.toBeNull();
+  expect((await team.agent.call(api.listNotifications)).items).toMatchObject([{ body: 'My order is lost' }]);
+});
+
+test('the AI answers from the FAQ, and hands off on no answer or an error', async () => {
+  const team = await botTeam(system);
+  await team.addFlow(FAQ);
+  const [maya, noor, omar] = [team.customer(), team.customer('Noor'), team.customer('Omar')];
+  for (const one of [maya, noor, omar]) await one.say('menu');
+  expect(await maya.say('When do you open?')).toEqual(['From nine to five.']);
+  expect(ai.questions.at(-1)).toBe('When do you open?');
+  expect(await noor.say('Do you sell bicycles?')).toEqual([]);
+  await expectHandedOff(noor);
+  ai.mode = 'failing';
+  expect(await omar.say('When do you open?')).toEqual([]);
+  await expectHandedOff(omar);
+});
+
+test('an AI answer that comes after a person replied is dropped, and keywords then start nothing', async () => {
+  const team = await botTeam(system);
+  await team.addFlow(FAQ);
+  let answer: (text: string) => void;
+  const asked = vi
+    .spyOn(system.server().context.adapters.ai, 'answer')
+    .mockReturnValue(new Promise((resolve) => (answer = resolve)));
+  const maya = team.customer();
+  await maya.say('menu');
+  await maya.write('When do you open?');
+  await expect.poll(() => asked.mock.calls.length).toBe(1);
+  await team.agent.call(api.sendMessage, { params: await maya.params(), body: { body: 'At nine.' } });
+  answer('Too late');
+  await team.settle();
+  expect(await maya.say('menu')).toEqual([]);
+  expect(maya.heard().map(({ body }) => body)).toEqual(['Ask away.', 'At nine.']);
+});
+
+test('of five customers who choose one time together, one gets it', async () => {
+  const team = await botTeam(system);
+  await team.addFlow([
+    { type: 'book_slot', text: 'When?', time_zone: 'Asia/Kolkata', days: [(new Date().getDay() + 3) % 7] },
+  ]);
+  const all = Array.from({ length: 5 }, () => team.customer());
+  for (const one of all) await one.say('menu');
+  const [first] = all[0].choices();
+  expect(first).toEqual({ id: expect.stringMatching(/T03:30:00/), title: expect.stringMatching(/09:00$/) });
+
+  const replies = (await Promise.all(all.map((one) => one.tap(0)))).flat();
+  expect(replies.filter((text) => text.startsWith('Booked'))).toEqual([
+    `Booked: ${first.title} (Asia/Kolkata), 30 minutes.`,
+  ]);
+  const unlucky = all.find((one) => one.choices());
+  expect(unlucky.choices()[0].title).toMatch(/09:30$/);
+  await unlucky.tap(-1);
+  expect(unlucky.choices()[0].title).toMatch(/14:00$/);
+});
+
+test('an agent runs and stops a flow, but cannot change one or reach another workspace’s', async () => {
+  const [team, other] = [await botTeam(system), await botTeam(system)];
+  const flow = await team.addFlow(MENU, { trigger: undefined });
+  const maya = team.customer();
+  expect(await maya.say('menu')).toEqual([]);
+  const params = await maya.params();
+  const run = (flow_id) => team.agent.call(api.runBotFlow, { params, body: { flow_id } });
+
+  await expect(run((await other.addFlow(MENU)).id)).rejects.toMatchObject({ status: 404 });
+  expect(await run(flow.id)).toMatchObject({ bot_flow_id: flow.id });
+  await expect(run(flow.id)).rejects.toMatchObject({ status: 409 });
+  expect(await team.agent.call(api.stopBotFlow, { params })).toMatchObject({
+    bot_flow_id: null,
+    waiting_since: expect.any(String),
+  });
+  for (const call of [api.createBotFlow, api.updateBotFlow, api.deleteBotFlow]) {
+    await expect(team.agent.call(call, { params: { id: flow.id } })).rejects.toMatchObject({ status: 403 });
+  }
+  await expect(other.admin.call(api.deleteBotFlow, { params: { id: flow.id } })).rejects.toMatchObject({
+    status: 404,
+  });
+  await expect(team.addFlow([message('Hi', { next: 'step1' })])).rejects.toThrow(
+    'Step 1 could repeat forever',
+  );
+  await expect(team.addFlow([{ type: 'question', text: 'Age?', field: 'age' }])).rejects.toThrow(
+    'does not exist',
+  );
+});
+
+test.each([
+  ['deleted', api.deleteBotFlow, undefined],
+  ['switched off', api.updateBotFlow, { active: false }],
+  ['left without their step', api.updateBotFlow, { nodes: [message('Closed today.')] }],
+])('a customer in a flow that is %s goes to the team', async (_what, call, body) => {
+  const team = await botTeam(system);
+  const { id } = await team.addFlow(MENU);
+  const maya = team.customer();
+  await maya.say('menu');
+  await team.admin.call(call, { params: { id }, body });
+  await expectHandedOff(maya);
+  expect(await team.customer('Noor').say('menu')).toEqual(body?.nodes ? ['Closed today.'] : []);
+});
+
+test('a customer whose step survives an edit carries on in the new flow', async () => {
+  const team = await botTeam(system);
+  const { id, nodes } = await team.addFlow(MENU);
+  const maya = team.customer();
+  await maya.say('menu');
+  const edited = [
+    message('Welcome!', { id: 'hello' }),
+    nodes[0],
+    { ...nodes[1], text: 'Ten to six.' },
+    nodes[2],
+  ];
+  await team.admin.call(api.updateBotFlow, { params: { id }, body: { nodes: edited } });
+  expect(await maya.tap(0)).toEqual(['Ten to six.']);
+});
+
+test.each([
+  ['is still running', MENU],
+  ['has finished', [message('Nine to five.')]],
+])('a failed send hands off when the flow %s', async (_when, nodes) => {
+  const team = await botTeam(system);
+  await team.addFlow(nodes);
+  const maya = team.customer();
+  meta.failNext({ code: 131026 });
+  await maya.say('menu');
+  await expectHandedOff(maya);
+});
+
+test('a message that starts no flow reads nothing for bots', async () => {
+  const team = await botTeam(system);
+  await team.addFlow(MENU);
+  const maya = team.customer();
+  await maya.say('Hello');
+  const statements = vi.spyOn(Reader.prototype, 'rows');
+  await maya.say('Hello again');
+  expect(statements.mock.calls.length).toBeGreaterThan(0);
+  expect(statements.mock.calls.filter(([{ text }]) => /bot_flows|bookings|checkouts/.test(text))).toEqual([]);
+});
+
+test('a silent customer goes to the team before the window closes, after which no flow starts', async () => {
+  const team = await botTeam(system);
+  const flow = await team.addFlow(MENU);
+  const maya = team.customer();
+  await maya.say('menu');
+  system.advanceClock(22 * HOUR);
+  await system.server().context.chores.runAll();
+  expect((await maya.chat()).bot_flow_id).toBe(flow.id);
+  system.advanceClock(HOUR);
+  await system.server().context.chores.runAll();
+  await expectHandedOff(maya);
+
+  system.advanceClock(DAY);
+  const running = team.agent.call(api.runBotFlow, {
+    params: await maya.params(),
+    body: { flow_id: flow.id },
+  });
+  await expect(running).rejects.toMatchObject({ status: 422, code: 'window_closed' });
+});

@@ -1,0 +1,108 @@
+// Routes for flows and for running one in a chat, and the work that keeps flows moving.
+import { api, type BotFlow, isWindowOpen, MINUTE } from '@team-inbox/contract';
+import { iso } from '../../core/clock';
+import type { Context } from '../../core/context';
+import { sql } from '../../core/database/reader';
+import { conflict, found, invalid } from '../../core/errors';
+import { OK } from '../../core/http/routes';
+import { splitCursor, toPage } from '../../core/paging';
+import { readOwn } from '../../core/records';
+import type { ChatRow } from '../../core/schema/rows';
+import { conversations } from '../../core/schema/tables';
+import type { Write } from '../../core/writes/write';
+import { NO_BOT } from '../conversations/chatState';
+import { getChat, selectChats } from '../conversations/chats';
+import { answerWithAi } from './aiAnswers';
+import { abandonFlow } from './botState';
+import { createFlow, deleteFlow, updateFlow } from './flows';
+import { runBots } from './lastStep';
+import { FlowRunner } from './runner';
+import { botFlows } from './tables';
+
+const MAX_PER_SWEEP = 1000;
+
+async function getFlow(write: Write, id: string): Promise<BotFlow> {
+  return found(await write.get(botFlows, id), 'flow');
+}
+
+async function startFlow(write: Write, chat: ChatRow, flow: BotFlow): Promise<ChatRow> {
+  if (!flow.active) throw invalid('That flow is switched off.', 'flow_id');
+  if (chat.bot_flow_id)
+    throw conflict('bot_running', 'A flow is already running in this chat. Stop it first.');
+  if (!isWindowOpen(chat.last_inbound_at, write.now)) {
+    throw invalid(
+      'The 24-hour window is closed, so a flow cannot write to this customer.',
+      undefined,
+      'window_closed',
+    );
+  }
+  const runner = await FlowRunner.load(write, [flow.id]);
+  write.update(conversations, chat, { status: 'open' });
+  runner.run(chat, flow.id, { type: 'start' });
+  return chat;
+}
+
+function addRoutes({ route, db, writes }: Context): void {
+  route(api.listBotFlows, async ({ workspaceId, query: { cursor, limit } }) => {
+    const newer = cursor ? sql`and id > ${splitCursor(cursor).id}` : sql``;
+    const rows = await db.rows<BotFlow>(
+      sql`select ${botFlows.all} from bot_flows where workspace_id = ${workspaceId} ${newer} order by id limit ${limit + 1}`,
+    );
+    return toPage(rows, limit, (flow) => flow.id);
+  });
+  route(api.getBotFlow, (input) => readOwn(db, botFlows, input, 'flow'));
+  route(api.createBotFlow, ({ workspaceId, body }) =>
+    writes.run(workspaceId, (write) => createFlow(write, body)),
+  );
+  route(api.updateBotFlow, ({ workspaceId, params, body }) =>
+    writes.run(workspaceId, async (write) => updateFlow(write, await getFlow(write, params.id), body)),
+  );
+  route(api.deleteBotFlow, async ({ workspaceId, params }) => {
+    await writes.run(workspaceId, async (write) => deleteFlow(write, await getFlow(write, params.id)));
+    return OK;
+  });
+
+  // Alone, so that a message arriving in the same commit is not read as an answer to the flow's first question.
+  route(api.runBotFlow, ({ workspaceId, params, body }) =>
+    writes.run(
+      workspaceId,
+      async (write) => startFlow(write, await getChat(write, params.id), await getFlow(write, body.flow_id)),
+      { alone: true },
+    ),
+  );
+  route(api.stopBotFlow, ({ workspaceId, params }) =>
+    writes.run(workspaceId, async (write) => {
+      const chat = await getChat(write, params.id);
+      return chat.bot_flow_id ? write.update(conversations, chat, NO_BOT) : chat;
+    }),
+  );
+}
+
+function giveUpOnSilentChats({ chores, db, writes, clock }: Context): void {
+  chores.every(MINUTE, 'end flows that have waited too long', async () => {
+    const isOverdue = sql`bot_flow_id is not null and bot_state->>'until' <= ${iso(clock.now())}`;
+    const workspaces = await db.rows<{ id: string }>(
+      sql`select distinct workspace_id as id from conversations where ${isOverdue}`,
+    );
+    for (const { id } of workspaces) {
+      await writes.run(
+        id,
+        async (write) => {
+          const overdue = await selectChats(
+            write,
+            sql`workspace_id = ${id} and ${isOverdue} limit ${MAX_PER_SWEEP}`,
+          );
+          for (const chat of overdue) abandonFlow(write, chat);
+        },
+        { alone: true },
+      );
+    }
+  });
+}
+
+export function botsFeature(context: Context): void {
+  addRoutes(context);
+  context.writes.addLastStep(runBots);
+  answerWithAi(context);
+  giveUpOnSilentChats(context);
+}

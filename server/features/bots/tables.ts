@@ -1,0 +1,20 @@
+// Flows and bookings as a write holds them.
+import { BotFlow } from '@team-inbox/contract';
+import { defineTable } from '../../core/writes/table';
+
+export const botFlows = defineTable<BotFlow>({
+  name: 'bot_flows',
+  columns: BotFlow.keyof().options,
+  announce: (data) => ({ type: 'bot_flow.updated', data }),
+  announceDeletion: ({ id }) => ({ type: 'bot_flow.deleted', data: { id } }),
+});
+
+export interface Slot {
+  starts_at: string;
+  ends_at: string;
+}
+
+export const bookings = defineTable<Slot & { id: string; workspace_id: string; conversation_id: string }>({
+  name: 'bookings',
+  columns: ['id', 'workspace_id', 'conversation_id', 'starts_at', 'ends_at'],
+});

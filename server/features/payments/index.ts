@@ -1,0 +1,52 @@
+// Routes for the checkout's settings and a chat's payments, and the expiry of unpaid links.
+import { api, type PaymentSettings } from '@team-inbox/contract';
+import type { Context } from '../../core/context';
+import { sql } from '../../core/database/reader';
+import { invalid } from '../../core/errors';
+import { wholeList } from '../../core/paging';
+import { readChat } from '../conversations/chats';
+import { readCheckout } from './checkout';
+import { expirePaymentJob, type PaymentRow, payments, settlePayment } from './payments';
+import { receivePaymentWebhooks, WEBHOOK_PATH } from './webhook';
+
+export async function paymentsFeature(context: Context): Promise<void> {
+  const { route, db, writes, jobs, secrets, config } = context;
+  const settings = (workspaceId: string, checkout_url: string | null): PaymentSettings => ({
+    checkout_url,
+    webhook_url: `${config.publicUrl}${WEBHOOK_PATH}/${workspaceId}`,
+  });
+
+  route(api.getPaymentSettings, async ({ workspaceId }) =>
+    settings(workspaceId, (await readCheckout(db, workspaceId))?.url ?? null),
+  );
+
+  route(api.updatePaymentSettings, ({ workspaceId, body: { checkout_url, webhook_secret } }) =>
+    writes.run(workspaceId, async (write) => {
+      const secretRef = webhook_secret
+        ? secrets.encrypt(webhook_secret)
+        : (await readCheckout(write.stored, workspaceId))?.secret_ref;
+      if (!secretRef) throw invalid('Paste the signing secret from your checkout.', 'webhook_secret');
+      await write.execute(sql`insert into checkouts values (${workspaceId}, ${checkout_url}, ${secretRef})
+        on conflict (workspace_id) do update set url = excluded.url, secret_ref = excluded.secret_ref`);
+      return settings(workspaceId, checkout_url);
+    }),
+  );
+
+  route(api.listPayments, async ({ workspaceId, params }) => {
+    const chat = await readChat(db, workspaceId, params.id);
+    return wholeList(
+      await db.rows<PaymentRow>(
+        sql`select ${payments.all} from payments where conversation_id = ${chat.id} order by id desc`,
+      ),
+    );
+  });
+
+  jobs.handle(expirePaymentJob, ({ workspaceId, payload }) =>
+    writes.run(workspaceId, async (write) => {
+      const payment = await write.get(payments, payload.paymentId);
+      if (payment) await settlePayment(write, payment, 'expired');
+    }),
+  );
+
+  await receivePaymentWebhooks(context);
+}
