@@ -53,7 +53,7 @@ export const bots = {
     handoff: { name: 'Handoff to agent', hint: 'Puts the chat in the team’s queue' },
   },
   target: {
-    then: 'Then',
+    after: 'Then',
     yes: 'If so',
     no: 'If not',
     paid: 'When paid',
@@ -94,6 +94,7 @@ export const bots = {
     hours: '{{days}}, {{from}}–{{to}}, {{zone}}',
     amount: 'Amount',
     currency: 'Currency',
+    currencyHint: 'A three-letter code, such as EUR.',
     wholeAmount: 'Enter a whole amount in {{currency}}, with no separators',
     decimalAmount: 'Enter an amount with at most {{decimals}} decimals and no thousands separator',
   },
