@@ -123,7 +123,7 @@ function operations(team, devices, chatIds) {
 test('case 14: after any series, history replays, counts equal lists, and state equals a fresh fetch', async () => {
   const number = fc.noBias(fc.nat(359));
   const series = fc.array(fc.tuple(number, number, number, number), { minLength: 70, maxLength: 70 });
-  for (const steps of fc.sample(series, { seed: 14, numRuns: Number(process.env.RUNS ?? 3) })) {
+  for (const steps of fc.sample(series, { seed: 14, numRuns: 4 })) {
     const team = await office.newTeam();
     const chatIds = [(await team.customerWrites(0, 'Hello')).id, (await team.customerWrites(1, 'Hello')).id];
     const devices = await Promise.all([team.owner, team.ana, team.ben].map(team.deviceOf));

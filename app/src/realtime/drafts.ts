@@ -32,7 +32,7 @@ export function createDrafts({ store, platform, faults }: Context): Drafts {
   }
 
   store.subscribe((state, previous) => {
-    if (state.drafts === previous.drafts) return;
+    if (scope === null || state.drafts === previous.drafts || state.drafts === saved) return;
     // A sent draft must not come back after a kill and be sent again.
     if (state.drafts.size < previous.drafts.size) flush();
     else saveSoon();

@@ -36,7 +36,7 @@ const KIND_ICONS: Partial<Record<MessageKind, Glyph>> = {
   contact: User,
 };
 
-const STATUS_MARKS: Record<MessageStatus, PreviewLine['mark']> = {
+export const STATUS_MARKS: Record<MessageStatus, PreviewLine['mark']> = {
   scheduled: { icon: CalendarClock, color: 'muted' },
   queued: { icon: Clock, color: 'muted' },
   sent: { icon: Check, color: 'muted' },
