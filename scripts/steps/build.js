@@ -11,8 +11,8 @@ export function configuredSentryDsn() {
   return (process.env.SENTRY_DSN ?? fromFile.SENTRY_DSN) || undefined;
 }
 
-export async function ensureBuilt({ web = true, sentryDsn } = {}) {
+export async function ensureBuilt({ sentryDsn } = {}) {
   await ensureInstalled();
   await buildServer();
-  if (web) await buildWeb(sentryDsn);
+  await buildWeb(sentryDsn);
 }
