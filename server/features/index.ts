@@ -2,12 +2,15 @@
 import type { Feature } from '../core/context';
 import { assignmentFeature } from './assignment';
 import { authFeature } from './auth';
+import { botsFeature } from './bots';
+import { broadcastsFeature } from './broadcasts';
 import { channelsFeature } from './channels';
 import { contactsFeature } from './contacts';
 import { conversationsFeature } from './conversations';
 import { inboundFeature } from './inbound';
 import { mediaFeature } from './media';
 import { notificationsFeature } from './notifications';
+import { paymentsFeature } from './payments';
 import { realtimeFeature } from './realtime';
 import { routingFeature } from './routing';
 import { sendingFeature } from './sending';
@@ -26,6 +29,9 @@ export const FEATURES: readonly Feature[] = [
   inboundFeature,
   mediaFeature,
   realtimeFeature,
+  paymentsFeature,
+  botsFeature,
+  broadcastsFeature,
   // These two stay last: routing sees what everything else did, and who is told depends on routing.
   routingFeature,
   notificationsFeature,

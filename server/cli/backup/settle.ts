@@ -24,21 +24,8 @@ async function cancelRunningBroadcasts(client: PoolClient, now: number): Promise
   );
 }
 
-/** The backup does not know whom a broadcast reached after it was made. */
-async function stopDueBroadcasts(client: PoolClient, now: number): Promise<void> {
-  await client.query(
-    `update broadcasts set status = 'cancelled', error = $2
-     where status = 'sending' or (status = 'scheduled' and send_at <= $1)`,
-    [
-      new Date(now),
-      'The server was restored from a backup. More people may have received it than the counts show.',
-    ],
-  );
-}
-
 export async function settleRestoredData(client: PoolClient, now: number): Promise<void> {
   await outdateCursors(client, now);
   await doubtWaitingSends(client, now);
-  await stopDueBroadcasts(client, now);
   await cancelRunningBroadcasts(client, now);
 }

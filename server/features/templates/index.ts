@@ -9,15 +9,10 @@ import { splitCursor, toPage } from '../../core/paging';
 import { readOwn } from '../../core/records';
 import type { ChannelRow, TemplateRow } from '../../core/schema/rows';
 import { channels, templates } from '../../core/schema/tables';
+import { providerAccount, readChannel } from '../channels/account';
 import { addCopies, copiesOf, mirrorList, storedFields } from './copies';
 import { addQuickReplyRoutes } from './quickReplies';
 import { syncTemplatesJob } from './review';
-
-function accountOf({ secrets }: Context, channel: ChannelRow): ProviderAccount {
-  const credential = secrets.decrypt(channel.credential_ref);
-  if (credential === null) throw new ProviderError('credential', 'Enter the channel’s credential again.');
-  return { kind: channel.kind, externalId: channel.external_id, ownerId: channel.owner_id, credential };
-}
 
 async function askProvider<Answer>(
   context: Context,
@@ -25,7 +20,7 @@ async function askProvider<Answer>(
   ask: (account: ProviderAccount) => Promise<Answer>,
 ): Promise<Answer> {
   try {
-    return await ask(accountOf(context, channel));
+    return await ask(providerAccount(context.secrets, channel));
   } catch (error) {
     if (!(error instanceof ProviderError)) throw error;
     if (error.failure === 'retry') throw new Refusal(502, 'provider_unavailable', error.message);
@@ -45,7 +40,7 @@ async function whatsAppChannel({ db }: Context, workspaceId: string, id?: string
 
 async function syncTemplates(context: Context, workspaceId: string, channelId: string): Promise<void> {
   const { db, adapters, writes } = context;
-  const channel = await db.row<ChannelRow>(sql`select ${channels.all} from channels where id = ${channelId}`);
+  const channel = await readChannel(db, workspaceId, channelId);
   if (channel?.kind !== 'whatsapp') return;
   const known = await db.rows<{ seq: number; external_id: string }>(
     sql`select seq, external_id from templates where channel_id = ${channelId}`,
@@ -54,7 +49,7 @@ async function syncTemplates(context: Context, workspaceId: string, channelId: s
     seq: Math.max(0, ...known.map((row) => row.seq)),
     externalIds: known.map((row) => row.external_id),
   };
-  const listed = await adapters.templates.list(accountOf(context, channel));
+  const listed = await adapters.templates.list(providerAccount(context.secrets, channel));
   await writes.run(workspaceId, async (write) => {
     if (write.channels.has(channelId)) await mirrorList(write, channel, listed, before);
   });

@@ -1,0 +1,112 @@
+// The last step of every write: keeps broadcasts in step with their messages and the replies to them.
+import { HOUR, hasReached, type MessageMeta } from '@team-inbox/contract';
+import { iso } from '../../core/clock';
+import { sql } from '../../core/database/reader';
+import type { MessageRow } from '../../core/schema/rows';
+import { messages } from '../../core/schema/tables';
+import type { RowChange } from '../../core/writes/heldRows';
+import type { Write } from '../../core/writes/write';
+import { allNews } from '../conversations/news';
+import { stop, withdrawMessages } from './lifecycle';
+import { addToCount, type BroadcastRow, broadcasts } from './table';
+
+const REPLY_WINDOW_MS = 72 * HOUR;
+/** The provider's times are whole seconds. */
+const TIME_GRAIN_MS = 1000;
+/** Every later recipient would meet the same failure. */
+const STOPPING_FAILURES: MessageMeta['failure'][] = ['template', 'credential', 'blocked'];
+
+function statusChanges(write: Write): RowChange<MessageRow>[] {
+  return write
+    .changes(messages)
+    .filter(
+      ({ row, before }) =>
+        row.meta.broadcast_id && (row.status !== before?.status || row.reached !== before.reached),
+    );
+}
+
+function broadcastOf(write: Write, message: MessageRow): BroadcastRow | undefined {
+  return write.peek(broadcasts, message.meta.broadcast_id ?? '');
+}
+
+/** A message that was on its way when its broadcast stopped, and was turned away for now, gets no second try. */
+async function dropRetriesOfStopped(write: Write): Promise<void> {
+  for (const { row, before } of write.changes(messages)) {
+    const willRetry = before?.status === 'queued' && row.status === 'queued' && row.started_at === null;
+    if (!willRetry || !row.meta.broadcast_id || row.resends > 0) continue;
+    const broadcast = await write.get(broadcasts, row.meta.broadcast_id);
+    if (broadcast?.status === 'cancelled') await withdrawMessages(write, broadcast);
+  }
+}
+
+function countChange(write: Write, broadcast: BroadcastRow, { row, before }: RowChange<MessageRow>): void {
+  const gained = (holds: (message: MessageRow) => boolean): number =>
+    Number(holds(row)) - Number(before !== null && holds(before));
+  for (const state of ['sent', 'delivered', 'read'] as const) {
+    addToCount(
+      write,
+      broadcast,
+      state,
+      gained((message) => hasReached(message, state)),
+    );
+  }
+  addToCount(
+    write,
+    broadcast,
+    'failed',
+    gained((message) => message.status === 'failed'),
+  );
+  if (broadcast.status !== 'cancelled') {
+    addToCount(write, broadcast, 'recipients', -gained((message) => message.status === 'cancelled'));
+  }
+}
+
+async function followStatuses(write: Write): Promise<void> {
+  const reported = statusChanges(write);
+  if (reported.length === 0) return;
+  await write.load(broadcasts, new Set(reported.flatMap(({ row }) => row.meta.broadcast_id ?? [])));
+  for (const { row } of reported) {
+    const broadcast = broadcastOf(write, row);
+    const isFatal = row.status === 'failed' && STOPPING_FAILURES.includes(row.meta.failure);
+    if (isFatal && broadcast?.status === 'sending') await stop(write, broadcast, row.error);
+  }
+
+  // Read again, since stopping a broadcast cancels more messages.
+  const changes = statusChanges(write);
+  for (const change of changes) {
+    const broadcast = broadcastOf(write, change.row);
+    if (broadcast) countChange(write, broadcast, change);
+  }
+  const rows = changes.filter(({ row, before }) => before || row.status !== 'queued').map(({ row }) => row);
+  if (rows.length === 0) return;
+  const ids = rows.map((row) => row.id);
+  await write.stored.rows(sql`update broadcast_recipients
+    set status = (${rows.map((row) => row.status)}::text[])[array_position(${ids}::uuid[], message_id)]
+    where message_id = any(${ids}::uuid[])`);
+}
+
+async function countReplies(write: Write): Promise<void> {
+  const arrivals = [...allNews(write).values()].flatMap((news) =>
+    news.arrivals.map(({ message }) => message),
+  );
+  if (arrivals.length === 0) return;
+  const chatIds = arrivals.map((message) => message.conversation_id);
+  const times = arrivals.map((message) => Number.parseInt(message.position, 10));
+  const replies = await write.stored.rows<{ broadcast_id: string }>(sql`
+    update broadcast_recipients set replied = true
+    where conversation_id = any(${chatIds}::uuid[]) and not replied and status in ('sent', 'delivered', 'read')
+      and exists (
+        select 1 from unnest(${chatIds}::uuid[], ${times.map((time) => iso(time - REPLY_WINDOW_MS))}::timestamptz[],
+          ${times.map((time) => iso(time + TIME_GRAIN_MS))}::timestamptz[]) reply(chat_id, earliest, latest)
+        where chat_id = conversation_id and queued_at between earliest and latest)
+    returning broadcast_id`);
+  const answered = await write.load(broadcasts, new Set(replies.map((reply) => reply.broadcast_id)));
+  for (const reply of replies)
+    addToCount(write, answered.get(reply.broadcast_id) as BroadcastRow, 'replied', 1);
+}
+
+export async function tallyBroadcasts(write: Write): Promise<void> {
+  await dropRetriesOfStopped(write);
+  await followStatuses(write);
+  await countReplies(write);
+}

@@ -1,0 +1,116 @@
+import { api } from '@team-inbox/contract';
+import { afterAll, expect, test } from 'vitest';
+import { startSystem } from '../../../e2e/support/system';
+
+const system = await startSystem();
+afterAll(() => system.close());
+
+const add = (person, body) => person.call(api.createContact, { body });
+const names = async (person, query) =>
+  (await person.call(api.listContacts, { query })).items.map(({ name }) => name);
+
+test('a contact is stored in its clean form, and a duplicate points to it', async () => {
+  const { agent } = await system.createTeam();
+  const contact = await add(agent, { name: ' Ana ', phone: '+55 (11) 98765-4321', tags: [' VIP ', 'vip'] });
+  expect(contact).toMatchObject({ name: 'Ana', phone: '+5511987654321', tags: ['vip'], opted_in: false });
+
+  await expect(add(agent, { name: 'Bo', phone: '020 7946 0000' })).rejects.toThrow(/422.*country code/);
+  const answer = await fetch(`${system.url}/contacts`, {
+    method: 'POST',
+    headers: { authorization: `Bearer ${agent.token}`, 'content-type': 'application/json' },
+    body: JSON.stringify({ name: 'Ana again', phone: '0055 11 8765 4321' }),
+  });
+  expect([answer.status, (await answer.json()).error.details]).toEqual([409, { contact_id: contact.id }]);
+  const params = { id: contact.id };
+  expect(await agent.call(api.updateContact, { params, body: { phone: contact.phone } })).toMatchObject(
+    params,
+  );
+});
+
+test('the list is searched, filtered and paged within its workspace', async () => {
+  const [{ agent }, other] = [await system.createTeam(), await system.createTeam()];
+  await add(agent, { name: 'Zoë_Ng', phone: '+447700900123', tags: ['vip', 'late'] });
+  await add(agent, { name: 'émile Roux', tags: ['vip'] });
+  const { id } = await add(agent, { name: 'Ana', tags: ['lead'] });
+
+  expect(await names(agent, { q: 'EMI' })).toEqual(['émile Roux']);
+  expect(await names(agent, { q: '07700 900' })).toEqual(['Zoë_Ng']);
+  expect(await names(agent, { tags: ['vip', 'lead'], exclude_tags: ['late'] })).toEqual([
+    'Ana',
+    'émile Roux',
+  ]);
+  const { next_cursor } = await agent.call(api.listContacts, { query: { limit: 2 } });
+  expect(await names(agent, { cursor: next_cursor })).toEqual(['Zoë_Ng']);
+  expect((await agent.call(api.listTags)).items[0]).toEqual({ tag: 'vip', contacts: 2 });
+  expect(await names(other.agent, {})).toEqual([]);
+  await expect(other.agent.call(api.getContact, { params: { id } })).rejects.toMatchObject({ status: 404 });
+});
+
+test('tags changed at once by two people are both kept, and an assignee leaves history', async () => {
+  const { agent, admin } = await system.createTeam();
+  const params = { id: (await add(admin, { name: 'Ana', tags: ['old'], assignee_id: agent.id })).id };
+  await Promise.all([
+    agent.call(api.changeTags, { params, body: { add: ['a'] } }),
+    admin.call(api.changeTags, { params, body: { add: ['b'], remove: ['old'] } }),
+  ]);
+  const contact = await agent.call(api.getContact, { params });
+  expect([contact.tags.sort(), contact.assignee_id]).toEqual([['a', 'b'], agent.id]);
+  const { rows } = await system.database.pool.query('select by_id from assignments where contact_id = $1', [
+    params.id,
+  ]);
+  expect(rows).toEqual([{ by_id: admin.id }]);
+});
+
+test('custom values match their type, and go with their field', async () => {
+  const { agent, admin } = await system.createTeam();
+  const define = (body) => admin.call(api.createCustomField, { body });
+  const size = await define({ label: 'Team size', type: 'number' });
+  const plan = await define({ label: 'Plan', type: 'select', options: ['Free', 'Pro'] });
+  const contact = await add(agent, { name: 'Ana', custom: { team_size: '12', plan: 'pro' } });
+  const params = { id: contact.id };
+  expect(contact.custom).toEqual({ team_size: 12, plan: 'Pro' });
+
+  for (const custom of [{ team_size: 'many' }, { plan: 'Gold' }, { unknown: 'x' }]) {
+    const body = { name: 'Changed', custom };
+    await expect(agent.call(api.updateContact, { params, body })).rejects.toMatchObject({ status: 422 });
+  }
+  await expect(agent.call(api.createCustomField, { body: { label: 'X' } })).rejects.toMatchObject({
+    status: 403,
+  });
+  const changePlan = (body) => admin.call(api.updateCustomField, { params: { id: plan.id }, body });
+  await expect(changePlan({ options: ['Free'] })).rejects.toThrow(/still chosen for Ana/);
+  await expect(changePlan({ type: 'text' })).rejects.toThrow(/cannot change/);
+  await admin.call(api.deleteCustomField, { params: { id: size.id } });
+  const { name, custom } = await agent.call(api.getContact, { params });
+  expect({ name, custom }).toEqual({ name: 'Ana', custom: { plan: 'Pro' } });
+});
+
+test('a segment is saved, changed and deleted', async () => {
+  const { agent } = await system.createTeam();
+  const { id } = await agent.call(api.createSegment, { body: { name: 'Best', include_tags: ['VIP'] } });
+  await expect(agent.call(api.createSegment, { body: { name: 'best' } })).rejects.toMatchObject({
+    code: 'duplicate',
+  });
+  await agent.call(api.updateSegment, { params: { id }, body: { exclude_tags: ['late'] } });
+  expect((await agent.call(api.listSegments)).items).toMatchObject([
+    { include_tags: ['vip'], exclude_tags: ['late'] },
+  ]);
+  await agent.call(api.deleteSegment, { params: { id } });
+  expect((await agent.call(api.listSegments)).items).toEqual([]);
+});
+
+test('only an admin deletes a contact, and nothing they wrote is left', async () => {
+  const { agent, admin, number, workspace } = await system.createTeam();
+  await system.standins.meta.write(number, { name: 'Maya', phone: '+15555550101' }, 'my secret');
+  const params = { id: (await agent.call(api.listContacts)).items[0].id };
+  await expect(agent.call(api.deleteContact, { params })).rejects.toMatchObject({ status: 403 });
+  await admin.call(api.deleteContact, { params });
+
+  expect(await names(agent, {})).toEqual([]);
+  const { rows } = await system.database.pool.query(
+    `select body from messages where workspace_id = $1 union all
+     select events from event_log where workspace_id = $1 and events ~ 'secret|Maya'`,
+    [workspace.id],
+  );
+  expect(rows).toEqual([]);
+});
