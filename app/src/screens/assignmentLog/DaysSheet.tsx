@@ -1,5 +1,6 @@
 // Choosing the days that the log covers.
 import { addDays } from 'date-fns/addDays';
+import { endOfDay } from 'date-fns/endOfDay';
 import { startOfDay } from 'date-fns/startOfDay';
 import { type ReactNode, useState } from 'react';
 import { Button, Chip, ChipRow, DateTimeField, Sheet } from '../../components/ui';
@@ -22,7 +23,7 @@ export function daysText({ first, last }: Days): string {
 export function daysQuery({ first, last }: Days): { since?: string; until?: string } {
   return {
     since: first ? startOfDay(first).toISOString() : undefined,
-    until: last ? addDays(startOfDay(last), 1).toISOString() : undefined,
+    until: last ? endOfDay(last).toISOString() : undefined,
   };
 }
 

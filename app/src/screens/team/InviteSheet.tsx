@@ -10,7 +10,7 @@ import { t } from '../../locales';
 import { toast } from '../../services/toast';
 import { emptyAsAbsent } from '../../utils/emptyAsAbsent';
 
-const schema = api.inviteMember.body.extend({ display_name: emptyAsAbsent(nameField) });
+const schema = api.inviteMember.body.extend({ display_name: emptyAsAbsent(nameField.optional()) });
 const ROLE_OPTIONS = (['agent', 'admin'] as const).map((value) => ({
   value,
   label: t(`common.role.${value}`),

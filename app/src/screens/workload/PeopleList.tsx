@@ -2,10 +2,10 @@
 import type { Member } from '@team-inbox/contract';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import Search from 'lucide-react-native/icons/search';
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { MemberAvatar } from '../../components/assignment/MemberAvatar';
 import { MemberSheet } from '../../components/assignment/MemberSheet';
-import { assignable, availabilityText, isAtLimit, loadText } from '../../components/assignment/memberFacts';
+import { availabilityText, isAtLimit, loadText } from '../../components/assignment/memberFacts';
 import {
   Badge,
   EmptyState,
@@ -19,18 +19,30 @@ import {
 import type { Carried } from '../../hooks/assignment/useWorkload';
 import { useNow } from '../../hooks/inbox/useNow';
 import { t } from '../../locales';
-import { useMembers, useMyId } from '../../stores/selectors';
+import { useMyId } from '../../stores/selectors';
 import { formatDuration } from '../../utils/format';
 import { filterByWords } from '../../utils/search';
+import { useServing } from './useServing';
 
 const SEARCH_FROM = 20;
+const BAR_WIDTH = 48;
 
 /** `busiest` scales the bar of someone who has no limit. */
 function LoadBar({ carried, busiest }: { carried: Carried; busiest: number }): ReactNode {
   const share = Math.min(1, carried.load / (carried.limit ?? busiest));
+  const { load, limit } = carried;
   return (
-    <YStack aria-hidden width={56} height={6} borderRadius={3} overflow="hidden" backgroundColor="track">
-      <YStack width={56 * share} height={6} backgroundColor={isAtLimit(carried) ? 'warning' : 'accent'} />
+    <YStack accessible role="img" aria-label={loadText(carried)} alignItems="flex-end" gap={4}>
+      <Text variant="label" weight={600}>
+        {limit === null ? load : t('workload.share', { part: load, whole: limit })}
+      </Text>
+      <YStack width={BAR_WIDTH} height={6} borderRadius={3} overflow="hidden" backgroundColor="track">
+        <YStack
+          width={BAR_WIDTH * share}
+          height={6}
+          backgroundColor={isAtLimit(carried) ? 'warning' : 'accent'}
+        />
+      </YStack>
     </YStack>
   );
 }
@@ -39,10 +51,11 @@ interface PersonRowProps {
   member: Member;
   carried: Carried | undefined;
   busiest: number;
+  serves: boolean;
   onPress: () => void;
 }
 
-function PersonRow({ member, carried, busiest, onPress }: PersonRowProps): ReactNode {
+function PersonRow({ member, carried, busiest, serves, onPress }: PersonRowProps): ReactNode {
   const now = useNow();
   const name = member.display_name;
   return (
@@ -51,7 +64,7 @@ function PersonRow({ member, carried, busiest, onPress }: PersonRowProps): React
       testID="workload-row"
       leading={<MemberAvatar member={member} size={40} />}
       title={useMyId() === member.id ? t('team.you', { name }) : name}
-      subtitle={[availabilityText(member), carried && loadText(carried)].filter(Boolean).join(' · ')}
+      subtitle={[availabilityText(member), !serves && t('workload.notInRouting')].filter(Boolean).join(' · ')}
       trailing={carried && <LoadBar carried={carried} busiest={busiest} />}
       onPress={onPress}
     >
@@ -73,10 +86,10 @@ function PersonRow({ member, carried, busiest, onPress }: PersonRowProps): React
 }
 
 export function PeopleList({ carried }: { carried: ReadonlyMap<string, Carried> }): ReactNode {
-  const members = useMembers();
+  const { serving, others } = useServing();
   const [typed, setTyped] = useState('');
   const [openId, setOpenId] = useState<string | null>(null);
-  const people = useMemo(() => assignable(members), [members]);
+  const people = [...serving, ...others];
   const busiest = Math.max(1, ...[...carried.values()].map(({ load }) => load));
   return (
     <>
@@ -93,6 +106,7 @@ export function PeopleList({ carried }: { carried: ReadonlyMap<string, Carried> 
             member={item}
             carried={carried.get(item.id)}
             busiest={busiest}
+            serves={!others.includes(item)}
             onPress={() => setOpenId(item.id)}
           />
         )}

@@ -17,10 +17,11 @@ import { useWorkload } from '../../hooks/assignment/useWorkload';
 import { useNow } from '../../hooks/inbox/useNow';
 import { t } from '../../locales';
 import { openSection } from '../../navigation/navigate';
-import { useIsAdmin, useMembers, useRouting } from '../../stores/selectors';
+import { useIsAdmin, useRouting } from '../../stores/selectors';
 import { formatDuration, formatNumber } from '../../utils/format';
 import { PeopleList } from './PeopleList';
 import { isClosingSoon, QueueList } from './QueueList';
+import { useServing } from './useServing';
 
 type Tab = 'people' | 'queue';
 
@@ -34,8 +35,8 @@ function Summary({
   onTab: (tab: Tab) => void;
 }): ReactNode {
   const now = useNow();
-  const active = useMembers().filter(({ status }) => status === 'active');
-  const available = active.filter(({ availability }) => availability === 'available').length;
+  const { serving } = useServing();
+  const available = serving.filter(({ availability }) => availability === 'available').length;
   const closing = queue.items.filter((chat) => isClosingSoon(chat, now)).length;
   const queueColor = queue.size > 0 ? 'warning' : 'accent';
   return (
@@ -50,7 +51,7 @@ function Summary({
         <StatTile
           color={available > 0 ? 'accent' : 'warning'}
           label={t('workload.available')}
-          value={t('workload.share', { part: available, whole: active.length })}
+          value={t('workload.share', { part: available, whole: serving.length })}
         />
       </XStack>
       <Segmented
