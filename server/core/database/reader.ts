@@ -1,0 +1,32 @@
+// Runs parameterised SQL on the pool or on a transaction's connection, as prepared statements.
+import type { Pool, PoolClient } from 'pg';
+import type { Sql } from 'sql-template-tag';
+
+export { default as sql, empty, join, raw, type Sql } from 'sql-template-tag';
+
+const statementNames = new Map<string, string>();
+
+function statementName(text: string): string {
+  const name = statementNames.get(text) ?? `s${statementNames.size}`;
+  statementNames.set(text, name);
+  return name;
+}
+
+export class Reader {
+  constructor(private readonly connection: Pool | PoolClient) {}
+
+  /** Pass lists as one array value (`= any(${ids})`), so that a statement's text never depends on its input. */
+  async rows<Row>(query: Sql): Promise<Row[]> {
+    const { text, values } = query;
+    return (await this.connection.query({ name: statementName(text), text, values })).rows;
+  }
+
+  async row<Row>(query: Sql): Promise<Row | undefined> {
+    return (await this.rows<Row>(query))[0];
+  }
+
+  /** Planned for the values given. For queries whose best plan depends on them, such as search. */
+  async planned<Row>(query: Sql): Promise<Row[]> {
+    return (await this.connection.query(query.text, query.values)).rows;
+  }
+}

@@ -1,0 +1,54 @@
+// Checks input against the contract's schemas, and lets out only the fields that a response declares.
+import { LIMITS } from '@team-inbox/contract';
+import type { FastifyInstance } from 'fastify';
+import type { z } from 'zod';
+import { invalid, notFound, type Refusal } from '../errors';
+
+/** The database cannot store NUL or half a surrogate pair. */
+function unstorable(value: unknown, depth = 0): string | null {
+  if (typeof value === 'string') {
+    return value.includes('\0') || !value.isWellFormed()
+      ? 'The text holds a character that is not valid.'
+      : null;
+  }
+  if (typeof value !== 'object' || value === null) return null;
+  if (depth >= LIMITS.requestDepth) return `A request can be nested at most ${LIMITS.requestDepth} deep.`;
+  for (const [key, inner] of Object.entries(value)) {
+    const problem = unstorable(key) ?? unstorable(inner, depth + 1);
+    if (problem) return problem;
+  }
+  return null;
+}
+
+function firstProblem({ issues: [issue] }: z.ZodError): Refusal {
+  const field = issue?.path.join('.') || undefined;
+  const message = issue?.message ?? 'That input is not valid.';
+  // Zod's stock messages do not say which field they mean; ours do not need to.
+  return invalid(
+    field && /^(Invalid|Too (big|small))/.test(message) ? `${field}: ${message}` : message,
+    field,
+  );
+}
+
+export function validateWithSchemas(http: FastifyInstance): void {
+  // Clients often label an empty body as JSON.
+  const parseJson = http.getDefaultJsonParser('error', 'error');
+  http.removeContentTypeParser(['application/json', 'text/plain']);
+  http.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, text, done) =>
+    text === '' ? done(null, undefined) : parseJson(request, text, done),
+  );
+
+  http.setValidatorCompiler<z.ZodType>(({ schema, httpPart }) => (input) => {
+    const problem = unstorable(input);
+    if (problem) return { error: invalid(problem) };
+    const checked = schema.safeParse(input ?? {});
+    if (checked.success) return { value: checked.data };
+    return { error: httpPart === 'params' ? notFound('record') : firstProblem(checked.error) };
+  });
+
+  http.setSerializerCompiler<z.ZodType>(
+    ({ schema }) =>
+      (data) =>
+        JSON.stringify(schema.parse(data)),
+  );
+}

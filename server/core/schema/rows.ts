@@ -1,0 +1,116 @@
+// Rows as the server holds them: the public record, plus what only the server needs.
+import type * as Records from '@team-inbox/contract';
+import type { ProviderEvent } from '../../adapters/messaging';
+
+interface InWorkspace {
+  workspace_id: string;
+}
+
+export interface WorkspaceRow extends Records.Workspace {
+  routing: Records.Routing;
+  /** The flows that start by themselves, oldest first, so that a message which starts none costs no read. */
+  flow_triggers: Pick<Records.BotFlow, 'id' | 'trigger'>[];
+}
+
+export interface MemberRow extends Records.Member {
+  /** The ordinal of their last round-robin turn. The lowest is next. */
+  last_turn: number;
+  preferences: Records.AlertPreferences;
+}
+
+export interface ChannelRow extends Records.Channel {
+  /** The WhatsApp business account or the Page. */
+  owner_id: string;
+  credential_ref: string;
+  app_secret_ref: string | null;
+  last_event_at: string | null;
+  last_bad_signature_at: string | null;
+}
+
+export interface ContactRow extends Records.Contact {
+  /** False while `name` is a stand-in that the provider's name may replace. */
+  has_name: boolean;
+  marketing_changed_at: string | null;
+}
+
+/** The id is the provider's user id, scoped as `identityKey` says. */
+export interface IdentityRow {
+  id: string;
+  contact_id: string;
+}
+
+/** Kept so that a failed reply, or unarchiving, gives the customer their place back. */
+export interface EndedWait {
+  since: string;
+  order: number;
+  /** The replies that stand behind its end. Empty when archiving ended it. */
+  reply_ids: string[];
+}
+
+export interface ChatRow extends Records.Conversation, InWorkspace {
+  contact: ContactRow;
+  customer_user_id: string | null;
+  customer_phone: string | null;
+  /** The newest customer message for which no read mark has gone out. */
+  unmarked_external_id: string | null;
+  /** When a person last answered. */
+  last_reply_at: string | null;
+  assigned_at: string | null;
+  /** The router chose the assignee, so the unanswered timer may move the chat. */
+  routed: boolean;
+  /** The customer wrote while the assignee was off, and they still are. */
+  needs_cover: boolean;
+  /** Breaks ties in `waiting_since` by arrival. */
+  wait_order: number;
+  ended_wait: EndedWait | null;
+  /** Released it, or let it time out, during this wait. */
+  passed_over: string[];
+  /** Had it during this wait. */
+  held_by: string[];
+  rest_until: string | null;
+  timer_moves: number;
+  timer_alerted: boolean;
+  bot_state: unknown;
+}
+
+export interface MessageRow extends Records.Message, InWorkspace {
+  channel_id: string;
+  /** How often a person has retried it. Statuses of earlier tries are ignored. */
+  resends: number;
+  /** Saved before the provider is called, so that a crash can never lead to a second call. */
+  started_at: string | null;
+}
+
+export interface ParkedRow {
+  id: string;
+  channel_id: string;
+  external_id: string;
+  event: ProviderEvent | null;
+  at: string;
+}
+
+export interface MediaRow
+  extends InWorkspace,
+    Pick<Records.MediaFile, 'id' | 'kind' | 'mime_type' | 'state'> {
+  /** Both null for an upload that has not been sent. */
+  conversation_id: string | null;
+  message_id: string | null;
+  filename: string | null;
+  size: number | null;
+  /** Where the provider keeps an inbound file. */
+  source: string | null;
+  created_at: string;
+}
+
+export interface AssignmentRow extends Records.Assignment, InWorkspace {}
+
+export interface NotificationRow extends Records.Notification, InWorkspace {
+  /** The message that `body` previews. */
+  message_id: string | null;
+  /** For an assignment: whether its member still has to be checked on, or had to be e-mailed. */
+  follow_up: 'due' | 'mailed' | null;
+}
+
+export interface TemplateRow extends Records.Template, InWorkspace {
+  external_id: string;
+}

@@ -1,0 +1,154 @@
+// The tables that several features share, and the event that a change to each one makes.
+import {
+  type Addressing,
+  Assignment,
+  Channel,
+  Contact,
+  Conversation,
+  Member,
+  Message,
+  Note,
+  Notification,
+  Template,
+} from '@team-inbox/contract';
+import { foldText, searchVector } from '../searchText';
+import { defineTable } from '../writes/table';
+import { busyUntil, isQueued, phoneKey, timerFrom } from './derived';
+import type * as Rows from './rows';
+
+const SORT_NAME_CHARS = 40;
+
+export const members = defineTable<Rows.MemberRow>({
+  name: 'members',
+  columns: [...Member.keyof().options, 'last_turn', 'preferences'],
+  announce: (row) => ({ type: 'member.updated', data: Member.parse(row) }),
+});
+
+export const channels = defineTable<Rows.ChannelRow>({
+  name: 'channels',
+  columns: [
+    ...Channel.keyof().options,
+    'owner_id',
+    'credential_ref',
+    'app_secret_ref',
+    'last_event_at',
+    'last_bad_signature_at',
+  ],
+  announce: (row) => ({ type: 'channel.updated', data: Channel.parse(row) }),
+  announceDeletion: ({ id }) => ({ type: 'channel.deleted', data: { id } }),
+});
+
+export const contacts = defineTable<Rows.ContactRow>({
+  name: 'contacts',
+  columns: [...Contact.keyof().options, 'has_name', 'marketing_changed_at'],
+  derived: {
+    phone_key: ({ phone }) => phone && phoneKey(phone),
+    sort_name: ({ name }) => [...foldText(name)].slice(0, SORT_NAME_CHARS).join(''),
+    search: ({ name, handle, phone }) => searchVector(`${name} ${handle ?? ''}`, phone),
+  },
+  announce: (row) => ({ type: 'contact.updated', data: Contact.parse(row) }),
+  announceDeletion: ({ id }) => ({ type: 'contact.deleted', data: { id } }),
+});
+
+export const identities = defineTable<Rows.IdentityRow>({
+  name: 'contact_identities',
+  columns: ['id', 'contact_id'],
+});
+
+export const conversations = defineTable<Rows.ChatRow>({
+  name: 'conversations',
+  columns: [
+    ...Conversation.keyof().exclude(['contact']).options,
+    'workspace_id',
+    'customer_user_id',
+    'customer_phone',
+    'unmarked_external_id',
+    'last_reply_at',
+    'assigned_at',
+    'routed',
+    'needs_cover',
+    'wait_order',
+    'ended_wait',
+    'passed_over',
+    'held_by',
+    'rest_until',
+    'timer_moves',
+    'timer_alerted',
+    'bot_state',
+  ],
+  derived: { queued: isQueued, busy_until: busyUntil, timer_from: timerFrom },
+  announce: (row) => ({ type: 'conversation.updated', data: Conversation.parse(row) }),
+});
+
+function messageSearch({ body, meta }: Rows.MessageRow): string | null {
+  // One broadcast would otherwise match in every chat it went to.
+  if (meta.source === 'broadcast') return null;
+  return searchVector([body, ...(meta.files ?? []).map((file) => file.filename)].join(' ')) || null;
+}
+
+export const messages = defineTable<Rows.MessageRow>({
+  name: 'messages',
+  columns: [...Message.keyof().options, 'workspace_id', 'channel_id', 'resends', 'started_at'],
+  derived: { search: messageSearch },
+  announce(row, before) {
+    const change = before?.status === row.status ? 'message.updated' : 'message.status';
+    return { type: before ? change : 'message.new', data: Message.parse(row) };
+  },
+});
+
+export const parkedEvents = defineTable<Rows.ParkedRow>({
+  name: 'parked_events',
+  columns: ['id', 'channel_id', 'external_id', 'event', 'at'],
+});
+
+export const mediaFiles = defineTable<Rows.MediaRow>({
+  name: 'media_files',
+  columns: [
+    'id',
+    'workspace_id',
+    'conversation_id',
+    'message_id',
+    'kind',
+    'mime_type',
+    'filename',
+    'size',
+    'state',
+    'source',
+    'created_at',
+  ],
+});
+
+export const notes = defineTable<Note>({
+  name: 'notes',
+  columns: Note.keyof().options,
+  announce: (row) => ({ type: 'note.created', data: Note.parse(row) }),
+});
+
+export const assignments = defineTable<Rows.AssignmentRow>({
+  name: 'assignments',
+  columns: [...Assignment.keyof().options, 'workspace_id'],
+  announce: (row) => ({ type: 'assignment.created', data: Assignment.parse(row) }),
+});
+
+function addressing({ member_id, audience, channel_id }: Addressing): Addressing {
+  return { member_id, audience, channel_id };
+}
+
+export const notifications = defineTable<Rows.NotificationRow>({
+  name: 'notifications',
+  columns: [...Notification.keyof().options, 'workspace_id', 'message_id', 'follow_up'],
+  announce: (row) => ({ type: 'notification.updated', data: Notification.parse(row), to: addressing(row) }),
+  // An audience may have changed since it was told, so everyone hears that its alert is gone.
+  announceDeletion: (row) => ({
+    type: 'notification.deleted',
+    data: { id: row.id },
+    to: row.audience ? undefined : addressing(row),
+  }),
+});
+
+export const templates = defineTable<Rows.TemplateRow>({
+  name: 'templates',
+  columns: [...Template.keyof().options, 'workspace_id', 'external_id'],
+  announce: (row) => ({ type: 'template.updated', data: Template.parse(row) }),
+  announceDeletion: ({ id }) => ({ type: 'template.deleted', data: { id } }),
+});

@@ -1,0 +1,46 @@
+// Everything keyed by SECRET_KEY: encryption of credentials, and keyed hashes of codes, tokens and links.
+import { createCipheriv, createDecipheriv, createHmac, randomBytes, timingSafeEqual } from 'node:crypto';
+
+const NONCE_BYTES = 12;
+const TAG_BYTES = 16;
+
+export class Secrets {
+  private readonly encryptionKey: Buffer;
+
+  constructor(private readonly secretKey: string) {
+    this.encryptionKey = Buffer.from(this.sign('encryption', ''), 'base64url');
+  }
+
+  /** `purpose` keeps a signature made for one use from passing for another. */
+  sign(purpose: string, text: string): string {
+    return createHmac('sha256', this.secretKey).update(`${purpose}\n${text}`).digest('base64url');
+  }
+
+  isSignature(purpose: string, text: string, signature: string): boolean {
+    const expected = Buffer.from(this.sign(purpose, text));
+    const given = Buffer.from(signature);
+    return given.length === expected.length && timingSafeEqual(given, expected);
+  }
+
+  encrypt(text: string): string {
+    const nonce = randomBytes(NONCE_BYTES);
+    const cipher = createCipheriv('aes-256-gcm', this.encryptionKey, nonce);
+    const sealed = Buffer.concat([cipher.update(text, 'utf8'), cipher.final()]);
+    return Buffer.concat([nonce, cipher.getAuthTag(), sealed]).toString('base64url');
+  }
+
+  /** Null when it was encrypted under another key. */
+  decrypt(encrypted: string): string | null {
+    const bytes = Buffer.from(encrypted, 'base64url');
+    const decipher = createDecipheriv('aes-256-gcm', this.encryptionKey, bytes.subarray(0, NONCE_BYTES));
+    decipher.setAuthTag(bytes.subarray(NONCE_BYTES, NONCE_BYTES + TAG_BYTES));
+    try {
+      return Buffer.concat([
+        decipher.update(bytes.subarray(NONCE_BYTES + TAG_BYTES)),
+        decipher.final(),
+      ]).toString();
+    } catch {
+      return null;
+    }
+  }
+}

@@ -1,0 +1,36 @@
+// What every write needs of its workspace. It is kept in memory for as long as the stored revision matches.
+import { type Reader, sql } from '../database/reader';
+import { found } from '../errors';
+import type { ChannelRow, MemberRow, WorkspaceRow } from '../schema/rows';
+import { channels, members } from '../schema/tables';
+
+export interface Roster {
+  revision: string;
+  workspace: WorkspaceRow;
+  members: Map<string, MemberRow>;
+  channels: Map<string, ChannelRow>;
+}
+
+export async function loadRoster(db: Reader, workspaceId: string): Promise<Roster> {
+  const { revision, ...workspace } = found(
+    await db.row<WorkspaceRow & { revision: string }>(
+      sql`select id, name, owner_id, routing, created_at, revision,
+          (select coalesce(json_agg(json_build_object('id', id, 'trigger', trigger) order by id), '[]') from bot_flows
+            where workspace_id = workspaces.id and active and trigger->>'type' <> 'manual') as flow_triggers
+        from workspaces where id = ${workspaceId}`,
+    ),
+    'workspace',
+  );
+  const memberRows = await db.rows<MemberRow>(
+    sql`select ${members.all} from members where workspace_id = ${workspaceId} order by id`,
+  );
+  const channelRows = await db.rows<ChannelRow>(
+    sql`select ${channels.all} from channels where workspace_id = ${workspaceId} order by id`,
+  );
+  return {
+    revision,
+    workspace,
+    members: new Map(memberRows.map((member) => [member.id, member])),
+    channels: new Map(channelRows.map((channel) => [channel.id, channel])),
+  };
+}

@@ -1,0 +1,51 @@
+// Describes a table whose rows a write can hold in memory, change, and save with the rest in one statement.
+import type { Addressing, Change } from '@team-inbox/contract';
+import { raw, type Sql } from '../database/reader';
+
+/** With `to`, only those members hear of it. */
+export type Announcement = Change & { to?: Addressing };
+
+export interface TableRow {
+  id: string;
+  seq?: number;
+}
+
+interface TableDescription<Row extends TableRow> {
+  name: string;
+  columns: readonly (keyof Row & string)[];
+  /** Columns that are written from the row and never read back into it. */
+  derived?: { [column: string]: { of(row: Row): unknown }['of'] };
+  /** The event for a changed row, built at commit from its final state. `before` is null for a new row. */
+  announce?(row: Row, before: Row | null): Announcement;
+  announceDeletion?(row: Row): Announcement;
+}
+
+export interface Table<Row extends TableRow> extends TableDescription<Row> {
+  /** The columns, qualified by the table's name, for a select list. */
+  all: Sql;
+  /** Inserts or updates the rows in a JSON array, whose placeholder goes between the two parts. */
+  upsert: [Sql, Sql];
+}
+
+export function defineTable<Row extends TableRow>(description: TableDescription<Row>): Table<Row> {
+  const { name, columns, derived = {} } = description;
+  const written = [...columns, ...Object.keys(derived)].map((column) => `"${column}"`);
+  const updates = written
+    .filter((column) => column !== '"id"')
+    .map((column) => `${column} = excluded.${column}`);
+  return {
+    ...description,
+    all: raw(columns.map((column) => `${name}."${column}"`).join(', ')),
+    upsert: [
+      raw(`insert into ${name} (${written}) select ${written} from json_populate_recordset(null::${name}, `),
+      raw(`) on conflict (id) do update set ${updates}`),
+    ],
+  };
+}
+
+export function storedValues<Row extends TableRow>(table: Table<Row>, row: Row): Record<string, unknown> {
+  const values: Record<string, unknown> = {};
+  for (const column of table.columns) values[column] = row[column];
+  for (const column in table.derived) values[column] = table.derived[column]?.(row);
+  return values;
+}

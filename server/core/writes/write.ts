@@ -1,0 +1,284 @@
+// One transaction under a workspace's lock. Rows are changed in memory, then saved with their events and
+// jobs in one statement, so a batch of any size costs the same number of round trips.
+import type { Routing } from '@team-inbox/contract';
+import type { Bus, Notice } from '../bus';
+import { iso } from '../clock';
+import { join, type Reader, raw, type Sql, sql } from '../database/reader';
+import { memberRemoved } from '../errors';
+import { appendToLog, type Commit, loggedEvent } from '../eventLog';
+import { newId } from '../ids';
+import { insertJobs, type JobKind, type NewJob } from '../jobs/job';
+import type { ChannelRow, MemberRow, WorkspaceRow } from '../schema/rows';
+import { channels, members } from '../schema/tables';
+import { HeldRows, type RowChange } from './heldRows';
+import type { Roster } from './roster';
+import type { Announcement, Table, TableRow } from './table';
+
+export interface Counters {
+  seq: number;
+  ordinal: number;
+}
+
+export interface ChangeOptions {
+  /** No event and no new `seq`: for what clients never see, and for a broadcast's many messages. */
+  quiet?: boolean;
+}
+
+export class Write {
+  readonly nowIso: string;
+  readonly workspace: WorkspaceRow;
+  /** Removed members too. */
+  readonly members: ReadonlyMap<string, MemberRow>;
+  readonly channels: ReadonlyMap<string, ChannelRow>;
+  readonly notices: Notice[] = [];
+  /** Rises with every change, so that a refusal can be told from a half-done one. */
+  changeCount = 0;
+  hasJobs = false;
+
+  private readonly held = new Map<string, Pick<HeldRows<TableRow>, 'takeStatements'>>();
+  private readonly announcements: (() => Announcement)[] = [];
+  private unsavedJobs: NewJob[] = [];
+  private workspaceChanged = false;
+  private ordinal: number;
+
+  /** `stored` sees only what has been saved. It spares hot paths a round trip; elsewhere use `query`. */
+  constructor(
+    readonly stored: Reader,
+    readonly now: number,
+    private readonly roster: Roster,
+    private readonly start: Counters,
+  ) {
+    this.nowIso = iso(now);
+    this.workspace = roster.workspace;
+    this.members = roster.members;
+    this.channels = roster.channels;
+    this.ordinal = start.ordinal;
+    this.held.set(members.name, new HeldRows(members, roster.members));
+    this.held.set(channels.name, new HeldRows(channels, roster.channels));
+  }
+
+  /** The caller as they are now, since their role may have changed while they waited for the lock. */
+  actor(memberId: string): MemberRow {
+    const member = this.members.get(memberId);
+    if (member?.status !== 'active') throw memberRemoved();
+    return member;
+  }
+
+  /** Rises through the workspace's whole life, to order things by arrival. */
+  nextOrdinal(): number {
+    this.ordinal += 1;
+    return this.ordinal;
+  }
+
+  /** A place in a thread: by time, then by arrival. */
+  position(time: number = this.now): string {
+    return `${positionAt(time)}-${this.nextOrdinal().toString(36).padStart(9, '0')}`;
+  }
+
+  insert<Row extends TableRow>(table: Table<Row>, row: Row, options: ChangeOptions = {}): Row {
+    this.track(table, this.rowsOf(table).touch(row, true), options);
+    return row;
+  }
+
+  /** `row` must have been read through this write. Replace nested values; never change them in place. */
+  update<Row extends TableRow>(
+    table: Table<Row>,
+    row: Row,
+    patch: Partial<NoInfer<Row>>,
+    options: ChangeOptions = {},
+  ): Row {
+    const differing = Object.entries(patch).filter(
+      ([key, value]) => value !== undefined && value !== row[key as keyof Row],
+    );
+    if (differing.length === 0) return row;
+    this.track(table, this.rowsOf(table).touch(row, false), options);
+    return Object.assign(row, Object.fromEntries(differing));
+  }
+
+  delete<Row extends TableRow>(table: Table<Row>, row: Row): void {
+    const rows = this.rowsOf(table);
+    const change = rows.touch(row, false);
+    change.deleted = true;
+    rows.byId.delete(row.id);
+    this.track(table, change, {});
+  }
+
+  updateWorkspace(patch: Partial<WorkspaceRow>): void {
+    Object.assign(this.workspace, patch);
+    this.workspaceChanged = true;
+    this.changeCount += 1;
+  }
+
+  updateRouting(patch: Partial<Routing>): Routing {
+    const routing = { ...this.workspace.routing, ...patch };
+    routing.seq = this.announce(() => ({ type: 'routing.updated', data: routing }));
+    this.updateWorkspace({ routing });
+    return routing;
+  }
+
+  /** For an event that is no table's row. Returns its number. */
+  announce(build: () => Announcement): number {
+    this.changeCount += 1;
+    return this.start.seq + this.announcements.push(build);
+  }
+
+  /** Jobs in one lane run one at a time, in order. */
+  enqueue<Payload>(
+    job: JobKind<Payload>,
+    payload: Payload,
+    options: { at?: number; lane?: string } = {},
+  ): void {
+    this.unsavedJobs.push({
+      kind: job.kind,
+      payload,
+      lane: options.lane,
+      run_at: iso(options.at ?? this.now),
+    });
+    this.hasJobs = true;
+    this.changeCount += 1;
+  }
+
+  /** Tells every server process, once committed. */
+  notify(notice: Notice): void {
+    this.notices.push(notice);
+    this.changeCount += 1;
+  }
+
+  /** What this write has inserted, updated or deleted so far. */
+  changes<Row extends TableRow>(table: Table<Row>): RowChange<Row>[] {
+    return [...this.rowsOf(table).changes.values()];
+  }
+
+  isNew<Row extends TableRow>(table: Table<Row>, id: string): boolean {
+    return this.rowsOf(table).changes.get(id)?.before === null;
+  }
+
+  peek<Row extends TableRow>(table: Table<Row>, id: string): Row | undefined {
+    return this.rowsOf(table).byId.get(id);
+  }
+
+  adopt<Row extends TableRow>(table: Table<Row>, fetched: Row[]): Row[] {
+    const rows = this.rowsOf(table);
+    return fetched.flatMap((row) => rows.adopt(row) ?? []);
+  }
+
+  /** Rows of this workspace by id, from memory where it has them. The table needs a `workspace_id`. */
+  async load<Row extends TableRow & { workspace_id: string }>(
+    table: Table<Row>,
+    ids: Iterable<string>,
+  ): Promise<ReadonlyMap<string, Row>> {
+    const { byId } = this.rowsOf(table);
+    const missing = [...ids].filter((id) => !byId.has(id));
+    if (missing.length > 0) {
+      const fetched = await this.stored.rows<Row>(
+        sql`select ${table.all} from ${raw(table.name)} where id = any(${missing})`,
+      );
+      this.adopt(
+        table,
+        fetched.filter((row) => row.workspace_id === this.workspace.id),
+      );
+    }
+    return byId;
+  }
+
+  async get<Row extends TableRow & { workspace_id: string }>(
+    table: Table<Row>,
+    id: string,
+  ): Promise<Row | undefined> {
+    return (await this.load(table, [id])).get(id);
+  }
+
+  /** `condition` follows `where`, and must keep to this workspace. */
+  async select<Row extends TableRow>(table: Table<Row>, condition: Sql): Promise<Row[]> {
+    return this.adopt(
+      table,
+      await this.query<Row>(sql`select ${table.all} from ${raw(table.name)} where ${condition}`),
+    );
+  }
+
+  /** Reads, seeing every change made so far. */
+  async query<Row>(query: Sql): Promise<Row[]> {
+    await this.save();
+    return this.stored.rows<Row>(query);
+  }
+
+  /** Changes rows directly. Rows held in memory do not follow, so use it on those only in a write made `alone`. */
+  execute<Row>(statement: Sql): Promise<Row[]> {
+    this.changeCount += 1;
+    return this.query<Row>(statement);
+  }
+
+  async save(extra: Sql[] = [], result: Sql = sql`select 1`): Promise<void> {
+    // A fixed order keeps the number of distinct prepared statements small.
+    const tables = [...this.held].sort(([a], [b]) => (a < b ? -1 : 1));
+    const statements = [...tables.flatMap(([, rows]) => rows.takeStatements()), ...extra];
+    if (this.unsavedJobs.length > 0) statements.push(insertJobs(this.workspace.id, this.unsavedJobs));
+    this.unsavedJobs = [];
+    if (statements.length === 0) return;
+    const steps = statements.map((statement, index) => sql`${raw(`step${index}`)} as (${statement})`);
+    await this.stored.rows(sql`with ${join(steps)} ${result}`);
+  }
+
+  /** Saves everything. Returns the events, for the queue to publish after it commits. */
+  async seal(bus: Bus): Promise<Commit | null> {
+    if (this.changeCount === 0) return null;
+    const { workspace, roster, start } = this;
+    const commit: Commit = {
+      workspaceId: workspace.id,
+      firstSeq: start.seq + 1,
+      lastSeq: start.seq + this.announcements.length,
+      events: this.announcements.map((build, index) => loggedEvent(start.seq + 1 + index, build())),
+    };
+    const hasEvents = commit.events.length > 0;
+    if (this.workspaceChanged || this.rowsOf(members).changes.size + this.rowsOf(channels).changes.size > 0) {
+      roster.revision = newId();
+    }
+    const settings = this.workspaceChanged
+      ? sql`, name = ${workspace.name}, routing = ${JSON.stringify(workspace.routing)}`
+      : sql``;
+    const advance = sql`update workspaces
+      set seq = ${commit.lastSeq}, ordinal = ${this.ordinal}, revision = ${roster.revision} ${settings}
+      where id = ${workspace.id}`;
+    const committed: Notice[] = hasEvents ? [{ topic: 'committed', workspaceId: workspace.id }] : [];
+    await this.save(
+      hasEvents ? [advance, appendToLog(commit, this.nowIso)] : [advance],
+      bus.statementFor([...this.notices, ...committed]),
+    );
+    return hasEvents ? commit : null;
+  }
+
+  private rowsOf<Row extends TableRow>(table: Table<Row>): HeldRows<Row> {
+    const rows = this.held.get(table.name) ?? new HeldRows(table);
+    this.held.set(table.name, rows);
+    return rows as HeldRows<Row>;
+  }
+
+  private track<Row extends TableRow>(
+    table: Table<Row>,
+    change: RowChange<Row>,
+    options: ChangeOptions,
+  ): void {
+    this.changeCount += 1;
+    const { announce, announceDeletion } = table;
+    if (!announce || options.quiet || change.announced) return;
+    change.announced = true;
+    change.row.seq = this.announce(() =>
+      change.deleted && announceDeletion ? announceDeletion(change.row) : announce(change.row, change.before),
+    );
+  }
+}
+
+/** Sorts before every position of that millisecond. */
+export function positionAt(time: number): string {
+  return String(Math.max(0, time)).padStart(14, '0');
+}
+
+/** State that a feature keeps for the length of one write. */
+export function perWrite<State>(initial: () => State): (write: Write) => State {
+  const states = new WeakMap<Write, State>();
+  return (write) => {
+    const state = states.get(write) ?? initial();
+    states.set(write, state);
+    return state;
+  };
+}

@@ -1,0 +1,178 @@
+// The one write path. Requests that arrive while a workspace is writing share its next commit, in arrival order.
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { LRUCache } from 'lru-cache';
+import pg from 'pg';
+import type { Bus } from '../bus';
+import type { Clock } from '../clock';
+import { Reader } from '../database/reader';
+import { onOneConnection } from '../database/transaction';
+import { found, Refusal } from '../errors';
+import type { Commit } from '../eventLog';
+import { loadRoster, type Roster } from './roster';
+import { type Counters, Write } from './write';
+
+/** Decides many requests of one kind with a fixed number of statements. One result each, in order. */
+export type Batch<Input, Output> = (write: Write, inputs: Input[]) => Promise<(Output | Refusal)[]>;
+export type LastStep = (write: Write) => Promise<void>;
+
+interface Request {
+  batch: Batch<never, unknown>;
+  input: unknown;
+  alone: boolean;
+  resolve(output: unknown): void;
+  reject(error: unknown): void;
+}
+
+const MAX_PER_COMMIT = 500;
+const MAX_WAITING = 20_000;
+
+async function runWork(write: Write, works: ((write: Write) => unknown)[]): Promise<unknown[]> {
+  const results: unknown[] = [];
+  for (const work of works) {
+    const changesBefore = write.changeCount;
+    try {
+      results.push(await work(write));
+    } catch (error) {
+      if (!(error instanceof Refusal) || write.changeCount !== changesBefore) throw error;
+      results.push(error);
+    }
+  }
+  return results;
+}
+
+async function decide(write: Write, requests: Request[]): Promise<unknown[]> {
+  const results: unknown[] = [];
+  while (results.length < requests.length) {
+    const rest = requests.slice(results.length);
+    const { batch } = rest[0] as Request;
+    const end = rest.findIndex((request) => request.batch !== batch);
+    const inputs = (end < 0 ? rest : rest.slice(0, end)).map((request) => request.input as never);
+    const outputs = await batch(write, inputs);
+    results.push(...inputs.map((_, index) => outputs[index]));
+  }
+  return results;
+}
+
+export class WriteQueue {
+  private readonly waiting = new Map<string, Request[]>();
+  private readonly draining = new Set<Promise<void>>();
+  private readonly rosters = new LRUCache<string, Roster>({ max: 2000 });
+  private readonly lastSteps: LastStep[] = [];
+  private readonly commitListeners: ((commit: Commit) => void)[] = [];
+
+  constructor(
+    private readonly pool: pg.Pool,
+    private readonly clock: Clock,
+    private readonly bus: Bus,
+    private readonly onJobsAdded: () => void,
+  ) {}
+
+  /** Runs at the end of every write, in the order added. */
+  addLastStep(step: LastStep): void {
+    this.lastSteps.push(step);
+  }
+
+  onCommit(listener: (commit: Commit) => void): void {
+    this.commitListeners.push(listener);
+  }
+
+  /** `work` may run twice, so it must have no effect outside the write. `alone` gives it a commit of its own. */
+  run<Output>(
+    workspaceId: string,
+    work: (write: Write) => Output | Promise<Output>,
+    { alone = false } = {},
+  ): Promise<Output> {
+    return this.add(workspaceId, runWork, work, alone) as Promise<Output>;
+  }
+
+  batch<Input, Output>(workspaceId: string, batch: Batch<Input, Output>, input: Input): Promise<Output> {
+    return this.add(workspaceId, batch, input, false) as Promise<Output>;
+  }
+
+  async idle(): Promise<void> {
+    while (this.draining.size > 0) await Promise.all(this.draining);
+  }
+
+  private add(
+    workspaceId: string,
+    batch: Request['batch'],
+    input: unknown,
+    alone: boolean,
+  ): Promise<unknown> {
+    return new Promise((resolve, reject) => {
+      const queue = this.waiting.get(workspaceId) ?? [];
+      if (queue.length >= MAX_WAITING)
+        throw new Refusal(503, 'busy', 'The server is busy. Try again shortly.');
+      queue.push({ batch, input, alone, resolve, reject });
+      if (this.waiting.has(workspaceId)) return;
+      this.waiting.set(workspaceId, queue);
+      const drained = this.drain(workspaceId, queue).finally(() => this.draining.delete(drained));
+      this.draining.add(drained);
+    });
+  }
+
+  private async drain(workspaceId: string, queue: Request[]): Promise<void> {
+    do {
+      // Lets the last commit's answers leave, and requests already read from the network join in.
+      await nextTurn();
+      const firstAlone = queue.findIndex((request) => request.alone);
+      const count = Math.min(firstAlone < 0 ? queue.length : Math.max(firstAlone, 1), MAX_PER_COMMIT);
+      await this.settle(workspaceId, queue.splice(0, count));
+    } while (queue.length > 0);
+    this.waiting.delete(workspaceId);
+  }
+
+  private async settle(workspaceId: string, requests: Request[]): Promise<void> {
+    const progress = { deciding: false };
+    try {
+      const results = await this.commit(workspaceId, requests, progress);
+      for (const [index, request] of requests.entries()) {
+        const result = results[index];
+        if (result instanceof Refusal) request.reject(result);
+        else request.resolve(result);
+      }
+    } catch (error) {
+      this.rosters.delete(workspaceId);
+      // Only a failure before the commit was sent is known to have changed nothing, and so is safe to run again.
+      if (progress.deciding && requests.length > 1) {
+        for (const request of requests) await this.settle(workspaceId, [request]);
+      } else {
+        for (const request of requests) request.reject(error);
+      }
+    }
+  }
+
+  private async commit(
+    workspaceId: string,
+    requests: Request[],
+    progress: { deciding: boolean },
+  ): Promise<unknown[]> {
+    const { write, results, commit } = await onOneConnection(this.pool, async (client) => {
+      const write = await this.begin(client, workspaceId);
+      progress.deciding = true;
+      const results = await decide(write, requests);
+      for (const step of this.lastSteps) await step(write);
+      const commit = await write.seal(this.bus);
+      progress.deciding = false;
+      await client.query('commit');
+      return { write, results, commit };
+    });
+    for (const notice of write.notices) this.bus.deliver(notice);
+    if (commit) for (const listener of this.commitListeners) listener(commit);
+    if (write.hasJobs) this.onJobsAdded();
+    return results;
+  }
+
+  private async begin(client: pg.PoolClient, workspaceId: string): Promise<Write> {
+    // The lock has a statement of its own: reads that shared it would see the state from before the wait.
+    const answers = (await client.query(
+      `begin; select seq, ordinal, revision from workspaces where id = ${pg.escapeLiteral(workspaceId)} for no key update`,
+    )) as unknown as pg.QueryResult<Counters & { revision: string }>[];
+    const locked = found(answers[1]?.rows[0], 'workspace');
+    const reader = new Reader(client);
+    const kept = this.rosters.get(workspaceId);
+    const roster = kept?.revision === locked.revision ? kept : await loadRoster(reader, workspaceId);
+    this.rosters.set(workspaceId, roster);
+    return new Write(reader, this.clock.now(), roster, locked);
+  }
+}

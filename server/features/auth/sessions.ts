@@ -1,0 +1,49 @@
+// Tokens. Each binds once, to one membership.
+import { randomBytes } from 'node:crypto';
+import type { OwnMember } from '@team-inbox/contract';
+import { type Caller, hashToken } from '../../core/callers';
+import { iso } from '../../core/clock';
+import type { Context } from '../../core/context';
+import { type Reader, sql } from '../../core/database/reader';
+import { newId } from '../../core/ids';
+import { members } from '../../core/schema/tables';
+import { setAvailability } from '../team/availability';
+
+export async function readOwnMember(db: Reader, memberId: string): Promise<OwnMember | null> {
+  const member = await db.row<OwnMember>(sql`
+    select ${members.all},
+      (select push_token from devices where member_id = members.id order by registered_at desc limit 1) as push_token
+    from members where id = ${memberId}`);
+  return member ?? null;
+}
+
+/** Entering a workspace accepts its invitation. */
+export async function startSession(
+  { db, writes, clock }: Context,
+  userId: string,
+  membership: { id: string; workspace_id: string } | undefined,
+): Promise<{ token: string; member: OwnMember | null }> {
+  if (membership) {
+    await writes.run(membership.workspace_id, (write) => {
+      const member = write.members.get(membership.id);
+      if (member?.status === 'invited') write.update(members, member, { status: 'active' });
+    });
+  }
+  const token = randomBytes(32).toString('base64url');
+  await db.rows(sql`
+    with remembered as (update users set last_workspace_id = ${membership?.workspace_id ?? null} where id = ${userId})
+    insert into sessions (id, token_hash, user_id, member_id, used_at)
+    values (${newId()}, ${hashToken(token)}, ${userId}, ${membership?.id ?? null}, ${iso(clock.now())})`);
+  return { token, member: membership ? await readOwnMember(db, membership.id) : null };
+}
+
+/** Signing out of the last device sets a member off, so that chats are not routed to nobody. */
+export async function endSession({ db, writes, bus }: Context, { sessionId, member }: Caller): Promise<void> {
+  await db.rows(sql`delete from sessions where id = ${sessionId}`);
+  await bus.publish({ topic: 'callers', sessionId });
+  if (!member) return;
+  await writes.run(member.workspace_id, async (write) => {
+    const others = await write.query(sql`select 1 from sessions where member_id = ${member.id} limit 1`);
+    if (others.length === 0) await setAvailability(write, write.actor(member.id), 'off', null);
+  });
+}

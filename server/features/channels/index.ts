@@ -1,0 +1,144 @@
+// Connecting, changing and removing messaging accounts.
+import { api } from '@team-inbox/contract';
+import { type MessagingProvider, ProviderError } from '../../adapters/messaging';
+import type { Context } from '../../core/context';
+import { sql } from '../../core/database/reader';
+import { conflict, found, invalid, Refusal } from '../../core/errors';
+import { OK } from '../../core/http/routes';
+import { newId } from '../../core/ids';
+import { wholeList } from '../../core/paging';
+import type { ChannelRow } from '../../core/schema/rows';
+import { channels } from '../../core/schema/tables';
+import type { Write } from '../../core/writes/write';
+import { eraseChats } from '../conversations/erasure';
+import { syncTemplatesJob } from '../templates/review';
+import { readChannel } from './account';
+import { diagnose } from './diagnose';
+import { verifyToken, WEBHOOK_PATH } from './webhookSetup';
+
+type Connect = MessagingProvider['connect'];
+
+const TEST_CALLS = { perMinute: 120 };
+
+async function testCall({ adapters }: Context, account: Parameters<Connect>[0]): ReturnType<Connect> {
+  try {
+    return await adapters.messaging[account.kind].connect(account);
+  } catch (error) {
+    if (!(error instanceof ProviderError)) throw error;
+    if (error.failure === 'retry' || error.failure === 'uncertain')
+      throw new Refusal(502, 'provider_down', error.message);
+    throw invalid(
+      error.message,
+      error.failure === 'credential' ? 'credential' : 'external_id',
+      'test_call_failed',
+    );
+  }
+}
+
+function announceConnection(write: Write, channel: ChannelRow): ChannelRow {
+  write.notify({ topic: 'channels' });
+  if (channel.kind === 'whatsapp') write.enqueue(syncTemplatesJob, { channelId: channel.id });
+  return channel;
+}
+
+export function channelsFeature(context: Context): void {
+  const { route, db, writes, config, secrets } = context;
+
+  route(api.listChannels, async ({ workspaceId }) =>
+    wholeList(
+      await db.rows<ChannelRow>(
+        sql`select ${channels.all} from channels where workspace_id = ${workspaceId} order by id`,
+      ),
+    ),
+  );
+
+  route(api.channelSetup, async () => ({
+    webhook_url: config.publicUrl + WEBHOOK_PATH,
+    verify_token: verifyToken(context),
+    needs_app_secret: config.metaAppSecret === null,
+  }));
+
+  route(
+    api.connectChannel,
+    async ({ workspaceId, body: { kind, label, external_id, credential, app_secret } }) => {
+      if (!app_secret && !config.metaAppSecret) {
+        throw invalid('Enter the Meta app’s secret, so that its webhooks can be checked.', 'app_secret');
+      }
+      const account = await testCall(context, { kind, externalId: external_id, credential });
+      return writes.run(workspaceId, async (write) => {
+        const [taken] = await write.query<{ workspace_id: string }>(
+          sql`select workspace_id from channels where external_id = ${external_id} and kind = ${kind}`,
+        );
+        if (taken) {
+          const where = taken.workspace_id === workspaceId ? 'this' : 'another';
+          throw conflict('already_connected', `That account is already connected to ${where} workspace.`);
+        }
+        const channel = write.insert(channels, {
+          id: newId(),
+          seq: 0,
+          workspace_id: workspaceId,
+          kind,
+          label: label ?? account.name,
+          external_id,
+          owner_id: account.ownerId,
+          address: account.address,
+          credential_ref: secrets.encrypt(credential),
+          app_secret_ref: app_secret ? secrets.encrypt(app_secret) : null,
+          status: 'connected',
+          error: null,
+          last_event_at: null,
+          last_bad_signature_at: null,
+          created_at: write.nowIso,
+        });
+        return announceConnection(write, channel);
+      });
+    },
+    TEST_CALLS,
+  );
+
+  route(
+    api.updateChannel,
+    async ({ workspaceId, params, body: { label, credential, app_secret } }) => {
+      const { kind, external_id } = found(await readChannel(db, workspaceId, params.id), 'channel');
+      const account = credential && (await testCall(context, { kind, externalId: external_id, credential }));
+      return writes.run(workspaceId, (write) => {
+        const channel = found(write.channels.get(params.id), 'channel');
+        write.update(channels, channel, { label, app_secret_ref: app_secret && secrets.encrypt(app_secret) });
+        if (credential && account) {
+          write.update(channels, channel, {
+            credential_ref: secrets.encrypt(credential),
+            owner_id: account.ownerId,
+            address: account.address,
+            status: 'connected',
+            error: null,
+          });
+        }
+        return announceConnection(write, channel);
+      });
+    },
+    TEST_CALLS,
+  );
+
+  route(
+    api.diagnoseChannel,
+    async ({ workspaceId, params }) =>
+      diagnose(context, found(await readChannel(db, workspaceId, params.id), 'channel')),
+    TEST_CALLS,
+  );
+
+  route(api.removeChannel, ({ workspaceId, params }) =>
+    writes.run(
+      workspaceId,
+      async (write) => {
+        const channel = found(write.channels.get(params.id), 'channel');
+        await eraseChats(write, sql`channel_id = ${channel.id}`, { keepProviderIds: false });
+        write.delete(channels, channel);
+        write.notify({ topic: 'channels' });
+        const { [channel.id]: pool, ...pools } = write.workspace.routing.pools;
+        if (pool) write.updateRouting({ pools });
+        return OK;
+      },
+      { alone: true },
+    ),
+  );
+}

@@ -1,0 +1,121 @@
+// Reading and creating chats. A chat always comes with its contact.
+import { type Reader, type Sql, sql } from '../../core/database/reader';
+import { found, orRefusal } from '../../core/errors';
+import { newId } from '../../core/ids';
+import type { ChatRow, ContactRow } from '../../core/schema/rows';
+import { contacts, conversations } from '../../core/schema/tables';
+import type { ChangeOptions, Write } from '../../core/writes/write';
+import type { Batch } from '../../core/writes/writeQueue';
+
+/** `condition` follows `where`, and may end in `order by` and `limit`. */
+export function chatsQuery(condition: Sql): Sql {
+  return sql`select ${conversations.all},
+      (select row_to_json(contact) from (select ${contacts.all} from contacts where id = conversations.contact_id) contact)
+        as contact
+    from conversations where ${condition}`;
+}
+
+/** Inside JSON the database spells a time its own way. */
+function withPlainTimes(chats: ChatRow[]): ChatRow[] {
+  for (const { contact } of chats) {
+    contact.created_at = new Date(contact.created_at).toISOString();
+    contact.marketing_changed_at &&= new Date(contact.marketing_changed_at).toISOString();
+  }
+  return chats;
+}
+
+export async function readChats(db: Reader, condition: Sql): Promise<ChatRow[]> {
+  return withPlainTimes(await db.rows<ChatRow>(chatsQuery(condition)));
+}
+
+export async function readChat(db: Reader, workspaceId: string, id: string): Promise<ChatRow> {
+  const [chat] = await readChats(db, sql`id = ${id}`);
+  return found(chat?.workspace_id === workspaceId ? chat : null, 'chat');
+}
+
+/** Judges `condition` by what has been saved, so the caller allows for this write's own changes. */
+export async function storedChats(write: Write, condition: Sql): Promise<ChatRow[]> {
+  const chats = (await readChats(write.stored, condition)).filter(
+    (chat) => chat.workspace_id === write.workspace.id,
+  );
+  for (const chat of chats) chat.contact = write.adopt(contacts, [chat.contact])[0] ?? chat.contact;
+  return write.adopt(conversations, chats);
+}
+
+export async function selectChats(write: Write, condition: Sql): Promise<ChatRow[]> {
+  await write.save();
+  return storedChats(write, condition);
+}
+
+/** Brings chats into the write, for `heldChat`. */
+export async function loadChats(write: Write, ids: Iterable<string>): Promise<void> {
+  const missing = [...new Set(ids)].filter((id) => !write.peek(conversations, id));
+  if (missing.length > 0) await storedChats(write, sql`id = any(${missing})`);
+}
+
+export function heldChat(write: Write, id: string): ChatRow {
+  return found(write.peek(conversations, id), 'chat');
+}
+
+export async function getChat(write: Write, id: string): Promise<ChatRow> {
+  await loadChats(write, [id]);
+  return heldChat(write, id);
+}
+
+/** A batch whose requests each concern one chat and need nothing else loaded. */
+export function chatBatch<Input extends { chatId: string }, Output>(
+  decide: (write: Write, chat: ChatRow, input: Input) => Output,
+): Batch<Input, Output> {
+  return async (write, inputs) => {
+    await loadChats(
+      write,
+      inputs.map((input) => input.chatId),
+    );
+    return inputs.map((input) => orRefusal(() => decide(write, heldChat(write, input.chatId), input)));
+  };
+}
+
+/** It stays out of the inbox until it has a message. */
+export function insertChat(
+  write: Write,
+  contact: ContactRow,
+  channelId: string,
+  options?: ChangeOptions,
+): ChatRow {
+  const chat: ChatRow = {
+    id: newId(),
+    seq: 0,
+    workspace_id: write.workspace.id,
+    channel_id: channelId,
+    contact_id: contact.id,
+    contact,
+    customer_user_id: null,
+    customer_phone: null,
+    is_group: contact.is_group,
+    status: 'open',
+    unread_count: 0,
+    unmarked_external_id: null,
+    last_message_at: null,
+    last_inbound_at: null,
+    last_reply_at: null,
+    preview: null,
+    assignee_id: null,
+    assignment_version: 0,
+    assigned_at: null,
+    routed: false,
+    new_to_assignee: false,
+    needs_cover: false,
+    waiting_since: null,
+    wait_order: 0,
+    ended_wait: null,
+    passed_over: [],
+    held_by: [],
+    rest_until: null,
+    timer_moves: 0,
+    timer_alerted: false,
+    bot_flow_id: null,
+    bot_node_id: null,
+    bot_state: null,
+  };
+  return write.insert(conversations, chat, options);
+}

@@ -1,0 +1,83 @@
+// Routes for the inbox, threads, notes and a chat's state.
+import { api } from '@team-inbox/contract';
+import type { Context } from '../../core/context';
+import { sql } from '../../core/database/reader';
+import { found, invalid } from '../../core/errors';
+import { toPage, wholeList } from '../../core/paging';
+import type { ChatRow, MessageRow } from '../../core/schema/rows';
+import { contacts, messages, notes } from '../../core/schema/tables';
+import type { Write } from '../../core/writes/write';
+import { changeChatState, STATE_CHANGES } from './chatState';
+import { getChat, insertChat, readChat, readChats, selectChats } from './chats';
+import { countTabs, readInboxPage } from './inboxQueries';
+import { insertNote } from './notes';
+import { searchChats } from './search';
+import { AFTER_EVERY_POSITION, readThread } from './thread';
+
+async function findOrStartChat(write: Write, contactId: string, channelId: string): Promise<ChatRow> {
+  const contact = found(await write.get(contacts, contactId), 'contact');
+  const channel = found(write.channels.get(channelId), 'channel');
+  const [existing] = await selectChats(write, sql`contact_id = ${contact.id} and channel_id = ${channel.id}`);
+  if (existing) return existing;
+  if (channel.kind !== 'whatsapp')
+    throw invalid('On this channel the customer has to write first.', 'channel_id');
+  if (!contact.phone) throw invalid('Add a phone number to this contact first.', 'contact_id');
+  return insertChat(write, contact, channel.id);
+}
+
+export function conversationsFeature({ route, db, writes }: Context): void {
+  route(api.listConversations, ({ member, query: { q, ...query } }) =>
+    q ? searchChats(db, member, q, query) : readInboxPage(db, member, query),
+  );
+  route(api.countConversations, ({ member, query }) => countTabs(db, member, query));
+  route(api.getConversation, ({ workspaceId, params }) => readChat(db, workspaceId, params.id));
+  route(api.getThread, ({ workspaceId, params, query }) => readThread(db, workspaceId, params.id, query));
+
+  route(api.listContactConversations, async ({ workspaceId, params }) => {
+    found(
+      await db.row(sql`select 1 from contacts where id = ${params.id} and workspace_id = ${workspaceId}`),
+      'contact',
+    );
+    return wholeList(
+      await readChats(db, sql`contact_id = ${params.id} order by last_message_at desc nulls last`),
+    );
+  });
+
+  route(
+    api.listMessages,
+    async ({ workspaceId, params, query: { cursor = AFTER_EVERY_POSITION, limit } }) => {
+      const rows = await db.rows<MessageRow>(sql`select ${messages.all} from messages
+      where conversation_id = ${params.id} and workspace_id = ${workspaceId} and position < ${cursor}
+      order by position desc limit ${limit + 1}`);
+      if (rows.length === 0) await readChat(db, workspaceId, params.id);
+      return toPage(rows, limit, (message) => message.position);
+    },
+  );
+
+  route(api.openConversation, ({ workspaceId, body }) =>
+    writes.run(workspaceId, (write) => findOrStartChat(write, body.contact_id, body.channel_id)),
+  );
+
+  route(api.addNote, ({ workspaceId, member, params, body }) =>
+    writes.run(workspaceId, async (write) => {
+      const chat = await getChat(write, params.id);
+      const client_id = body.client_id ?? null;
+      const [repeated] = await write.select(
+        notes,
+        sql`conversation_id = ${chat.id} and client_id = ${client_id}`,
+      );
+      const mention_ids = [...new Set(body.mention_ids)].filter(
+        (id) => write.members.get(id)?.status === 'active',
+      );
+      return (
+        repeated ?? insertNote(write, chat, { body: body.body, author_id: member.id, client_id, mention_ids })
+      );
+    }),
+  );
+
+  for (const name of Object.keys(STATE_CHANGES) as (keyof typeof STATE_CHANGES)[]) {
+    route(api[name], ({ workspaceId, member, params }) =>
+      writes.batch(workspaceId, changeChatState, { chatId: params.id, change: STATE_CHANGES[name], member }),
+    );
+  }
+}

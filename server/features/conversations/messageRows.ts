@@ -1,0 +1,73 @@
+// Adding and changing a chat's messages, with the preview that its inbox row shows kept in step.
+import { iso } from '../../core/clock';
+import { newId } from '../../core/ids';
+import type { ChatRow, MessageRow } from '../../core/schema/rows';
+import { conversations, messages } from '../../core/schema/tables';
+import type { Write } from '../../core/writes/write';
+
+const PREVIEW_CHARS = 160;
+
+export type MessageFields = Pick<MessageRow, 'direction' | 'kind' | 'body' | 'status'> & Partial<MessageRow>;
+
+export function excerpt(text: string): string {
+  return text.slice(0, PREVIEW_CHARS).toWellFormed();
+}
+
+/** A broadcast reports totals, not an event for each recipient. */
+function isQuiet(message: MessageRow): boolean {
+  return message.meta.source === 'broadcast';
+}
+
+function syncPreview(write: Write, chat: ChatRow, message: MessageRow): void {
+  const isShown = chat.preview?.message_id === message.id;
+  const isUnsent = message.status === 'scheduled' || message.status === 'cancelled';
+  const isNewest = message.position > (chat.preview?.position ?? '');
+  if (!isShown && (isUnsent || !isNewest || isQuiet(message) || message.kind === 'notice')) return;
+  const { id, position, direction, author_id, kind, status, meta } = message;
+  const body = excerpt(message.body || meta.files?.[0]?.filename || meta.location?.name || '');
+  const deleted = meta.deleted ?? false;
+  const shown = chat.preview;
+  if (isShown && !isNewest && shown?.status === status && shown.body === body && shown.deleted === deleted)
+    return;
+  write.update(conversations, chat, {
+    preview: { message_id: id, position, direction, author_id, kind, body, status, deleted },
+    last_message_at: iso(Number.parseInt(position, 10)),
+  });
+}
+
+export function insertMessage(write: Write, chat: ChatRow, fields: MessageFields): MessageRow {
+  const message: MessageRow = {
+    id: newId(),
+    seq: 0,
+    workspace_id: chat.workspace_id,
+    channel_id: chat.channel_id,
+    conversation_id: chat.id,
+    client_id: null,
+    position: fields.position ?? write.position(),
+    author_id: null,
+    media_url: null,
+    meta: {},
+    external_id: null,
+    reached: fields.status,
+    send_at: null,
+    error: null,
+    resends: 0,
+    started_at: null,
+    created_at: write.nowIso,
+    ...fields,
+  };
+  write.insert(messages, message, { quiet: isQuiet(message) });
+  syncPreview(write, chat, message);
+  return message;
+}
+
+export function updateMessage(
+  write: Write,
+  chat: ChatRow,
+  message: MessageRow,
+  patch: Partial<MessageRow>,
+): MessageRow {
+  write.update(messages, message, patch, { quiet: isQuiet(message) });
+  syncPreview(write, chat, message);
+  return message;
+}

@@ -1,0 +1,112 @@
+// Stores a message that the provider reports, and what it means for the chat.
+import type { MediaFile } from '@team-inbox/contract';
+import type { ProviderEvent } from '../../adapters/messaging';
+import { iso, later } from '../../core/clock';
+import { newId } from '../../core/ids';
+import type { ChatRow, MessageRow } from '../../core/schema/rows';
+import { contacts, conversations, mediaFiles } from '../../core/schema/tables';
+import type { Write } from '../../core/writes/write';
+import { insertMessage } from '../conversations/messageRows';
+import { newsOf } from '../conversations/news';
+import { startWait } from '../conversations/wait';
+import { copyMediaJob } from '../media/jobs';
+import { mediaPath } from '../media/links';
+import { countAsReply } from '../sending/queue';
+
+export type MessageEvent = Extract<ProviderEvent, { type: 'message' }>;
+
+const STOP_WORD = /^\s*(stop|unsubscribe|stop promotions)[\s.!]*$/i;
+
+/** The provider's time, unless that is ahead of ours. */
+export function eventTime(write: Write, event: ProviderEvent): string {
+  return iso(Math.min(event.at, write.now));
+}
+
+/** WhatsApp gives whole seconds. Taking the end of that second keeps a quick answer below our reply. */
+export function eventPosition(write: Write, { at, channelKind }: ProviderEvent): string {
+  return write.position(Math.min(channelKind === 'whatsapp' ? at + 999 : at, write.now));
+}
+
+function requestCopies(
+  write: Write,
+  chat: ChatRow,
+  messageId: string,
+  { content }: MessageEvent,
+): MediaFile[] {
+  return content.files.map(({ source, ...remote }) => {
+    const file = { ...remote, id: newId(), state: 'copying' } as const;
+    write.insert(mediaFiles, {
+      ...file,
+      workspace_id: chat.workspace_id,
+      conversation_id: chat.id,
+      message_id: messageId,
+      filename: file.filename ?? null,
+      size: file.size ?? null,
+      source,
+      created_at: write.nowIso,
+    });
+    write.enqueue(copyMediaJob, { mediaId: file.id });
+    return file;
+  });
+}
+
+export function setMarketingStopped(
+  write: Write,
+  contact: ChatRow['contact'],
+  stopped: boolean,
+  at: string,
+): void {
+  if (at < (contact.marketing_changed_at ?? '')) return;
+  write.update(contacts, contact, { marketing_stopped: stopped, marketing_changed_at: at });
+}
+
+function customerWrote(write: Write, chat: ChatRow, message: MessageRow, standby: boolean): void {
+  const at = message.created_at;
+  const isFirst = chat.last_inbound_at === null;
+  newsOf(write, chat).arrivals.push({ message, isFirst, reopened: chat.status === 'archived', standby });
+  const isLatest = at >= (chat.last_inbound_at ?? '') || chat.unmarked_external_id === null;
+  write.update(conversations, chat, {
+    status: 'open',
+    unread_count: chat.unread_count + 1,
+    unmarked_external_id: isLatest && !chat.is_group ? message.external_id : chat.unmarked_external_id,
+    last_inbound_at: later(chat.last_inbound_at, at),
+    needs_cover: write.members.get(chat.assignee_id ?? '')?.availability === 'off',
+    // A wait that archiving ended is over for good once a new one starts.
+    ended_wait: chat.ended_wait?.reply_ids.length ? chat.ended_wait : null,
+  });
+  startWait(write, chat, at);
+  if (!chat.is_group && STOP_WORD.test(message.body)) setMarketingStopped(write, chat.contact, true, at);
+}
+
+export function storeMessage(
+  write: Write,
+  chat: ChatRow,
+  event: MessageEvent,
+  quoted: MessageRow | undefined,
+): MessageRow {
+  const { content, customer, direction } = event;
+  const id = newId();
+  const files = requestCopies(write, chat, id, event);
+  const sender = customer.name ?? customer.handle ?? customer.phone;
+  const message = insertMessage(write, chat, {
+    id,
+    direction,
+    kind: content.kind,
+    body: content.body,
+    status: direction === 'in' ? 'delivered' : 'sent',
+    external_id: event.externalId,
+    position: eventPosition(write, event),
+    created_at: eventTime(write, event),
+    media_url: files[0] ? mediaPath(files[0].id) : null,
+    meta: {
+      ...content.meta,
+      ...(files.length > 0 && { files }),
+      ...(quoted?.conversation_id === chat.id && { reply_to_id: quoted.id }),
+      ...(direction === 'out' && { source: 'provider_app' }),
+      ...(direction === 'in' && chat.is_group && sender && { sender_name: sender }),
+    },
+  });
+  if (direction === 'in') customerWrote(write, chat, message, event.standby);
+  else countAsReply(write, chat, message);
+  return message;
+}

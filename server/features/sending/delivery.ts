@@ -1,0 +1,63 @@
+// Moves an outgoing message's state on the provider's word, and keeps the customer's wait true to it.
+import { advanceDelivery, type ReportedStatus } from '@team-inbox/contract';
+import type { FailureClass } from '../../adapters/messaging';
+import type { ChatRow, MessageRow } from '../../core/schema/rows';
+import type { Write } from '../../core/writes/write';
+import { noteChannelFailure } from '../channels/account';
+import { updateMessage } from '../conversations/messageRows';
+import { endWaitByReply, withdrawReply } from '../conversations/wait';
+
+export interface Failure {
+  failure: FailureClass;
+  message: string;
+}
+
+const UNEXPLAINED: Failure = { failure: 'rejected', message: 'The provider could not deliver this message.' };
+
+export const WINDOW_CLOSED: Failure = {
+  failure: 'window_closed',
+  message: 'More than 24 hours have passed since the customer last wrote.',
+};
+
+export const MAY_HAVE_BEEN_SENT: Failure = {
+  failure: 'uncertain',
+  message: 'The provider did not confirm this message, so it may have been sent. Check before retrying.',
+};
+
+/** What a send carries so that its statuses can be matched. Each retry has its own. */
+export function referenceOf(message: MessageRow): string {
+  return message.resends === 0 ? message.id : `${message.id}:${message.resends}`;
+}
+
+export function failMessage(write: Write, chat: ChatRow, message: MessageRow, error: Failure): void {
+  if (message.status === 'failed' && message.meta.failure !== 'uncertain') return;
+  const failure = error.failure === 'retry' ? 'rejected' : error.failure;
+  updateMessage(write, chat, message, {
+    status: 'failed',
+    error: error.message,
+    meta: { ...message.meta, failure },
+  });
+  withdrawReply(write, chat, message.id);
+  noteChannelFailure(write, chat.channel_id, error);
+}
+
+export function reportDelivery(
+  write: Write,
+  chat: ChatRow,
+  message: MessageRow,
+  reported: ReportedStatus,
+  error: Failure | null = null,
+): void {
+  if (message.direction !== 'out' || message.status === 'cancelled' || message.status === 'scheduled') return;
+  if (reported === 'failed') {
+    failMessage(write, chat, message, error ?? UNEXPLAINED);
+    return;
+  }
+  // "May have been sent" is only our doubt, which any word from the provider ends.
+  const { failure, ...meta } = message.meta;
+  const current = failure === 'uncertain' ? { status: message.reached, reached: message.reached } : message;
+  const next = advanceDelivery(current, reported);
+  const recovered = message.status === 'failed' && next.status !== 'failed';
+  updateMessage(write, chat, message, recovered ? { ...next, error: null, meta } : next);
+  if (recovered && message.author_id) endWaitByReply(write, chat, message.id, message.created_at);
+}

@@ -1,0 +1,104 @@
+// Builds the whole server from its database, clock and adapters.
+import { api } from '@team-inbox/contract';
+import type { FastifyInstance } from 'fastify';
+import type { Adapters } from './adapters/types';
+import { Bus } from './core/bus';
+import { Callers } from './core/callers';
+import type { Clock } from './core/clock';
+import type { Config } from './core/config';
+import type { Context } from './core/context';
+import { Reader, sql } from './core/database/reader';
+import type { Database } from './core/database/types';
+import { Refusal } from './core/errors';
+import { pruneLog } from './core/eventLog';
+import { addPlugins, createHttp } from './core/http/createHttp';
+import { guardRoutes, OK, routeAdder } from './core/http/routes';
+import { servePages } from './core/http/webApp';
+import { Chores } from './core/jobs/chores';
+import { JobLoop } from './core/jobs/jobLoop';
+import { Presence } from './core/presence';
+import { migrate } from './core/schema/migrate';
+import { Secrets } from './core/secrets';
+import { WriteQueue } from './core/writes/writeQueue';
+import { FEATURES } from './features';
+
+export interface ServerParts {
+  config: Config;
+  database: Database;
+  clock: Clock;
+  adapters: Adapters;
+}
+
+export interface Server {
+  http: FastifyInstance;
+  context: Context;
+  /** Finishes the requests and jobs under way. The database stays open. */
+  close(): Promise<void>;
+}
+
+const JOB_POLL_MS = 250;
+const LOG_PRUNE_MS = 5000;
+const HEALTH_TIMEOUT_MS = 5000;
+
+function addHealthCheck({ route, db }: Context): void {
+  route(
+    api.health,
+    () =>
+      new Promise((resolve, reject) => {
+        const fail = (): void => reject(new Refusal(503, 'database_down', 'The database does not answer.'));
+        const timer = setTimeout(fail, HEALTH_TIMEOUT_MS);
+        db.rows(sql`select 1`)
+          .then(() => resolve(OK), fail)
+          .finally(() => clearTimeout(timer));
+      }),
+  );
+}
+
+export async function buildServer({ config, database, clock, adapters }: ServerParts): Promise<Server> {
+  await migrate(database.pool);
+  const http = createHttp(config);
+  const { log } = http;
+  const db = new Reader(database.pool);
+  const bus = new Bus(database);
+  const jobs = new JobLoop(db, clock, log);
+  const chores = new Chores(log);
+  const writes = new WriteQueue(database.pool, clock, bus, () => jobs.wake());
+  const callers = new Callers(db, clock, bus);
+  const context: Context = {
+    config,
+    clock,
+    adapters,
+    secrets: new Secrets(config.secretKey),
+    log,
+    db,
+    writes,
+    jobs,
+    chores,
+    bus,
+    callers,
+    presence: new Presence(bus),
+    route: routeAdder(http),
+    http,
+  };
+
+  await addPlugins(http, config);
+  guardRoutes(http, callers);
+  addHealthCheck(context);
+  for (const install of FEATURES) await install(context);
+  await servePages(http, config.webRoot);
+
+  chores.every(JOB_POLL_MS, 'due jobs', () => jobs.wake());
+  chores.every(LOG_PRUNE_MS, 'prune the event log', () => pruneLog(db, clock.now()));
+  await bus.start();
+  chores.start();
+
+  return {
+    http,
+    context,
+    async close() {
+      await Promise.all([http.close(), chores.stop()]);
+      await jobs.stop();
+      await writes.idle();
+    },
+  };
+}
