@@ -9,7 +9,7 @@ import { type Arrival, allNews, type ChatNews } from '../conversations/news';
 import { startWait } from '../conversations/wait';
 import { payments } from '../payments/payments';
 import { awaitsPersonAfterHandoff, handOff, pauseOf } from './botState';
-import { hasKeyword } from './matching';
+import { firstWithKeyword } from './matching';
 import { FlowRunner } from './runner';
 
 /** A keyword is more particular than a first message, so it wins. Among equals, the oldest flow does. */
@@ -22,7 +22,7 @@ function triggeredFlowId(
   if (isWithPerson || awaitsPersonAfterHandoff(chat)) return undefined;
   const flows = write.workspace.flow_triggers;
   return (
-    flows.find(({ trigger }) => hasKeyword(trigger, message.body)) ??
+    firstWithKeyword(flows, message.body) ??
     flows.find(({ trigger }) => isFirst && trigger.type === 'first_message')
   )?.id;
 }

@@ -18,10 +18,20 @@ function wordsOf(text: string): string {
   return ` ${(foldText(text).match(/[\p{L}\p{M}\p{N}]+/gu) ?? []).join(' ')} `;
 }
 
-export function hasKeyword(trigger: FlowTrigger, text: string): boolean {
-  if (trigger.type !== 'keyword') return false;
+/** A workspace's triggers stay in memory between writes, so their keywords are folded once. */
+const foldedKeywords = new WeakMap<FlowTrigger, string[]>();
+
+export function firstWithKeyword<Flow extends { trigger: FlowTrigger }>(
+  flows: readonly Flow[],
+  text: string,
+): Flow | undefined {
   const words = wordsOf(text);
-  return trigger.keywords.some((keyword) => words.includes(wordsOf(keyword)));
+  return flows.find(({ trigger }) => {
+    if (trigger.type !== 'keyword') return false;
+    const keywords = foldedKeywords.get(trigger) ?? trigger.keywords.map(wordsOf);
+    foldedKeywords.set(trigger, keywords);
+    return keywords.some((keyword) => words.includes(keyword));
+  });
 }
 
 /** A tap, the choice's words, or its number, which is all there is where buttons cannot be shown. */

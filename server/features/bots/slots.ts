@@ -7,6 +7,14 @@ import type { Slot } from './tables';
 
 const DAYS_AHEAD = 30;
 
+function span(start: number, end: number): Slot {
+  return { starts_at: iso(start), ends_at: iso(end) };
+}
+
+function overlap(a: Slot, b: Slot): boolean {
+  return a.starts_at < b.ends_at && b.starts_at < a.ends_at;
+}
+
 /** In order, starting later than `after`. */
 export function* freeSlots(
   node: NodeOf<'book_slot'>,
@@ -23,11 +31,12 @@ export function* freeSlots(
     if (!days.includes((today.getDay() + day) % 7)) continue;
     const opens = at(day, minuteOfDay(node.from)).getTime();
     const closes = at(day, minuteOfDay(node.to)).getTime();
+    const hours = span(opens, closes);
+    const bookedToday = booked.filter((other) => overlap(other, hours));
     for (let start = opens; start + length <= closes; start += length) {
       if (start <= Math.max(now, after)) continue;
-      const slot = { starts_at: iso(start), ends_at: iso(start + length) };
-      if (!booked.some((other) => other.starts_at < slot.ends_at && slot.starts_at < other.ends_at))
-        yield slot;
+      const slot = span(start, start + length);
+      if (!bookedToday.some((other) => overlap(other, slot))) yield slot;
     }
   }
 }

@@ -77,8 +77,8 @@ export const bots = {
     operators: {
       equals: 'is',
       contains: 'contains',
-      greater_than: 'is more or later than',
-      less_than: 'is less or earlier than',
+      greater_than: 'is greater than',
+      less_than: 'is less than',
       is_set: 'has a value',
     },
     aiText: 'Ask for the question (optional)',
