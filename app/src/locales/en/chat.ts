@@ -7,8 +7,7 @@ export const chat = {
   header: {
     profile: 'Contact profile',
     assign: 'Assign',
-    unassigned: 'Unassigned',
-    yours: 'Assigned to you',
+    assignedTo: 'Assign, now with {{name}}',
     take: 'Take',
     tags: 'Tags',
     tagsHint: 'Tags belong to the contact, so all their chats show them.',
@@ -84,7 +83,6 @@ export const chat = {
     megabytes: '{{size}} MB',
   },
   menu: {
-    title: 'Message',
     open: 'Message actions',
     reply: 'Reply',
     copy: 'Copy text',
@@ -103,7 +101,8 @@ export const chat = {
   composer: {
     message: 'Message',
     note: 'Note',
-    notePlaceholder: 'Only your team sees this. @ to mention',
+    notePlaceholder: 'Note, with @ to mention',
+    teamOnly: 'Only your team sees this',
     placeholder: 'Message, or / for quick replies',
     caption: 'Add a caption',
     closedPlaceholder: 'Replies are closed',
@@ -117,7 +116,6 @@ export const chat = {
     mentions: 'Colleagues to mention',
     templates: 'Templates',
     schedule: 'Send later',
-    replyingTo: 'Replying to {{name}}',
     stopQuoting: 'Remove the quote',
     windowLeft: '{{duration}} to reply',
     closed: 'The 24-hour window has closed. Until the customer writes, you can only send a template.',
@@ -136,13 +134,12 @@ export const chat = {
     when: 'Date and time',
     set: 'Set time',
     inAnHour: 'In an hour',
-    tomorrow: 'Tomorrow morning',
     too_soon: 'Choose a time at least 1 minute from now.',
     too_far: 'Choose a time within 30 days.',
     missing: 'Choose a date and a time.',
-    pastWindow: 'The window closes {{when}}. This will fail unless the customer writes again.',
+    pastWindow:
+      'The window closes before then ({{when}}), so this will fail unless the customer writes again.',
     useTemplate: 'Use a template',
-    clear: 'Send now instead',
   },
   template: {
     none: 'This number has no templates yet. An admin adds them under Templates.',

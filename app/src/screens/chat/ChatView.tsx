@@ -1,44 +1,86 @@
 // One chat: its header, its thread and the composer.
 import { useIsFocused } from '@react-navigation/native';
-import { type ReactNode, useState } from 'react';
-import { ScrollView } from 'react-native';
-import { Button, Screen, Text, TextField, XStack } from '../../components/ui';
+import Archive from 'lucide-react-native/icons/archive';
+import MessageCircleOff from 'lucide-react-native/icons/message-circle-off';
+import { type ReactNode, useReducer, useRef } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { WaitReasonStrip } from '../../components/assignment/WaitReasonStrip';
+import { RunningFlowStrip } from '../../components/bots/RunningFlowStrip';
+import { Composer } from '../../components/composer/Composer';
+import { ConnectionBanner } from '../../components/inbox/ConnectionBanner';
+import { Thread } from '../../components/thread/Thread';
+import { Banner, EmptyState, ErrorState, KeyboardAvoidingView, Screen, Skeleton } from '../../components/ui';
+import type { ComposerHandle } from '../../hooks/chat/useComposer';
 import { useChatOnScreen, useThread } from '../../hooks/data/useThread';
-import { toast } from '../../services/toast';
-import { outbox } from '../../stores/client';
-import { useChat } from '../../stores/selectors';
+import { t } from '../../locales';
+import { closeChat } from '../../navigation/navigate';
+import { useChannel, useChat, useIsDeleted } from '../../stores/selectors';
+import { usePalette } from '../../theme';
+import { ChatHeader } from './ChatHeader';
+import { Presence } from './Presence';
 
 interface ChatViewProps {
   conversationId: string;
+  /** A search hit to open at. */
   position?: string;
+  /** Given when the chat sits beside the list. */
   onClose?: () => void;
 }
 
+/** Key it by `conversationId`. */
 export function ChatView({ conversationId, position, onClose }: ChatViewProps): ReactNode {
+  const palette = usePalette();
+  const { bottom } = useSafeAreaInsets();
   const chat = useChat(conversationId);
-  const { items } = useThread(conversationId, position);
-  const [body, setBody] = useState('');
-  useChatOnScreen(conversationId, useIsFocused());
-  const send = (kind: 'sendMessage' | 'sendNote') => () =>
-    outbox[kind](conversationId, { body }).then(() => setBody(''), toast.failure);
-  const footer = (
-    <>
-      <TextField label="Message" value={body} onChangeText={setBody} />
-      <XStack gap={8}>
-        <Button grow kind="secondary" label="Add note" onPress={send('sendNote')} />
-        <Button grow label="Send" onPress={send('sendMessage')} />
-      </XStack>
-    </>
-  );
-  return (
-    <Screen title={chat?.contact.name ?? ''} leading="back" onBack={onClose} footer={footer}>
-      <ScrollView contentContainerStyle={{ gap: 8, padding: 16 }}>
-        {items.map(({ type, data }) =>
-          type === 'assignment' ? null : (
-            <Text key={data.id}>{`${data.body} (${type === 'note' ? 'Internal' : data.status})`}</Text>
-          ),
+  const channel = useChannel(chat?.channel_id);
+  const thread = useThread(conversationId, position);
+  const gone = useIsDeleted(conversationId) || thread.error?.status === 404;
+  const composer = useRef<ComposerHandle>(null);
+  const [sentCount, countSent] = useReducer((count: number) => count + 1, 0);
+  useChatOnScreen(conversationId, useIsFocused() && !gone);
+
+  if (gone || !chat || !channel) {
+    const leave = { label: t('chat.header.close'), onPress: closeChat };
+    return (
+      <Screen title={t('common.screens.Chat')} leading={onClose ? 'none' : 'back'}>
+        {gone && (
+          <EmptyState
+            icon={MessageCircleOff}
+            title={t('chat.gone')}
+            message={t('chat.goneMessage')}
+            action={leave}
+          />
         )}
-      </ScrollView>
-    </Screen>
+        {!gone && (thread.error ? <ErrorState error={thread.error} onRetry={thread.retry} /> : <Skeleton />)}
+      </Screen>
+    );
+  }
+  return (
+    // The keyboard covers the home bar, so the room kept for that bar is given back while it is up.
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-bottom}
+      style={{ flex: 1, backgroundColor: palette.page }}
+    >
+      <ChatHeader chat={chat} onClose={onClose} />
+      {!onClose && <ConnectionBanner />}
+      {chat.status === 'archived' && <Banner strip icon={Archive} message={t('chat.header.archived')} />}
+      <RunningFlowStrip conversationId={conversationId} />
+      <WaitReasonStrip conversationId={conversationId} />
+      <Thread
+        key={position}
+        chatId={conversationId}
+        contactName={chat.contact.name}
+        thread={thread}
+        position={position}
+        composer={composer}
+        sentCount={sentCount}
+      />
+      <View style={{ paddingBottom: bottom }}>
+        <Presence chatId={conversationId} />
+        <Composer ref={composer} chat={chat} channel={channel.kind} onSent={countSent} />
+      </View>
+    </KeyboardAvoidingView>
   );
 }

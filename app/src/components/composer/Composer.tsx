@@ -1,0 +1,121 @@
+// The pill that a member writes in, with its toolbar and notices. Typing redraws nothing outside it.
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import Plus from 'lucide-react-native/icons/plus';
+import { memo, type ReactNode, useState } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import { useBrowserInput } from '../../hooks/chat/useBrowserInput';
+import { type ComposerOptions, type ComposerState, useComposer } from '../../hooks/chat/useComposer';
+import { useSuggestions } from '../../hooks/chat/useSuggestions';
+import { t } from '../../locales';
+import { RADIUS, TARGET, usePalette } from '../../theme';
+import { BareInput, ErrorText, Icon, IconButton, Tappable } from '../ui';
+import { type ComposerSheet, ComposerSheets } from './ComposerSheets';
+import { Notices } from './Notices';
+import { StagedChips } from './StagedChips';
+import { SuggestionList } from './SuggestionList';
+import { Toolbar } from './Toolbar';
+
+function placeholderOf({ mode, staged }: ComposerState): string {
+  if (mode === 'note') return t('chat.composer.notePlaceholder');
+  if (mode === 'closed') return t('chat.composer.closedPlaceholder');
+  return t(staged.files.length > 0 ? 'chat.composer.caption' : 'chat.composer.placeholder');
+}
+
+function SendButton({
+  composer: { mode, sendAt, canSend, send, input },
+}: {
+  composer: ComposerState;
+}): ReactNode {
+  const palette = usePalette();
+  const later = mode === 'reply' && sendAt !== null;
+  function press(): void {
+    void send();
+    if (Platform.OS === 'web') input.current?.focus();
+  }
+  return (
+    <Tappable
+      aria-label={t(
+        mode === 'note' ? 'chat.composer.addNote' : later ? 'chat.composer.sendLater' : 'chat.composer.send',
+      )}
+      feedback="dim"
+      disabled={!canSend}
+      onPress={press}
+      style={styles.sendTarget}
+    >
+      <View style={[styles.send, { backgroundColor: palette.send }]}>
+        <Icon icon={later ? CalendarClock : ArrowUp} size={18} color="onSend" />
+      </View>
+    </Tappable>
+  );
+}
+
+export const Composer = memo(function Composer(options: ComposerOptions): ReactNode {
+  const palette = usePalette();
+  const composer = useComposer(options);
+  const suggestions = useSuggestions(composer);
+  const [sheet, setSheet] = useState<ComposerSheet | null>(null);
+  const [focused, setFocused] = useState(false);
+  useBrowserInput(composer, suggestions);
+  const { mode, draft } = composer;
+  const fill = ({ note: 'note', closed: 'bubble', reply: 'card' } as const)[mode];
+  const border =
+    mode === 'closed' ? 'divider' : mode === 'note' ? 'noteLabel' : focused ? 'accent' : 'inputBorder';
+  return (
+    <View testID="composer" style={styles.composer}>
+      <SuggestionList suggestions={suggestions} />
+      <Notices composer={composer} onTemplates={() => setSheet('templates')} />
+      {mode === 'reply' && <StagedChips staged={composer.staged} />}
+      <ErrorText>{composer.problem}</ErrorText>
+      <Toolbar composer={composer} onOpen={setSheet} />
+      <View style={[styles.pill, { backgroundColor: palette[fill], borderColor: palette[border] }]}>
+        {mode !== 'note' && (
+          <IconButton
+            icon={Plus}
+            label={t('chat.composer.attach')}
+            disabled={mode === 'closed'}
+            loading={composer.staged.preparing}
+            onPress={() => setSheet('attach')}
+          />
+        )}
+        <BareInput
+          ref={composer.input}
+          multiline
+          {...(Platform.OS === 'web' && { rows: 1, disabled: mode === 'closed' })}
+          aria-label={t(mode === 'note' ? 'chat.composer.note' : 'chat.composer.message')}
+          aria-invalid={Boolean(composer.problem)}
+          placeholder={placeholderOf(composer)}
+          editable={mode !== 'closed'}
+          value={draft.text}
+          onChangeText={composer.type}
+          onFocus={() => setFocused(true)}
+          onBlur={() => setFocused(false)}
+          style={[styles.input, mode === 'note' && { paddingLeft: 16 }]}
+        />
+        <SendButton composer={composer} />
+      </View>
+      {sheet && <ComposerSheets sheet={sheet} composer={composer} onOpen={setSheet} />}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  composer: { gap: 4, paddingHorizontal: 12, paddingTop: 4, paddingBottom: 8 },
+  pill: { flexDirection: 'row', alignItems: 'flex-end', padding: 1, borderRadius: 24, borderWidth: 1 },
+  input: {
+    minHeight: TARGET,
+    maxHeight: 132,
+    paddingTop: 11,
+    paddingBottom: 11,
+    paddingHorizontal: 0,
+    lineHeight: 22,
+  },
+  sendTarget: {
+    width: TARGET,
+    height: TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.pill,
+  },
+  send: { padding: 8, borderRadius: RADIUS.pill },
+});

@@ -1,0 +1,67 @@
+// Whichever of the composer's sheets is open.
+import type { ContactCard, Template } from '@team-inbox/contract';
+import type { ReactNode } from 'react';
+import type { ComposerState } from '../../hooks/chat/useComposer';
+import { t } from '../../locales';
+import { useQuickReplies } from '../../stores/selectors';
+import { PickerSheet } from '../ui';
+import { AttachSheet } from './AttachSheet';
+import { CardSheet } from './CardSheet';
+import { PlaceSheet } from './PlaceSheet';
+import { ScheduleSheet } from './ScheduleSheet';
+import { TemplatePicker, TemplateSheet } from './TemplateSheet';
+
+export type ComposerSheet =
+  | 'attach'
+  | 'quickReplies'
+  | 'templates'
+  | 'schedule'
+  | 'place'
+  | { card: ContactCard | null }
+  | { template: Template };
+
+export interface ComposerSheetProps {
+  composer: ComposerState;
+  onClose: () => void;
+}
+
+function QuickReplySheet({ composer: { draft, change }, onClose }: ComposerSheetProps): ReactNode {
+  const replies = useQuickReplies();
+  function insert(id: string): void {
+    const body = replies.find((reply) => reply.id === id)?.body;
+    change({ text: [draft.text.trimEnd(), body].filter(Boolean).join(' ') });
+  }
+  return (
+    <PickerSheet
+      title={t('chat.composer.quickReplies')}
+      emptyText={t('chat.composer.noQuickReplies')}
+      options={replies.map(({ id, shortcut, body }) => ({ value: id, label: `/${shortcut}`, hint: body }))}
+      onPick={insert}
+      onClose={onClose}
+    />
+  );
+}
+
+interface ComposerSheetsProps {
+  sheet: ComposerSheet;
+  composer: ComposerState;
+  onOpen: (sheet: ComposerSheet | null) => void;
+}
+
+export function ComposerSheets({ sheet, composer, onOpen }: ComposerSheetsProps): ReactNode {
+  const props = { composer, onClose: () => onOpen(null) };
+  switch (sheet) {
+    case 'attach':
+      return <AttachSheet {...props} onOpen={onOpen} />;
+    case 'quickReplies':
+      return <QuickReplySheet {...props} />;
+    case 'templates':
+      return <TemplatePicker {...props} onPick={(template) => onOpen({ template })} />;
+    case 'schedule':
+      return <ScheduleSheet {...props} />;
+    case 'place':
+      return <PlaceSheet {...props} />;
+    default:
+      return 'card' in sheet ? <CardSheet {...props} {...sheet} /> : <TemplateSheet {...props} {...sheet} />;
+  }
+}

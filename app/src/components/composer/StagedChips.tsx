@@ -1,0 +1,54 @@
+// The files that will go with the next message.
+import { Image } from 'expo-image';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { ScrollView } from 'react-native';
+import type { StagedFiles } from '../../hooks/chat/useStagedFiles';
+import { t } from '../../locales';
+import { RADIUS } from '../../theme';
+import { Disc } from '../thread/Tile';
+import { formatBytes } from '../thread/wording';
+import { IconButton, Text, XStack, YStack } from '../ui';
+import { FILE_ICONS } from './AttachSheet';
+
+export function StagedChips({ staged: { files, set } }: { staged: StagedFiles }): ReactNode {
+  if (files.length === 0) return null;
+  return (
+    <ScrollView horizontal keyboardShouldPersistTaps="handled" contentContainerStyle={{ gap: 8 }}>
+      {files.map(({ kind, file }) => (
+        <XStack
+          key={file.uri}
+          gap={8}
+          paddingLeft={4}
+          paddingVertical={4}
+          borderRadius={RADIUS.medium}
+          backgroundColor="bubble"
+        >
+          {kind === 'image' ? (
+            <Image
+              source={{ uri: file.uri }}
+              accessibilityLabel={t('inbox.kind.image')}
+              style={{ width: 44, height: 44, borderRadius: RADIUS.small }}
+            />
+          ) : (
+            <Disc icon={FILE_ICONS[kind]} />
+          )}
+          <YStack maxWidth={160}>
+            <Text variant="small" weight={500} numberOfLines={1}>
+              {file.name}
+            </Text>
+            <Text variant="caption" color="muted">
+              {formatBytes(file.size)}
+            </Text>
+          </YStack>
+          <IconButton
+            icon={X}
+            color="muted"
+            label={t('common.removeNamed', { name: file.name })}
+            onPress={() => set(files.filter((other) => other.file !== file))}
+          />
+        </XStack>
+      ))}
+    </ScrollView>
+  );
+}

@@ -1,0 +1,147 @@
+// The structured things that a message can carry: a place, contacts, an order, a form, an ad, choices.
+import type { ContactCard, MessageMeta, Place } from '@team-inbox/contract';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import Mail from 'lucide-react-native/icons/mail';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Megaphone from 'lucide-react-native/icons/megaphone';
+import Phone from 'lucide-react-native/icons/phone';
+import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
+import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
+import { copyText } from '../../hooks/chat/messageCommands';
+import { t } from '../../locales';
+import { RADIUS, TARGET } from '../../theme';
+import { Avatar, type Glyph, Icon, Tappable, Text, XStack, YStack } from '../ui';
+import { Caption } from './Bubble';
+import { openLink } from './RichText';
+import { isSafeLink } from './spans';
+import { CARD_WIDTH, Tile } from './Tile';
+import { formatMoney } from './wording';
+
+type Meta = Required<MessageMeta>;
+
+function mapLink({ latitude, longitude }: Place): string {
+  const point = `${latitude},${longitude}`;
+  return Platform.select({
+    ios: `https://maps.apple.com/?ll=${point}&q=${point}`,
+    android: `geo:${point}?q=${point}`,
+    default: `https://www.openstreetmap.org/?mlat=${latitude}&mlon=${longitude}#map=17/${latitude}/${longitude}`,
+  });
+}
+
+export function PlaceCard({ place }: { place: Place }): ReactNode {
+  return (
+    <Tile
+      icon={MapPin}
+      title={place.name || t('inbox.kind.location')}
+      detail={place.address || `${place.latitude.toFixed(5)}, ${place.longitude.toFixed(5)}`}
+      hint={t('chat.message.openMap')}
+      onPress={() => openLink(mapLink(place))}
+    />
+  );
+}
+
+export function AdCard({ ad: { headline, url } }: { ad: Meta['ad'] }): ReactNode {
+  const open = url && isSafeLink(url) ? () => openLink(url) : undefined;
+  return <Tile icon={Megaphone} title={t('chat.message.ad')} detail={headline} onPress={open} />;
+}
+
+function Copyable({ icon, value }: { icon: Glyph; value: string }): ReactNode {
+  return (
+    <Tappable
+      aria-label={t('common.copyNamed', { name: value })}
+      onPress={() => copyText(value)}
+      style={{
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: 16,
+        minHeight: TARGET,
+        paddingHorizontal: 12,
+        borderRadius: RADIUS.small,
+      }}
+    >
+      <Icon icon={icon} size={16} color="muted" />
+      <Text variant="label" weight={400} grow>
+        {value}
+      </Text>
+    </Tappable>
+  );
+}
+
+/** Keys for a list that never changes order, and may repeat a value. */
+function keyed<Item>(items: readonly Item[]): [number, Item][] {
+  return [...items.entries()];
+}
+
+export function ContactCards({ cards }: { cards: ContactCard[] }): ReactNode {
+  return keyed(cards).map(([key, { name, phones, emails }]) => (
+    <YStack key={key} width={CARD_WIDTH} maxWidth="100%" paddingTop={4}>
+      <XStack gap={8} paddingHorizontal={2}>
+        <Avatar id={name} name={name} size={34} />
+        <Text weight={600} grow>
+          {name || t('inbox.kind.contact')}
+        </Text>
+      </XStack>
+      {[...new Set([...phones, ...emails])].map((value) => (
+        <Copyable key={value} icon={phones.includes(value) ? Phone : Mail} value={value} />
+      ))}
+    </YStack>
+  ));
+}
+
+export function OrderCard({ order: { items, total, currency } }: { order: Meta['order'] }): ReactNode {
+  return (
+    <YStack width={CARD_WIDTH} maxWidth="100%" gap={6}>
+      <Caption icon={ShoppingBag}>{t('inbox.kind.order')}</Caption>
+      {keyed(items).map(([key, { product, quantity, price }]) => (
+        <XStack key={key} gap={12} alignItems="flex-start">
+          <Text variant="label" weight={400} grow>
+            {t('chat.message.orderLine', { quantity, product })}
+          </Text>
+          <Text variant="label" weight={400}>
+            {formatMoney(quantity * price, currency)}
+          </Text>
+        </XStack>
+      ))}
+      <XStack gap={12} paddingTop={6} borderTopWidth={1} borderColor="divider">
+        <Text variant="label" weight={600} grow>
+          {t('chat.message.total')}
+        </Text>
+        <Text variant="label" weight={600}>
+          {formatMoney(total, currency)}
+        </Text>
+      </XStack>
+    </YStack>
+  );
+}
+
+export function FormAnswers({ answers }: { answers: Meta['form'] }): ReactNode {
+  return (
+    <YStack width={CARD_WIDTH} maxWidth="100%" gap={6}>
+      <Caption icon={ClipboardList}>{t('inbox.kind.form')}</Caption>
+      {keyed(answers).map(([key, { name, value }]) => (
+        <YStack key={key}>
+          <Text variant="caption" color="muted">
+            {name}
+          </Text>
+          <Text variant="label">{value}</Text>
+        </YStack>
+      ))}
+    </YStack>
+  );
+}
+
+/** What the customer could tap. For the team it is only a record. */
+export function Choices({ choices }: { choices: Meta['choices'] }): ReactNode {
+  return (
+    <YStack role="list" aria-label={t('chat.message.choices')}>
+      {choices.map(({ id, title }) => (
+        <YStack key={id} role="listitem" paddingVertical={6} borderTopWidth={1} borderColor="divider">
+          <Text variant="label" color="muted" center>
+            {title}
+          </Text>
+        </YStack>
+      ))}
+    </YStack>
+  );
+}

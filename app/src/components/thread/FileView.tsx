@@ -1,0 +1,177 @@
+// A message's file: a photo, a video, audio or a document, with its upload's progress.
+import type { MediaFile } from '@team-inbox/contract';
+import { Image } from 'expo-image';
+import FileText from 'lucide-react-native/icons/file-text';
+import FileX from 'lucide-react-native/icons/file-x';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import Play from 'lucide-react-native/icons/play';
+import { lazy, type ReactNode, Suspense, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { saveFile, useFileUrl } from '../../hooks/chat/fileLinks';
+import { t } from '../../locales';
+import { useUploadProgress } from '../../stores/selectors';
+import { RADIUS, usePalette } from '../../theme';
+import { Spinner, Tappable, Text } from '../ui';
+import { LONG_PRESS_MS } from './Bubble';
+import type { Written } from './rows';
+import { CARD_WIDTH, Disc, Tile } from './Tile';
+import { type ShownFile, useThreadActions } from './threadActions';
+import { fileTitle, formatBytes } from './wording';
+
+const AudioPlayer = lazy(async () => ({ default: (await import('./AudioPlayer')).AudioPlayer }));
+const STICKER_SIZE = 128;
+
+interface PartProps extends ShownFile {
+  onLongPress: () => void;
+}
+
+/** Its size is fixed, so that the thread does not shift as pictures arrive. */
+function Frame({
+  file,
+  local,
+  onLongPress,
+  onPress,
+  children,
+}: PartProps & { onPress?: () => void; children: ReactNode }): ReactNode {
+  const { showFile } = useThreadActions();
+  const { hovered } = usePalette();
+  const size =
+    file.kind === 'sticker'
+      ? { width: STICKER_SIZE, height: STICKER_SIZE }
+      : { width: CARD_WIDTH, height: file.kind === 'video' ? 140 : 200, backgroundColor: hovered };
+  return (
+    <Tappable
+      aria-label={t(file.kind === 'video' ? 'chat.file.play' : 'chat.file.view', { name: fileTitle(file) })}
+      feedback="dim"
+      delayLongPress={LONG_PRESS_MS}
+      onLongPress={onLongPress}
+      onPress={onPress ?? (() => showFile({ file, local }))}
+      style={[styles.frame, size]}
+    >
+      {children}
+    </Tappable>
+  );
+}
+
+function Photo(props: PartProps): ReactNode {
+  const { url, failed, retry, onError } = useFileUrl(props);
+  return (
+    <Frame {...props} onPress={failed ? retry : undefined}>
+      {failed ? (
+        <Text variant="small" color="muted" center>
+          {t('chat.file.unavailable')}
+        </Text>
+      ) : (
+        url && (
+          <Image
+            source={{ uri: url }}
+            accessibilityLabel={fileTitle(props.file)}
+            // A copy on disk would outlive signing out, and the customer's unsending.
+            cachePolicy="memory"
+            contentFit={props.file.kind === 'sticker' ? 'contain' : 'cover'}
+            onError={onError}
+            style={StyleSheet.absoluteFill}
+          />
+        )
+      )}
+    </Frame>
+  );
+}
+
+/** The player is made at the first press: a thread may hold hundreds of voice messages. */
+function Audio({ onLongPress, ...shown }: PartProps): ReactNode {
+  const [started, setStarted] = useState(false);
+  const title = fileTitle(shown.file);
+  const resting = (
+    <Tile
+      icon={Play}
+      title={title}
+      detail={sizeOf(shown.file)}
+      hint={t('chat.file.play', { name: title })}
+      onPress={() => setStarted(true)}
+      onLongPress={onLongPress}
+    />
+  );
+  return started ? (
+    <Suspense fallback={resting}>
+      <AudioPlayer {...shown} />
+    </Suspense>
+  ) : (
+    resting
+  );
+}
+
+function sizeOf({ size }: MediaFile): string | undefined {
+  return size === undefined ? undefined : formatBytes(size);
+}
+
+function Content(props: PartProps): ReactNode {
+  const { file, onLongPress } = props;
+  const title = fileTitle(file);
+  if (file.state === 'failed') return <Tile icon={FileX} title={title} detail={t('chat.file.lost')} />;
+  if (file.state === 'copying')
+    return <Tile icon={Hourglass} title={title} detail={t('chat.file.copying')} />;
+  switch (file.kind) {
+    case 'image':
+    case 'sticker':
+      return <Photo {...props} />;
+    case 'audio':
+      return <Audio {...props} />;
+    case 'video':
+      return (
+        <Frame {...props}>
+          <Disc icon={Play} />
+          <Text variant="small" color="muted" aria-hidden>
+            {title}
+          </Text>
+        </Frame>
+      );
+    case 'document':
+      return (
+        <Tile
+          icon={FileText}
+          title={title}
+          detail={sizeOf(file)}
+          hint={t('chat.file.save')}
+          onPress={props.local ? undefined : () => saveFile(file)}
+          onLongPress={onLongPress}
+        />
+      );
+  }
+}
+
+function Progress({ clientId }: { clientId: string }): ReactNode {
+  const share = useUploadProgress(clientId);
+  if (share === undefined) return null;
+  return (
+    <View style={styles.progress}>
+      <Spinner />
+      <Text variant="caption" color="muted">
+        {t('chat.file.uploading', { percent: Math.round(share * 100) })}
+      </Text>
+    </View>
+  );
+}
+
+export function FileView({ file, entry }: { file: MediaFile; entry: Written }): ReactNode {
+  const { showMenu } = useThreadActions();
+  return (
+    <>
+      <Content file={file} local={entry.unsent !== undefined} onLongPress={() => showMenu(entry)} />
+      {entry.unsent && <Progress clientId={entry.unsent.client_id} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 4,
+    maxWidth: '100%',
+    marginTop: 4,
+    overflow: 'hidden',
+    borderRadius: RADIUS.medium,
+  },
+  progress: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+});

@@ -1,0 +1,108 @@
+// A photo or video over the whole window. A photo zooms by pinch or double tap.
+import { Image } from 'expo-image';
+import Download from 'lucide-react-native/icons/download';
+import X from 'lucide-react-native/icons/x';
+import { lazy, type ReactNode, Suspense } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { saveFile, useFileUrl } from '../../hooks/chat/fileLinks';
+import { t } from '../../locales';
+import { AlwaysDark, SPRING } from '../../theme';
+import { Button, IconButton, Overlay, Spinner, Text, XStack } from '../ui';
+import type { ShownFile } from './threadActions';
+import { fileTitle } from './wording';
+
+const VideoPlayer = lazy(async () => ({ default: (await import('./VideoPlayer')).VideoPlayer }));
+const MAX_ZOOM = 5;
+const TAP_ZOOM = 2.5;
+const DISMISS_DRAG = 120;
+
+function ZoomablePhoto({
+  url,
+  label,
+  onClose,
+}: {
+  url: string;
+  label: string;
+  onClose: () => void;
+}): ReactNode {
+  const scale = useSharedValue(1);
+  const x = useSharedValue(0);
+  const y = useSharedValue(0);
+  const placed = useAnimatedStyle(() => ({
+    transform: [{ translateX: x.get() }, { translateY: y.get() }, { scale: scale.get() }],
+  }));
+  function zoomTo(zoom: number): void {
+    scale.set(withSpring(zoom, SPRING));
+    x.set(withSpring(0, SPRING));
+    y.set(withSpring(0, SPRING));
+  }
+  const pinch = Gesture.Pinch()
+    .runOnJS(true)
+    .onChange(({ scaleChange }) => scale.set(Math.min(MAX_ZOOM, Math.max(1, scale.get() * scaleChange))));
+  const drag = Gesture.Pan()
+    .runOnJS(true)
+    .onChange(({ changeX, changeY }) => {
+      x.set(x.get() + changeX);
+      y.set(y.get() + changeY);
+    })
+    .onEnd(({ translationY }) => {
+      if (scale.get() > 1) return;
+      if (translationY > DISMISS_DRAG) onClose();
+      else zoomTo(1);
+    });
+  const doubleTap = Gesture.Tap()
+    .runOnJS(true)
+    .numberOfTaps(2)
+    .onEnd(() => zoomTo(scale.get() > 1 ? 1 : TAP_ZOOM));
+  return (
+    <GestureDetector gesture={Gesture.Simultaneous(pinch, drag, doubleTap)}>
+      <Animated.View style={[StyleSheet.absoluteFill, placed]}>
+        <Image
+          source={{ uri: url }}
+          accessibilityLabel={label}
+          cachePolicy="memory"
+          contentFit="contain"
+          draggable={false}
+          style={{ flex: 1 }}
+        />
+      </Animated.View>
+    </GestureDetector>
+  );
+}
+
+export function FileViewer({ onClose, ...shown }: ShownFile & { onClose: () => void }): ReactNode {
+  const { top, bottom } = useSafeAreaInsets();
+  const { url, failed, retry } = useFileUrl(shown);
+  const { file, local } = shown;
+  const title = fileTitle(file);
+  return (
+    <Overlay label={title} onClose={onClose}>
+      <AlwaysDark>
+        <View style={{ flex: 1, paddingTop: top, paddingBottom: bottom, backgroundColor: 'black' }}>
+          <XStack gap={8} padding={4}>
+            <IconButton icon={X} label={t('common.close')} onPress={onClose} />
+            <Text variant="label" grow numberOfLines={1}>
+              {file.filename ?? title}
+            </Text>
+            {!local && (
+              <IconButton icon={Download} label={t('chat.file.save')} onPress={() => saveFile(file)} />
+            )}
+          </XStack>
+          <View style={{ flex: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' }}>
+            {failed && <Button kind="plain" label={t('chat.file.unavailable')} onPress={retry} />}
+            {!failed && !url && <Spinner />}
+            {url && file.kind !== 'video' && <ZoomablePhoto url={url} label={title} onClose={onClose} />}
+            {url && file.kind === 'video' && (
+              <Suspense fallback={<Spinner />}>
+                <VideoPlayer url={url} />
+              </Suspense>
+            )}
+          </View>
+        </View>
+      </AlwaysDark>
+    </Overlay>
+  );
+}

@@ -1,0 +1,58 @@
+// The long-press menu of a message or note.
+import Copy from 'lucide-react-native/icons/copy';
+import Download from 'lucide-react-native/icons/download';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Reply from 'lucide-react-native/icons/reply';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { saveFile } from '../../hooks/chat/fileLinks';
+import { cancelSending, copyText, failureOf, retrySending } from '../../hooks/chat/messageCommands';
+import type { ComposerHandle } from '../../hooks/chat/useComposer';
+import { t } from '../../locales';
+import { outbox } from '../../stores/client';
+import { formatDateTime } from '../../utils/format';
+import { ActionSheet, type SheetAction } from '../ui';
+import type { Written } from './rows';
+
+export function menuActions(entry: Written, composer: ComposerHandle | null): SheetAction[] {
+  const { unsent } = entry;
+  const { body } = entry.data;
+  const message = entry.type === 'message' && !entry.data.meta.deleted ? entry.data : undefined;
+  const file = unsent ? undefined : message?.meta.files?.find(({ state }) => state === 'ready');
+  const waits = message?.status === 'scheduled' || message?.status === 'queued';
+  const isText = entry.type === 'note' || message?.kind === 'text';
+  const editable = isText && (unsent?.refusal || message?.status === 'cancelled');
+
+  function edit(): void {
+    if (!unsent || outbox.discard(unsent.client_id)) composer?.restore(body, entry.type === 'note');
+  }
+  return [
+    message?.external_id && {
+      label: t('chat.menu.reply'),
+      icon: Reply,
+      onPress: () => composer?.quote(message.id),
+    },
+    body && { label: t('chat.menu.copy'), icon: Copy, onPress: () => copyText(body) },
+    file && { label: t('chat.file.save'), icon: Download, onPress: () => saveFile(file) },
+    failureOf(entry) && { label: t('chat.menu.retry'), icon: RotateCw, onPress: () => retrySending(entry) },
+    editable && { label: t('chat.menu.edit'), icon: Pencil, onPress: edit },
+    (unsent || waits) && {
+      label: t(unsent ? 'chat.menu.discard' : 'chat.menu.cancel'),
+      icon: X,
+      destructive: true,
+      onPress: () => cancelSending(entry),
+    },
+  ].flatMap((action) => action || []);
+}
+
+interface MessageMenuProps {
+  entry: Written;
+  composer: ComposerHandle | null;
+  onClose: () => void;
+}
+
+export function MessageMenu({ entry, composer, onClose }: MessageMenuProps): ReactNode {
+  const title = formatDateTime(entry.data.created_at);
+  return <ActionSheet title={title} actions={menuActions(entry, composer)} onClose={onClose} />;
+}

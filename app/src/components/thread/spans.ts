@@ -1,0 +1,85 @@
+// Splits a message's text into spans: WhatsApp's *bold*, _italic_, ~struck~ and `code`, links and mentions.
+import { find } from 'linkifyjs';
+
+export type Mark = 'bold' | 'italic' | 'struck' | 'code' | 'mention';
+
+export interface Span {
+  start: number;
+  text: string;
+  marks: readonly Mark[];
+  href?: string;
+}
+
+const MARKS: Record<string, Mark> = { '*': 'bold', _: 'italic', '~': 'struck' };
+/** A marker counts only at the edge of a word, so snake_case and 2*3*4 stay as typed. */
+const MARKED =
+  /```([\s\S]+?)```|`([^`\n]+)`|(?<![\p{L}\p{N}])([*_~])(?!\s|\3)((?:(?!\3).)+)(?<!\s)\3(?![\p{L}\p{N}])/gu;
+const SAFE_LINK = /^(https?:\/\/|mailto:)/i;
+const RIGHT_TO_LEFT = /^\P{L}*[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC]/u;
+
+interface Island {
+  start: number;
+  end: number;
+  href?: string;
+}
+
+/** Links and mentions, whose own characters are never markers. */
+function islandsOf(text: string, mentions: readonly string[]): Island[] {
+  const found: Island[] = /[.:]\S/.test(text)
+    ? find(text, { defaultProtocol: 'https' }).filter(({ href }) => SAFE_LINK.test(href))
+    : [];
+  for (const mention of mentions) {
+    for (let at = text.indexOf(mention); at >= 0; at = text.indexOf(mention, at + 1)) {
+      found.push({ start: at, end: at + mention.length });
+    }
+  }
+  found.sort((a, b) => a.start - b.start || b.end - a.end);
+  return found.filter((island, index) => island.start >= (found[index - 1]?.end ?? 0));
+}
+
+export function spansOf(
+  text: string,
+  { styled, mentions = [] }: { styled: boolean; mentions?: readonly string[] },
+): Span[] {
+  const islands = islandsOf(text, mentions);
+  const spans: Span[] = [];
+  let masked = text;
+  for (const { start, end } of islands)
+    masked = masked.slice(0, start) + 'x'.repeat(end - start) + masked.slice(end);
+
+  function addPlain(from: number, to: number, marks: readonly Mark[]): void {
+    let at = from;
+    for (const { start, end, href } of islands) {
+      if (start < at || end > to) continue;
+      if (start > at) spans.push({ start: at, text: text.slice(at, start), marks });
+      spans.push({ start, text: text.slice(start, end), marks: href ? marks : [...marks, 'mention'], href });
+      at = end;
+    }
+    if (to > at) spans.push({ start: at, text: text.slice(at, to), marks });
+  }
+
+  function addMarked(from: number, to: number, marks: readonly Mark[]): void {
+    let at = from;
+    for (const match of masked.slice(from, to).matchAll(MARKED)) {
+      const start = from + match.index;
+      const width = match[1] ? 3 : 1;
+      const mark = MARKS[match[3] ?? ''];
+      addPlain(at, start, marks);
+      at = start + match[0].length;
+      (mark ? addMarked : addPlain)(start + width, at - width, [...marks, mark ?? 'code']);
+    }
+    addPlain(at, to, marks);
+  }
+
+  (styled ? addMarked : addPlain)(0, text.length, []);
+  return spans;
+}
+
+export function isSafeLink(href: string): boolean {
+  return SAFE_LINK.test(href);
+}
+
+/** By its first letter, as the Unicode algorithm decides. */
+export function isRightToLeft(text: string): boolean {
+  return RIGHT_TO_LEFT.test(text);
+}

@@ -1,0 +1,24 @@
+// What a row may ask of the chat around it. The value never changes, so rows do not redraw for it.
+import type { MediaFile, Message } from '@team-inbox/contract';
+import { createContext, use } from 'react';
+import type { Written } from './rows';
+
+export interface ShownFile {
+  file: MediaFile;
+  /** It is still in this device's outbox, under the file's id. */
+  local: boolean;
+}
+
+export interface ThreadActions {
+  showMenu(entry: Written): void;
+  showFile(shown: ShownFile): void;
+  goTo(message: Message): void;
+}
+
+export const ThreadActionsContext = createContext<ThreadActions | null>(null);
+
+export function useThreadActions(): ThreadActions {
+  const actions = use(ThreadActionsContext);
+  if (!actions) throw new Error('A thread row was drawn outside a thread');
+  return actions;
+}

@@ -1,0 +1,50 @@
+// What can be done to one message, with its question and its worded refusal.
+import { api, hasReached } from '@team-inbox/contract';
+import { setStringAsync } from 'expo-clipboard';
+import { call } from '../../api/call';
+import type { Written } from '../../components/thread/rows';
+import { confirm } from '../../components/ui';
+import { t } from '../../locales';
+import { toast } from '../../services/toast';
+import { outbox } from '../../stores/client';
+
+export function copyText(text: string): void {
+  setStringAsync(text).then(() => toast.success(t('common.copied')), toast.failure);
+}
+
+/** Why it did not go out, or null if it has not failed. */
+export function failureOf(entry: Written): string | null {
+  if (entry.unsent?.refusal) return t('chat.message.notSent', { reason: entry.unsent.refusal.message });
+  if (entry.type === 'note' || entry.data.status !== 'failed') return null;
+  return entry.data.error || t('chat.status.failed');
+}
+
+export async function retrySending(entry: Written): Promise<void> {
+  if (entry.unsent) return outbox.retry(entry.unsent.client_id).catch(toast.failure);
+  if (entry.type === 'note') return;
+  const { id, meta } = entry.data;
+  const arrived = hasReached(entry.data, 'delivered');
+  const confirmed = arrived || meta.failure === 'uncertain';
+  const question = {
+    title: t('chat.menu.againTitle'),
+    message: t(arrived ? 'chat.menu.againArrived' : 'chat.menu.againUncertain'),
+    confirmLabel: t('chat.menu.again'),
+  };
+  if (confirmed && !(await confirm(question))) return;
+  await call(api.retryMessage, { params: { id }, body: { confirmed } }).catch(toast.failure);
+}
+
+/** A cancelled message stays in the thread. One that only this device has would be lost, so that asks first. */
+export async function cancelSending({ unsent, data }: Written): Promise<void> {
+  if (!unsent) {
+    await call(api.cancelMessage, { params: { id: data.id } }).catch(toast.failure);
+    return;
+  }
+  const sure = await confirm({
+    title: t('chat.menu.discardTitle'),
+    message: t('chat.menu.discardMessage'),
+    confirmLabel: t('chat.menu.discard'),
+    destructive: true,
+  });
+  if (sure && !outbox.discard(unsent.client_id)) toast.info(t('chat.menu.onItsWay'));
+}

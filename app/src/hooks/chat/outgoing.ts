@@ -1,0 +1,44 @@
+// Turns what is in the composer into outbox entries, or says why it cannot go.
+import {
+  type ChannelKind,
+  exceededTextLimit,
+  LIMITS,
+  type MediaKind,
+  scheduleProblem,
+} from '@team-inbox/contract';
+import { t } from '../../locales';
+import type { Attachment, Draft, MessageInput } from '../../stores/slices/outbox';
+import { formatNumber } from '../../utils/format';
+
+export interface StagedFile {
+  kind: MediaKind;
+  file: Attachment;
+}
+
+export interface Part {
+  input: MessageInput;
+  file?: Attachment;
+}
+
+/** Text rides on the first file where the channel shows it as a caption, and otherwise follows the files. */
+export function partsOf(channel: ChannelKind, text: string, staged: readonly StagedFile[]): Part[] {
+  const body = text.trim();
+  const parts: Part[] = staged.map(({ kind, file }) => ({ input: { kind }, file }));
+  const [first] = parts;
+  const takesCaption = channel === 'whatsapp' && first?.input.kind !== 'audio';
+  if (first && takesCaption && !exceededTextLimit(channel, body, true)) first.input.body = body;
+  else if (body) parts.push({ input: { kind: 'text', body } });
+  return parts;
+}
+
+export function lengthProblem(channel: ChannelKind, { text, note }: Draft): string | undefined {
+  const body = text.trim();
+  const noteLimit = { max: LIMITS.noteChars, unit: 'characters' } as const;
+  const limit = note ? body.length > noteLimit.max && noteLimit : exceededTextLimit(channel, body, false);
+  return limit ? t(`chat.composer.tooLong_${limit.unit}`, { max: formatNumber(limit.max) }) : undefined;
+}
+
+export function timeProblem(sendAt: Date | null): string | undefined {
+  const problem = sendAt && scheduleProblem(sendAt.getTime(), Date.now());
+  return problem ? t(`chat.schedule.${problem}`) : undefined;
+}

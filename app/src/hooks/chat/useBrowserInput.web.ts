@@ -1,0 +1,59 @@
+// The composer's field in a browser: it grows, takes pasted files, and on a desktop sends on Enter.
+import type { MediaKind } from '@team-inbox/contract';
+import { useEffect, useEffectEvent, useLayoutEffect } from 'react';
+import type { StagedFile } from './outgoing';
+import type { ComposerState } from './useComposer';
+import type { Suggestions } from './useSuggestions';
+
+const isDesktop = (): boolean => !matchMedia('(pointer: coarse)').matches;
+const PLAYABLE: MediaKind[] = ['image', 'video', 'audio'];
+/** Safari reports the Enter that ends an input method's composing under this code. */
+const COMPOSING_KEY = 229;
+
+function asStaged(file: File): StagedFile {
+  const kind = PLAYABLE.find((one) => file.type.startsWith(one)) ?? 'document';
+  return {
+    kind,
+    file: { uri: URL.createObjectURL(file), name: file.name, mime_type: file.type, size: file.size },
+  };
+}
+
+export function useBrowserInput(composer: ComposerState, suggestions: Suggestions): void {
+  const input = composer.input as { current: unknown } as { current: HTMLTextAreaElement | null };
+  const { text } = composer.draft;
+
+  useLayoutEffect(() => {
+    const field = input.current;
+    if (!field) return;
+    field.style.height = '';
+    if (text) field.style.height = `${field.scrollHeight}px`;
+  }, [input, text]);
+
+  const onKeyDown = useEffectEvent((event: KeyboardEvent) => {
+    if (event.isComposing || event.keyCode === COMPOSING_KEY || event.shiftKey) return;
+    if (suggestions.handleKey(event.key)) event.preventDefault();
+    else if (event.key === 'Enter' && isDesktop()) {
+      event.preventDefault();
+      void composer.send();
+    }
+  });
+
+  const onFiles = useEffectEvent((event: ClipboardEvent | DragEvent) => {
+    const data = 'clipboardData' in event ? event.clipboardData : event.dataTransfer;
+    // Office programs put a picture of the copied text beside it.
+    if (!data?.files.length || data.types.includes('text/rtf') || composer.mode !== 'reply') return;
+    event.preventDefault();
+    void composer.staged.add([...data.files].map(asStaged));
+  });
+
+  useEffect(() => {
+    const field = input.current;
+    const listening = new AbortController();
+    field?.addEventListener('keydown', (event) => onKeyDown(event), listening);
+    field?.addEventListener('paste', (event) => onFiles(event), listening);
+    field?.addEventListener('drop', (event) => onFiles(event), listening);
+    if (isDesktop()) field?.focus({ preventScroll: true });
+    field?.setSelectionRange(field.value.length, field.value.length);
+    return () => listening.abort();
+  }, [input]);
+}

@@ -1,0 +1,68 @@
+// The files waiting in the composer. Each is fitted and checked before it is let in.
+import {
+  type ChannelKind,
+  canonicalMediaType,
+  type MediaKind,
+  maxMediaBytes,
+  mediaProblem,
+} from '@team-inbox/contract';
+import { useState } from 'react';
+import { formatBytes } from '../../components/thread/wording';
+import { CHANNEL_KINDS } from '../../components/ui';
+import { t } from '../../locales';
+import { fitPhoto } from '../../services/photos';
+import { toast } from '../../services/toast';
+import type { Attachment } from '../../stores/slices/outbox';
+import type { StagedFile } from './outgoing';
+
+const MAX_FILES = 10;
+
+export interface StagedFiles {
+  files: readonly StagedFile[];
+  preparing: boolean;
+  add(picked: readonly StagedFile[]): Promise<void>;
+  set(files: readonly StagedFile[]): void;
+}
+
+function isAcceptable(channel: ChannelKind, kind: MediaKind, file: Attachment): boolean {
+  const problem = mediaProblem(channel, { kind, ...file });
+  const { name } = file;
+  if (problem === 'empty') toast.error(t('chat.attach.empty', { name }));
+  if (problem === 'too_large') {
+    const sizes = { size: formatBytes(file.size), limit: formatBytes(maxMediaBytes(channel, kind)) };
+    toast.error(t('chat.attach.too_large', { name }), { detail: t('chat.attach.too_largeDetail', sizes) });
+  }
+  if (problem === 'wrong_type') {
+    const types = t(`chat.attach.types.${channel === 'instagram' && kind === 'document' ? 'pdf' : kind}`);
+    toast.error(t('chat.attach.wrong_type', { name, channel: CHANNEL_KINDS[channel].label }), {
+      detail: t('chat.attach.wrong_typeDetail', { types }),
+    });
+  }
+  return problem === null;
+}
+
+async function prepare(channel: ChannelKind, { kind, file: picked }: StagedFile): Promise<StagedFile[]> {
+  const file = kind === 'image' ? await fitPhoto(picked, channel).catch(() => null) : picked;
+  if (!file) toast.error(t('chat.attach.unreadable', { name: picked.name }));
+  if (!file || !isAcceptable(channel, kind, file)) return [];
+  return [{ kind, file: { ...file, mime_type: canonicalMediaType(file.mime_type) } }];
+}
+
+export function useStagedFiles(channel: ChannelKind): StagedFiles {
+  const [files, set] = useState<readonly StagedFile[]>([]);
+  const [underWay, setUnderWay] = useState(0);
+
+  async function add(picked: readonly StagedFile[]): Promise<void> {
+    const room = MAX_FILES - files.length;
+    if (picked.length > room) toast.error(t('chat.attach.tooMany', { count: MAX_FILES }));
+    setUnderWay((count) => count + 1);
+    // One at a time: a decoded photo takes a lot of memory.
+    for (const one of picked.slice(0, room)) {
+      const ready = await prepare(channel, one);
+      set((held) => [...held.filter(({ file }) => file.uri !== one.file.uri), ...ready]);
+    }
+    setUnderWay((count) => count - 1);
+  }
+
+  return { files, preparing: underWay > 0, add, set };
+}
