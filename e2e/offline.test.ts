@@ -15,7 +15,7 @@ const MARIA = { name: 'María González', phone: '+34600111222' };
 /** The cache is saved once a second, and shows no sign of it. */
 const CACHE_SAVED_MS = 2500;
 
-const banner = (page) => page.getByTestId('offline-banner').last();
+const banner = (page) => page.getByTestId('offline-banner').filter({ visible: true });
 const clocks = (page) => page.getByRole('img', { name: 'Queued', exact: true }).count();
 
 async function openChat(page) {

@@ -121,8 +121,20 @@ export function createAccount(context: Context, session: Session): Account {
     await session.open(await fetchProfile());
   }
 
+  async function switchWorkspace(workspace_id: string): Promise<void> {
+    await session.flush();
+    exchanging = true;
+    try {
+      const { token } = await call(api.switchWorkspace, { body: { workspace_id } });
+      await changeTo(token);
+    } finally {
+      exchanging = false;
+    }
+  }
+
   return {
     refresh,
+    switchWorkspace,
 
     async restore() {
       try {
@@ -154,19 +166,9 @@ export function createAccount(context: Context, session: Session): Account {
 
     async createWorkspace(body) {
       const workspace = await call(api.createWorkspace, { body });
-      await refresh();
+      // A token binds once, so someone who already has a workspace gets another token for this one.
+      await (store.getState().me ? switchWorkspace(workspace.id) : refresh());
       return workspace;
-    },
-
-    async switchWorkspace(workspace_id) {
-      await session.flush();
-      exchanging = true;
-      try {
-        const { token } = await call(api.switchWorkspace, { body: { workspace_id } });
-        await changeTo(token);
-      } finally {
-        exchanging = false;
-      }
     },
 
     async signOut() {

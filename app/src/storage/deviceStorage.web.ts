@@ -4,20 +4,34 @@ import { sqliteRows } from './sqliteRows';
 import type { DeviceStorage, FileStore, RowStore, SecretStore } from './types';
 
 /** Long enough for a page that is being reloaded to let go. */
-const LOCK_WAIT_MS = 300;
+const LOCK_TRIES = 4;
+const LOCK_RETRY_MS = 100;
 
 const noCache: RowStore = { read: async () => new Map(), write: async () => {}, wipe: async () => {} };
 
-const tabCache = new Promise<RowStore>((resolve) => {
+/** Keeps the lock for the life of the page. No timeout is used: on a slow launch it would beat the grant. */
+function takeLock(): Promise<boolean> {
+  return new Promise((resolve) => {
+    navigator.locks
+      .request('team-inbox-cache', { ifAvailable: true }, (lock) => {
+        resolve(lock !== null);
+        return lock && new Promise(() => {});
+      })
+      .catch(() => resolve(false));
+  });
+}
+
+async function openTabCache(): Promise<RowStore> {
   // Locks, like SQLite's file system, exist only on https and localhost.
-  if (!navigator.locks) return resolve(noCache);
-  navigator.locks
-    .request('team-inbox-cache', { signal: AbortSignal.timeout(LOCK_WAIT_MS) }, () => {
-      resolve(sqliteRows('cache.db'));
-      return new Promise(() => {});
-    })
-    .catch(() => resolve(noCache));
-});
+  if (!navigator.locks) return noCache;
+  for (let tries = 1; !(await takeLock()); tries++) {
+    if (tries === LOCK_TRIES) return noCache;
+    await new Promise((resolve) => setTimeout(resolve, LOCK_RETRY_MS));
+  }
+  return sqliteRows('cache.db');
+}
+
+const tabCache = openTabCache();
 
 const cache: RowStore = {
   read: async (scope) => (await tabCache).read(scope),
