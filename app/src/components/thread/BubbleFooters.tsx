@@ -16,6 +16,7 @@ export function Reactions({ reactions }: { reactions: Record<string, string> }):
       accessible
       role="img"
       aria-label={t('chat.message.reactions', { emoji })}
+      position="relative"
       marginTop={-6}
       marginHorizontal={12}
       paddingHorizontal={6}

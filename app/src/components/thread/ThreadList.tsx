@@ -7,7 +7,7 @@ import { useFollowEnd } from '../../hooks/chat/useFollowEnd';
 import type { ThreadState } from '../../hooks/data/useThread';
 import { t } from '../../locales';
 import { FLOATING_SHADOW, RADIUS, TARGET } from '../../theme';
-import { IconButton, Spinner, Text, YStack } from '../ui';
+import { IconButton, Spinner, YStack } from '../ui';
 import type { Row } from './rows';
 import { ThreadRow } from './ThreadRow';
 
@@ -53,11 +53,6 @@ export function ThreadList({ rows, thread, goal, sentCount, onJumpToNewest }: Th
   const top = (
     <View style={{ height: TARGET, alignItems: 'center', justifyContent: 'center' }}>
       {thread.loadingOlder && <Spinner />}
-      {!thread.hasOlder && (
-        <Text variant="caption" color="muted">
-          {t('chat.thread.start')}
-        </Text>
-      )}
     </View>
   );
   return (

@@ -1,6 +1,6 @@
 // The composer's field in a browser: it grows, takes pasted files, and on a desktop sends on Enter.
 import type { MediaKind } from '@team-inbox/contract';
-import { useEffect, useEffectEvent, useLayoutEffect } from 'react';
+import { useEffect, useLayoutEffect, useRef } from 'react';
 import type { StagedFile } from './outgoing';
 import type { ComposerState } from './useComposer';
 import type { Suggestions } from './useSuggestions';
@@ -29,29 +29,35 @@ export function useBrowserInput(composer: ComposerState, suggestions: Suggestion
     if (text) field.style.height = `${field.scrollHeight}px`;
   }, [input, text]);
 
-  const onKeyDown = useEffectEvent((event: KeyboardEvent) => {
+  function onKeyDown(event: KeyboardEvent): void {
     if (event.isComposing || event.keyCode === COMPOSING_KEY || event.shiftKey) return;
     if (suggestions.handleKey(event.key)) event.preventDefault();
     else if (event.key === 'Enter' && isDesktop()) {
       event.preventDefault();
       void composer.send();
     }
-  });
+  }
 
-  const onFiles = useEffectEvent((event: ClipboardEvent | DragEvent) => {
+  function onFiles(event: ClipboardEvent | DragEvent): void {
     const data = 'clipboardData' in event ? event.clipboardData : event.dataTransfer;
     // Office programs put a picture of the copied text beside it.
     if (!data?.files.length || data.types.includes('text/rtf') || composer.mode !== 'reply') return;
     event.preventDefault();
     void composer.staged.add([...data.files].map(asStaged));
+  }
+
+  // React 19.2's useEffectEvent keeps its first closure inside a memoised component.
+  const handlers = useRef({ onKeyDown, onFiles });
+  useLayoutEffect(() => {
+    handlers.current = { onKeyDown, onFiles };
   });
 
   useEffect(() => {
     const field = input.current;
     const listening = new AbortController();
-    field?.addEventListener('keydown', (event) => onKeyDown(event), listening);
-    field?.addEventListener('paste', (event) => onFiles(event), listening);
-    field?.addEventListener('drop', (event) => onFiles(event), listening);
+    field?.addEventListener('keydown', (event) => handlers.current.onKeyDown(event), listening);
+    field?.addEventListener('paste', (event) => handlers.current.onFiles(event), listening);
+    field?.addEventListener('drop', (event) => handlers.current.onFiles(event), listening);
     if (isDesktop()) field?.focus({ preventScroll: true });
     field?.setSelectionRange(field.value.length, field.value.length);
     return () => listening.abort();

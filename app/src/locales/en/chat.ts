@@ -7,7 +7,7 @@ export const chat = {
   header: {
     profile: 'Contact profile',
     assign: 'Assign',
-    assignedTo: 'Assign, now with {{name}}',
+    assignHint: 'Choose who has this chat',
     take: 'Take',
     tags: 'Tags',
     tagsHint: 'Tags belong to the contact, so all their chats show them.',
@@ -28,7 +28,6 @@ export const chat = {
   },
   thread: {
     label: 'Messages',
-    start: 'Start of the chat',
     empty: 'No messages yet',
     emptyMessage: 'What you and {{name}} write appears here.',
     unread_one: '{{count}} unread message',

@@ -63,12 +63,12 @@ function AssigneeButton({
 }): ReactNode {
   const assignee = useMember(assigneeId);
   const isMine = useMyId() === assigneeId;
-  const name = isMine ? t('chat.you') : assignee?.display_name;
+  const name = isMine ? t('inbox.row.assignedToYou') : assignee?.display_name;
   return (
     <Tappable
       testID="assign-chat"
       onPress={onPress}
-      aria-label={name && t('chat.header.assignedTo', { name })}
+      accessibilityHint={t('chat.header.assignHint')}
       style={styles.control}
     >
       {assignee ? (

@@ -1,0 +1,207 @@
+// Writing in a chat, in the browser: notes, ticks, the window, scheduling, incognito and colleagues.
+import { api, HOUR, MINUTE } from '@team-inbox/contract';
+import { afterAll, afterEach, beforeAll, expect, test } from 'vitest';
+import { accessibilityFaults, screenshot } from './support/browser';
+import { bubble, reply, teamWithChat, ticks } from './support/chatting';
+import { fill, press } from './support/controls';
+import { startSystem } from './support/system';
+
+let system;
+let meta;
+beforeAll(async () => {
+  system = await startSystem({ standins: { autoStatuses: false } });
+  meta = system.standins.meta;
+});
+afterEach(() => system.closePages());
+afterAll(() => system.close());
+
+test('acceptance check 4: internal note', async () => {
+  const { agent, admin, path, received } = await teamWithChat(system);
+  const sends = meta.callsOf('send').length;
+  const { page } = await system.open(agent, { path });
+  await page.getByRole('switch', { name: 'Internal note' }).click();
+  await fill(page, 'Note', 'Refund agreed @ada');
+  await page.getByRole('menuitem', { name: 'Adam Adler' }).waitFor();
+  await screenshot(page, 'chat-mention');
+  await page.keyboard.press('Enter');
+  await press(page, 'Add note');
+
+  const note = page.getByTestId('note').filter({ hasText: 'Refund agreed @Adam Adler' });
+  await note.getByText('Internal', { exact: true }).waitFor();
+  const alerts = async () => (await admin.call(api.listNotifications, { query: {} })).items;
+  await expect.poll(async () => (await alerts()).map(({ kind }) => kind)).toContain('mention');
+  expect(await accessibilityFaults(page)).toEqual([]);
+
+  // Sends leave in order, so once this reply is out, a leaked note would have been too.
+  await page.getByRole('switch', { name: 'Internal note' }).click();
+  await reply(page, 'On its way');
+  await expect.poll(() => received().map(({ body }) => body)).toEqual(['On its way']);
+  expect(meta.callsOf('send')).toHaveLength(sends + 1);
+});
+
+test('acceptance check 5: delivery ticks', async () => {
+  const { agent, path, params, received } = await teamWithChat(system);
+  const { page } = await system.open(agent, { path });
+  await reply(page, 'It arrives today');
+  await expect.poll(() => received().length).toBe(1);
+  const [{ id }] = received();
+  for (const name of ['Sent', 'Delivered', 'Read']) {
+    await meta.sendStatus(id, name.toLowerCase());
+    await ticks(page, 'It arrives today', name).waitFor();
+  }
+  await meta.sendStatus(id, 'delivered');
+  await agent.call(api.addNote, { params, body: { body: 'After the late status' } });
+  await page.getByText('After the late status').waitFor();
+  expect(await ticks(page, 'It arrives today', 'Read').count()).toBe(1);
+});
+
+test('acceptance check 6: closed window', async () => {
+  const { agent, owner, path, received } = await teamWithChat(system, { ago: 25 * HOUR });
+  await owner.call(api.createTemplate, {
+    body: { name: 'order_update', body: 'Hello {{1}}, order {{2}} has left.' },
+  });
+  await expect
+    .poll(async () => (await owner.call(api.listTemplates, { query: {} })).items[0].approval)
+    .toBe('approved');
+  const { page } = await system.open(agent, { path });
+  await page.getByText('The 24-hour window has closed').waitFor();
+  expect(await page.getByLabel('Message', { exact: true }).isDisabled()).toBe(true);
+  await screenshot(page, 'chat-closed');
+
+  await press(page, 'Choose a template');
+  await page.getByRole('radio', { name: /order_update/ }).click();
+  await fill(page, 'Variable 1', 'Maya');
+  await page.getByRole('dialog').getByRole('button', { name: 'Send' }).click();
+  await page.getByText('Fill in every variable').waitFor();
+  await fill(page, 'Variable 2', '1042');
+  await page.getByTestId('template-preview').getByText('Hello Maya, order 1042 has left.').waitFor();
+  await screenshot(page, 'chat-template');
+  await page.getByRole('dialog').getByRole('button', { name: 'Send' }).click();
+  await ticks(page, 'Hello Maya, order 1042 has left.', 'Sent').waitFor();
+  expect(received().map(({ body }) => body)).toEqual(['Hello Maya, order 1042 has left.']);
+});
+
+test('acceptance check 9: incognito', async () => {
+  const { agent, admin, params } = await teamWithChat(system);
+  const marks = meta.callsOf('read').length;
+  const colleague = await system.open(admin);
+  const { page } = await system.open(agent);
+  const unreadRow = (on) => on.getByRole('button', { name: /Maya Lind.*1 unread/ });
+  await unreadRow(page).waitFor();
+  await page.getByRole('switch', { name: 'Incognito' }).click();
+  await unreadRow(page).click();
+  await bubble(page, 'Where is my parcel?').waitFor();
+  await press(page, 'Back');
+  await unreadRow(page).waitFor({ state: 'detached' });
+
+  await colleague.page.reload();
+  await unreadRow(colleague.page).waitFor();
+  expect((await admin.call(api.getConversation, { params })).unread_count).toBe(1);
+  expect(meta.callsOf('read')).toHaveLength(marks);
+
+  await page.getByTestId('chat-row').click();
+  await page.getByRole('switch', { name: 'Incognito' }).last().click();
+  await expect.poll(() => meta.callsOf('read').length).toBe(marks + 1);
+  await unreadRow(colleague.page).waitFor({ state: 'detached' });
+});
+
+test("in a colleague's chat, each sees the other and a reply asks first", async () => {
+  const { agent, admin, path, params, received } = await teamWithChat(system);
+  await admin.call(api.assign, { params, body: { member_id: admin.id, note: 'I know this order' } });
+  const holder = await system.open(admin, { path });
+  const { page } = await system.open(agent, { path });
+  await page.getByTestId('assignment-line').getByText('I know this order').waitFor();
+  await holder.page.getByText('Bea Brandt is viewing this chat').waitFor();
+  await fill(page, 'Message', 'Let me check');
+  await holder.page.getByText('Bea Brandt is typing…').waitFor();
+  await screenshot(page, 'chat-colleague');
+
+  await press(page, 'Send');
+  await page.getByRole('dialog').getByRole('button', { name: 'Reply anyway' }).click();
+  await expect.poll(() => received().map(({ body }) => body)).toEqual(['Let me check']);
+  expect((await admin.call(api.getConversation, { params })).assignee_id).toBe(admin.id);
+
+  await page.reload();
+  await press(page, 'Take over');
+  await page.getByRole('dialog').getByRole('button', { name: 'Take over' }).click();
+  await holder.page.getByText('Bea Brandt has this chat').waitFor();
+});
+
+test('on a desktop: quick replies, Enter, quoting, a kept draft, tags and a failure retried', async () => {
+  const { agent, owner, path, params, received } = await teamWithChat(system);
+  await owner.call(api.createQuickReply, { body: { shortcut: 'hours', body: 'We are open 9 to 5.' } });
+  const { page, crashes } = await system.open(agent, { path, size: 'desktop' });
+  const field = page.getByLabel('Message', { exact: true });
+  await bubble(page, 'Where is my parcel?').click({ button: 'right' });
+  await press(page, 'Reply');
+  await field.pressSequentially('/ho');
+  await page.getByRole('menuitem', { name: /hours/ }).waitFor();
+  await screenshot(page, 'chat-desktop-slash');
+  await field.press('Enter');
+  await field.press('Shift+Enter');
+  await field.pressSequentially('Come by!');
+  meta.failNext({ code: 131026 });
+  await field.press('Enter');
+  await ticks(page, 'Come by!', 'Failed').waitFor();
+  await screenshot(page, 'chat-desktop-failed');
+  await press(page, 'Retry');
+  await ticks(page, 'Come by!', 'Sent').waitFor();
+  expect(received()).toMatchObject([{ body: 'We are open 9 to 5.\nCome by!', quotedId: expect.any(String) }]);
+
+  await page.getByRole('switch', { name: 'Internal note' }).click();
+  await fill(page, 'Note', 'Half a thought');
+  await press(page, 'Tags');
+  await page.getByRole('textbox', { name: 'Tags' }).fill('VIP,');
+  await expect
+    .poll(async () => (await agent.call(api.getConversation, { params })).contact.tags)
+    .toEqual(['vip']);
+  await press(page, 'Done');
+  await press(page, 'Close chat');
+  await page.getByTestId('chat-row').click();
+  expect(await page.getByLabel('Note', { exact: true }).inputValue()).toBe('Half a thought');
+  expect(crashes).toEqual([]);
+});
+
+test('a chat whose contact is deleted says so, also after a reload', async () => {
+  const { agent, owner, chat, path } = await teamWithChat(system);
+  const { page } = await system.open(agent, { path });
+  await bubble(page, 'Where is my parcel?').waitFor();
+  await owner.call(api.deleteContact, { params: { id: chat.contact_id } });
+  await page.getByText('This chat was deleted').waitFor();
+  await page.reload();
+  await page.getByText('This chat was deleted').waitFor();
+});
+
+// Last, because it leaves the server's clock ahead of the browser's.
+test('acceptance check 7: scheduled message', async () => {
+  const { agent, path, received } = await teamWithChat(system);
+  const { page } = await system.open(agent, { path });
+  async function chooseTime(at) {
+    await press(page, 'Send later');
+    await fill(page, 'Date and time', new Date(at).toISOString().slice(0, 16));
+    await press(page, 'Set time');
+  }
+  await chooseTime(Date.now());
+  await page.getByText('Choose a time at least 1 minute from now.').waitFor();
+  await page.keyboard.press('Escape');
+  await chooseTime(Date.now() + 30 * HOUR);
+  await page.getByRole('button', { name: 'Use a template' }).waitFor();
+
+  const sendAt = Math.ceil(Date.now() / MINUTE + 2) * MINUTE;
+  for (const text of ['Never mind', 'Your parcel is here']) {
+    await chooseTime(sendAt);
+    await fill(page, 'Message', text);
+    await press(page, 'Schedule');
+    await ticks(page, text, 'Scheduled').waitFor();
+  }
+  await bubble(page, 'Never mind').getByRole('button', { name: 'Cancel sending' }).click();
+  await ticks(page, 'Never mind', 'Cancelled').waitFor();
+  await screenshot(page, 'chat-scheduled');
+
+  system.advanceClock(sendAt - system.clock.now() - 10_000);
+  await system.server().context.jobs.idle();
+  expect(received()).toEqual([]);
+  system.advanceClock(10_000);
+  await ticks(page, 'Your parcel is here', 'Sent').waitFor();
+  expect(received().map(({ body }) => body)).toEqual(['Your parcel is here']);
+});
