@@ -69,7 +69,7 @@ export const accountCalls = {
     method: 'POST',
     path: '/workspaces',
     access: 'user',
-    summary: 'Create a workspace, in which this token then acts',
+    summary: 'Create a workspace. A newcomer’s token then acts in it; anyone else switches to it',
     body: z.object({ name: nameField, display_name: nameField.optional() }),
     response: Workspace,
   },

@@ -10,6 +10,7 @@ import Fastify, {
   type FastifyInstance,
   type FastifyReply,
   type FastifyRequest,
+  LogController,
 } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import type { Config } from '../config';
@@ -43,7 +44,7 @@ export function createHttp(config: Config): FastifyInstance {
   const http = Fastify({
     logger: { level: config.logLevel, serializers: { err: describeError } },
     // Addresses hold search words and signed links.
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     trustProxy: config.trustProxy,
     bodyLimit: LIMITS.requestBytes,
     frameworkErrors: answerError,

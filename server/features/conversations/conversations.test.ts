@@ -1,0 +1,95 @@
+import { api } from '@team-inbox/contract';
+import { afterAll, describe, expect, test } from 'vitest';
+import { startSystem } from '../../../e2e/support/system';
+import { allPages, customer, openShop, times } from '../../testing/shop';
+
+const system = await startSystem({ standins: { autoStatuses: false } });
+afterAll(() => system.close());
+
+describe('search', async () => {
+  const shop = await openShop(system);
+  const chats = {
+    zoe: await shop.write({ name: 'Zoë Großmann', phone: '+447700900123' }, 'Is the CAFÉ open? 🎂'),
+    wei: await shop.write({ name: '王小明', phone: '+8613800138000' }, '我的订单还没到'),
+    amal: await shop.write({ name: 'أمل', phone: '+971501234567' }, 'مَرْحَبًا أين طلبي'),
+    ivan: await shop.write({ name: 'Иван', phone: '+79161112233' }, "Где мой ЗАКАЗ? O'Brien & co: 100%"),
+    somchai: await shop.write({ name: 'Somchai', phone: '+66812229999' }, 'สวัสดีครับ'),
+  };
+  await shop.write(chats.zoe.contact, 'A later message');
+  await shop.do(shop.admin, api.archive, chats.ivan);
+
+  test.each([
+    ['zoe', 'zoe'],
+    ['gross zo', 'zoe'],
+    ['07700 900123', 'zoe'],
+    ['+44 (0)7700-900-123', 'zoe'],
+    ['900123', 'zoe'],
+    ['cafe op', 'zoe'],
+    ['🎂', 'zoe'],
+    ['小明', 'wei'],
+    ['订单', 'wei'],
+    ['到', 'wei'],
+    ['مرحبا', 'amal'],
+    ['заказ', 'ivan'],
+    ["o'brien & co:", 'ivan'],
+    ['ครับ', 'somchai'],
+  ])('"%s" finds %s', async (q, who) => {
+    expect((await shop.chats({ q })).map(({ id }) => id)).toEqual([chats[who].id]);
+  });
+
+  test.each(['cafe later', '%', "' | !(", '单订'])('"%s" finds nothing', async (q) => {
+    expect(await shop.chats({ q })).toEqual([]);
+  });
+
+  test('a hit names its message, at which the thread can open', async () => {
+    const [{ match }] = await shop.chats({ q: 'café' });
+    const { items } = await shop.admin.call(api.getThread, {
+      params: { id: chats.zoe.id },
+      query: { from: match.position },
+    });
+    expect(items.map(({ data }) => data.body)).toEqual(['Is the CAFÉ open? 🎂', 'A later message']);
+  });
+});
+
+test('pages of the inbox, a search and a thread hold each row once, in order', async () => {
+  const shop = await openShop(system);
+  await shop.writeMany(times(25, customer));
+  const whole = await shop.chats();
+  await shop.do(shop.admin, api.archive, whole[3]);
+  const ids = (rows) => rows.map(({ id }) => id);
+  expect(ids(await shop.chats({ status: 'any', limit: 4 }))).toEqual(ids(whole));
+  expect(ids(await shop.chats({ q: 'hello', limit: 4 })).sort()).toEqual(ids(whole).sort());
+
+  const [chat] = whole;
+  await shop.assign(shop.admin, chat, shop.agent);
+  await shop.do(shop.agent, api.addNote, chat, { body: 'A note' });
+  await shop.reply(shop.agent, chat);
+  await shop.write(chat.contact, 'Thanks');
+  const thread = await allPages(shop.admin, api.getThread, { params: { id: chat.id }, query: { limit: 2 } });
+  expect(thread.map(({ type, data }) => data.body ?? type)).toEqual([
+    'Thanks',
+    'On it',
+    'A note',
+    'assignment',
+    'Hello',
+  ]);
+});
+
+test('archiving ends the wait and undoing it gives the place back; "No reply needed" ends it for good', async () => {
+  const shop = await openShop(system);
+  const chat = await shop.write(customer(1));
+  expect(await shop.do(shop.agent, api.archive, chat)).toMatchObject({
+    status: 'archived',
+    waiting_since: null,
+  });
+  expect(await shop.do(shop.agent, api.unarchive, chat)).toMatchObject({
+    status: 'open',
+    waiting_since: chat.waiting_since,
+  });
+  await shop.do(shop.agent, api.noReplyNeeded, chat);
+  await shop.do(shop.agent, api.archive, chat);
+  expect(await shop.do(shop.agent, api.unarchive, chat)).toMatchObject({
+    waiting_since: null,
+    unread_count: 1,
+  });
+});

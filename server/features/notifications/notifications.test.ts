@@ -1,0 +1,130 @@
+import { api, MINUTE } from '@team-inbox/contract';
+import { afterAll, expect, test } from 'vitest';
+import { startSystem } from '../../../e2e/support/system';
+import { connect, customer, openShop } from '../../testing/shop';
+
+const system = await startSystem({ config: { logLevel: 'silent' } });
+afterAll(() => system.close());
+const { push, mailbox, meta } = system.standins;
+
+const addPhone = (person, push_token) =>
+  person.call(api.registerDevice, { body: { push_token, platform: 'ios' } });
+const pushesTo = (token) => push.pushes.filter(({ tokens }) => tokens.includes(token));
+const kinds = async (shop, person) => (await shop.alerts(person)).map(({ kind }) => kind);
+
+test('an unassigned chat has one alert for the available pool, or for the admins if there is none', async () => {
+  const shop = await openShop(system, { agents: 3 });
+  const [bea, cy, resting] = shop.agents;
+  await shop.set(resting, 'break');
+  await shop.write(customer(1), 'One');
+  const chat = await shop.write(customer(1), 'Two');
+  expect(await shop.alerts(bea)).toMatchObject([{ kind: 'message', count: 2, body: 'Two' }]);
+  expect(await shop.alerts(cy)).toEqual(await shop.alerts(bea));
+  expect([await kinds(shop, resting), await kinds(shop, shop.admin)]).toEqual([[], []]);
+
+  await shop.do(bea, api.markRead, chat);
+  expect([await kinds(shop, bea), await kinds(shop, cy)]).toEqual([[], ['message']]);
+  await shop.reply(bea, chat);
+  expect(await kinds(shop, cy)).toEqual([]);
+
+  for (const agent of [bea, cy]) await shop.set(agent, 'off');
+  await shop.write(customer(2));
+  expect(await kinds(shop, shop.admin)).toEqual(['message']);
+});
+
+test('a move tells the new and the previous assignee, unless they did it, and only their sockets hear', async () => {
+  const shop = await openShop(system, { agents: 2 });
+  const [bea, cy] = shop.agents;
+  const chat = await shop.assign(bea, await shop.write(customer(1)), bea);
+  expect(await kinds(shop, bea)).toEqual([]);
+  const [admins, cys] = [await connect(system, shop.admin.token), await connect(system, cy.token)];
+  await shop.assign(shop.admin, chat, cy);
+  expect([await kinds(shop, bea), await kinds(shop, cy)]).toEqual([['moved_away'], ['assignment']]);
+  const types = ({ events }) => events().map(({ type }) => type);
+  await expect
+    .poll(() => types(cys))
+    .toEqual(['conversation.updated', 'assignment.created', 'notification.updated']);
+  await expect.poll(() => types(admins)).toEqual(['conversation.updated', 'assignment.created']);
+});
+
+test('pushes go to every device, follow preferences, and stop for someone off or signed out', async () => {
+  const shop = await openShop(system);
+  const { agent } = shop;
+  const tablet = await system.signIn(agent.email);
+  await addPhone(agent, 'phone');
+  await addPhone(tablet, 'tablet');
+  expect((await agent.call(api.me)).member.push_token).toBe('tablet');
+  const afterWriting = async (text) => {
+    await shop.write(customer(1), text);
+    await shop.settle();
+    return ['phone', 'tablet'].map((token) => pushesTo(token).length);
+  };
+
+  expect(await afterWriting('Private matter')).toEqual([1, 1]);
+  await tablet.call(api.signOut);
+  await agent.call(api.updatePreferences, { body: { show_previews: false } });
+  expect(await afterWriting('More private')).toEqual([2, 1]);
+  expect(JSON.stringify(pushesTo('phone'))).not.toContain('More private');
+  await agent.call(api.updatePreferences, { body: { muted_kinds: ['message'] } });
+  expect(await afterWriting('Muted')).toEqual([2, 1]);
+
+  await agent.call(api.signOut);
+  expect((await shop.admin.call(api.listMembers)).items.find(({ id }) => id === agent.id).availability).toBe(
+    'off',
+  );
+});
+
+test('there is no push for the chat on screen, and a mention tells the person named', async () => {
+  const shop = await openShop(system);
+  const chat = await shop.write(customer(1));
+  await shop.settle();
+  await addPhone(shop.agent, 'watching');
+  const { socket, frames } = await connect(system, shop.agent.token);
+  socket.send(JSON.stringify({ type: 'presence', conversation_id: chat.id }));
+  await expect.poll(() => frames.some((frame) => frame.presence)).toBe(true);
+  await shop.write(customer(1));
+  await shop.do(shop.agent, api.addNote, chat, { body: '@Adam look', mention_ids: [shop.admin.id] });
+  await shop.settle();
+  expect(pushesTo('watching')).toEqual([]);
+  expect(await shop.alerts(shop.admin)).toMatchObject([{ kind: 'mention', body: '@Adam look' }]);
+});
+
+test('someone whom nothing can reach gets one mail, and Workload marks them until they look', async () => {
+  const shop = await openShop(system, { agents: 2 });
+  const [unreachable, reachable] = shop.agents;
+  await addPhone(reachable, 'reachable');
+  const chats = [];
+  for (const [index, agent] of [unreachable, unreachable, reachable].entries()) {
+    chats.push(await shop.assign(shop.admin, await shop.write(customer(index)), agent));
+  }
+  const subjects = ({ email }) =>
+    mailbox.mails
+      .filter((mail) => mail.to.includes(email) && /assigned/.test(mail.subject))
+      .map((mail) => mail.subject);
+  const marked = async () =>
+    (await shop.admin.call(api.getWorkload)).members
+      .filter((row) => row.unreachable)
+      .map((row) => row.member_id);
+  await shop.settle(MINUTE);
+  expect(subjects(unreachable)).toEqual([]);
+  await shop.settle(2 * MINUTE);
+  await shop.settle(5 * MINUTE);
+  expect([subjects(unreachable), subjects(reachable)]).toEqual([
+    ['2 chats assigned to you in Team Inbox'],
+    [],
+  ]);
+  expect(await marked()).toEqual([unreachable.id]);
+  for (const chat of chats) await shop.do(unreachable, api.markRead, chat);
+  expect(await marked()).toEqual([]);
+});
+
+test('a dead gateway holds up no reply', async () => {
+  const shop = await openShop(system);
+  await addPhone(shop.agent, 'never-answered');
+  push.mode = 'dead';
+  for (let index = 0; index < 8; index++) await shop.write(customer(index));
+  await shop.reply(shop.agent, await shop.write(customer(1)));
+  await expect.poll(() => meta.received(shop.number, customer(1)).length).toBe(1);
+  expect(pushesTo('never-answered')).toEqual([]);
+  push.mode = 'working';
+});
