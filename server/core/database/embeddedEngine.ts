@@ -12,6 +12,7 @@ const SETTINGS = {
   wal_sync_method: 'fsync',
   timezone: 'UTC',
   jit: 'off',
+  random_page_cost: '1.1',
   // A smaller sample keeps ANALYZE, which stalls every request, short.
   default_statistics_target: '20',
 };

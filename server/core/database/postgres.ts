@@ -8,8 +8,13 @@ import type { Database } from './types';
 const POOL_SIZE = 16;
 const RECONNECT_MS = 500;
 
-// A frozen server process must not hold a workspace's lock for ever.
-const SESSION = '-c timezone=UTC -c datestyle=ISO -c jit=off -c idle_in_transaction_session_timeout=60s';
+const SESSION = [
+  '-c timezone=UTC -c datestyle=ISO -c jit=off',
+  // The default suits spinning disks, and has prepared statements scan a small table for a few keys.
+  '-c random_page_cost=1.1',
+  // A frozen server process must not hold a workspace's lock for ever.
+  '-c idle_in_transaction_session_timeout=60s',
+].join(' ');
 
 export async function openPostgres(url: string): Promise<Database> {
   const connection: pg.ClientConfig = {

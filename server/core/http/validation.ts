@@ -1,7 +1,7 @@
 // Checks input against the contract's schemas, and lets out only the fields that a response declares.
 import { LIMITS } from '@team-inbox/contract';
 import type { FastifyInstance } from 'fastify';
-import type { z } from 'zod';
+import { z } from 'zod';
 import { invalid, notFound, type Refusal } from '../errors';
 
 /** The database cannot store NUL or half a surrogate pair. */
@@ -46,9 +46,11 @@ export function validateWithSchemas(http: FastifyInstance): void {
     return { error: httpPart === 'params' ? notFound('record') : firstProblem(checked.error) };
   });
 
-  http.setSerializerCompiler<z.ZodType>(
-    ({ schema }) =>
-      (data) =>
-        JSON.stringify(schema.parse(data)),
-  );
+  http.setSerializerCompiler<z.ZodType>(({ schema }) => {
+    let compiled: z.ZodType | undefined;
+    return (data) => {
+      compiled ??= z.compile(schema);
+      return JSON.stringify(compiled.parse(data));
+    };
+  });
 }

@@ -11,12 +11,22 @@ import {
   Notification,
   Template,
 } from '@team-inbox/contract';
+import { z } from 'zod';
 import { foldText, searchVector } from '../searchText';
 import { defineTable } from '../writes/table';
 import { busyUntil, isQueued, phoneKey, timerFrom } from './derived';
 import type * as Rows from './rows';
 
 const SORT_NAME_CHARS = 40;
+
+/** Compiled, because every message announces several of these. */
+const PUBLIC = {
+  contact: z.compile(Contact),
+  chat: z.compile(Conversation),
+  message: z.compile(Message),
+  assignment: z.compile(Assignment),
+  notification: z.compile(Notification),
+};
 
 export const members = defineTable<Rows.MemberRow>({
   name: 'members',
@@ -46,7 +56,7 @@ export const contacts = defineTable<Rows.ContactRow>({
     sort_name: ({ name }) => [...foldText(name)].slice(0, SORT_NAME_CHARS).join(''),
     search: ({ name, handle, phone }) => searchVector(`${name} ${handle ?? ''}`, phone),
   },
-  announce: (row) => ({ type: 'contact.updated', data: Contact.parse(row) }),
+  announce: (row) => ({ type: 'contact.updated', data: PUBLIC.contact.parse(row) }),
   announceDeletion: ({ id }) => ({ type: 'contact.deleted', data: { id } }),
 });
 
@@ -77,7 +87,7 @@ export const conversations = defineTable<Rows.ChatRow>({
     'bot_state',
   ],
   derived: { queued: isQueued, busy_until: busyUntil, timer_from: timerFrom },
-  announce: (row) => ({ type: 'conversation.updated', data: Conversation.parse(row) }),
+  announce: (row) => ({ type: 'conversation.updated', data: PUBLIC.chat.parse(row) }),
 });
 
 function messageSearch({ body, meta }: Rows.MessageRow): string | null {
@@ -92,7 +102,7 @@ export const messages = defineTable<Rows.MessageRow>({
   derived: { search: messageSearch },
   announce(row, before) {
     const change = before?.status === row.status ? 'message.updated' : 'message.status';
-    return { type: before ? change : 'message.new', data: Message.parse(row) };
+    return { type: before ? change : 'message.new', data: PUBLIC.message.parse(row) };
   },
 });
 
@@ -127,7 +137,7 @@ export const notes = defineTable<Note>({
 export const assignments = defineTable<Rows.AssignmentRow>({
   name: 'assignments',
   columns: [...Assignment.keyof().options, 'workspace_id'],
-  announce: (row) => ({ type: 'assignment.created', data: Assignment.parse(row) }),
+  announce: (row) => ({ type: 'assignment.created', data: PUBLIC.assignment.parse(row) }),
 });
 
 function addressing({ member_id, audience, channel_id }: Addressing): Addressing {
@@ -137,7 +147,11 @@ function addressing({ member_id, audience, channel_id }: Addressing): Addressing
 export const notifications = defineTable<Rows.NotificationRow>({
   name: 'notifications',
   columns: [...Notification.keyof().options, 'workspace_id', 'message_id', 'follow_up'],
-  announce: (row) => ({ type: 'notification.updated', data: Notification.parse(row), to: addressing(row) }),
+  announce: (row) => ({
+    type: 'notification.updated',
+    data: PUBLIC.notification.parse(row),
+    to: addressing(row),
+  }),
   // An audience may have changed since it was told, so everyone hears that its alert is gone.
   announceDeletion: (row) => ({
     type: 'notification.deleted',

@@ -1,10 +1,9 @@
 // Inbox pages and tab counts: the SQL twin of the contract's `matchesInboxFilter`.
-import { type InboxFilter, inboxSortKey, LIMITS, type Page } from '@team-inbox/contract';
+import { type Conversation, type InboxFilter, inboxSortKey, LIMITS, type Page } from '@team-inbox/contract';
 import type { Membership } from '../../core/callers';
 import { join, type Reader, raw, type Sql, sql } from '../../core/database/reader';
 import { splitTimeCursor, toPage } from '../../core/paging';
-import type { ChatRow } from '../../core/schema/rows';
-import { readChats } from './chats';
+import { readListedChats } from './chats';
 
 export const NEWEST_FIRST = sql`order by last_message_at desc, id desc`;
 
@@ -35,18 +34,23 @@ export async function readInboxPage(
   db: Reader,
   member: Membership,
   { cursor, limit, ...filter }: InboxFilter & { cursor?: string; limit: number },
-): Promise<Page<ChatRow>> {
+): Promise<Page<Conversation>> {
   const start = cursor ? splitTimeCursor(cursor) : null;
   const older = start
     ? sql`and (last_message_at, id) < (${start.time}::timestamptz, ${start.id}::uuid)`
     : sql``;
   // The indexes lead with the status, so both statuses are two ordered reads, merged.
   const statuses = filter.status === 'any' ? (['open', 'archived'] as const) : [filter.status];
+  // A statement whose limit is a parameter is planned on every call, so the usual limit is spelled out.
+  // How best to find a tag depends on how common it is.
+  const how = limit === LIMITS.pageSize && !filter.tags?.length ? 'rows' : 'planned';
+  const count = raw(String(limit + 1));
   const pages = await Promise.all(
     statuses.map((status) =>
-      readChats(
+      readListedChats(
         db,
-        sql`${inboxCondition(member, { ...filter, status })} ${older} ${NEWEST_FIRST} limit ${limit + 1}`,
+        sql`${inboxCondition(member, { ...filter, status })} ${older} ${NEWEST_FIRST} limit ${count}`,
+        how,
       ),
     ),
   );
@@ -63,7 +67,7 @@ export async function countTabs(db: Reader, member: Membership, filter: InboxFil
   const count = (assignee?: string): Sql => sql`(select count(*) from (
     select 1 from conversations where ${inboxCondition(member, { ...filter, assignee })}
     limit ${raw(String(LIMITS.tabCount))}) tab)`;
-  const counts = await db.row<TabCounts>(
+  const [counts] = await db[filter.tags?.length ? 'planned' : 'rows']<TabCounts>(
     sql`select ${count('me')} as mine, ${count('unassigned')} as unassigned, ${count()} as all`,
   );
   return counts as TabCounts;

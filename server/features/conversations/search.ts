@@ -4,7 +4,7 @@ import type { Membership } from '../../core/callers';
 import { type Reader, type Sql, sql } from '../../core/database/reader';
 import { badCursor } from '../../core/paging';
 import { contactQuery, searchQuery } from '../../core/searchText';
-import { readChats } from './chats';
+import { readListedChats } from './chats';
 import { inboxCondition, NEWEST_FIRST } from './inboxQueries';
 
 type Hit = { id: string } & Pick<FoundConversation, 'match'>;
@@ -100,7 +100,7 @@ export async function searchChats(
   }
 
   const page = [...hits.values()].slice(Number(cursor), end);
-  const chats = await readChats(db, sql`id = any(${page.map((hit) => hit.id)})`);
+  const chats = await readListedChats(db, sql`id = any(${page.map((hit) => hit.id)})`);
   return {
     items: page.flatMap(({ id, match }) =>
       chats.filter((chat) => chat.id === id).map((chat) => ({ ...chat, match })),

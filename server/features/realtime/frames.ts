@@ -10,7 +10,6 @@ export interface Listener {
   routing: Routing;
 }
 
-const COMMA = Buffer.from(',');
 const FRAME_END = Buffer.from(']}');
 
 export async function readListener(db: Reader, memberId: string): Promise<Listener> {
@@ -22,47 +21,48 @@ export async function readListener(db: Reader, memberId: string): Promise<Listen
 }
 
 export class Frames {
-  private readonly encoded: Buffer[];
-  private readonly personal: { index: number; to: NonNullable<LoggedEvent['to']> }[];
+  /** Each is one addressed event, or a run of those that everyone gets. All start with a comma. */
+  private readonly pieces: { to: LoggedEvent['to']; bytes: Buffer }[];
   private readonly members = new Map<string, Member>();
   private readonly routing: Routing | undefined;
   private readonly built = new Map<string, Buffer>();
 
   constructor(
     private readonly cursor: number,
-    private readonly events: LoggedEvent[],
+    events: LoggedEvent[],
   ) {
-    this.encoded = events.map((event) => Buffer.from(event.json));
-    this.personal = events.flatMap(({ to }, index) => (to ? { index, to } : []));
-    for (const { type, json } of events) {
+    const runs: Pick<LoggedEvent, 'to' | 'json'>[] = [];
+    for (const { type, to, json } of events) {
+      const last = runs.at(-1);
+      if (last && !last.to && !to) last.json += `,${json}`;
+      else runs.push({ to, json: `,${json}` });
       if (type === 'routing.updated') this.routing = JSON.parse(json).data;
       if (type !== 'member.updated') continue;
       const member: Member = JSON.parse(json).data;
       this.members.set(member.id, member);
     }
+    this.pieces = runs.map(({ to, json }) => ({ to, bytes: Buffer.from(json) }));
   }
 
   /** Also brings `listener` up to date with these events. */
   for(listener: Listener): Buffer {
     listener.member = this.members.get(listener.member.id) ?? listener.member;
     listener.routing = this.routing ?? listener.routing;
-    const theirs = this.personal
-      .filter(({ to }) => isAddressedTo(to, listener.member, listener.routing))
-      .map(({ index }) => index);
-    const key = theirs.join();
-    const frame = this.built.get(key) ?? this.build(new Set(theirs));
+    const theirs: Buffer[] = [];
+    let key = '';
+    for (const [index, { to, bytes }] of this.pieces.entries()) {
+      if (to && !isAddressedTo(to, listener.member, listener.routing)) continue;
+      theirs.push(bytes);
+      key += `${index},`;
+    }
+    const frame = this.built.get(key) ?? this.build(theirs);
     this.built.set(key, frame);
     return frame;
   }
 
-  private build(theirs: Set<number>): Buffer {
-    const parts: Buffer[] = [Buffer.from(`{"cursor":${this.cursor},"events":[`)];
-    for (const [index, encoded] of this.encoded.entries()) {
-      if (this.events[index]?.to && !theirs.has(index)) continue;
-      if (parts.length > 1) parts.push(COMMA);
-      parts.push(encoded);
-    }
-    return Buffer.concat([...parts, FRAME_END]);
+  private build([first, ...rest]: Buffer[]): Buffer {
+    const start = Buffer.from(`{"cursor":${this.cursor},"events":[`);
+    return Buffer.concat(first ? [start, first.subarray(1), ...rest, FRAME_END] : [start, FRAME_END]);
   }
 }
 

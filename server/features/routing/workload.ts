@@ -6,7 +6,7 @@ import { isQueued } from '../../core/schema/derived';
 import type { ChatRow } from '../../core/schema/rows';
 import { loadRoster, type Roster } from '../../core/writes/roster';
 import { queueHead } from '../assignment/queue';
-import { readChats } from '../conversations/chats';
+import { readListedChats } from '../conversations/chats';
 import { choose, poolOf, type Seat } from './router';
 import { toSeat, toWaitingChat } from './seats';
 
@@ -36,7 +36,7 @@ export async function readWorkload(db: Reader, workspaceId: string, now: number)
   const channelIds = [...roster.channels.keys()];
   const [{ seats, carried }, items, queue] = await Promise.all([
     readSeats(db, roster, now),
-    readChats(db, queueHead(channelIds, sql`true`, QUEUE_SHOWN)),
+    readListedChats(db, queueHead(channelIds, sql`true`, QUEUE_SHOWN)),
     db.row<{ size: number }>(
       sql`select count(*) as size from conversations where queued and channel_id = any(${channelIds})`,
     ),
