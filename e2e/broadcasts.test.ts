@@ -13,6 +13,7 @@ afterAll(() => system.close());
 async function beginBroadcast(admin) {
   const { page } = await system.open(admin, { path: '/app/broadcasts' });
   await page.getByRole('button', { name: 'New broadcast' }).first().click();
+  await press(page, 'Template: Choose');
   await page.getByRole('radio', { name: /sale/ }).click();
   await press(page, 'Continue');
   return page;

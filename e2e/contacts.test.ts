@@ -13,6 +13,7 @@ const sheetClosed = (page) => page.getByRole('dialog').waitFor({ state: 'detache
 
 test('an admin defines a field, and an agent adds, edits and messages a contact', async () => {
   const { admin, agent } = await system.createTeam();
+  await admin.call(api.createCustomField, { body: { label: 'Birthday', type: 'date' } });
   const settings = (await system.open(admin, { path: '/app/settings/custom-fields' })).page;
   await settings.getByRole('button', { name: 'New field' }).first().click();
   await fill(settings, 'Name', 'Seats');
@@ -32,13 +33,14 @@ test('an admin defines a field, and an agent adds, edits and messages a contact'
   await press(page, 'Save');
   await page.getByText('Enter a number').waitFor();
   await fill(page, 'Seats', '12');
+  await page.getByLabel('Birthday').pressSequentially('02211990');
   await press(page, 'Save');
   await press(page, 'Edit contact');
   await page.getByRole('switch', { name: /Opted in/ }).click();
   await press(page, 'Save');
   await sheetClosed(page);
   expect((await agent.call(api.listContacts)).items).toMatchObject([
-    { phone: '+447700900123', tags: ['vip'], custom: { seats: 12 }, opted_in: true },
+    { phone: '+447700900123', tags: ['vip'], custom: { seats: 12, birthday: '1990-02-21' }, opted_in: true },
   ]);
   expect(await page.getByRole('button', { name: 'Delete contact' }).count()).toBe(0);
   expect(await accessibilityFaults(page)).toEqual([]);

@@ -82,12 +82,15 @@ test('it resumes after a restart, reaches nobody twice, and honours a STOP or a 
       .seq;
   const eventsBefore = await eventCount();
   await send();
+  // Holds the next batch back, however slow this machine is.
+  system.advanceClock(-MINUTE);
   await Promise.all([
     meta.write(number, stopper, 'stop'),
     call(api.deleteContact, { params: { id: deleted.id } }),
   ]);
   await system.stopServer();
   expect(received().flat().length).toBeLessThan(118);
+  system.advanceClock(MINUTE);
   await system.startServer();
 
   await becomes({ status: 'done', counts: { recipients: 118, sent: 118, replied: 0 } });

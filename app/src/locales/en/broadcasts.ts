@@ -41,6 +41,7 @@ export const broadcasts = {
   deleteMessage: 'Its results go. Messages that were sent stay in their chats.',
   builder: {
     template: 'Choose a template',
+    templateLabel: 'Template',
     audience: 'Choose who gets it',
     variables: 'Set the variables',
     time: 'Send now or later',

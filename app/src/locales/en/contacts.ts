@@ -19,7 +19,7 @@ export const contacts = {
   stoppedHint: 'They asked to stop, so broadcasts leave them out whatever this says.',
   openExisting: 'Open that contact',
   notSet: 'Not set',
-  dateHint: 'Year-month-day, such as 2030-01-31',
+  clearNamed: 'Clear {{name}}',
   group: 'Group',
   details: 'Details',
   broadcasts: 'Broadcasts',

@@ -9,9 +9,8 @@ import {
   templateVariableNames,
 } from '@team-inbox/contract';
 import { startOfHour } from 'date-fns/startOfHour';
-import Check from 'lucide-react-native/icons/check';
 import FileText from 'lucide-react-native/icons/file-text';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { SegmentChips, TagFilterFields, useSegments } from '../../components/contacts/tagFilter';
 import {
   Card,
@@ -19,11 +18,10 @@ import {
   DateTimeField,
   EmptyState,
   ErrorState,
-  ErrorText,
   Field,
-  Icon,
-  ListRow,
+  PickerSheet,
   Segmented,
+  SelectField,
   Spinner,
   Text,
   TextField,
@@ -41,7 +39,10 @@ type StepProps = Builder & { template: Template };
 const REASONS = BroadcastAudience.shape.left_out.keyof().options;
 
 export function TemplateStep({ approved, template, choose, blocked }: Builder): ReactNode {
+  const [picking, setPicking] = useState(false);
   const channels = useChannels();
+  const origin = ({ channel_id, language }: Template): string =>
+    [channels.find((channel) => channel.id === channel_id)?.label, language].join(' · ');
   if (approved.length === 0) {
     return (
       <EmptyState
@@ -54,25 +55,26 @@ export function TemplateStep({ approved, template, choose, blocked }: Builder): 
   }
   return (
     <>
-      <Card flush>
-        {approved.map(({ id, name, body, language, channel_id }) => (
-          <ListRow
-            key={id}
-            role="radio"
-            aria-checked={id === template?.id}
-            selected={id === template?.id}
-            title={name}
-            subtitle={body}
-            trailing={id === template?.id && <Icon icon={Check} color="accent" />}
-            onPress={() => choose({ templateId: id })}
-          >
-            <Text variant="caption" color="muted">
-              {[channels.find((channel) => channel.id === channel_id)?.label, language].join(' · ')}
-            </Text>
-          </ListRow>
-        ))}
-      </Card>
-      {blocked && <ErrorText>{t('broadcasts.builder.pickTemplate')}</ErrorText>}
+      <SelectField
+        label={t('broadcasts.builder.templateLabel')}
+        value={template?.name}
+        hint={template && origin(template)}
+        error={blocked ? t('broadcasts.builder.pickTemplate') : undefined}
+        onPress={() => setPicking(true)}
+      />
+      {template && <MessagePreview body={template.body} vars={{}} />}
+      <PickerSheet
+        open={picking}
+        title={t('broadcasts.builder.template')}
+        options={approved.map((one) => ({
+          value: one.id,
+          label: one.name,
+          hint: `${origin(one)}\n${one.body}`,
+        }))}
+        selected={template?.id}
+        onPick={(templateId) => choose({ templateId })}
+        onClose={() => setPicking(false)}
+      />
     </>
   );
 }

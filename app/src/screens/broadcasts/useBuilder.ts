@@ -9,6 +9,7 @@ import {
 } from '@team-inbox/contract';
 import { useEffect, useRef, useState } from 'react';
 import { call } from '../../api/call';
+import { ApiError } from '../../api/errors';
 import { NO_TAGS, type TagFilter } from '../../components/contacts/tagFilter';
 import { useDiscardGuard } from '../../hooks/ui/useDiscardGuard';
 import { goBack, replaceScreen } from '../../navigation/navigate';
@@ -89,12 +90,12 @@ export function useBuilder(origin: Origin): Builder {
     else replaceScreen('Broadcast', { broadcastId: finishedId });
   }, [finishedId, wasOpenedFromDetail]);
 
-  async function save({ id: template_id, body: text }: Template): Promise<string> {
+  async function save({ id: template_id, body: text }: Template, send_at: string | null): Promise<string> {
     const values = broadcastValues(text, choices.vars);
     const vars = Object.fromEntries(
       templateVariableNames(text).map((name, place) => [name, values[place] ?? '']),
     );
-    const body = { template_id, ...choices.filter, vars, send_at: null };
+    const body = { template_id, ...choices.filter, vars, send_at };
     const saved = await (savedId.current
       ? call(api.updateBroadcast, { params: { id: savedId.current }, body })
       : call(api.createBroadcast, { body: { ...body, parent_id: parentId } }));
@@ -107,12 +108,16 @@ export function useBuilder(origin: Origin): Builder {
     running.current = true;
     setBusy(how);
     try {
-      const id = await save(template);
-      const send_at = choices.later ? choices.sendAt?.toISOString() : null;
-      if (how === 'send') await call(api.sendBroadcast, { params: { id }, body: { send_at } });
+      const send_at = (choices.later && choices.sendAt?.toISOString()) || null;
+      // Losing its time is what turns a scheduled broadcast back into a draft.
+      const unschedules = how === 'draft' && origin.existing?.status === 'scheduled';
+      const id = await save(template, unschedules ? null : send_at);
+      if (how === 'send') await call(api.sendBroadcast, { params: { id }, body: {} });
       setFinishedId(id);
     } catch (failure) {
-      setError(errorText(failure));
+      // An earlier press did start it, and only its answer was lost.
+      if (failure instanceof ApiError && failure.code === 'already_started') setFinishedId(savedId.current);
+      else setError(errorText(failure));
     }
     running.current = false;
     setBusy(null);

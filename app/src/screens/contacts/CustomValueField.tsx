@@ -1,8 +1,10 @@
 // The input for one custom field's value. An empty value clears it.
 import type { CustomField } from '@team-inbox/contract';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 import { type ReactNode, useState } from 'react';
 import { Platform } from 'react-native';
-import { PickerSheet, SelectField, TextField } from '../../components/ui';
+import { Button, DateTimeField, PickerSheet, SelectField, TextField, YStack } from '../../components/ui';
 import { t } from '../../locales';
 
 interface CustomValueFieldProps {
@@ -12,7 +14,7 @@ interface CustomValueFieldProps {
   onChange: (value: string) => void;
 }
 
-/** iOS's number pads have no minus sign or dash. */
+/** iOS's number pads have no minus sign. */
 const FIGURES = Platform.select({
   ios: 'numbers-and-punctuation',
   android: 'numeric',
@@ -22,11 +24,30 @@ const FIGURES = Platform.select({
 export function CustomValueField({ field, value, error, onChange }: CustomValueFieldProps): ReactNode {
   const [picking, setPicking] = useState(false);
   const { label, type, options } = field;
+  if (type === 'date') {
+    return (
+      <YStack>
+        <DateTimeField
+          mode="date"
+          label={label}
+          error={error}
+          value={value ? parseISO(value) : null}
+          onChange={(date) => onChange(date ? format(date, 'yyyy-MM-dd') : '')}
+        />
+        {value !== '' && (
+          <Button
+            kind="quiet"
+            label={t('contacts.clearNamed', { name: label })}
+            onPress={() => onChange('')}
+          />
+        )}
+      </YStack>
+    );
+  }
   if (type !== 'select') {
     return (
       <TextField
         label={label}
-        hint={type === 'date' ? t('contacts.dateHint') : undefined}
         keyboardType={type === 'text' ? 'default' : FIGURES}
         error={error}
         value={value}
