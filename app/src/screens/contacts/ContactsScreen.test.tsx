@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { pickAddressBookContact } from '../../services/addressBook';
 import { store } from '../../stores/client';
 import { signedInAsAna } from '../../stores/testing/records';
@@ -16,9 +16,9 @@ test('an address book entry fills in the form, and a local number asks for its c
     .mockResolvedValue({ name: 'Maya Cole', phones: ['(202) 555-0101'], emails: [] });
   await renderInApp(<ContactsScreen />);
 
-  await fireEvent.press(screen.getByRole('button', { name: 'Import from address book' }));
+  await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Import from address book' })));
   await screen.findByDisplayValue('Maya Cole');
-  await fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+  await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Save' })));
   expect(await screen.findByText(/Start with the country code/)).toBeTruthy();
   expect(screen.getByDisplayValue('(202) 555-0101')).toBeTruthy();
 });

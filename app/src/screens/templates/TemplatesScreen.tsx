@@ -26,7 +26,7 @@ import {
 } from '../../stores/selectors';
 import type { Tone } from '../../theme';
 import { QuickReplyEditor } from './QuickReplyEditor';
-import { TemplateEditor } from './TemplateEditor';
+import { TemplateSubmission } from './TemplateSubmission';
 
 const APPROVAL_TONES: Record<Template['approval'], Tone> = {
   pending: 'warning',
@@ -126,7 +126,7 @@ export function TemplatesScreen(): ReactNode {
         />
       )}
       {editing && tab === 'templates' && (
-        <TemplateEditor template={editing.template} numbers={numbers} onClose={close} />
+        <TemplateSubmission template={editing.template} numbers={numbers} onClose={close} />
       )}
       {editing && tab === 'quick' && <QuickReplyEditor reply={editing.reply} onClose={close} />}
     </Screen>

@@ -19,13 +19,13 @@ import { toast } from '../../services/toast';
 
 const CATEGORIES = Template.shape.category.options;
 
-interface TemplateEditorProps {
+interface TemplateSubmissionProps {
   template: Template | undefined;
   numbers: Channel[];
   onClose: () => void;
 }
 
-export function TemplateEditor({ template, numbers, onClose }: TemplateEditorProps): ReactNode {
+export function TemplateSubmission({ template, numbers, onClose }: TemplateSubmissionProps): ReactNode {
   const [picking, setPicking] = useState<'number' | 'category' | null>(null);
   const form = useForm({
     resolver: zodResolver(api.createTemplate.body),
