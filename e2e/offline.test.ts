@@ -12,8 +12,6 @@ afterEach(() => system.closePages());
 afterAll(() => system.close());
 
 const MARIA = { name: 'María González', phone: '+34600111222' };
-/** The cache is saved once a second, and shows no sign of it. */
-const CACHE_SAVED_MS = 2500;
 
 const banner = (page) => page.getByTestId('offline-banner').filter({ visible: true });
 const clocks = (page) => page.getByRole('img', { name: 'Queued', exact: true }).count();
@@ -35,6 +33,19 @@ async function inChat() {
   await openChat(page);
   const received = () => system.standins.meta.received(number, MARIA).map(({ body }) => body);
   return { agent, page, crashes, received };
+}
+
+/** The cache shows no sign of having been saved, so its files are read. */
+function cacheText(page) {
+  return page.evaluate(async () => {
+    let text = '';
+    const entries = [await navigator.storage.getDirectory()];
+    for (const entry of entries) {
+      if (entry.kind === 'file') text += await (await entry.getFile()).text();
+      else for await (const child of entry.values()) entries.push(child);
+    }
+    return text;
+  });
 }
 
 /** The app's own files still load, as an installed app's do. Returns the way back online. */
@@ -68,7 +79,7 @@ test('acceptance check 10: offline send', async () => {
 
 test('a cold start with the API unreachable shows the cache, and what is queued outlives another', async () => {
   const { page, crashes, received } = await inChat();
-  await page.waitForTimeout(CACHE_SAVED_MS);
+  await expect.poll(() => cacheText(page), { timeout: 30_000 }).toContain('thread/');
   const reconnect = await cutOffApi(page);
   await page.goto('/');
   await banner(page).waitFor();
@@ -89,11 +100,11 @@ test('a second tab works, and what it could not send goes from the first', async
   await second.goto('/');
   await openChat(second);
   await send(second, 'From the second tab');
-  await page.getByText('From the second tab', { exact: true }).waitFor();
+  await page.getByTestId('thread').getByText('From the second tab', { exact: true }).waitFor();
 
   await second.route('**/messages', (route) => route.abort());
   await send(second, 'Left behind');
-  await second.getByText('Left behind', { exact: true }).waitFor();
+  await second.getByTestId('thread').getByText('Left behind', { exact: true }).waitFor();
   await second.close();
   await page.reload();
   await expect.poll(received).toEqual(['From the second tab', 'Left behind']);
