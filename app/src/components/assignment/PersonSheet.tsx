@@ -8,6 +8,7 @@ import { type ReactElement, type ReactNode, useMemo, useRef, useState } from 're
 import { type Carried, useWorkload } from '../../hooks/assignment/useWorkload';
 import { t } from '../../locales';
 import { haptic } from '../../services/haptics';
+import { toast } from '../../services/toast';
 import { useMembers, useMyId } from '../../stores/selectors';
 import { useIsWide } from '../../theme';
 import { formatNumber } from '../../utils/format';
@@ -75,6 +76,7 @@ export function PersonSheet(props: PersonSheetProps): ReactNode {
     if (choosing.current) return;
     haptic(tooLong ? 'error' : 'select');
     if (tooLong) return;
+    if (written && memberId === currentId) return toast.info(t('assignment.note.needsMove'));
     choosing.current = true;
     try {
       await onChoose({ memberId, note: written, carried: carried.get(memberId ?? '') });

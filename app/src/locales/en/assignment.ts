@@ -11,6 +11,7 @@ export const assignment = {
     add: 'Add a hand-over note',
     label: 'Hand-over note',
     hint: 'Only your team sees it. Now choose who gets it.',
+    needsMove: 'A hand-over note goes with a move, so choose someone else.',
     tooLong: 'A hand-over note can have up to {{max}} characters.',
   },
   sheet: {
