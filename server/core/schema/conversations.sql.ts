@@ -77,6 +77,7 @@ create index inbox_unassigned on conversations (workspace_id, status, last_messa
   where assignee_id is null and last_message_at is not null;
 create index inbox_by_channel on conversations (channel_id, status, last_message_at, id);
 create index inbox_unread on conversations (workspace_id, status, last_message_at, id) where unread_count > 0;
+create index inbox_groups on conversations (workspace_id, status, last_message_at, id) where is_group;
 create index inbox_waiting on conversations (workspace_id, last_message_at, id) where waiting_since is not null;
 create index routing_queue on conversations (channel_id, waiting_since, wait_order) where queued;
 create index routing_load on conversations (assignee_id, busy_until) include (waiting_since) where busy_until is not null;

@@ -1,12 +1,38 @@
 // Listing contacts and their tags.
 import type { api, CallResult, CheckedInput, Page } from '@team-inbox/contract';
-import { join, type Reader, sql } from '../../core/database/reader';
+import { join, type Reader, type Sql, sql } from '../../core/database/reader';
 import { splitCursor, toPage, wholeList } from '../../core/paging';
 import type { ContactRow } from '../../core/schema/rows';
 import { contacts } from '../../core/schema/tables';
 import { contactQuery } from '../../core/searchText';
 
 const MAX_TAGS_LISTED = 1000;
+const NEAREST_CONTACTS = 2000;
+const BY_NAME = sql`order by sort_name, id`;
+
+type ListedContact = ContactRow & { sort_name: string };
+
+function readInOrder(db: Reader, condition: Sql, count: number): Promise<ListedContact[]> {
+  return db.planned(
+    sql`select ${contacts.all}, sort_name from contacts where ${condition} ${BY_NAME} limit ${count}`,
+  );
+}
+
+/**
+ * Matching names sit together, so reading in name order, as the planner would, may pass most contacts first.
+ * It is tried on the nearest few, where very common words are found; the rest is left to the search index.
+ */
+async function search(db: Reader, condition: Sql, words: string, count: number): Promise<ListedContact[]> {
+  const firstOf = (matches: Sql): Promise<ListedContact[]> =>
+    readInOrder(db, sql`id = any(array(${matches} ${BY_NAME} limit ${count}))`, count);
+  const nearest = await firstOf(sql`select id from (
+    select id, sort_name, search from contacts where ${condition} ${BY_NAME} limit ${NEAREST_CONTACTS}) nearest
+    where search @@ ${words}::tsquery`);
+  if (nearest.length === count) return nearest;
+  return firstOf(sql`with hits as materialized (
+    select id, sort_name from contacts where search @@ (select ${words}::tsquery) and ${condition})
+    select id from hits`);
+}
 
 export async function readContactPage(
   db: Reader,
@@ -14,20 +40,18 @@ export async function readContactPage(
   { q, tags, exclude_tags, cursor, limit }: CheckedInput<typeof api.listContacts>['query'],
 ): Promise<Page<ContactRow>> {
   const conditions = [sql`workspace_id = ${workspaceId}`];
-  if (q) {
-    const words = contactQuery(q);
-    if (!words) return wholeList([]);
-    conditions.push(sql`search @@ ${words}::tsquery`);
-  }
+  const words = q ? contactQuery(q) : undefined;
+  if (words === null) return wholeList([]);
   if (tags?.length) conditions.push(sql`tags && ${tags}::text[]`);
   if (exclude_tags?.length) conditions.push(sql`not tags && ${exclude_tags}::text[]`);
   if (cursor) {
     const { key, id } = splitCursor(cursor);
     conditions.push(sql`(sort_name, id) > (${key}, ${id}::uuid)`);
   }
-  const rows = await db.planned<ContactRow & { sort_name: string }>(sql`
-    select ${contacts.all}, sort_name from contacts where ${join(conditions, ' and ')}
-    order by sort_name, id limit ${limit + 1}`);
+  const condition = join(conditions, ' and ');
+  const rows = await (words
+    ? search(db, condition, words, limit + 1)
+    : readInOrder(db, condition, limit + 1));
   return toPage(rows, limit, (row) => `${row.sort_name}_${row.id}`);
 }
 

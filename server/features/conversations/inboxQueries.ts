@@ -19,7 +19,7 @@ export function inboxCondition(member: Membership, filter: InboxFilter): Sql {
     conditions.push(sql`conversations.assignee_id = ${assignee === 'me' ? member.id : assignee}`);
   if (channel_id) conditions.push(sql`channel_id = ${channel_id}`);
   if (unread !== undefined) conditions.push(raw(unread ? 'unread_count > 0' : 'unread_count = 0'));
-  if (is_group !== undefined) conditions.push(raw(`conversations.is_group is ${is_group}`));
+  if (is_group !== undefined) conditions.push(raw(`conversations.is_group = ${is_group}`));
   if (needs_reply !== undefined)
     conditions.push(raw(`waiting_since is ${needs_reply ? 'not null' : 'null'}`));
   if (tags?.length) {

@@ -59,8 +59,11 @@ async function byMessage(
           as match
       from (
         select * from (
-          select distinct on (conversation_id) * from (select * from hits limit ${MAX_CANDIDATES}) capped
-          order by conversation_id, id desc) newest
+          select * from (
+            select distinct on (conversation_id) * from (select * from hits limit ${MAX_CANDIDATES}) capped
+            order by conversation_id, id desc) one_each
+          -- The offset has them sorted first, so that the filter looks up only the chats it needs.
+          order by id desc offset 0) newest
         where (select true from conversations where id = newest.conversation_id and ${filter})
         order by id desc limit ${wanted}) hit
       order by hit.id desc`);
