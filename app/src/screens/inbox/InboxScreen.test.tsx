@@ -11,6 +11,7 @@ import { aChannel, aChat, aContact, at, byId, signedInAsAna } from '../../stores
 import { renderInApp } from '../../testing/render';
 import { InboxScreen } from './InboxScreen';
 
+jest.mock('../chat/ChatView', () => ({ ChatView: () => null }));
 jest.mock('../../navigation/navigate', () => ({
   ...jest.requireActual('../../navigation/navigate'),
   navigate: jest.fn(),
