@@ -4,10 +4,10 @@ import { afterAll, afterEach, beforeAll, expect, test } from 'vitest';
 import { accessibilityFaults, screenshot } from './support/browser';
 import { bubble, reply, teamWithChat, ticks } from './support/chatting';
 import { fill, press } from './support/controls';
-import { startSystem } from './support/system';
+import { type System, startSystem } from './support/system';
 
-let system;
-let meta;
+let system: System;
+let meta: System['standins']['meta'];
 beforeAll(async () => {
   system = await startSystem({ standins: { autoStatuses: false } });
   meta = system.standins.meta;

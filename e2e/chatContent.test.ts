@@ -5,14 +5,14 @@ import { afterAll, afterEach, beforeAll, expect, test } from 'vitest';
 import { accessibilityFaults, screenshot } from './support/browser';
 import { bubble, isInView, maya, reply, teamWithChat, ticks } from './support/chatting';
 import { fill, press } from './support/controls';
-import { startSystem } from './support/system';
+import { type System, startSystem } from './support/system';
 
 const MB = 1024 * 1024;
 const pdf = Buffer.from('%PDF-1.4\nAn invoice\n%%EOF');
 
-let system;
-let meta;
-let png;
+let system: System;
+let meta: System['standins']['meta'];
+let png: Buffer;
 beforeAll(async () => {
   system = await startSystem();
   meta = system.standins.meta;
@@ -175,7 +175,7 @@ test('a long thread opens at its end or at a hit, holds its place as it pages, a
   const line = (count) => bubble(page, `Line ${count}.`);
   await expect.poll(() => isInView(line(260))).toBe(true);
 
-  let release;
+  let release = () => {};
   const held = new Promise((resolve) => {
     release = resolve;
   });

@@ -1,36 +1,37 @@
-// The scrolling rows. It follows the newest while the reader is at the end, and pages both ways.
-import { FlashList, type ListRenderItem } from '@shopify/flash-list';
+// The scrolling rows, with a search hit lit up and the button that leads back to the newest.
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import { type ReactNode, useCallback, useEffect, useState } from 'react';
-import { Platform, View } from 'react-native';
-import { useFollowEnd } from '../../hooks/chat/useFollowEnd';
+import { type ReactNode, useCallback, useEffect, useLayoutEffect, useRef, useState } from 'react';
+import { View } from 'react-native';
 import type { ThreadState } from '../../hooks/data/useThread';
 import { t } from '../../locales';
 import { FLOATING_SHADOW, RADIUS, TARGET } from '../../theme';
 import { IconButton, Spinner, YStack } from '../ui';
 import type { Row } from './rows';
+import { Scroller } from './Scroller';
+import type { ScrollerHandle } from './scrollerProps';
 import { ThreadRow } from './ThreadRow';
 
 const HIGHLIGHT_MS = 4000;
-const KEEP_PLACE = { startRenderingFromBottom: true };
 /** Rows drawn above a search hit, so that it is read in context. */
 const ROWS_ABOVE_GOAL = 2;
-
-const keyOf = (row: Row): string => row.key;
-
-function typeOf(row: Row): string {
-  if (row.type !== 'entry') return row.type;
-  const { type, data } = row.entry;
-  return type === 'message' ? `${data.direction} ${data.kind}` : type;
-}
 
 function isAt(row: Row, position: string | undefined): boolean {
   return row.type === 'entry' && row.entry.data.position === position;
 }
 
+function arrivedAfter(rows: Row[], key: string | null): number {
+  const seen = key === null ? -1 : rows.findLastIndex((row) => row.key === key);
+  if (seen < 0) return 0;
+  return rows
+    .slice(seen + 1)
+    .filter(
+      (row) => row.type === 'entry' && row.entry.type === 'message' && row.entry.data.direction === 'in',
+    ).length;
+}
+
 interface ThreadListProps {
   rows: Row[];
-  thread: Pick<ThreadState, 'hasOlder' | 'hasNewer' | 'loadingOlder' | 'loadOlder' | 'loadNewer'>;
+  thread: Pick<ThreadState, 'hasNewer' | 'loadingOlder' | 'loadOlder' | 'loadNewer'>;
   /** The position to open at. Without one it opens at the end. */
   goal: string | undefined;
   /** Changes when the member sends something, which brings the end into view. */
@@ -39,44 +40,50 @@ interface ThreadListProps {
 }
 
 export function ThreadList({ rows, thread, goal, sentCount, onJumpToNewest }: ThreadListProps): ReactNode {
+  const scroller = useRef<ScrollerHandle>(null);
   const [goalIndex] = useState(() => (goal ? rows.findIndex((row) => isAt(row, goal)) : -1));
   const [highlighted, setHighlighted] = useState(goal);
-  const end = useFollowEnd({ rows, startsAtEnd: goalIndex < 0, isLive: !thread.hasNewer, sentCount });
+  /** The last row when the reader left the end. */
+  const [leftAt, setLeftAt] = useState<string | null>(null);
+  const lastSent = useRef(sentCount);
+  const isLive = !thread.hasNewer;
+
   useEffect(() => {
     const timer = setTimeout(() => setHighlighted(undefined), HIGHLIGHT_MS);
     return () => clearTimeout(timer);
   }, []);
-  const renderItem = useCallback<ListRenderItem<Row>>(
-    ({ item }) => <ThreadRow row={item} highlighted={isAt(item, highlighted)} />,
+  useLayoutEffect(() => {
+    if (lastSent.current !== sentCount && isLive) scroller.current?.goToEnd();
+    lastSent.current = sentCount;
+  }, [sentCount, isLive]);
+
+  const renderRow = useCallback(
+    (row: Row) => <ThreadRow row={row} highlighted={isAt(row, highlighted)} />,
     [highlighted],
   );
-  const top = (
-    <View style={{ height: TARGET, alignItems: 'center', justifyContent: 'center' }}>
-      {thread.loadingOlder && <Spinner />}
-    </View>
-  );
+  function noteAway(away: boolean): void {
+    const isAway = away && isLive;
+    if (isAway !== (leftAt !== null)) setLeftAt(isAway ? (rows.at(-1)?.key ?? null) : null);
+  }
+
   return (
-    <View style={{ flex: 1 }} onLayout={end.follow}>
-      <FlashList
-        {...end.listProps}
-        testID="thread"
-        data={rows}
-        renderItem={renderItem}
-        keyExtractor={keyOf}
-        getItemType={typeOf}
-        initialScrollIndex={goalIndex < 0 ? undefined : Math.max(0, goalIndex - ROWS_ABOVE_GOAL)}
-        maintainVisibleContentPosition={KEEP_PLACE}
+    <View style={{ flex: 1 }}>
+      <Scroller
+        ref={scroller}
+        rows={rows}
+        renderRow={renderRow}
+        header={
+          <View style={{ height: TARGET, justifyContent: 'center' }}>
+            {thread.loadingOlder && <Spinner />}
+          </View>
+        }
+        startIndex={goalIndex < 0 ? undefined : Math.max(0, goalIndex - ROWS_ABOVE_GOAL)}
+        isLive={isLive}
         onStartReached={thread.loadOlder}
-        onStartReachedThreshold={2}
         onEndReached={thread.loadNewer}
-        onEndReachedThreshold={2}
-        ListHeaderComponent={top}
-        ListFooterComponent={<View style={{ height: 12 }} />}
-        keyboardShouldPersistTaps="handled"
-        // In a browser this would take the focus from the composer at every new message.
-        keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
+        onAway={noteAway}
       />
-      {(end.isAway || thread.hasNewer) && (
+      {(leftAt !== null || !isLive) && (
         <YStack
           position="absolute"
           right={12}
@@ -88,8 +95,8 @@ export function ThreadList({ rows, thread, goal, sentCount, onJumpToNewest }: Th
           <IconButton
             icon={ArrowDown}
             label={t('chat.thread.jumpDown')}
-            count={end.arrivedSince}
-            onPress={thread.hasNewer ? onJumpToNewest : end.goToEnd}
+            count={arrivedAfter(rows, leftAt)}
+            onPress={isLive ? () => scroller.current?.goToEnd() : onJumpToNewest}
           />
         </YStack>
       )}

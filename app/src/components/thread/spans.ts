@@ -23,10 +23,20 @@ interface Island {
   href?: string;
 }
 
+/** In *example.com/pay* the last asterisk closes the first, and is no part of the link. */
+function withoutClosingMarker(text: string, link: Required<Island>): Island {
+  const marker = text.charAt(link.end - 1);
+  const line = text.slice(text.lastIndexOf('\n', link.start) + 1, link.start);
+  const closes = marker in MARKS && line.split(marker).length % 2 === 0;
+  return closes ? { start: link.start, end: link.end - 1, href: link.href.slice(0, -1) } : link;
+}
+
 /** Links and mentions, whose own characters are never markers. */
 function islandsOf(text: string, mentions: readonly string[]): Island[] {
   const found: Island[] = /[.:]\S/.test(text)
-    ? find(text, { defaultProtocol: 'https' }).filter(({ href }) => SAFE_LINK.test(href))
+    ? find(text, { defaultProtocol: 'https' })
+        .filter(({ href }) => SAFE_LINK.test(href))
+        .map((link) => withoutClosingMarker(text, link))
     : [];
   for (const mention of mentions) {
     for (let at = text.indexOf(mention); at >= 0; at = text.indexOf(mention, at + 1)) {

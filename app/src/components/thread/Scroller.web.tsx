@@ -1,0 +1,149 @@
+// A thread's rows in a browser: a sliding stretch of them, in the page's own flow. FlashList is not used here
+// because it jerks when older rows arrive mid-scroll, and recycling scrambles the order that is read and selected.
+import {
+  type CSSProperties,
+  Fragment,
+  type ReactNode,
+  useImperativeHandle,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from 'react';
+import type { Row } from './rows';
+import { AT_END, AWAY, END_GAP, type ScrollerProps } from './scrollerProps';
+
+const USUAL_ROW_HEIGHT = 72;
+/** Rows are added, a few per frame, while less than this much is drawn beyond either edge. */
+const MARGIN = 1200;
+const STEP = 8;
+const MAX_ROWS = 140;
+
+const FRAME: CSSProperties = {
+  position: 'absolute',
+  inset: 0,
+  display: 'flex',
+  flexDirection: 'column',
+  overflow: 'hidden auto',
+  // Safari has no scroll anchoring, so `settle` does it for every browser.
+  overflowAnchor: 'none',
+};
+
+/** One end of the stretch. It is found by key, as rows arrive above it, and by index if that row has gone. */
+interface Edge {
+  key: string | undefined;
+  index: number;
+}
+
+function edgeAt(rows: Row[], wanted: number): Edge {
+  const index = Math.max(0, Math.min(wanted, rows.length - 1));
+  return { key: rows[index]?.key, index };
+}
+
+function indexOf(rows: Row[], { key, index }: Edge): number {
+  const found = rows.findIndex((row) => row.key === key);
+  return found < 0 ? edgeAt(rows, index).index : found;
+}
+
+export function Scroller({
+  ref,
+  rows,
+  renderRow,
+  header,
+  startIndex,
+  isLive,
+  ...on
+}: ScrollerProps): ReactNode {
+  const frame = useRef<HTMLDivElement>(null);
+  const content = useRef<HTMLDivElement>(null);
+  const screenful = Math.ceil(innerHeight / USUAL_ROW_HEIGHT);
+  const [stretch, setStretch] = useState(() => {
+    const from = startIndex ?? rows.length - screenful;
+    return { first: edgeAt(rows, from), last: edgeAt(rows, from + 2 * screenful) };
+  });
+  const held = useRef({
+    following: startIndex === undefined,
+    offset: 0,
+    anchor: undefined as { row: HTMLElement; top: number } | undefined,
+    asked: { older: '', newer: '' },
+    settle() {},
+  }).current;
+  const last = held.following ? rows.length - 1 : indexOf(rows, stretch.last);
+  const first = Math.max(indexOf(rows, stretch.first), last - MAX_ROWS);
+
+  function show(from: number, to: number): void {
+    setStretch({ first: edgeAt(rows, from), last: edgeAt(rows, to) });
+  }
+
+  /** Once per approach to an end, so that a failed page is not asked for in a loop. */
+  function ask(side: 'older' | 'newer', atRow: Row | undefined, load: () => void): void {
+    if (atRow && held.asked[side] !== atRow.key) load();
+    held.asked[side] = atRow?.key ?? '';
+  }
+
+  function extend({ scrollTop, scrollHeight, clientHeight }: HTMLElement): void {
+    const below = scrollHeight - clientHeight - scrollTop;
+    const atLast = last === rows.length - 1;
+    if (below < MARGIN && !atLast) show(Math.max(first, last + STEP - MAX_ROWS), last + STEP);
+    else if (scrollTop < MARGIN && first > 0) show(first - STEP, Math.min(last, first - STEP + MAX_ROWS));
+    ask('older', scrollTop < MARGIN && first === 0 ? rows[0] : undefined, on.onStartReached);
+    ask('newer', below < MARGIN && atLast ? rows[last] : undefined, on.onEndReached);
+    on.onAway(!held.following && (below > AWAY || !atLast));
+  }
+
+  /** After anything changed height: keeps the end in view, or the top visible row where it was. */
+  function settle(): void {
+    const { current: box } = frame;
+    if (!box || !content.current) return;
+    const { anchor } = held;
+    const shift = anchor?.row.isConnected ? anchor.row.offsetTop - anchor.top : 0;
+    if (held.following) box.scrollTop = box.scrollHeight;
+    else if (shift !== 0) box.scrollTop += shift;
+    held.offset = box.scrollTop;
+    const drawn = [...content.current.children] as HTMLElement[];
+    const row = drawn.find((one) => one.offsetTop >= held.offset) ?? drawn.at(-1);
+    held.anchor = row && { row, top: row.offsetTop };
+  }
+
+  function onScroll(box: HTMLElement): void {
+    const atEnd = box.scrollHeight - box.clientHeight - box.scrollTop <= AT_END && last === rows.length - 1;
+    const movedUp = box.scrollTop < held.offset;
+    if (held.following && movedUp && !atEnd) {
+      held.following = false;
+      show(first, last);
+    } else if (atEnd && isLive && !movedUp) held.following = true;
+    if (!held.following) settle();
+    extend(box);
+  }
+
+  useImperativeHandle(ref, () => ({
+    goToEnd() {
+      if (held.following) return;
+      held.following = true;
+      show(rows.length - screenful, rows.length);
+    },
+  }));
+
+  useLayoutEffect(() => {
+    held.settle = settle;
+    settle();
+    const next = requestAnimationFrame(() => frame.current && extend(frame.current));
+    return () => cancelAnimationFrame(next);
+  });
+
+  useLayoutEffect(() => {
+    const sizes = new ResizeObserver(() => held.settle());
+    for (const element of [frame.current, content.current]) if (element) sizes.observe(element);
+    return () => sizes.disconnect();
+  }, [held]);
+
+  return (
+    <div ref={frame} data-testid="thread" style={FRAME} onScroll={(event) => onScroll(event.currentTarget)}>
+      <div style={{ marginTop: 'auto' }}>{header}</div>
+      <div ref={content} style={{ paddingBottom: END_GAP }}>
+        {rows.slice(first, last + 1).map((row) => (
+          <Fragment key={row.key}>{renderRow(row)}</Fragment>
+        ))}
+      </div>
+    </div>
+  );
+}

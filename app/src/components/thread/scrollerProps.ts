@@ -1,0 +1,27 @@
+// What a thread's scroller takes on every platform.
+import type { ReactElement, Ref } from 'react';
+import type { Row } from './rows';
+
+/** Within this of the end, new rows are followed. */
+export const AT_END = 16;
+/** Beyond this, the jump-down button shows. */
+export const AWAY = 120;
+export const END_GAP = 12;
+
+export interface ScrollerHandle {
+  goToEnd(): void;
+}
+
+export interface ScrollerProps {
+  ref: Ref<ScrollerHandle>;
+  rows: Row[];
+  renderRow(row: Row): ReactElement;
+  header: ReactElement;
+  /** The row to open at. Without one it opens at the end. */
+  startIndex: number | undefined;
+  /** False while newer rows are still to be fetched: the list's end is then not the thread's. */
+  isLive: boolean;
+  onStartReached(): void;
+  onEndReached(): void;
+  onAway(away: boolean): void;
+}
