@@ -7,7 +7,8 @@ const MEGABYTE = 2 ** 20;
 /** Less log than this since the previous step counts as quiet. */
 const QUIET_LOG_BYTES = MEGABYTE / 16;
 const QUIET = { logBytes: 4 * MEGABYTE, changedShare: 0.1 };
-const BUSY = { logBytes: 32 * MEGABYTE, changedShare: 0.5 };
+/** Each page goes into the log whole after a checkpoint, so frequent ones feed themselves. */
+const BUSY = { logBytes: 160 * MEGABYTE, changedShare: 0.5 };
 const MIN_CHANGED_ROWS = 1000;
 /** Autovacuum's own limit, far short of transaction id wraparound. */
 const MAX_TRANSACTION_AGE = 200_000_000;

@@ -7,6 +7,8 @@ export interface JobKind<Payload> {
   concurrency: number;
   /** A job whose handler still throws after this many tries is dropped and logged. */
   maxAttempts: number;
+  /** Waits for the loop's next look instead of waking it, so that those of many commits start together. */
+  unhurried: boolean;
   /** Only carries the type. */
   payload?: Payload;
 }
@@ -30,9 +32,9 @@ export interface NewJob {
 
 export function defineJob<Payload>(
   kind: string,
-  { concurrency = 8, maxAttempts = 8 } = {},
+  { concurrency = 8, maxAttempts = 8, unhurried = false } = {},
 ): JobKind<Payload> {
-  return { kind, concurrency, maxAttempts };
+  return { kind, concurrency, maxAttempts, unhurried };
 }
 
 export function insertJobs(workspaceId: string, jobs: NewJob[]): Sql {

@@ -134,7 +134,7 @@ export class Write {
       lane: options.lane,
       run_at: iso(options.at ?? this.now),
     });
-    this.hasJobs = true;
+    this.hasJobs ||= !job.unhurried;
     this.changeCount += 1;
   }
 

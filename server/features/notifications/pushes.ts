@@ -1,4 +1,5 @@
 // Fans notifications out to the operator's push gateway, after the commit and apart from all other work.
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { isListedFor, pushText, type Routing } from '@team-inbox/contract';
 import type { Push, PushGateway } from '../../adapters/types';
 import { iso } from '../../core/clock';
@@ -10,11 +11,16 @@ import { members, notifications } from '../../core/schema/tables';
 import { toPush } from './raise';
 
 /** It names notifications rather than holding them, so one that is dealt with or erased meanwhile is not pushed. */
-const pushJob = defineJob<{ ids: string[] }>('push', { concurrency: 4, maxAttempts: 4 });
+const pushJob = defineJob<{ ids: string[] }>('push', { concurrency: 16, maxAttempts: 4, unhurried: true });
 
 const MAX_BADGE = 99;
 
 type DeviceRow = MemberRow & Pick<Push, 'token' | 'platform' | 'badge'> & { session_id: string };
+
+interface SharedSend {
+  ids: string[];
+  sent: Promise<void>;
+}
 
 async function sendPushes(
   context: Context,
@@ -67,7 +73,21 @@ export function pushThroughGateway(context: Context): void {
     const ids = Array.from(toPush(write), (notification) => notification.id);
     if (ids.length > 0) write.enqueue(pushJob, { ids });
   });
-  context.jobs.handle(pushJob, ({ workspaceId, payload }) =>
-    sendPushes(context, gateway, workspaceId, payload.ids),
-  );
+
+  // A workspace's jobs that start together share one look-up of its devices, and their calls to the gateway.
+  const gathering = new Map<string, SharedSend>();
+  const gather = (workspaceId: string): SharedSend => {
+    const ids: string[] = [];
+    const sent = nextTurn().then(() => {
+      gathering.delete(workspaceId);
+      return sendPushes(context, gateway, workspaceId, ids);
+    });
+    return { ids, sent };
+  };
+  context.jobs.handle(pushJob, ({ workspaceId, payload }) => {
+    const shared = gathering.get(workspaceId) ?? gather(workspaceId);
+    gathering.set(workspaceId, shared);
+    shared.ids.push(...payload.ids);
+    return shared.sent;
+  });
 }
