@@ -10,9 +10,11 @@ import { formatTime } from '../../utils/format';
 import { STATUS_MARKS } from '../inbox/previewLine';
 import { type Glyph, Icon, IconButton, Text } from '../ui';
 import type { Written } from './rows';
+import { CARD_WIDTH } from './Tile';
 import { useThreadActions } from './threadActions';
 
 export const LONG_PRESS_MS = 400;
+const SIDE_PADDING = 12;
 
 interface BubbleProps {
   entry: Written;
@@ -30,6 +32,7 @@ export function Bubble({ entry, startsRun, below, children }: BubbleProps): Reac
   const status = entry.type === 'message' ? entry.data.status : undefined;
   const incoming = entry.type === 'message' && entry.data.direction === 'in';
   const held = status === 'scheduled' || status === 'cancelled';
+  const hasPicture = entry.type === 'message' && (entry.data.kind === 'image' || entry.data.kind === 'video');
   const fill = entry.type === 'note' ? 'note' : incoming || held ? 'page' : 'bubble';
   const border = status === 'failed' ? 'danger' : held ? 'inputBorder' : incoming ? 'track' : fill;
   return (
@@ -48,6 +51,7 @@ export function Bubble({ entry, startsRun, below, children }: BubbleProps): Reac
           onLongPress={openMenu}
           style={[
             styles.bubble,
+            hasPicture && styles.pictureWide,
             {
               backgroundColor: palette[fill],
               borderColor: palette[border],
@@ -126,12 +130,13 @@ const styles = StyleSheet.create({
   bubble: {
     gap: 4,
     maxWidth: 560,
-    paddingHorizontal: 12,
+    paddingHorizontal: SIDE_PADDING,
     paddingVertical: 8,
     borderRadius: RADIUS.bubble,
     borderWidth: 1,
     cursor: 'auto',
   },
+  pictureWide: { maxWidth: CARD_WIDTH + 2 * (SIDE_PADDING + 1) },
   menu: { position: 'absolute', top: -2 },
   caption: { flexDirection: 'row', alignItems: 'center', gap: 4 },
   lastLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', columnGap: 8 },
