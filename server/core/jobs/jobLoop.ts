@@ -35,6 +35,7 @@ export class JobLoop {
   private claiming: Promise<void> | null = null;
   private wanted = false;
   private stopped = false;
+  private awaitingIdle = 0;
   private renewedAt = 0;
 
   constructor(
@@ -54,9 +55,11 @@ export class JobLoop {
 
   /** Resolves once nothing is running and nothing is due. */
   async idle(): Promise<void> {
+    this.awaitingIdle += 1;
     this.wake();
     while (this.claiming || this.running.size > 0)
       await Promise.all([this.claiming, ...this.running.values()]);
+    this.awaitingIdle -= 1;
   }
 
   stop(): Promise<void> {
@@ -122,10 +125,11 @@ export class JobLoop {
     const worker = this.workers.get(job.kind) as Worker;
     worker.busy += 1;
     const run = this.attempt(worker, job).then((retryAt) => {
+      const wasFull = worker.busy === worker.kind.concurrency;
       worker.busy -= 1;
       this.running.delete(job.id);
       this.ended.set(job.id, retryAt);
-      this.wake();
+      if (!worker.kind.unhurried || wasFull || this.awaitingIdle > 0) this.wake();
     });
     this.running.set(job.id, run);
   }

@@ -89,6 +89,11 @@ export class WriteQueue {
     return this.add(workspaceId, batch, input, false) as Promise<Output>;
   }
 
+  /** Whether another commit is about to follow the one under way. */
+  hasWaiting(workspaceId: string): boolean {
+    return Boolean(this.waiting.get(workspaceId)?.length);
+  }
+
   async idle(): Promise<void> {
     while (this.draining.size > 0) await Promise.all(this.draining);
   }

@@ -18,6 +18,9 @@ export interface Client extends Listener {
 /** A client this far behind is dropped. It catches up from the log when it reconnects. */
 const MAX_BUFFERED_BYTES = 16 * 1024 * 1024;
 
+/** While commits follow each other, they share a frame: writing to every socket is the dearest part of one. */
+const SHARED_FRAME_MS = 60;
+
 export function send(socket: WebSocket, frame: Buffer | string): void {
   if (socket.bufferedAmount > MAX_BUFFERED_BYTES) socket.terminate();
   else socket.send(frame, { binary: false });
@@ -27,6 +30,8 @@ export class Room {
   readonly clients = new Set<Client>();
   private reading: Promise<void> | null = null;
   private readAgain = false;
+  private held: Commit | null = null;
+  private timer: NodeJS.Timeout | undefined;
 
   constructor(
     private readonly db: Reader,
@@ -40,16 +45,30 @@ export class Room {
     this.catchUp();
   }
 
-  publish({ firstSeq, lastSeq, events }: Commit): void {
-    const upToDate = [...this.clients].filter((client) => client.cursor === firstSeq - 1);
-    this.deliver(upToDate, lastSeq, events);
-    if ([...this.clients].some((client) => client.cursor < lastSeq)) this.catchUp();
+  publish(commit: Commit, moreFollow: boolean): void {
+    if (this.held?.lastSeq !== commit.firstSeq - 1) this.release();
+    const { held } = this;
+    this.held = held
+      ? { ...held, lastSeq: commit.lastSeq, events: held.events.concat(commit.events) }
+      : commit;
+    if (!moreFollow) this.release();
+    else if (!held) this.timer = setTimeout(() => this.release(), SHARED_FRAME_MS);
   }
 
   /** Another process has committed, or may have. */
   catchUp(): void {
     this.readAgain = true;
     this.reading ??= this.readWhileBehind();
+  }
+
+  private release(): void {
+    if (!this.held) return;
+    const { firstSeq, lastSeq, events } = this.held;
+    this.held = null;
+    clearTimeout(this.timer);
+    const upToDate = [...this.clients].filter((client) => client.cursor === firstSeq - 1);
+    this.deliver(upToDate, lastSeq, events);
+    if ([...this.clients].some((client) => client.cursor < lastSeq)) this.catchUp();
   }
 
   private deliver(clients: Client[], cursor: number, events: LoggedEvent[]): void {

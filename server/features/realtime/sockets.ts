@@ -33,7 +33,9 @@ export class Sockets {
 
   constructor(private readonly context: Context) {
     const { writes, bus, presence, chores } = context;
-    writes.onCommit((commit) => this.rooms.get(commit.workspaceId)?.publish(commit));
+    writes.onCommit((commit) =>
+      this.rooms.get(commit.workspaceId)?.publish(commit, writes.hasWaiting(commit.workspaceId)),
+    );
     bus.on('committed', ({ workspaceId }) => this.rooms.get(workspaceId)?.catchUp());
     bus.on('callers', ({ memberId, sessionId }) => this.recheck(memberId, sessionId));
     bus.on('gap', () => {
