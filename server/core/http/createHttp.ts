@@ -47,7 +47,9 @@ export function createHttp(config: Config): FastifyInstance {
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: config.trustProxy,
     bodyLimit: LIMITS.requestBytes,
-    frameworkErrors: answerError,
+    // No hook has run, so this answer lacks the security headers. The stock one would quote the address.
+    frameworkErrors: (_error, request, reply) =>
+      answerError(new Refusal(400, 'bad_request', 'That address is not valid.'), request, reply),
   });
   http.setErrorHandler(answerError);
   http.setNotFoundHandler(() => {
@@ -80,7 +82,11 @@ export async function addPlugins(http: FastifyInstance, config: Config): Promise
     errorResponseBuilder: (_request, { after }) =>
       new Refusal(429, 'rate_limited', `Too many requests. Try again in ${after}.`),
   });
-  await http.register(websocket, { options: { maxPayload: MAX_SOCKET_FRAME_BYTES } });
+  await http.register(websocket, {
+    options: { maxPayload: MAX_SOCKET_FRAME_BYTES },
+    // A broken or oversized frame is the client's fault. Logged as an error, anyone could fill the log.
+    errorHandler: (_error, socket) => socket.terminate(),
+  });
   await http.register(swagger, {
     openapi: {
       openapi: '3.1.0',
