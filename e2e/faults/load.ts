@@ -1,0 +1,132 @@
+// Customers and agents at work, and what must be true once the faults are over.
+import { setTimeout as sleep } from 'node:timers/promises';
+import { api, MINUTE } from '@team-inbox/contract';
+import { expect, onTestFinished, vi } from 'vitest';
+import { createDevice, emptyDisk } from '../client/device';
+import { expectLevelWithServer, loadEverything } from '../client/pictures';
+
+/** In every text, so that one in a log shows. */
+const MARK = 'privately';
+const MAX_ROUNDS = 4000;
+const patiently = (check) => vi.waitFor(check, { timeout: 90_000, interval: 300 });
+
+async function everything(person, call, id) {
+  const items = [];
+  for (let cursor = undefined; cursor !== null; ) {
+    const page = await person.call(call, { params: { id }, query: { limit: 200, cursor } });
+    items.push(...page.items);
+    cursor = page.next_cursor;
+  }
+  return items;
+}
+
+export async function startLoad(site, pauseMs) {
+  const { meta, number, owner, agents, front, random } = site;
+  const pick = (items) => items[Math.floor(random() * items.length)];
+  const talks = [];
+
+  function write(talk) {
+    const text = `${MARK} asked ${talk.asked.length}`;
+    talk.asked.push(text);
+    return meta.write(number, talk.customer, text);
+  }
+  function newTalk() {
+    const customer = { name: `Customer ${talks.length}`, phone: `+1555555${1000 + talks.length}` };
+    talks.push({ customer, asked: [], answered: [] });
+    return write(talks.at(-1));
+  }
+
+  await Promise.all(Array.from({ length: 12 }, newTalk));
+  const chats = await everything(owner, api.listConversations);
+  const loads = agents.map(({ id }) => chats.filter((chat) => chat.assignee_id === id).length);
+  expect(loads, 'chats routed to each agent').toEqual([4, 4, 4]);
+
+  const devices = [];
+  for (const { token } of agents) {
+    const device = createDevice(front.url, { ...emptyDisk(), secrets: new Map([['token', token]]) });
+    onTestFinished(() => void device.kill());
+    await device.account.restore();
+    await vi.waitUntil(
+      () => device.state().connection === 'online' && device.state().directoryLoaded,
+      30_000,
+    );
+    await loadEverything(device);
+    devices.push(device);
+  }
+  // One device writes in each chat, so that the chat has one right order.
+  const answerable = talks.map((talk, index) => ({
+    talk,
+    id: chats.find(({ contact }) => contact.phone === talk.customer.phone).id,
+    device: devices[index % devices.length],
+  }));
+
+  let working = true;
+  front.trouble = 0.05;
+  const work = (async () => {
+    for (let round = 0; working && round < MAX_ROUNDS; round += 1) {
+      await sleep(pauseMs);
+      void (talks.length < 30 && random() < 0.1 ? newTalk() : write(pick(talks)));
+      const { talk, id, device } = pick(answerable);
+      talk.answered.push(`${MARK} answered ${talk.answered.length}`);
+      await device.outbox.sendMessage(id, { body: talk.answered.at(-1) });
+      const move = {
+        params: { id: pick(answerable).id },
+        body: { member_id: pick([...agents, { id: null }]).id },
+      };
+      // A move may be lost to a fault. History must add up either way.
+      if (random() < 0.3) owner.call(api.assign, move).catch(() => {});
+    }
+  })();
+
+  async function checkTalk({ customer, asked, answered }, chat) {
+    const stored = (await everything(owner, api.listMessages, chat.id)).reverse();
+    const [incoming, outgoing] = ['in', 'out'].map((way) =>
+      stored.filter(({ direction }) => direction === way),
+    );
+    const bodies = (messages) => messages.map(({ body }) => body);
+    expect(bodies(incoming).sort(), 'from the customer').toEqual([...asked].sort());
+    expect(bodies(outgoing), 'from the agent').toEqual(answered);
+    // A send cut short is never repeated, so it may not arrive. Then, and only then, it shows as failed.
+    const arrived = outgoing.filter(({ status }) => status !== 'failed');
+    expect(bodies(meta.received(number, customer)), 'on the customer’s phone').toEqual(bodies(arrived));
+    expect(arrived.filter(({ status }) => status !== 'delivered')).toEqual([]);
+    const failed = outgoing.filter(({ status }) => status === 'failed');
+    expect(failed.filter((message) => message.meta.failure !== 'uncertain')).toEqual([]);
+
+    const history = await everything(owner, api.listChatAssignments, chat.id);
+    const holders = [null, ...history.map((move) => move.member_id)];
+    expect([...history.map((move) => move.from_member_id), chat.assignee_id], 'history').toEqual(holders);
+    return { asked: asked.length, arrived: arrived.length, uncertain: failed.length, moves: history.length };
+  }
+
+  /** Time may be skipped only while one process runs: another would take over its sends mid-call. */
+  return async function finishAndCheck() {
+    working = false;
+    await work;
+    front.trouble = 0;
+    meta.clearFaults();
+    for (const device of devices) device.setNetwork(true);
+    await patiently(() => expect(devices.flatMap((device) => device.state().outbox)).toEqual([]));
+    await meta.settled();
+    const totals = { asked: 0, arrived: 0, uncertain: 0, moves: 0, lostAnswers: front.lostAnswers };
+    const counts = await patiently(async () => {
+      site.skipTime(MINUTE);
+      const held = await everything(owner, api.listConversations);
+      expect(held).toHaveLength(talks.length);
+      const chatOf = ({ customer }) => held.find(({ contact }) => contact.phone === customer.phone);
+      return Promise.all(talks.map((talk) => checkTalk(talk, chatOf(talk))));
+    });
+    for (const [name, count] of counts.flatMap(Object.entries)) totals[name] += count;
+    expect(totals.arrived).toBeGreaterThan(totals.uncertain);
+
+    for (const device of devices) {
+      await patiently(async () => {
+        // A client that fell too far behind has reloaded, and holds only what it is asked for again.
+        if (device.state().chats.size < talks.length) await loadEverything(device);
+        await expectLevelWithServer(device);
+      });
+    }
+    expect([MARK, ...site.secrets].filter((secret) => site.log().includes(secret))).toEqual([]);
+    return totals;
+  };
+}
