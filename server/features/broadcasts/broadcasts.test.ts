@@ -51,6 +51,21 @@ test('the count says who is left out and why, and the broadcast agrees', async (
   await expect(agent.call(api.listBroadcasts)).rejects.toMatchObject({ status: 403 });
 });
 
+test('START lifts an earlier STOP, and opts nobody in', async () => {
+  const { call, channel, number, people } = await prepare([{}, {}, {}, { opted_in: false }]);
+  const [returning, chatty, delayed, stranger] = people;
+  for (const person of people) await meta.write(number, person, 'STOP');
+  await meta.write(number, returning, ' Start! ');
+  await meta.write(number, chatty, 'When do you start?');
+  await meta.write(number, delayed, 'START', { at: system.clock.now() - HOUR });
+  await meta.write(number, stranger, 'START');
+  const query = { channel_id: channel.id, include_tags: ['vip'] };
+  expect(await call(api.countAudience, { query })).toMatchObject({
+    recipients: 1,
+    left_out: { not_opted_in: 1, stopped: 2 },
+  });
+});
+
 test('counts are cumulative, a reply counts for 72 hours, and re-targeting skips it', async () => {
   const { call, number, people, params, template, send, becomes, received } = await prepare(many(3));
   await send();

@@ -16,6 +16,7 @@ import { countAsReply } from '../sending/queue';
 export type MessageEvent = Extract<ProviderEvent, { type: 'message' }>;
 
 const STOP_WORD = /^\s*(stop|unsubscribe|stop promotions)[\s.!]*$/i;
+const START_WORD = /^\s*(start|unstop|resume promotions)[\s.!]*$/i;
 
 /** The provider's time, unless that is ahead of ours. */
 export function eventTime(write: Write, event: ProviderEvent): string {
@@ -75,7 +76,9 @@ function customerWrote(write: Write, chat: ChatRow, message: MessageRow, standby
     ended_wait: chat.ended_wait?.reply_ids.length ? chat.ended_wait : null,
   });
   startWait(write, chat, at);
-  if (!chat.is_group && STOP_WORD.test(message.body)) setMarketingStopped(write, chat.contact, true, at);
+  if (chat.is_group) return;
+  if (STOP_WORD.test(message.body)) setMarketingStopped(write, chat.contact, true, at);
+  if (START_WORD.test(message.body)) setMarketingStopped(write, chat.contact, false, at);
 }
 
 export function storeMessage(
