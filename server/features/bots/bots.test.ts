@@ -287,3 +287,40 @@ test('a silent customer goes to the team before the window closes, after which n
   });
   await expect(running).rejects.toMatchObject({ status: 422, code: 'window_closed' });
 });
+
+test.each([
+  ['facebook', () => meta.addPage()],
+  ['instagram', () => meta.addInstagramAccount()],
+])('a flow asks, offers buttons and answers on %s', async (kind, addAccount) => {
+  const team = await botTeam(system);
+  const account = addAccount();
+  await team.owner.call(api.connectChannel, {
+    body: { kind, external_id: account.id, credential: account.credential },
+  });
+  await team.addField('seats', 'number');
+  await team.addFlow([{ type: 'question', text: 'How many?', field: 'seats' }, ...MENU]);
+  const maya = { name: 'Maya Chen', handle: 'maya.chen' };
+  const heard = () => meta.received(account, maya);
+  async function say(content) {
+    await meta.write(account, maya, content);
+    await team.settle();
+  }
+
+  await say(' Menu ');
+  await say('4');
+  await say({ kind: 'choice', ...heard().at(-1).choices[0] });
+  expect(heard().map(({ body }) => body)).toEqual(['How many?', 'How can we help?', 'Nine to five.']);
+  expect((await team.admin.call(api.listConversations)).items).toMatchObject([
+    { bot_flow_id: null, waiting_since: null, contact: { custom: { seats: 4 } } },
+  ]);
+});
+
+test('with no AI configured, an AI step hands off', async () => {
+  vi.spyOn(system.server().context.adapters, 'ai', 'get').mockReturnValue(null);
+  const team = await botTeam(system);
+  await team.addFlow(FAQ);
+  const maya = team.customer();
+  await maya.say('menu');
+  expect(await maya.say('When are you open?')).toEqual([]);
+  await expectHandedOff(maya);
+});
