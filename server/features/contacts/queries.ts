@@ -58,7 +58,9 @@ export async function readContactPage(
 export async function readTags(db: Reader, workspaceId: string): Promise<CallResult<typeof api.listTags>> {
   return wholeList(
     await db.rows<{ tag: string; contacts: number }>(sql`
-      select tag, count(*) as contacts from (select unnest(tags) as tag from contacts where workspace_id = ${workspaceId}) used
-      group by tag order by count(*) desc, tag limit ${MAX_TAGS_LISTED}`),
+      select tag, sum(holders)::int as contacts from (
+        select tags, count(*) as holders from contacts
+        where workspace_id = ${workspaceId} and cardinality(tags) > 0 group by tags) sets, unnest(tags) tag
+      group by tag order by contacts desc, tag limit ${MAX_TAGS_LISTED}`),
   );
 }

@@ -50,14 +50,24 @@ async function sendPushes(
   const pushes = standing.flatMap((notification) => {
     const { id, conversation_id, kind } = notification;
     const watching = presence.viewers(workspaceId, conversation_id ?? '').map((viewer) => viewer.member_id);
-    return devices.flatMap((device): Push[] => {
-      const isWanted = isListedFor(notification, device, workspace.routing) && !watching.includes(device.id);
-      const text = isWanted && pushText(notification, device);
+    const listed = devices.filter((device) => isListedFor(notification, device, workspace.routing));
+    return listed.flatMap((device): Push[] => {
+      const text = !watching.includes(device.id) && pushText(notification, device);
       if (!text) return [];
       reached.add(device.session_id);
       const data = { notification_id: id, kind, ...(conversation_id && { conversation_id }) };
       const { token, platform, badge } = device;
-      return [{ ...text, token, platform, badge: Math.max(badge, 1), collapseKey: id, data }];
+      return [
+        {
+          title: text.title,
+          body: text.body,
+          token,
+          platform,
+          badge: Math.max(badge, 1),
+          collapseKey: id,
+          data,
+        },
+      ];
     });
   });
   if (pushes.length === 0) return;

@@ -33,8 +33,11 @@ async function tick({ db, writes, clock }: Context): Promise<void> {
   await Promise.all(
     workspaces.map(async ({ id }) => {
       for (let continuing = false, more = true; more; continuing = true) {
-        const state = await writes.run(id, (write) =>
-          Object.assign(passState(write), { wanted: true, timerDue: true, continuing }),
+        // While a backlog drains, calls that came during one pass need not sit through the next.
+        const state = await writes.run(
+          id,
+          (write) => Object.assign(passState(write), { wanted: true, timerDue: true, continuing }),
+          { alone: continuing },
         );
         more = state.more;
       }
