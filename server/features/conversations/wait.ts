@@ -18,6 +18,7 @@ export function startWait(
   write.update(conversations, chat, { waiting_since: since, wait_order: order });
 }
 
+/** `needs_cover` stays, so that a restored wait goes back into the queue. */
 function closeWait(write: Write, chat: ChatRow, ended: EndedWait | null): void {
   const news = newsOf(write, chat);
   news.settledAfter = news.arrivals.length;
@@ -25,7 +26,6 @@ function closeWait(write: Write, chat: ChatRow, ended: EndedWait | null): void {
   if (chat.waiting_since === null) return;
   write.update(conversations, chat, {
     waiting_since: null,
-    needs_cover: false,
     passed_over: [],
     held_by: [],
     rest_until: null,

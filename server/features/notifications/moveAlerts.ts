@@ -1,4 +1,6 @@
 // Tells people about chats that came to them or left them: one notification a person for each group of moves.
+import { MINUTE } from '@team-inbox/contract';
+import { iso } from '../../core/clock';
 import { sql } from '../../core/database/reader';
 import type { AssignmentRow, ChatRow } from '../../core/schema/rows';
 import { notifications } from '../../core/schema/tables';
@@ -7,6 +9,9 @@ import { excerpt } from '../conversations/messageRows';
 import type { ChatNews, MoveGroup } from '../conversations/news';
 import { raise, raiseAgain, returnedMembers } from './raise';
 import { chats, previewOf, TITLES } from './wording';
+
+/** A notification older than this belongs to an earlier run, and adding to it would hide the new one. */
+const RUN_MS = MINUTE;
 
 interface Telling {
   kind: 'assignment' | 'moved_away';
@@ -58,7 +63,8 @@ export async function alertAboutMoves(write: Write, allNews: ChatNews[]): Promis
   const running = continuing.length
     ? await write.select(
         notifications,
-        sql`member_id = any(${continuing}) and conversation_id is null and actor_id is null`,
+        sql`member_id = any(${continuing}) and conversation_id is null and actor_id is null
+          and at > ${iso(write.now - RUN_MS)}`,
       )
     : [];
 
@@ -93,5 +99,8 @@ export async function alertAboutMoves(write: Write, allNews: ChatNews[]): Promis
     if (earlier) raiseAgain(write, earlier, fields);
     else raise(write, null, fields);
   }
-  return new Set(tellings.flatMap((telling) => (telling.kind === 'assignment' ? telling.about : [])));
+  const heard = tellings.filter(
+    ({ kind, memberId }) => kind === 'assignment' && write.members.get(memberId)?.availability !== 'off',
+  );
+  return new Set(heard.flatMap((telling) => telling.about));
 }

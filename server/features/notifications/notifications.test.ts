@@ -1,7 +1,10 @@
 import { api, MINUTE } from '@team-inbox/contract';
 import { afterAll, expect, test } from 'vitest';
 import { startSystem } from '../../../e2e/support/system';
-import { connect, customer, openShop } from '../../testing/shop';
+import { connect, customer, openShop, times } from '../../testing/shop';
+import { moveChat } from '../assignment/move';
+import { getChat } from '../conversations/chats';
+import { storeMessage } from '../inbound/receive';
 
 const system = await startSystem({ config: { logLevel: 'silent' } });
 afterAll(() => system.close());
@@ -127,4 +130,54 @@ test('a dead gateway holds up no reply', async () => {
   await expect.poll(() => meta.received(shop.number, customer(1)).length).toBe(1);
   expect(pushesTo('never-answered')).toEqual([]);
   push.mode = 'working';
+});
+
+test('a backlog alerts someone who still has an old summary', async () => {
+  const shop = await openShop(system);
+  const [bea] = shop.agents;
+  await shop.assign(bea, await shop.write(customer(0)), bea);
+  for (const availability of ['off', 'available']) await shop.set(bea, availability);
+  await shop.settle(10 * MINUTE);
+  await shop.writeMany(times(200, (index) => customer(index + 1)));
+  await shop.route({ enabled: true });
+  expect(await shop.alerts(bea)).toMatchObject([
+    { kind: 'assignment', count: 200 },
+    { kind: 'summary', count: 1 },
+  ]);
+});
+
+test('a message that shares a commit with a move to someone who is off still alerts the pool', async () => {
+  const shop = await openShop(system, { agents: 2 });
+  const [bea, away] = shop.agents;
+  const { id } = await shop.write(customer(1));
+  await shop.set(away, 'off');
+  const { workspace } = await bea.call(api.me);
+  await system.server().context.writes.run(workspace.id, async (write) => {
+    const chat = moveChat(write, await getChat(write, id), {
+      to: away.id,
+      by: shop.admin.id,
+      reason: 'manual',
+    });
+    const content = { kind: 'text', body: 'Anyone?', files: [] };
+    storeMessage(write, chat, { direction: 'in', externalId: id, at: write.now, customer: {}, content });
+  });
+  expect(await shop.alerts(bea)).toMatchObject([{ kind: 'message', body: 'Anyone?' }]);
+});
+
+test('a restored wait is covered again, until its assignee has been back', async () => {
+  const shop = await openShop(system);
+  const [bea] = shop.agents;
+  const chat = await shop.assign(bea, await shop.write(customer(1)), bea);
+  await shop.set(bea, 'off');
+  await shop.write(customer(1));
+  const queueSize = async () => (await shop.admin.call(api.getWorkload)).queue.size;
+  await shop.do(shop.admin, api.archive, chat);
+  expect(await queueSize()).toBe(0);
+  await shop.do(shop.admin, api.unarchive, chat);
+  expect(await queueSize()).toBe(1);
+
+  await shop.do(shop.admin, api.archive, chat);
+  await shop.set(bea, 'available');
+  await shop.do(shop.admin, api.unarchive, chat);
+  expect(await queueSize()).toBe(0);
 });

@@ -19,10 +19,7 @@ export async function setAvailability(
   write.update(members, member, { availability, break_until: availability === 'break' ? breakUntil : null });
   if (!isReturning) return;
   returnedMembers(write).add(member.id);
-  for (const chat of await selectChats(
-    write,
-    sql`assignee_id = ${member.id} and status = 'open' and needs_cover`,
-  )) {
+  for (const chat of await selectChats(write, sql`assignee_id = ${member.id} and needs_cover`)) {
     write.update(conversations, chat, { needs_cover: false }, { quiet: true });
   }
 }
