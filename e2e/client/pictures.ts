@@ -4,7 +4,7 @@ import { expect, vi } from 'vitest';
 import { itemsInRange } from '../../app/src/stores/slices/threads';
 import { listedNotifications, listSelector } from '../../app/src/stores/views';
 
-export const FILTERS = [
+const FILTERS = [
   {},
   { assignee: 'me' },
   { assignee: 'unassigned' },
@@ -32,8 +32,10 @@ function held(device) {
 async function fetched(device) {
   // `send` leaves the store alone.
   const { send } = device.http;
-  const all = async (spec, query = {}, params = {}) =>
-    (await send(spec, { params, query: { limit: 200, ...query } })).items;
+  async function all(spec, query = {}, params = {}) {
+    const { items, next_cursor: cursor } = await send(spec, { params, query: { limit: 200, ...query } });
+    return cursor ? [...items, ...(await all(spec, { ...query, cursor }, params))] : items;
+  }
   const { member, workspace } = await send(api.me);
   const threadIds = [...device.state().threads.keys()];
   return {

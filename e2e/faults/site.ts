@@ -70,7 +70,7 @@ export async function startSite({ dataDir, databaseUrl = '', processes = 1 }) {
         '--import',
         here('../../node_modules/tsx/dist/loader.mjs'),
         '--import',
-        here('movedClock.js'),
+        here('preload.js'),
       ];
       const child = spawn(process.execPath, [...loaders, here('../../server/cli/main.ts'), 'serve'], {
         env,
