@@ -88,6 +88,18 @@ test('the owner renames the workspace, and deletes it only by its name', async (
   await expect(agent.call(api.listChannels)).rejects.toMatchObject({ status: 401 });
 });
 
+test('a sheet under a question is hidden from screen readers, and comes back with its text', async () => {
+  const { owner } = await system.createTeam();
+  const { page } = await system.open(owner, { path: '/app/settings' });
+  await press(page, /^Rename workspace/);
+  await fill(page, 'Workspace name', 'Harbour Shop');
+  await press(page, 'Cancel');
+  await page.getByRole('button', { name: 'Discard' }).click({ trial: true });
+  await expect.poll(() => accessibilityFaults(page)).toEqual([]);
+  await page.keyboard.press('Escape');
+  expect(await page.getByRole('textbox', { name: 'Workspace name' }).inputValue()).toBe('Harbour Shop');
+});
+
 test('a second workspace is made from the drawer, and the first is a switch away', async () => {
   const { owner } = await system.createTeam();
   const { page } = await system.open(owner, { size: 'desktop' });

@@ -1,10 +1,23 @@
 // A layer over the whole window, which Escape and Android's back button close.
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useId } from 'react';
 import { Modal, Platform } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { FullWindowOverlay } from 'react-native-screens';
+import { create } from 'zustand';
 import { AppTheme } from '../../theme';
 import { ToastHost } from './ToastHost';
+
+/** The open overlays, lowest first. */
+const useLayers = create<string[]>(() => []);
+
+function useIsCovered(): boolean {
+  const id = useId();
+  useEffect(() => {
+    useLayers.setState((ids) => [...ids, id], true);
+    return () => useLayers.setState((ids) => ids.filter((other) => other !== id), true);
+  }, [id]);
+  return useLayers((ids) => ids.slice(0, -1).includes(id));
+}
 
 export function Overlay({
   label,
@@ -15,6 +28,7 @@ export function Overlay({
   onClose: () => void;
   children: ReactNode;
 }): ReactNode {
+  const covered = useIsCovered();
   const layer = (
     <GestureHandlerRootView style={{ flex: 1 }} onAccessibilityEscape={onClose}>
       <AppTheme>
@@ -32,6 +46,7 @@ export function Overlay({
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={label}
+      aria-hidden={covered}
       onRequestClose={onClose}
     >
       {layer}
