@@ -8,13 +8,14 @@ import { type ReactElement, type ReactNode, useDeferredValue, useState } from 'r
 import { isSameFilter, NO_TAGS } from '../../components/contacts/tagFilter';
 import {
   Avatar,
+  Badge,
   EmptyState,
   IconButton,
   ListRow,
   PagedList,
   Screen,
   SearchField,
-  Text,
+  XStack,
   YStack,
 } from '../../components/ui';
 import { usePagedCall } from '../../hooks/data/usePagedCall';
@@ -24,6 +25,8 @@ import { hasAddressBook, pickAddressBookContact } from '../../services/addressBo
 import { explainFailure } from '../../services/permissions';
 import { ContactEditor, type ContactStart } from './ContactEditor';
 import { ContactFilters } from './ContactFilters';
+
+const TAGS_SHOWN = 3;
 
 function contactRow({ item: { id, name, phone, handle, tags } }: { item: Contact }): ReactElement {
   return (
@@ -37,9 +40,12 @@ function contactRow({ item: { id, name, phone, handle, tags } }: { item: Contact
       onPress={() => navigate('Contact', { contactId: id })}
     >
       {tags.length > 0 && (
-        <Text variant="caption" color="muted" numberOfLines={1}>
-          {tags.join(' · ')}
-        </Text>
+        <XStack gap={4} paddingTop={2}>
+          {tags.slice(0, TAGS_SHOWN).map((tag) => (
+            <Badge key={tag} label={tag} />
+          ))}
+          {tags.length > TAGS_SHOWN && <Badge label={`+${tags.length - TAGS_SHOWN}`} />}
+        </XStack>
       )}
     </ListRow>
   );
