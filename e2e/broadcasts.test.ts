@@ -36,6 +36,8 @@ test('acceptance check 8: broadcast targeting', async () => {
   await press(page, 'Continue');
   await press(page, 'Continue');
   await page.getByText('Give a value').waitFor();
+  await fill(page, 'Value for {{1}}', '{{first_name}}');
+  await page.getByText('Only {{name}} can be filled in').waitFor();
   await fill(page, 'Value for {{1}}', '{{name}}');
   await press(page, 'Continue');
   await press(page, 'Send now');

@@ -4,15 +4,21 @@ import { templateVariableNames } from './templates';
 
 /** In a value, this stands for each recipient's name. */
 export const NAME_PLACEHOLDER = '{{name}}';
+const NAME_AS_TYPED = /\{\{\s*name\s*\}\}/gi;
 
 /** In the template's order, with '' for a missing one. A variable goes by its name or its place from 1. */
 export function broadcastValues(body: string, vars: Broadcast['vars'], contactName?: string): string[] {
   const given = new Map(Object.entries(vars));
   return templateVariableNames(body).map((variable, index) => {
     const value = given.get(variable) ?? given.get(String(index + 1)) ?? '';
-    const filled = contactName === undefined ? value : value.split(NAME_PLACEHOLDER).join(contactName);
+    const filled = contactName === undefined ? value : value.replace(NAME_AS_TYPED, () => contactName);
     return filled.replace(/\s+/g, ' ').trim();
   });
+}
+
+/** Whether a value holds something like {{first_name}}, which would reach every customer as typed. */
+export function hasUnknownPlaceholder(value: string): boolean {
+  return /\{\{|\}\}|\{\s*name\s*\}/i.test(value.replace(NAME_AS_TYPED, ' '));
 }
 
 /** Whole percentages of the messages sent; null while none has been. */

@@ -66,6 +66,19 @@ test('START lifts an earlier STOP, and opts nobody in', async () => {
   });
 });
 
+test('a placeholder never reaches a customer as typed', async () => {
+  const { call, params, send, becomes, received } = await prepare(many(1));
+  const setValue = (value) => call(api.updateBroadcast, { params, body: { vars: [value] } });
+  for (const value of ['{{first_name}}', '{name}', '{{name}', 'Dear {{name}} {{surname}}']) {
+    await setValue(value);
+    await expect(send()).rejects.toThrow('422 Only {{name}} can be filled in');
+  }
+  await setValue(' {{ Name }} ');
+  await send();
+  await becomes({ status: 'done', counts: { sent: 1 } });
+  expect(received().flat()).toMatchObject([{ body: 'Hello Customer 0, our sale starts today.' }]);
+});
+
 test('counts are cumulative, a reply counts for 72 hours, and re-targeting skips it', async () => {
   const { call, number, people, params, template, send, becomes, received } = await prepare(many(3));
   await send();

@@ -2,7 +2,9 @@
 import {
   type broadcastBody,
   broadcastValues,
+  hasUnknownPlaceholder,
   isUnstarted,
+  NAME_PLACEHOLDER,
   scheduleProblem,
   templateVariableNames,
 } from '@team-inbox/contract';
@@ -38,10 +40,17 @@ export function obstacle(
   if (channel?.status === 'error')
     return invalid(`${channel.label} needs attention. ${channel.error ?? ''}`.trim());
   if (template?.approval !== 'approved') return templateProblem(template);
-  const missing = templateVariableNames(template.body)[
-    broadcastValues(template.body, broadcast.vars).indexOf('')
-  ];
-  return missing === undefined ? null : invalid(`Give a value for {{${missing}}}.`, `vars.${missing}`);
+  const values = broadcastValues(template.body, broadcast.vars);
+  for (const [place, name] of templateVariableNames(template.body).entries()) {
+    const value = values[place];
+    if (!value) return invalid(`Give a value for {{${name}}}.`, `vars.${name}`);
+    if (hasUnknownPlaceholder(value))
+      return invalid(
+        `Only ${NAME_PLACEHOLDER} can be filled in. Correct the value for {{${name}}}.`,
+        `vars.${name}`,
+      );
+  }
+  return null;
 }
 
 async function templateFields(

@@ -63,6 +63,7 @@ export const broadcasts = {
     variablesHint: 'Write {{placeholder}} for each contact’s own name.',
     noVariables: 'This template has no variables.',
     needsValue: 'Give a value',
+    unknownPlaceholder: 'Only {{placeholder}} can be filled in',
     preview: 'Preview',
     sampleName: 'Maya',
     now: 'Now',

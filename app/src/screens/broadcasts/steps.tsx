@@ -32,7 +32,7 @@ import { openSection } from '../../navigation/navigate';
 import { useChannels } from '../../stores/selectors';
 import { formatNumber } from '../../utils/format';
 import { MessagePreview } from './facts';
-import type { Builder } from './useBuilder';
+import { type Builder, valueProblem } from './useBuilder';
 
 type StepProps = Builder & { template: Template };
 
@@ -140,7 +140,7 @@ export function VariablesStep(props: StepProps): ReactNode {
           key={name}
           label={t('broadcasts.builder.variable', { variable: `{{${name}}}` })}
           maxLength={LIMITS.captionChars}
-          error={blocked && !values[place] ? t('broadcasts.builder.needsValue') : undefined}
+          error={blocked ? valueProblem(values[place]) : undefined}
           value={Object.hasOwn(choices.vars, name) ? choices.vars[name] : values[place]}
           onChangeText={(value) => choose({ vars: { ...choices.vars, [name]: value } })}
         />

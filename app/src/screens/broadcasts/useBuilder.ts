@@ -3,6 +3,8 @@ import {
   api,
   type Broadcast,
   broadcastValues,
+  hasUnknownPlaceholder,
+  NAME_PLACEHOLDER,
   scheduleProblem,
   type Template,
   templateVariableNames,
@@ -12,6 +14,7 @@ import { call } from '../../api/call';
 import { ApiError } from '../../api/errors';
 import { NO_TAGS, type TagFilter } from '../../components/contacts/tagFilter';
 import { useDiscardGuard } from '../../hooks/ui/useDiscardGuard';
+import { t } from '../../locales';
 import { goBack, replaceScreen } from '../../navigation/navigate';
 import { useTemplates } from '../../stores/selectors';
 import { errorText } from '../../utils/errorText';
@@ -60,9 +63,16 @@ function firstChoices({ existing, parent }: Origin): Choices {
   };
 }
 
+export function valueProblem(value: string | undefined): string | undefined {
+  if (!value) return t('broadcasts.builder.needsValue');
+  return hasUnknownPlaceholder(value)
+    ? t('broadcasts.builder.unknownPlaceholder', { placeholder: NAME_PLACEHOLDER })
+    : undefined;
+}
+
 function isComplete(step: Step, { vars, later, sendAt }: Choices, template: Template | undefined): boolean {
   if (!template) return false;
-  if (step === 'variables') return !broadcastValues(template.body, vars).includes('');
+  if (step === 'variables') return !broadcastValues(template.body, vars).some(valueProblem);
   return step !== 'time' || !later || (sendAt !== null && !scheduleProblem(sendAt.getTime(), Date.now()));
 }
 
