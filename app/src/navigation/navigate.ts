@@ -84,6 +84,6 @@ export function openDrawer(): void {
   dispatch(DrawerActions.openDrawer());
 }
 
-export function closeDrawer(): void {
+function closeDrawer(): void {
   dispatch(DrawerActions.closeDrawer());
 }

@@ -2,9 +2,8 @@
 import { roleAllows } from '@team-inbox/contract';
 import { useMe } from '../stores/selectors';
 import { ROUTE_NAMES, ROUTES, type RouteName } from './routes';
-import { SCREENS } from './screens';
 
 export function useOpenRoutes(): RouteName[] {
   const role = useMe()?.role ?? 'agent';
-  return ROUTE_NAMES.filter((name) => SCREENS[name] && roleAllows(role, ROUTES[name].access));
+  return ROUTE_NAMES.filter((name) => roleAllows(role, ROUTES[name].access));
 }

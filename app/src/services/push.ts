@@ -12,7 +12,7 @@ let client: Client | undefined;
 let tapListener: ((tap: PushTap) => void) | undefined;
 let unheardTap: PushTap | undefined;
 
-export const pushService: PushService = {
+const pushService: PushService = {
   register: () => notifier.token(),
   onReceive: received.listen,
   async send(memberId, payload) {

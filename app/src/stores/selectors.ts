@@ -19,7 +19,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { store } from './client';
 import type { Connection } from './slices/connection';
 import type { Preferences, PushPermission } from './slices/device';
-import type { Draft, Outgoing } from './slices/outbox';
+import type { Outgoing } from './slices/outbox';
 import { quotedMessage } from './slices/threads';
 import type { AppState } from './state';
 import { derived, listedNotifications, shownChat } from './views';
@@ -124,8 +124,6 @@ export function useViewers(chatId: string): Viewer[] {
 }
 
 export const useUnsentCount = (): number => useSelector((state) => state.outbox.length);
-export const useDraft = (chatId: string): Draft | undefined =>
-  useSelector((state) => state.drafts.get(chatId));
 
 export function useOutgoing(chatId: string): Outgoing[] {
   return useSelector(useShallow((state) => state.outbox.filter((entry) => entry.conversation_id === chatId)));

@@ -3,7 +3,7 @@ import { LIMITS } from '@team-inbox/contract';
 import { iso, later } from '../clock';
 import type { ChatRow } from './rows';
 
-export const BUSY_WHILE_WAITING = '9999-01-01T00:00:00.000Z';
+const BUSY_WHILE_WAITING = '9999-01-01T00:00:00.000Z';
 
 function awaitsPerson(chat: ChatRow): boolean {
   return chat.status === 'open' && chat.waiting_since !== null && chat.bot_flow_id === null;

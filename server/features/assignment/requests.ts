@@ -29,7 +29,7 @@ function alreadyMoved(write: Write, chat: ChatRow, actorId: string): Refusal {
   return conflict('assignment_conflict', message, { conversation: Conversation.parse(chat) });
 }
 
-export function assignChat(write: Write, chat: ChatRow, request: AssignRequest): ChatRow {
+function assignChat(write: Write, chat: ChatRow, request: AssignRequest): ChatRow {
   const { to, note, expectedVersion, group } = request;
   const actor = write.actor(request.actorId);
   checkAssignable(write, to);

@@ -50,7 +50,7 @@ export function checkWindow(write: Write, chat: ChatRow, kind: MessageRow['kind'
   throw invalid(`${cause} ${advice}`, undefined, 'window_closed');
 }
 
-export function templateContent(template: TemplateRow, variables: string[]): Outgoing {
+function templateContent(template: TemplateRow, variables: string[]): Outgoing {
   if (template.approval !== 'approved')
     throw invalid('Only an approved template can be sent.', 'template_id');
   if (variables.length !== template.variables) {

@@ -3,7 +3,7 @@ import { api, type BotFlow, type EventType, FLOW_LIMITS, type Page } from '@team
 import { type CallState, useCall } from '../../hooks/data/useCall';
 import { t } from '../../locales';
 
-export const FLOW_EVENTS: EventType[] = ['bot_flow.updated', 'bot_flow.deleted'];
+const FLOW_EVENTS: EventType[] = ['bot_flow.updated', 'bot_flow.deleted'];
 
 export function useFlows(): CallState<Page<BotFlow>> {
   return useCall(api.listBotFlows, { query: { limit: FLOW_LIMITS.flows } }, { refetchOn: FLOW_EVENTS });

@@ -87,7 +87,7 @@ export function stepSummary(node: FlowNode, fields: readonly CustomField[]): str
 }
 
 /** `unset` is what null stands for. */
-export function targetName(
+function targetName(
   nodes: readonly FlowNode[],
   target: string | null,
   unset: string = t('bots.target.next'),
