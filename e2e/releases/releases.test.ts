@@ -1,0 +1,41 @@
+// What each release stored opens whole with today's code. Later code may add fields, and must lose none.
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { gunzipSync } from 'node:zlib';
+import { expect, onTestFinished, test } from 'vitest';
+import { restore } from '../../server/cli/backup/restore';
+import { createTestDatabase } from '../../server/testing/databases';
+import { createDevice } from '../client/device';
+import { startSystem } from '../support/system';
+import { deviceHolds, FIXTURES, fromJson, OWNER, serverHolds } from './frozen';
+
+const versions = readdirSync(FIXTURES);
+const read = (version, name) =>
+  fromJson(`${gunzipSync(readFileSync(join(FIXTURES, version, `${name}.json.gz`)))}`);
+
+test.each(versions)('the server database of %s opens whole', async (version) => {
+  const home = await createTestDatabase();
+  await restore({ DATA_DIR: home.dataDir, DATABASE_URL: home.url }, join(FIXTURES, version, 'backup'));
+  const system = await startSystem({ home });
+  onTestFinished(() => system.close());
+
+  const { server } = read(version, 'held');
+  expect(server.chats.length).toBeGreaterThan(20);
+  expect(await serverHolds(await system.signIn(OWNER))).toMatchObject(server);
+});
+
+test.each(versions)('the app cache and outbox of %s open whole, offline', async (version) => {
+  const { serverUrl, disk } = read(version, 'device');
+  const device = createDevice(serverUrl, disk);
+  onTestFinished(() => void device.kill());
+  device.setNetwork(false);
+  await device.account.restore();
+
+  await expect.poll(() => deviceHolds(device)).toMatchObject(read(version, 'held').device);
+  expect(device.state().outbox).toMatchObject([
+    { type: 'message' },
+    { type: 'message', file: { name: 'terms.txt', uri: expect.stringMatching(/^kept:/) } },
+    { type: 'note' },
+  ]);
+  expect(device.seenFaults).toEqual([]);
+});
