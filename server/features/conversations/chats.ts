@@ -35,7 +35,7 @@ export async function readChats(db: Reader, condition: Sql): Promise<ChatRow[]> 
   return withPlainTimes(await db.rows<ChatRow>(chatsQuery(condition)));
 }
 
-/** Only what clients see, which halves the cost of a list. `how` is the reader's method. */
+/** Only what clients see, which is half the columns. `how` is the reader's method. */
 export async function readListedChats(
   db: Reader,
   condition: Sql,
