@@ -104,9 +104,7 @@ function Marks({ chat, facts }: Pick<ChatRowBodyProps, 'chat' | 'facts'>): React
         {shownTags.map((tag) => (
           <Pill key={tag} label={tag} />
         ))}
-        {tags.length > shownTags.length && (
-          <Text variant="caption" color="muted">{`+${tags.length - shownTags.length}`}</Text>
-        )}
+        {tags.length > shownTags.length && <Pill label={`+${tags.length - shownTags.length}`} />}
         {channelLabel && (
           <Text variant="caption" color="muted" numberOfLines={1} style={styles.channel}>
             {channelLabel}

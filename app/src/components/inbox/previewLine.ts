@@ -1,4 +1,5 @@
 // The second line of a row: what was last said, or what of the member's own is not out yet.
+
 import type { Conversation, MessageKind, MessageStatus } from '@team-inbox/contract';
 import Ban from 'lucide-react-native/icons/ban';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
@@ -15,6 +16,7 @@ import Video from 'lucide-react-native/icons/video';
 import { t } from '../../locales';
 import type { Draft, Outgoing } from '../../stores/slices/outbox';
 import type { ColorName } from '../../theme';
+import { spansOf } from '../thread/spans';
 import type { Glyph } from '../ui';
 
 export interface PreviewLine {
@@ -51,7 +53,8 @@ export function oneLine(text: string): string {
 }
 
 function words(kind: MessageKind, body: string | undefined): string {
-  return oneLine(body?.slice(0, MAX_CHARS) ?? '') || t(`inbox.kind.${kind}`);
+  const spans = spansOf(body?.slice(0, MAX_CHARS) ?? '', { styled: true });
+  return oneLine(spans.map((span) => span.text).join('')) || t(`inbox.kind.${kind}`);
 }
 
 export function previewLine(
