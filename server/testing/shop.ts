@@ -73,14 +73,17 @@ export async function openShop(system, { agents: agentCount = 1 } = {}) {
       return admin.call(api.getConversation, { params: { id: rows[0].conversation_id } });
     },
     /** Many customers write in one webhook, in this order. */
-    writeMany: (customers) =>
-      meta.postWebhook(
-        textWebhook(
-          number,
-          customers.map((from) => ({ from })),
-          system.clock.now(),
-        ),
-      ),
+    async writeMany(customers) {
+      const body = textWebhook(
+        number,
+        customers.map((from) => ({ from })),
+        system.clock.now(),
+      );
+      // Like Meta, repeat a webhook that got no answer, as on a connection from before a restart.
+      let status = 0;
+      for (let tries = 0; status === 0 && tries < 20; tries++) status = await meta.postWebhook(body);
+      if (status !== 200) throw new Error(`The webhook was answered with ${status}`);
+    },
     do: (person, call, chat, body?) => person.call(call, { ...about(chat), body }),
     assign: (person, chat, to, more = {}) =>
       person.call(api.assign, { ...about(chat), body: { member_id: to?.id ?? null, ...more } }),
