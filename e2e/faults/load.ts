@@ -27,12 +27,14 @@ export async function startLoad(site, pauseMs) {
 
   function write(talk) {
     const text = `${MARK} asked ${talk.asked.length}`;
+    const at = site.now();
     talk.asked.push(text);
-    return meta.write(number, talk.customer, text);
+    talk.secondOf.set(text, Math.floor(at / 1000));
+    return meta.write(number, talk.customer, text, { at });
   }
   function newTalk() {
     const customer = { name: `Customer ${talks.length}`, phone: `+1555555${1000 + talks.length}` };
-    talks.push({ customer, asked: [], answered: [] });
+    talks.push({ customer, asked: [], secondOf: new Map(), answered: [] });
     return write(talks.at(-1));
   }
 
@@ -78,13 +80,16 @@ export async function startLoad(site, pauseMs) {
     }
   })();
 
-  async function checkTalk({ customer, asked, answered }, chat) {
+  async function checkTalk({ customer, asked, secondOf, answered }, chat) {
     const stored = (await everything(owner, api.listMessages, chat.id)).reverse();
     const [incoming, outgoing] = ['in', 'out'].map((way) =>
       stored.filter(({ direction }) => direction === way),
     );
     const bodies = (messages) => messages.map(({ body }) => body);
     expect(bodies(incoming).sort(), 'from the customer').toEqual([...asked].sort());
+    // WhatsApp's times are whole seconds, so within one second nothing tells which came first.
+    const seconds = (texts) => texts.map((text) => secondOf.get(text));
+    expect(seconds(bodies(incoming)), 'in the customer’s order').toEqual(seconds(asked));
     expect(bodies(outgoing), 'from the agent').toEqual(answered);
     // A send cut short is never repeated, so it may not arrive. Then, and only then, it shows as failed.
     const arrived = outgoing.filter(({ status }) => status !== 'failed');
