@@ -1,6 +1,7 @@
 // The size of each tab, kept fresh from the server.
 import type { EventType, InboxFilter } from '@team-inbox/contract';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { client, store } from '../../stores/client';
@@ -24,12 +25,12 @@ export function useCounts(filter: InboxFilter = {}): Counts | null {
     // On a failure the last counts stay, and the Offline banner says why.
     if (store.getState().connection === 'online') client.loaders.counts(counted).catch(() => {});
   }
-  const fetchFor = useEffectEvent((_key: string) => fetchCounts());
+  const fetchFor = useLatestCallback((_key: string) => fetchCounts());
   const online = useStore(store, (state) => state.connection === 'online');
 
   useEffect(() => {
     if (online) fetchFor(key);
-  }, [key, online]);
+  }, [key, online, fetchFor]);
   useRefetch(fetchCounts, { refetchOn: COUNTED });
 
   return useStore(

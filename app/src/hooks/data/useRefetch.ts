@@ -1,6 +1,7 @@
 // Runs a fetch again when the server says that something it depends on has changed.
 import type { EventType } from '@team-inbox/contract';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { throttle } from '../../realtime/timing';
 import { client } from '../../stores/client';
 
@@ -15,8 +16,8 @@ export function useRefetch(
   refetch: () => unknown,
   { refetchOn = [], throttleMs = 1000 }: RefetchOptions,
 ): void {
-  const run = useEffectEvent(refetch);
-  const concernsUs = useEffectEvent(({ type }: { type: EventType }) => refetchOn.includes(type));
+  const run = useLatestCallback(refetch);
+  const concernsUs = useLatestCallback(({ type }: { type: EventType }) => refetchOn.includes(type));
 
   useEffect(() => {
     const soon = throttle(() => void run(), throttleMs);
@@ -31,5 +32,5 @@ export function useRefetch(
       stopSyncs();
       soon.cancel();
     };
-  }, [throttleMs]);
+  }, [throttleMs, run, concernsUs]);
 }

@@ -1,6 +1,7 @@
 // Fetches the threads at the top of the list ahead of time, so they open at once and can be read offline.
 import type { Conversation } from '@team-inbox/contract';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { client, store } from '../../stores/client';
 
 const TOP = 10;
@@ -9,7 +10,7 @@ const PAUSE_MS = 1500;
 const REST_MS = 15_000;
 
 export function usePrefetchThreads(chats: readonly Conversation[]): void {
-  const missing = useEffectEvent(() => {
+  const missing = useLatestCallback(() => {
     const { threads, connection, inFront } = store.getState();
     if (connection !== 'online' || !inFront) return [];
     return chats.slice(0, TOP).filter(({ id }) => !threads.get(id)?.range);
@@ -24,5 +25,5 @@ export function usePrefetchThreads(chats: readonly Conversation[]): void {
       for (const { id } of wanted) client.loaders.thread(id).catch(() => {});
     }, PAUSE_MS);
     return () => clearInterval(timer);
-  }, []);
+  }, [missing]);
 }
