@@ -21,7 +21,6 @@ export const FEATURES: readonly Feature[] = [
   authFeature,
   teamFeature,
   channelsFeature,
-  contactsFeature,
   templatesFeature,
   conversationsFeature,
   assignmentFeature,
@@ -32,6 +31,8 @@ export const FEATURES: readonly Feature[] = [
   paymentsFeature,
   botsFeature,
   broadcastsFeature,
+  // After bots, which may tag a contact.
+  contactsFeature,
   // These two stay last: routing sees what everything else did, and who is told depends on routing.
   routingFeature,
   notificationsFeature,

@@ -26,6 +26,20 @@ create index contacts_by_name on contacts (workspace_id, sort_name, id);
 create index contacts_by_assignee on contacts (assignee_id) where assignee_id is not null;
 create index contacts_by_tag on contacts using gin (tags) with (fastupdate = off);
 create index contacts_search on contacts using gin (search) with (fastupdate = off);
+create index contacts_without_phone on contacts (workspace_id) where phone is null and opted_in;
+
+-- How many contacts are alike in these columns.
+create table contact_census (
+  id uuid primary key,
+  workspace_id uuid not null references workspaces on delete cascade,
+  tags text[] not null,
+  opted_in boolean not null,
+  marketing_stopped boolean not null,
+  is_group boolean not null,
+  has_phone boolean not null,
+  count int not null
+) with (fillfactor = 50);
+create index contact_census_by_workspace on contact_census (workspace_id);
 
 create table contact_identities (
   id text collate "C" primary key,
@@ -55,6 +69,8 @@ create table conversations (
   routed boolean not null,
   new_to_assignee boolean not null,
   needs_cover boolean not null,
+  needed_cover boolean not null default false,
+  shared_alert_id uuid,
   waiting_since timestamptz,
   wait_order bigint not null,
   ended_wait jsonb,
@@ -69,6 +85,7 @@ create table conversations (
   queued boolean not null,
   busy_until timestamptz,
   timer_from timestamptz,
+  tags text[] not null,
   unique (contact_id, channel_id)
 ) with (fillfactor = 85);
 create index inbox on conversations (workspace_id, status, last_message_at, id) where last_message_at is not null;
@@ -78,7 +95,8 @@ create index inbox_unassigned on conversations (workspace_id, status, last_messa
 create index inbox_by_channel on conversations (channel_id, status, last_message_at, id);
 create index inbox_unread on conversations (workspace_id, status, last_message_at, id) where unread_count > 0;
 create index inbox_groups on conversations (workspace_id, status, last_message_at, id) where is_group;
-create index inbox_waiting on conversations (workspace_id, last_message_at, id) where waiting_since is not null;
+create index inbox_waiting on conversations (workspace_id, status, last_message_at, id) where waiting_since is not null;
+create index inbox_by_tag on conversations using gin (tags) where tags <> '{}';
 create index routing_queue on conversations (channel_id, waiting_since, wait_order) where queued;
 create index routing_load on conversations (assignee_id, busy_until) include (waiting_since) where busy_until is not null;
 create index routing_timer on conversations (workspace_id, timer_from) where timer_from is not null;
@@ -170,6 +188,7 @@ create table assignments (
 create index assignments_in_thread on assignments (conversation_id, position) where conversation_id is not null;
 create index assignments_by_contact on assignments (contact_id, position) where contact_id is not null;
 create index assignments_log on assignments (workspace_id, position);
+create index assignments_by_reason on assignments (workspace_id, reason, position);
 
 create table notifications (
   id uuid primary key,
@@ -187,6 +206,7 @@ create table notifications (
   title text not null,
   body text not null,
   follow_up text,
+  assigned_at timestamptz,
   at timestamptz not null
 );
 create index notifications_by_chat on notifications (conversation_id) where conversation_id is not null;

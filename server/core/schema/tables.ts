@@ -86,7 +86,12 @@ export const conversations = defineTable<Rows.ChatRow>({
     'timer_alerted',
     'bot_state',
   ],
-  derived: { queued: isQueued, busy_until: busyUntil, timer_from: timerFrom },
+  derived: {
+    queued: isQueued,
+    busy_until: busyUntil,
+    timer_from: timerFrom,
+    tags: (chat) => chat.contact.tags,
+  },
   announce: (row) => ({ type: 'conversation.updated', data: PUBLIC.chat.parse(row) }),
 });
 

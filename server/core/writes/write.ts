@@ -37,6 +37,7 @@ export class Write {
 
   private readonly held = new Map<string, Pick<HeldRows<TableRow>, 'takeStatements'>>();
   private readonly announcements: (() => Announcement)[] = [];
+  private readonly unsavedStatements: Sql[] = [];
   private unsavedJobs: NewJob[] = [];
   private workspaceChanged = false;
   private ordinal: number;
@@ -93,6 +94,17 @@ export class Write {
     if (differing.length === 0) return row;
     this.track(table, this.rowsOf(table).touch(row, false), options);
     return Object.assign(row, Object.fromEntries(differing));
+  }
+
+  /** For when a derived column is out of date although the row itself is not. */
+  saveAgain<Row extends TableRow>(table: Table<Row>, row: Row): void {
+    this.track(table, this.rowsOf(table).touch(row, false), { quiet: true });
+  }
+
+  /** Runs with the next save, at no cost of a round trip. It must touch no row that is held in memory. */
+  alsoSave(statement: Sql): void {
+    this.unsavedStatements.push(statement);
+    this.changeCount += 1;
   }
 
   delete<Row extends TableRow>(table: Table<Row>, row: Row): void {
@@ -208,10 +220,11 @@ export class Write {
     return this.query<Row>(statement);
   }
 
-  async save(extra: Sql[] = [], result: Sql = sql`select 1`): Promise<void> {
+  async save(result: Sql = sql`select 1`): Promise<void> {
     // A fixed order keeps the number of distinct prepared statements small.
     const tables = [...this.held].sort(([a], [b]) => (a < b ? -1 : 1));
-    const statements = [...tables.flatMap(([, rows]) => rows.takeStatements()), ...extra];
+    const statements = tables.flatMap(([, rows]) => rows.takeStatements());
+    statements.push(...this.unsavedStatements.splice(0));
     if (this.unsavedJobs.length > 0) statements.push(insertJobs(this.workspace.id, this.unsavedJobs));
     this.unsavedJobs = [];
     if (statements.length === 0) return;
@@ -236,14 +249,12 @@ export class Write {
     const settings = this.workspaceChanged
       ? sql`, name = ${workspace.name}, routing = ${JSON.stringify(workspace.routing)}`
       : sql``;
-    const advance = sql`update workspaces
+    this.alsoSave(sql`update workspaces
       set seq = ${commit.lastSeq}, ordinal = ${this.ordinal}, revision = ${roster.revision} ${settings}
-      where id = ${workspace.id}`;
+      where id = ${workspace.id}`);
+    if (hasEvents) this.alsoSave(appendToLog(commit, this.nowIso));
     const committed: Notice[] = hasEvents ? [{ topic: 'committed', workspaceId: workspace.id }] : [];
-    await this.save(
-      hasEvents ? [advance, appendToLog(commit, this.nowIso)] : [advance],
-      bus.statementFor([...this.notices, ...committed]),
-    );
+    await this.save(bus.statementFor([...this.notices, ...committed]));
     return hasEvents ? commit : null;
   }
 

@@ -20,20 +20,36 @@ function isTargeted({ workspace_id, include_tags, parent_id }: Targeting): Sql {
 }
 
 /** 'in', or the first reason for leaving the contact out. */
-function verdict({ channel_id, exclude_tags }: Targeting): Sql {
+function verdict({ exclude_tags }: Targeting, isReachable: Sql): Sql {
   return sql`case when tags && ${exclude_tags}::text[] then 'excluded'
     when marketing_stopped then 'stopped'
     when not opted_in then 'not_opted_in'
-    when is_group then 'unreachable'
-    when phone is not null then 'in'
-    when (select customer_user_id is not null from conversations
-      where contact_id = contacts.id and channel_id = ${channel_id}) then 'in'
+    when not is_group and ${isReachable} then 'in'
     else 'unreachable' end`;
+}
+
+function verdictOnContact(targeting: Targeting): Sql {
+  return verdict(
+    targeting,
+    sql`(phone is not null or (select customer_user_id is not null from conversations
+      where contact_id = contacts.id and channel_id = ${targeting.channel_id}))`,
+  );
+}
+
+/** The census answers for everyone but those whose verdict depends on their chat, or on an earlier broadcast. */
+function verdictCounts(targeting: Targeting): Sql {
+  const eachContact = sql`select ${verdictOnContact(targeting)} as verdict, 1 as count from contacts
+    where ${isTargeted(targeting)}`;
+  if (targeting.parent_id) return eachContact;
+  return sql`${eachContact} and phone is null and opted_in
+    union all
+    select ${verdict(targeting, sql`has_phone`)}, count from contact_census contacts
+    where ${isTargeted(targeting)} and (has_phone or not opted_in)`;
 }
 
 export async function countAudience(db: Reader, targeting: Targeting): Promise<BroadcastAudience> {
   const rows = await db.planned<{ verdict: string; count: number }>(
-    sql`select ${verdict(targeting)} as verdict, count(*) from contacts where ${isTargeted(targeting)} group by 1`,
+    sql`select verdict, sum(count) as count from (${verdictCounts(targeting)}) verdicts group by 1`,
   );
   const count = (wanted: string): number => rows.find((row) => row.verdict === wanted)?.count ?? 0;
   return {
@@ -49,7 +65,7 @@ export async function countAudience(db: Reader, targeting: Targeting): Promise<B
 
 export async function reachesAnyone(write: Write, targeting: Targeting): Promise<boolean> {
   const first = await write.query(
-    sql`select 1 from contacts where ${isTargeted(targeting)} and ${verdict(targeting)} = 'in' limit 1`,
+    sql`select 1 from contacts where ${isTargeted(targeting)} and ${verdictOnContact(targeting)} = 'in' limit 1`,
   );
   return first.length > 0;
 }
@@ -64,7 +80,7 @@ export async function listMoreRecipients(write: Write, broadcast: BroadcastRow):
       order by id limit ${CONTACTS_PER_STEP}),
     added as (
       insert into broadcast_recipients (broadcast_id, contact_id)
-      select ${broadcast.id}, id from considered contacts where ${isTargeted(broadcast)} and ${verdict(broadcast)} = 'in'
+      select ${broadcast.id}, id from considered contacts where ${isTargeted(broadcast)} and ${verdictOnContact(broadcast)} = 'in'
       returning 1)
     select (select count(*) from added) as added,
       (select id from considered order by id offset ${CONTACTS_PER_STEP - 1}) as last`);

@@ -7,6 +7,7 @@ import { readOwn } from '../../core/records';
 import type { ContactRow } from '../../core/schema/rows';
 import { contacts } from '../../core/schema/tables';
 import type { Write } from '../../core/writes/write';
+import { copyTagsToChats, updateCensus } from './census';
 import { changeTags, createContact, eraseContact, updateContact } from './changes';
 import { addCustomFieldRoutes } from './customFields';
 import { readContactPage, readTags } from './queries';
@@ -18,6 +19,8 @@ async function getContact(write: Write, id: string): Promise<ContactRow> {
 
 export function contactsFeature(context: Context): void {
   const { route, db, writes } = context;
+  writes.addLastStep(copyTagsToChats);
+  writes.addLastStep(updateCensus);
   addSegmentRoutes(context);
   addCustomFieldRoutes(context);
 

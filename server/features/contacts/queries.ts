@@ -58,9 +58,7 @@ export async function readContactPage(
 export async function readTags(db: Reader, workspaceId: string): Promise<CallResult<typeof api.listTags>> {
   return wholeList(
     await db.rows<{ tag: string; contacts: number }>(sql`
-      select tag, sum(holders)::int as contacts from (
-        select tags, count(*) as holders from contacts
-        where workspace_id = ${workspaceId} and cardinality(tags) > 0 group by tags) sets, unnest(tags) tag
+      select tag, sum(count)::int as contacts from contact_census, unnest(tags) tag where workspace_id = ${workspaceId}
       group by tag order by contacts desc, tag limit ${MAX_TAGS_LISTED}`),
   );
 }

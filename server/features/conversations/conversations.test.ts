@@ -93,3 +93,33 @@ test('archiving ends the wait and undoing it gives the place back; "No reply nee
     unread_count: 1,
   });
 });
+
+test('a search gives the newest matching chats, however common the word and whatever the filter', async () => {
+  const shop = await openShop(system);
+  const ids = (rows) => rows.map(({ id }) => id);
+  const old = await shop.write(customer(1000), 'Hello, about the zebra');
+  await shop.assign(shop.admin, old, shop.agent);
+  await shop.writeMany(times(230, customer));
+  const whole = await shop.chats();
+  await shop.write(whole[100].contact, 'Another zebra');
+  await shop.write(whole[7].contact, 'Thanks');
+  await shop.do(shop.admin, api.archive, whole[1]);
+  const inbox = ids(await shop.chats({ status: 'any' }));
+
+  expect(ids(await shop.chats({ q: 'hello' }))).toEqual(inbox);
+  expect(ids(await shop.chats({ q: 'zebra' }))).toEqual([whole[100].id, old.id]);
+  expect(ids(await shop.chats({ q: 'hello', assignee: shop.agent.id }))).toEqual([old.id]);
+});
+
+test('a word that was common only in chats outside the filter is still found behind many that lack it', async () => {
+  const shop = await openShop(system);
+  const old = await shop.write(customer(1000), 'A refund, please');
+  await shop.writeMany(times(210, customer));
+  for (const number of times(10, (index) => 2000 + index)) {
+    await shop.do(shop.admin, api.archive, await shop.write(customer(number), 'Refund'));
+  }
+  const { items } = await shop.admin.call(api.listConversations, {
+    query: { q: 'refund', status: 'open', limit: 1 },
+  });
+  expect(items).toMatchObject([{ id: old.id, match: { body: 'A refund, please' } }]);
+});

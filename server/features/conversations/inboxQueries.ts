@@ -22,11 +22,7 @@ export function inboxCondition(member: Membership, filter: InboxFilter): Sql {
   if (is_group !== undefined) conditions.push(raw(`conversations.is_group = ${is_group}`));
   if (needs_reply !== undefined)
     conditions.push(raw(`waiting_since is ${needs_reply ? 'not null' : 'null'}`));
-  if (tags?.length) {
-    conditions.push(
-      sql`exists (select 1 from contacts where id = conversations.contact_id and tags && ${tags}::text[])`,
-    );
-  }
+  if (tags?.length) conditions.push(sql`tags && ${tags}::text[] and tags <> '{}'`);
   return join(conditions, ' and ');
 }
 
