@@ -24,6 +24,7 @@ export const LIMITS = {
   webhookBytes: 4 * MB,
   mediaBytes: { image: 5 * MB, video: 16 * MB, audio: 16 * MB, document: 100 * MB },
   windowMs: DAY,
+  closingSoonMs: 4 * HOUR,
   scheduleMinMs: MINUTE,
   scheduleMaxMs: 30 * DAY,
   undoMs: 10_000,

@@ -30,6 +30,9 @@ export const Workload = z.object({
   queue: z.object({
     size: z.number(),
     oldest_wait_since: z.string().nullable(),
+    /** How many in the whole queue have a reply window that is about to close. */
+    closing: z.number(),
+    /** The 50 longest waits, and the 50 whose windows close soonest among those about to. Longest wait first. */
     items: z.array(Conversation),
   }),
   channels: z.array(

@@ -212,5 +212,5 @@ create table notifications (
 create index notifications_by_chat on notifications (conversation_id) where conversation_id is not null;
 create index notifications_by_member on notifications (member_id, at, id) where member_id is not null;
 create index notifications_by_audience on notifications (workspace_id, at, id) where audience is not null;
-create index notifications_to_follow_up on notifications (at) where follow_up = 'due';
+create index notifications_to_follow_up on notifications (assigned_at) where follow_up = 'due';
 `;

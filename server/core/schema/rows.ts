@@ -60,6 +60,10 @@ export interface ChatRow extends Records.Conversation, InWorkspace {
   routed: boolean;
   /** The customer wrote while the assignee was off, and they still are. */
   needs_cover: boolean;
+  /** `needs_cover` before the last move, for Undo. */
+  needed_cover: boolean;
+  /** The alert about several chats that counts this one. */
+  shared_alert_id: string | null;
   /** Breaks ties in `waiting_since` by arrival. */
   wait_order: number;
   ended_wait: EndedWait | null;
@@ -105,10 +109,12 @@ export interface MediaRow
 export interface AssignmentRow extends Records.Assignment, InWorkspace {}
 
 export interface NotificationRow extends Records.Notification, InWorkspace {
-  /** The message that `body` previews. */
+  /** The message that `body` previews, or that failed. */
   message_id: string | null;
   /** For an assignment: whether its member still has to be checked on, or had to be e-mailed. */
   follow_up: 'due' | 'mailed' | null;
+  /** What `follow_up` counts from, since `at` moves with every message. */
+  assigned_at: string | null;
 }
 
 export interface TemplateRow extends Records.Template, InWorkspace {

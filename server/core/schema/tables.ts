@@ -77,6 +77,8 @@ export const conversations = defineTable<Rows.ChatRow>({
     'assigned_at',
     'routed',
     'needs_cover',
+    'needed_cover',
+    'shared_alert_id',
     'wait_order',
     'ended_wait',
     'passed_over',
@@ -151,7 +153,7 @@ function addressing({ member_id, audience, channel_id }: Addressing): Addressing
 
 export const notifications = defineTable<Rows.NotificationRow>({
   name: 'notifications',
-  columns: [...Notification.keyof().options, 'workspace_id', 'message_id', 'follow_up'],
+  columns: [...Notification.keyof().options, 'workspace_id', 'message_id', 'follow_up', 'assigned_at'],
   announce: (row) => ({
     type: 'notification.updated',
     data: PUBLIC.notification.parse(row),

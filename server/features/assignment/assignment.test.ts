@@ -41,6 +41,7 @@ describe('what must hold', () => {
       contacts: 1,
     });
 
+    await shop.settle();
     await shop.do(shop.admin, api.removeMember, leaver);
     const pushesBefore = system.standins.push.pushes.length;
 

@@ -81,7 +81,11 @@ export function moveChat(write: Write, chat: ChatRow, move: Move): ChatRow {
     assigned_at: write.nowIso,
     routed: move.explanation !== undefined,
     new_to_assignee: move.to !== null && move.to !== move.by,
-    needs_cover: false,
+    needs_cover:
+      move.reason === 'undone' &&
+      chat.needed_cover &&
+      write.members.get(move.to ?? '')?.availability === 'off',
+    needed_cover: chat.needs_cover,
     timer_alerted: false,
   });
   newsOf(write, chat).moves.push({ assignment: insertAssignment(write, subject, move), group: move.group });

@@ -1,7 +1,7 @@
 // The queue in SQL. `isQueued` says what is in it.
 import { type Sql, sql } from '../../core/database/reader';
 
-const LONGEST_WAIT_FIRST = sql`order by waiting_since, wait_order`;
+export const LONGEST_WAIT_FIRST = sql`order by waiting_since, wait_order`;
 
 /** A condition for the chats that have waited longest, read from the front of each channel's own line. */
 export function queueHead(channelIds: string[], condition: Sql, count: number): Sql {

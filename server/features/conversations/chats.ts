@@ -121,6 +121,8 @@ export function insertChat(
     routed: false,
     new_to_assignee: false,
     needs_cover: false,
+    needed_cover: false,
+    shared_alert_id: null,
     waiting_since: null,
     wait_order: 0,
     ended_wait: null,

@@ -1,38 +1,34 @@
 // The last step of a write: works out from what happened, after routing, who is told and which alerts are over.
-import { type Addressing, isListedFor, type NotificationKind, servesChannel } from '@team-inbox/contract';
+import { isListedFor, type NotificationKind } from '@team-inbox/contract';
 import { sql } from '../../core/database/reader';
-import type { ChatRow, NotificationRow } from '../../core/schema/rows';
+import type { NotificationRow } from '../../core/schema/rows';
 import { conversations, messages, notes, notifications } from '../../core/schema/tables';
-import { perWrite, type Write } from '../../core/writes/write';
-import { heldChat } from '../conversations/chats';
+import type { Write } from '../../core/writes/write';
+import { heldChat, selectChats } from '../conversations/chats';
 import { excerpt } from '../conversations/messageRows';
-import { allNews, type ChatNews } from '../conversations/news';
+import { allNews, type ChatNews, newsOf } from '../conversations/news';
+import {
+  alertAboutCustomer,
+  alertAboutReturns,
+  alertAboutSilence,
+  messageAlert,
+  returnsToQueue,
+} from './chatAlerts';
 import { alertAboutMoves } from './moveAlerts';
-import { markSeen, raise, raiseAgain, returnedMembers } from './raise';
+import { markSeen, raise, returnedMembers } from './raise';
+import { leaveSharedAlert, setSharedAlert } from './sharedAlerts';
 import { previewOf, TITLES } from './wording';
 
 /** These ask for an answer, so they end when the chat is answered or moves on. */
 const CALLS_TO_ANSWER: readonly NotificationKind[] = ['message', 'assignment', 'handoff', 'unanswered'];
 
-const audiences = perWrite(() => new Map<string, 'pool' | 'admins'>());
-
-function whoAnswers(write: Write, chat: ChatRow): Omit<Addressing, 'channel_id'> {
-  const assignee = write.members.get(chat.assignee_id ?? '');
-  if (assignee && assignee.availability !== 'off') return { member_id: assignee.id, audience: null };
-  const audience =
-    audiences(write).get(chat.channel_id) ??
-    ([...write.members.values()].some(
-      (member) =>
-        member.availability === 'available' &&
-        servesChannel(member, chat.channel_id, write.workspace.routing),
-    )
-      ? 'pool'
-      : 'admins');
-  audiences(write).set(chat.channel_id, audience);
-  return { member_id: null, audience };
-}
-
-function isOver(notification: NotificationRow, { chat, moves, settledAfter }: ChatNews): boolean {
+function isOver(
+  write: Write,
+  notification: NotificationRow,
+  { chat, moves, settledAfter }: ChatNews,
+): boolean {
+  if (notification.kind === 'send_failed')
+    return (write.peek(messages, notification.message_id ?? '')?.status ?? 'failed') !== 'failed';
   if (notification.kind === 'moved_away')
     return moves.length > 0 && notification.member_id === chat.assignee_id;
   return (moves.length > 0 || settledAfter !== null) && CALLS_TO_ANSWER.includes(notification.kind);
@@ -41,42 +37,19 @@ function isOver(notification: NotificationRow, { chat, moves, settledAfter }: Ch
 /** Returns the notifications that remain. */
 function clearFinished(write: Write, news: ChatNews, existing: NotificationRow[]): NotificationRow[] {
   for (const notification of existing) {
-    if (isOver(notification, news)) {
+    if (isOver(write, notification, news)) {
       write.delete(notifications, notification);
       continue;
     }
     const amended = news.amended.find((message) => message.id === notification.message_id);
-    if (amended) write.update(notifications, notification, { body: previewOf(amended) });
+    if (amended && notification.kind !== 'send_failed')
+      write.update(notifications, notification, { body: previewOf(amended) });
     for (const memberId of news.openedBy) {
       const isListed = isListedFor(notification, write.actor(memberId), write.workspace.routing);
       if (isListed) markSeen(write, notification, memberId);
     }
   }
   return existing.filter(({ id }) => write.peek(notifications, id));
-}
-
-/** A chat has one such alert, updated in place for as long as it is for the same people. */
-function alertAboutCustomer(write: Write, news: ChatNews, standing: NotificationRow[]): void {
-  const { chat, handedOff } = news;
-  const unanswered = news.arrivals.slice(news.settledAfter ?? 0);
-  const message = unanswered.at(-1)?.message;
-  if (!message && !handedOff) return;
-  const to = whoAnswers(write, chat);
-  const earlier = standing.find(({ kind }) => kind === 'message' || kind === 'handoff');
-  const fields = {
-    ...to,
-    kind: handedOff ? ('handoff' as const) : ('message' as const),
-    title: handedOff ? TITLES.handoff(chat.contact.name) : chat.contact.name,
-    body: message ? previewOf(message) : '',
-    message_id: message?.id ?? null,
-    count: Math.max(1, unanswered.length + (earlier?.count ?? 0)),
-  };
-  if (earlier?.member_id === to.member_id && earlier.audience === to.audience) {
-    raiseAgain(write, earlier, fields);
-    return;
-  }
-  if (earlier) write.delete(notifications, earlier);
-  raise(write, chat, fields);
 }
 
 function alertAboutMentions(write: Write): void {
@@ -105,6 +78,7 @@ function alertAboutFailures(write: Write): void {
     raise(write, chat, {
       kind: 'send_failed',
       member_id: message.author_id,
+      message_id: message.id,
       title,
       body: message.error ?? '',
     });
@@ -113,43 +87,59 @@ function alertAboutFailures(write: Write): void {
 
 async function summariseReturns(write: Write): Promise<void> {
   for (const member_id of returnedMembers(write)) {
-    for (const stale of await write.select(
+    const shared = await write.select(
       notifications,
-      sql`member_id = ${member_id} and kind = 'summary'`,
-    )) {
-      write.delete(notifications, stale);
-    }
-    const [{ count = 0 } = {}] = await write.query<{ count: number }>(sql`select count(*) from conversations
-      where assignee_id = ${member_id} and busy_until is not null and waiting_since is not null`);
-    if (count > 0) raise(write, null, { kind: 'summary', member_id, count, title: TITLES.summary(count) });
+      sql`member_id = ${member_id} and conversation_id is null`,
+    );
+    for (const stale of shared.filter(({ kind }) => kind === 'summary')) write.delete(notifications, stale);
+    const waiting = await selectChats(
+      write,
+      sql`assignee_id = ${member_id} and busy_until is not null and waiting_since is not null`,
+    );
+    const count = waiting.length;
+    if (count === 0) continue;
+    const summary = raise(write, null, { kind: 'summary', member_id, count, title: TITLES.summary(count) });
+    for (const chat of waiting) setSharedAlert(write, chat, summary);
   }
 }
 
-export async function decideNotifications(write: Write): Promise<void> {
-  const news = [...allNews(write).values()];
-  const olderChatIds = news.map(({ chat }) => chat.id).filter((id) => !write.isNew(conversations, id));
-  const stored = olderChatIds.length
-    ? await write.stored.rows<NotificationRow>(
-        sql`select ${notifications.all} from notifications where conversation_id = any(${olderChatIds})`,
-      )
+/** Brings the chats' alerts into the write, shared ones too, and returns them by chat. */
+async function loadAlerts(write: Write, news: ChatNews[]): Promise<Map<string | null, NotificationRow[]>> {
+  const older = news.map(({ chat }) => chat).filter(({ id }) => !write.isNew(conversations, id));
+  const sharedIds = [...new Set(older.flatMap((chat) => chat.shared_alert_id ?? []))];
+  const orShared = sharedIds.length ? sql`or id = any(${sharedIds})` : sql``;
+  const stored = older.length
+    ? await write.stored.rows<NotificationRow>(sql`select ${notifications.all} from notifications
+        where conversation_id = any(${older.map((chat) => chat.id)}) ${orShared}`)
     : [];
   const byChat = new Map<string | null, NotificationRow[]>();
   for (const row of write.adopt(notifications, stored)) {
     byChat.set(row.conversation_id, [...(byChat.get(row.conversation_id) ?? []), row]);
   }
+  return byChat;
+}
 
-  const standing = new Map(
-    news.map((item) => [item, clearFinished(write, item, byChat.get(item.chat.id) ?? [])]),
-  );
+export async function decideNotifications(write: Write): Promise<void> {
+  const returned = new Set(returnsToQueue(write));
+  for (const { row, before } of write.changes(messages)) {
+    if (before?.status === 'failed' && row.status !== 'failed')
+      newsOf(write, heldChat(write, row.conversation_id));
+  }
+  const news = [...allNews(write).values()];
+  const byChat = await loadAlerts(write, news);
+  for (const item of news) {
+    byChat.set(item.chat.id, clearFinished(write, item, byChat.get(item.chat.id) ?? []));
+    leaveSharedAlert(write, item);
+  }
+
   const toldByMove = await alertAboutMoves(write, news);
   for (const item of news) {
-    const { chat } = item;
-    if (!toldByMove.has(item)) alertAboutCustomer(write, item, standing.get(item) ?? []);
-    if (item.unanswered) {
-      const title = TITLES.unanswered(chat.contact.name);
-      raise(write, chat, { kind: 'unanswered', member_id: chat.assignee_id, audience: 'admins', title });
-    }
+    const standing = byChat.get(item.chat.id) ?? [];
+    const raised = toldByMove.has(item) ? undefined : alertAboutCustomer(write, item, standing);
+    if (raised || messageAlert(standing)?.audience) returned.delete(item);
+    if (item.unanswered) alertAboutSilence(write, item.chat, raised ? [raised] : standing);
   }
+  alertAboutReturns(write, [...returned]);
   alertAboutMentions(write);
   alertAboutFailures(write);
   await summariseReturns(write);

@@ -19,7 +19,8 @@ async function checkOnAssignees(write: Write): Promise<void> {
   const cutoff = iso(write.now - GRACE_MS);
   const due = await write.select(
     notifications,
-    sql`follow_up = 'due' and at <= ${cutoff} and workspace_id = ${write.workspace.id} order by at limit ${MAX_PER_CHECK}`,
+    sql`follow_up = 'due' and assigned_at <= ${cutoff} and workspace_id = ${write.workspace.id}
+      order by assigned_at limit ${MAX_PER_CHECK}`,
   );
   const lastReached = await write.query<{ member_id: string; at: string | null }>(sql`
     select member_id, max(reached_at) as at from sessions
@@ -30,7 +31,8 @@ async function checkOnAssignees(write: Write): Promise<void> {
   for (const notification of due) {
     const member = write.members.get(notification.member_id ?? '');
     const wantsIt = member?.availability !== 'off' && !member?.preferences.muted_kinds.includes('assignment');
-    if (member && wantsIt && (reachedAt.get(member.id) ?? '') < notification.at) missedBy.add(member.id);
+    if (member && wantsIt && (reachedAt.get(member.id) ?? '') < (notification.assigned_at ?? ''))
+      missedBy.add(member.id);
     else write.update(notifications, notification, { follow_up: null }, { quiet: true });
   }
   // Younger ones join the same mail, or a busy hour would send one every few seconds.
@@ -44,14 +46,16 @@ async function checkOnAssignees(write: Write): Promise<void> {
 export function followUpByMail({ chores, jobs, db, writes, clock, adapters, config }: Context): void {
   chores.every(CHECK_EVERY_MS, 'follow up on assignments', async () => {
     const workspaces = await db.rows<{ workspace_id: string }>(
-      sql`select distinct workspace_id from notifications where follow_up = 'due' and at <= ${iso(clock.now() - GRACE_MS)}`,
+      sql`select distinct workspace_id from notifications
+        where follow_up = 'due' and assigned_at <= ${iso(clock.now() - GRACE_MS)}`,
     );
     await Promise.all(workspaces.map(({ workspace_id }) => writes.run(workspace_id, checkOnAssignees)));
   });
 
   jobs.handle(missedAssignmentsJob, async ({ payload }) => {
     const missed = await db.rows<{ title: string; count: number; email: string }>(sql`
-      select title, count, email from notifications join members on members.id = member_id
+      select title, case when conversation_id is null then count else 1 end as count, email
+      from notifications join members on members.id = member_id
       where notifications.id = any(${payload.ids}) and members.status = 'active' order by at`);
     if (!missed[0]) return;
     const total = missed.reduce((sum, row) => sum + row.count, 0);

@@ -2,12 +2,13 @@
 import { MINUTE } from '@team-inbox/contract';
 import { iso } from '../../core/clock';
 import { sql } from '../../core/database/reader';
-import type { AssignmentRow, ChatRow } from '../../core/schema/rows';
+import type { AssignmentRow, ChatRow, NotificationRow } from '../../core/schema/rows';
 import { notifications } from '../../core/schema/tables';
 import type { Write } from '../../core/writes/write';
 import { excerpt } from '../conversations/messageRows';
 import type { ChatNews, MoveGroup } from '../conversations/news';
 import { raise, raiseAgain, returnedMembers } from './raise';
+import { recount, setSharedAlert } from './sharedAlerts';
 import { chats, previewOf, TITLES } from './wording';
 
 /** A notification older than this belongs to an earlier run, and adding to it would hide the new one. */
@@ -61,10 +62,11 @@ export async function alertAboutMoves(write: Write, allNews: ChatNews[]): Promis
     .filter((telling) => telling.group?.continuing)
     .map((telling) => telling.memberId);
   const running = continuing.length
-    ? await write.select(
+    ? write.adopt(
         notifications,
-        sql`member_id = any(${continuing}) and conversation_id is null and actor_id is null
-          and at > ${iso(write.now - RUN_MS)}`,
+        await write.stored.rows<NotificationRow>(sql`select ${notifications.all} from notifications
+          where member_id = any(${continuing}) and conversation_id is null and actor_id is null
+            and at > ${iso(write.now - RUN_MS)}`),
       )
     : [];
 
@@ -74,8 +76,8 @@ export async function alertAboutMoves(write: Write, allNews: ChatNews[]): Promis
     const summary = running.find((row) => row.member_id === memberId && row.kind === 'summary');
     if (isSystem && returnedMembers(write).has(memberId)) continue;
     if (group?.continuing && kind === 'assignment' && summary) {
-      const count = summary.count + about.length;
-      write.update(notifications, summary, { count, title: TITLES.summary(count) });
+      recount(write, summary, summary.count + about.length);
+      for (const { chat } of about) setSharedAlert(write, chat, summary);
       continue;
     }
 
@@ -97,7 +99,8 @@ export async function alertAboutMoves(write: Write, allNews: ChatNews[]): Promis
     const count = about.length + (earlier ? earlier.count : 0);
     const fields = { ...common, count, title: titleOf(write, telling, chats(count), null), body: note };
     if (earlier) raiseAgain(write, earlier, fields);
-    else raise(write, null, fields);
+    const alert = earlier || raise(write, null, fields);
+    if (kind === 'assignment') for (const { chat } of about) setSharedAlert(write, chat, alert);
   }
   const heard = tellings.filter(
     ({ kind, memberId }) => kind === 'assignment' && write.members.get(memberId)?.availability !== 'off',

@@ -26,6 +26,7 @@ export function raise(write: Write, chat: ChatRow | null, fields: NotificationFi
     count: 1,
     body: '',
     follow_up: fields.kind === 'assignment' ? 'due' : null,
+    assigned_at: fields.kind === 'assignment' ? write.nowIso : null,
     at: write.nowIso,
     ...fields,
   });
@@ -46,6 +47,12 @@ export function raiseAgain(
 
 /** One for a single member goes away; one for many stays for the others. */
 export function markSeen(write: Write, notification: NotificationRow, memberId: string): void {
-  if (notification.audience === null) write.delete(notifications, notification);
-  else write.update(notifications, notification, { seen_by: [...notification.seen_by, memberId] });
+  if (notification.audience === null) {
+    write.delete(notifications, notification);
+    return;
+  }
+  write.update(notifications, notification, {
+    seen_by: [...notification.seen_by, memberId],
+    follow_up: notification.member_id === memberId ? null : notification.follow_up,
+  });
 }

@@ -38,6 +38,7 @@ export const TITLES = {
     if (by !== null && by === to) return `${by} took over ${what}`;
     return by ? `${by} moved ${what} ${where}` : `Moved ${where}: ${what}`;
   },
+  backInQueue: (what: string): string => `Back in the queue: ${what}`,
   handoff: (customer: string): string => `${customer} needs a person`,
   unanswered: (customer: string): string => `${customer} is still waiting for a reply`,
   mention: (customer: string, by: string): string => `${by} mentioned you in the chat with ${customer}`,

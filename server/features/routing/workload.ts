@@ -1,11 +1,11 @@
 // Read-only views of routing: who carries what, and why a chat still waits.
-import type { WaitReason, Workload } from '@team-inbox/contract';
+import { LIMITS, type WaitReason, type Workload } from '@team-inbox/contract';
 import { iso } from '../../core/clock';
 import { type Reader, sql } from '../../core/database/reader';
 import { isQueued } from '../../core/schema/derived';
 import type { ChatRow } from '../../core/schema/rows';
 import { loadRoster, type Roster } from '../../core/writes/roster';
-import { queueHead } from '../assignment/queue';
+import { LONGEST_WAIT_FIRST, queueHead } from '../assignment/queue';
 import { readListedChats } from '../conversations/chats';
 import { choose, poolOf, type Seat } from './router';
 import { toSeat, toWaitingChat } from './seats';
@@ -31,19 +31,38 @@ async function readSeats(
   return { seats, carried: rows.map((row, index) => ({ ...row, limit: seats[index]?.limit ?? null })) };
 }
 
+async function readQueue(db: Reader, channelIds: string[], now: number): Promise<Workload['queue']> {
+  const closedBy = now - LIMITS.windowMs;
+  const isClosing = sql`last_inbound_at > ${iso(closedBy)} and last_inbound_at <= ${iso(closedBy + LIMITS.closingSoonMs)}`;
+  const [longest, totals] = await Promise.all([
+    readListedChats(db, queueHead(channelIds, sql`true`, QUEUE_SHOWN)),
+    db.row<{ size: number; closing: number; soonest: string[] | null }>(sql`
+      select count(*) as size, count(*) filter (where ${isClosing}) as closing,
+        (array_agg(id order by last_inbound_at) filter (where ${isClosing}))[1:${QUEUE_SHOWN}] as soonest
+      from conversations where queued and channel_id = any(${channelIds})`),
+  ]);
+  const further = (totals?.soonest ?? []).filter((id) => !longest.some((chat) => chat.id === id));
+  const closing = further.length
+    ? await readListedChats(db, sql`id = any(${further}) ${LONGEST_WAIT_FIRST}`)
+    : [];
+  return {
+    size: totals?.size ?? 0,
+    oldest_wait_since: longest[0]?.waiting_since ?? null,
+    closing: totals?.closing ?? 0,
+    items: [...longest, ...closing],
+  };
+}
+
 export async function readWorkload(db: Reader, workspaceId: string, now: number): Promise<Workload> {
   const roster = await loadRoster(db, workspaceId);
   const channelIds = [...roster.channels.keys()];
-  const [{ seats, carried }, items, queue] = await Promise.all([
+  const [{ seats, carried }, queue] = await Promise.all([
     readSeats(db, roster, now),
-    readListedChats(db, queueHead(channelIds, sql`true`, QUEUE_SHOWN)),
-    db.row<{ size: number }>(
-      sql`select count(*) as size from conversations where queued and channel_id = any(${channelIds})`,
-    ),
+    readQueue(db, channelIds, now),
   ]);
   return {
     members: carried,
-    queue: { size: queue?.size ?? 0, oldest_wait_since: items[0]?.waiting_since ?? null, items },
+    queue,
     channels: channelIds.map((channel_id) => {
       const pool = poolOf(seats, channel_id, roster.workspace.routing);
       const { seat, explanation } = choose(pool, { skip: [], contactAssigneeId: null });

@@ -20,7 +20,7 @@ export const workload = {
   closingSoon_other: 'The 24-hour reply window is about to close on {{count}} waiting chats.',
   show: 'Show',
   assign: 'Assign {{name}}',
-  more: 'And {{number}} more, which have waited less',
+  more: 'And {{number}} more',
   emptyTitle: 'Nobody is waiting',
   empty: 'Chats that need a reply and have nobody to answer them appear here, longest wait first.',
 } as const;

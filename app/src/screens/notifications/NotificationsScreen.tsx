@@ -67,7 +67,8 @@ function NotificationRow({ notification }: { notification: Notification }): Reac
   const { id, kind, title, body, count, at } = notification;
   const { icon, tone } = KINDS[kind];
   const now = useNow();
-  const messages = kind === 'message' && count > 1 && t('notifications.messages', { count });
+  const messages =
+    kind === 'message' && notification.conversation_id && count > 1 && t('notifications.messages', { count });
   return (
     <ListRow
       card

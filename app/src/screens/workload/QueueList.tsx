@@ -1,5 +1,5 @@
 // The head of the queue, longest wait first, with reply windows that are about to close marked.
-import { type Conversation, HOUR, type Workload, windowClosesAt } from '@team-inbox/contract';
+import { type Conversation, LIMITS, type Workload, windowClosesAt } from '@team-inbox/contract';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Timer from 'lucide-react-native/icons/timer';
 import UserPlus from 'lucide-react-native/icons/user-plus';
@@ -13,13 +13,6 @@ import { chatUpdate } from '../../realtime/answers';
 import { client } from '../../stores/client';
 import { useChannel, useMember } from '../../stores/selectors';
 import { formatDuration, formatNumber } from '../../utils/format';
-
-const CLOSING_SOON_MS = 4 * HOUR;
-
-export function isClosingSoon(chat: Conversation, now: number): boolean {
-  const left = windowClosesAt(chat.last_inbound_at) - now;
-  return left > 0 && left <= CLOSING_SOON_MS;
-}
 
 function QueueRow({ chat, onAssign }: { chat: Conversation; onAssign: () => void }): ReactNode {
   const now = useNow();
@@ -55,7 +48,7 @@ function QueueRow({ chat, onAssign }: { chat: Conversation; onAssign: () => void
           {chat.preview.body}
         </Text>
       ) : null}
-      {left <= CLOSING_SOON_MS && (
+      {left <= LIMITS.closingSoonMs && (
         <XStack marginTop={2}>
           <Badge
             icon={Timer}

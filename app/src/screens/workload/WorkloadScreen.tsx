@@ -20,7 +20,7 @@ import { openSection } from '../../navigation/navigate';
 import { useIsAdmin, useRouting } from '../../stores/selectors';
 import { formatDuration, formatNumber } from '../../utils/format';
 import { PeopleList } from './PeopleList';
-import { isClosingSoon, QueueList } from './QueueList';
+import { QueueList } from './QueueList';
 import { useServing } from './useServing';
 
 type Tab = 'people' | 'queue';
@@ -37,7 +37,7 @@ function Summary({
   const now = useNow();
   const { serving } = useServing();
   const available = serving.filter(({ availability }) => availability === 'available').length;
-  const closing = queue.items.filter((chat) => isClosingSoon(chat, now)).length;
+  const { closing } = queue;
   const queueColor = queue.size > 0 ? 'warning' : 'accent';
   return (
     <YStack gap={8} paddingHorizontal={16} paddingTop={12} paddingBottom={8}>
