@@ -2,6 +2,7 @@
 import { readFile } from 'node:fs/promises';
 import { api } from '@team-inbox/contract';
 import { afterAll, afterEach, beforeAll, expect, test } from 'vitest';
+import { attach, fromCustomer, SAMPLES } from './support/attaching';
 import { accessibilityFaults, screenshot } from './support/browser';
 import { bubble, isInView, maya, reply, teamWithChat, ticks } from './support/chatting';
 import { fill, press } from './support/controls';
@@ -21,15 +22,6 @@ beforeAll(async () => {
 afterEach(() => system.closePages());
 afterAll(() => system.close());
 
-async function attach(page, option, file) {
-  await press(page, 'Attach');
-  const [chooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    press(page, new RegExp(`^${option}`)),
-  ]);
-  await chooser.setFiles(file);
-}
-
 /** Drawn by the browser, as no encoder is at hand here. Noise does not compress. */
 async function noisyPng(page, edge) {
   const url = await page.evaluate((size) => {
@@ -41,17 +33,6 @@ async function noisyPng(page, edge) {
     return canvas.toDataURL();
   }, edge);
   return Buffer.from(url.split(',')[1], 'base64');
-}
-
-function silence(seconds) {
-  const samples = 8000 * seconds;
-  const header = Buffer.from(
-    '52494646ffffff7f57415645666d74201000000001000100401f0000401f0000010008006461746100000000',
-    'hex',
-  );
-  header.writeUInt32LE(36 + samples, 4);
-  header.writeUInt32LE(samples, 40);
-  return Buffer.concat([header, Buffer.alloc(samples, 128)]);
 }
 
 test('attachments reach the customer whole, large photos shrunk, and unfit files are refused before upload', async () => {
@@ -110,7 +91,7 @@ test("a customer's photo opens, audio plays and a document downloads whole", asy
   const { agent, number, path } = await teamWithChat(system);
   const { page, crashes } = await system.open(agent, { path });
   await meta.write(number, maya, { kind: 'image', bytes: png, mimeType: 'image/png', caption: 'This one' });
-  await meta.write(number, maya, { kind: 'audio', bytes: silence(20), mimeType: 'audio/wav' });
+  await meta.write(number, maya, fromCustomer('audio', SAMPLES.audio));
   await meta.write(number, maya, {
     kind: 'document',
     bytes: pdf,

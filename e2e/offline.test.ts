@@ -2,6 +2,8 @@
 import { api } from '@team-inbox/contract';
 import { afterAll, afterEach, beforeAll, expect, test } from 'vitest';
 import { screenshot } from './support/browser';
+import { bubble, discard } from './support/chatting';
+import { cacheText, cutOffApi } from './support/cutOff';
 import { startSystem } from './support/system';
 
 let system = null;
@@ -33,32 +35,6 @@ async function inChat() {
   await openChat(page);
   const received = () => system.standins.meta.received(number, MARIA).map(({ body }) => body);
   return { agent, page, crashes, received };
-}
-
-/** The cache shows no sign of having been saved, so its files are read. */
-function cacheText(page) {
-  return page.evaluate(async () => {
-    let text = '';
-    const entries = [await navigator.storage.getDirectory()];
-    for (const entry of entries) {
-      if (entry.kind === 'file') text += await (await entry.getFile()).text();
-      else for await (const child of entry.values()) entries.push(child);
-    }
-    return text;
-  });
-}
-
-/** The app's own files still load, as an installed app's do. Returns the way back online. */
-async function cutOffApi(page) {
-  let cut = true;
-  await page.route('**/*', (route) =>
-    cut && route.request().resourceType() === 'xhr' ? route.abort() : route.continue(),
-  );
-  await page.routeWebSocket('**/realtime', (socket) => (cut ? socket.close() : socket.connectToServer()));
-  return () => {
-    cut = false;
-    return page.evaluate(() => window.dispatchEvent(new Event('online')));
-  };
 }
 
 test('acceptance check 10: offline send', async () => {
@@ -102,11 +78,35 @@ test('a second tab works, and what it could not send goes from the first', async
   await send(second, 'From the second tab');
   await page.getByTestId('thread').getByText('From the second tab', { exact: true }).waitFor();
 
-  await second.route('**/messages', (route) => route.abort());
+  await page.context().route('**/messages', (route) => route.abort());
+  await send(second, 'Thought better of');
+  await discard(page, 'Thought better of');
+  await bubble(second, 'Thought better of').waitFor({ state: 'detached' });
+
   await send(second, 'Left behind');
   await second.getByTestId('thread').getByText('Left behind', { exact: true }).waitFor();
   await second.close();
-  await page.reload();
-  await expect.poll(received).toEqual(['From the second tab', 'Left behind']);
+  await page.context().unroute('**/messages');
+  await expect.poll(received, { timeout: 30_000 }).toEqual(['From the second tab', 'Left behind']);
   expect(await agent.call(api.countConversations)).toMatchObject({ mine: 1 });
+});
+
+test("clicking a browser's notification opens its chat", async () => {
+  const { agent, number } = await system.createTeam();
+  const { page } = await system.open(agent);
+  await page.getByText('No conversations yet').waitFor();
+  // The system's tray is out of a test's reach, so the click is raised on the notification itself.
+  await page.evaluate(() => {
+    window.Notification = class extends Notification {
+      constructor(...parts) {
+        super(...parts);
+        window.lastNotification = this;
+      }
+    };
+  });
+  await system.standins.meta.write(number, MARIA, 'Where is my parcel?');
+  await page.waitForFunction(() => window.lastNotification);
+  await page.evaluate(() => window.lastNotification.dispatchEvent(new Event('click')));
+  await bubble(page, 'Where is my parcel?').waitFor();
+  expect(page.url()).toContain('/app/chats/');
 });

@@ -24,6 +24,7 @@ export const diskText = (disk) =>
   JSON.stringify(disk, (_, value) => (value instanceof Map ? [...value] : value));
 
 function storageOn(disk) {
+  disk.pictures ??= new Map();
   return {
     cache: memoryRows(disk.cache),
     own: memoryRows(disk.own),
@@ -39,6 +40,12 @@ function storageOn(disk) {
         return disk.files.has(id);
       },
       remove: async (id) => void disk.files.delete(id),
+    },
+    pictures: {
+      list: async () => new Map(disk.pictures),
+      save: async (id, uri) => disk.pictures.set(id, (await (await fetch(uri)).blob()).size).get(id),
+      locate: async (id) => (disk.pictures.has(id) ? `picture:${id}` : null),
+      remove: async (id) => void disk.pictures.delete(id),
     },
   };
 }

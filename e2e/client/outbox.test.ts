@@ -1,6 +1,6 @@
 // Nothing written is lost or sent twice, whatever happens to the network or the app.
 import { api } from '@team-inbox/contract';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import { diskText } from './device';
 import { startOffice } from './office';
 
@@ -39,6 +39,26 @@ test('messages go once and in order when the first answer to each is lost', asyn
   expect(sends).toBe(6);
   expect(await bodies()).toEqual(['one', 'two', 'three']);
   await expect.poll(() => team.customerGot(1)).toEqual(['one', 'two', 'three']);
+});
+
+test("a draft's file goes once when the answer to its upload is lost, and stays if it cannot be queued", async () => {
+  const { team, id, device, stored } = await chatting();
+  await device.drafts.addFile(id, { kind: 'document', file: terms });
+  const [{ file }] = device.drafts.get(id).files;
+  const send = () => device.outbox.sendMessage(id, { kind: 'document' }, file);
+  vi.spyOn(device.platform.storage.own, 'write').mockRejectedValueOnce(new Error('The disk is full'));
+  await expect(send()).rejects.toThrow('The disk is full');
+
+  let uploads = 0;
+  device.network.loseAnswer = (request) => request === 'POST /media' && uploads++ === 0;
+  const sending = send();
+  device.drafts.setFiles(id, []);
+  await sending;
+  await drained(device);
+  expect(uploads).toBe(2);
+  expect(await stored()).toMatchObject([{ meta: { files: [{ filename: 'terms.txt', size: 9 }] } }]);
+  await expect.poll(() => team.customerGot(1)).toHaveLength(1);
+  await expect.poll(() => device.disk.files.size).toBe(0);
 });
 
 test('text, a file, a note and a draft written offline survive a kill', async () => {
@@ -123,6 +143,7 @@ test.each([
   device.setNetwork(false);
   await device.outbox.sendMessage(id, { kind: 'document', body: 'secret caption' }, terms);
   device.drafts.set(id, { text: 'secret draft' });
+  await device.drafts.addFile(id, { kind: 'document', file: terms });
   expect(diskText(device.disk)).toContain('Hello');
 
   await leave(team, device);

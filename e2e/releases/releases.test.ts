@@ -3,6 +3,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
 import { expect, onTestFinished, test } from 'vitest';
+import { copyIdOf, locateCopy } from '../../app/src/realtime/fileCopies';
 import { restore } from '../../server/cli/backup/restore';
 import { createTestDatabase } from '../../server/testing/databases';
 import { createDevice } from '../client/device';
@@ -34,8 +35,9 @@ test.each(versions)('the app cache and outbox of %s open whole, offline', async 
   await expect.poll(() => deviceHolds(device)).toMatchObject(read(version, 'held').device);
   expect(device.state().outbox).toMatchObject([
     { type: 'message' },
-    { type: 'message', file: { name: 'terms.txt', uri: expect.stringMatching(/^kept:/) } },
+    { type: 'message', file: { name: 'terms.txt' } },
     { type: 'note' },
   ]);
+  expect(await locateCopy(device, copyIdOf(device.state().outbox[1]))).toMatch(/^kept:/);
   expect(device.seenFaults).toEqual([]);
 });

@@ -38,3 +38,10 @@ export async function isInView(row: Locator): Promise<boolean> {
   const [box, frame] = await Promise.all([row.boundingBox(), row.page().getByTestId('thread').boundingBox()]);
   return box.y >= frame.y - 1 && box.y + box.height <= frame.y + frame.height + 1;
 }
+
+export async function discard(page: Page, text: string): Promise<void> {
+  await bubble(page, text).click({ button: 'right' });
+  await page.getByRole('dialog').getByText('Discard').click();
+  const question = page.getByRole('dialog').filter({ hasText: /Discard.*\?/ });
+  await question.getByRole('button', { name: 'Discard' }).click();
+}

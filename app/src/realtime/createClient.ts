@@ -6,6 +6,7 @@ import { type Context, createContext, type Platform } from './context';
 import { createDrafts, type Drafts } from './drafts';
 import { createLoaders, type Loaders } from './loaders';
 import { createOutbox, type Outbox } from './outbox';
+import { createPictures, type Pictures } from './pictures';
 import { createSession, type Session } from './session';
 import { createSync, type Sync } from './sync';
 
@@ -16,6 +17,7 @@ export interface Client extends Context {
   loaders: Loaders;
   outbox: Outbox;
   drafts: Drafts;
+  pictures: Pictures;
   attention: Attention;
   chats: ChatActions;
   setInFront(inFront: boolean): void;
@@ -43,6 +45,7 @@ export function createClient(platform: Platform): Client {
     loaders: createLoaders(context),
     outbox,
     drafts,
+    pictures: createPictures(context),
     attention,
     chats: createChatActions(context, attention),
     setInFront(inFront) {

@@ -1,8 +1,8 @@
 // Takes one outbox entry to the server: its file first, then the message or note.
 import { api } from '@team-inbox/contract';
-import { ApiError } from '../api/errors';
 import type { Attachment, Outgoing } from '../stores/slices/outbox';
 import type { Context } from './context';
+import { fileMissing } from './fileCopies';
 
 /** Returns the id that the message then names as `media_id`. */
 export async function uploadAttachment(
@@ -19,9 +19,7 @@ export async function uploadAttachment(
 
   const form = new FormData();
   form.append('kind', kind);
-  if (!(await platform.storage.files.attach(client_id, file, form))) {
-    throw new ApiError(410, { code: 'file_missing', message: 'The file is no longer on this device' });
-  }
+  if (!(await platform.storage.files.attach(file.copy_id ?? client_id, file, form))) throw fileMissing();
   try {
     return (await http.upload(form, showProgress, abort)).id;
   } finally {

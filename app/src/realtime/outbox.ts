@@ -3,11 +3,14 @@ import { ApiError, isPassing } from '../api/errors';
 import type { Attachment, MessageInput, NoteInput, Outgoing, OutgoingContent } from '../stores/slices/outbox';
 import type { Context } from './context';
 import { post, uploadAttachment } from './delivery';
-import { readEntries, removeEntry, saveEntry } from './outboxRows';
+import { copyIdOf, isCopyHeld } from './fileCopies';
+import { parseEntry, readEntries, removeEntry, saveEntry } from './outboxRows';
 import { backoffMs } from './timing';
 
 /** A message that keeps crashing the server must not hold back its chat for ever. */
 const MAX_SERVER_FAULTS = 5;
+/** How long the tab that a message was written in is left to send it, before another tries. */
+const OTHER_TAB_MS = 2000;
 
 export interface Outbox {
   /** Shows at once, and resolves when saved. If it rejects, nothing was queued: keep the text. */
@@ -18,7 +21,7 @@ export interface Outbox {
   /** False if it is on its way to the server at this moment. */
   discard(clientId: string): boolean;
   open(scope: string): Promise<void>;
-  /** Tries now instead of waiting, and takes up what a closed browser tab left behind. */
+  /** Tries now instead of waiting. */
   resume(): Promise<void>;
   close(): void;
 }
@@ -26,6 +29,7 @@ export interface Outbox {
 /** A chat's attempt under way, or its wait for the next. */
 interface Lane {
   failures: number;
+  serverFaults: number;
   busyWith?: string;
   upload?: AbortController;
   timer?: ReturnType<typeof setTimeout>;
@@ -34,6 +38,7 @@ interface Lane {
 export function createOutbox(context: Context): Outbox {
   const { store, platform, faults } = context;
   const { storage } = platform;
+  const { otherTabs } = storage;
   const lanes = new Map<string, Lane>();
   const unsaved = new Set<string>();
   const finished = new Set<string>();
@@ -51,6 +56,10 @@ export function createOutbox(context: Context): Outbox {
     await saveEntry(storage, scope, entry).catch(faults.emit);
   }
 
+  function forget(from: string, entry: Outgoing): Promise<void> {
+    return removeEntry(storage, from, entry, isCopyHeld(store.getState(), copyIdOf(entry) ?? ''));
+  }
+
   async function deliver(entry: Outgoing, lane: Lane): Promise<void> {
     const { client_id } = entry;
     if (entry.type === 'message' && entry.file && !entry.input.media_id) {
@@ -66,8 +75,29 @@ export function createOutbox(context: Context): Outbox {
     }
   }
 
+  /** Resolves to how long to wait before the chat's next attempt. */
+  async function attempt(head: Outgoing, lane: Lane): Promise<number> {
+    const chatId = head.conversation_id;
+    // A turn is granted a moment after it is asked for.
+    const work = async () => (find(head.client_id) === head ? deliver(head, lane) : undefined);
+    try {
+      if (!otherTabs) await work();
+      else if (!(await otherTabs.takeTurn(`${scope} ${chatId}`, work))) return OTHER_TAB_MS;
+    } catch (error) {
+      if (lanes.get(chatId) !== lane || !find(head.client_id)) return 0;
+      const known =
+        error instanceof ApiError ? error : { status: 0, code: 'not_sent', message: String(error) };
+      lane.serverFaults = known.status === 500 ? lane.serverFaults + 1 : 0;
+      if (isPassing(error) && lane.serverFaults <= MAX_SERVER_FAULTS) return backoffMs(++lane.failures);
+      await replace({ ...head, refusal: { code: known.code, message: known.message } });
+    }
+    lane.failures = 0;
+    lane.serverFaults = 0;
+    return 0;
+  }
+
   async function advance(chatId: string): Promise<void> {
-    const lane = lanes.get(chatId) ?? { failures: 0 };
+    const lane = lanes.get(chatId) ?? { failures: 0, serverFaults: 0 };
     if (scope === null || lane.busyWith) return;
     clearTimeout(lane.timer);
     const head = entries().find((entry) => entry.conversation_id === chatId && !entry.refusal);
@@ -77,18 +107,7 @@ export function createOutbox(context: Context): Outbox {
     }
     lanes.set(chatId, lane);
     lane.busyWith = head.client_id;
-    let wait = 0;
-    try {
-      await deliver(head, lane);
-      lane.failures = 0;
-    } catch (error) {
-      if (lanes.get(chatId) !== lane) return;
-      const known =
-        error instanceof ApiError ? error : { status: 0, code: 'not_sent', message: String(error) };
-      const keepsCrashing = known.status === 500 && lane.failures >= MAX_SERVER_FAULTS;
-      if (isPassing(error) && !keepsCrashing) wait = find(head.client_id) ? backoffMs(++lane.failures) : 0;
-      else await replace({ ...head, refusal: { code: known.code, message: known.message } });
-    }
+    const wait = await attempt(head, lane);
     if (lanes.get(chatId) !== lane) return;
     lane.busyWith = undefined;
     if (wait > 0) lane.timer = setTimeout(() => advance(chatId), wait);
@@ -109,10 +128,13 @@ export function createOutbox(context: Context): Outbox {
     unsaved.add(entry.client_id);
     show([...entries(), entry]);
     try {
-      if (entry.type === 'message' && entry.file) await storage.files.keep(entry.client_id, entry.file);
-      if (finished.has(entry.client_id)) await removeEntry(storage, into, entry);
+      const file = entry.type === 'message' && entry.file;
+      if (file && !file.copy_id) await storage.files.keep(entry.client_id, file);
+      if (finished.has(entry.client_id)) await forget(into, entry);
       else await saveEntry(storage, into, entry);
     } catch (error) {
+      // A draft's file goes back to the draft, so its copy stays.
+      if (copyIdOf(entry) !== entry.client_id) finished.add(entry.client_id);
       show(without(entry.client_id));
       throw error;
     } finally {
@@ -137,9 +159,21 @@ export function createOutbox(context: Context): Outbox {
     const remaining = new Set(state.outbox.map((entry) => entry.client_id));
     for (const entry of previous.outbox) {
       if (remaining.has(entry.client_id)) continue;
+      const lane = lanes.get(entry.conversation_id);
+      if (lane?.busyWith === entry.client_id) lane.upload?.abort();
+      if (!finished.has(entry.client_id)) forget(scope, entry).catch(faults.emit);
       finished.add(entry.client_id);
-      removeEntry(storage, scope, entry).catch(faults.emit);
     }
+  });
+
+  // Every tab shows the whole outbox, so any that stays open sends it, and a discard holds in all.
+  otherTabs?.onWrite((written, clientId, row) => {
+    if (written !== scope || finished.has(clientId)) return;
+    const entry = row === null ? find(clientId) : parseEntry(row);
+    if (!entry) return;
+    if (row === null) finished.add(clientId);
+    show(row === null ? without(clientId) : [...without(clientId), entry]);
+    setTimeout(() => advance(entry.conversation_id), OTHER_TAB_MS);
   });
 
   return {
@@ -159,10 +193,7 @@ export function createOutbox(context: Context): Outbox {
       const entry = find(clientId);
       if (!entry) return false;
       const lane = lanes.get(entry.conversation_id);
-      if (lane?.busyWith === clientId) {
-        if (!lane.upload) return false;
-        lane.upload.abort();
-      }
+      if (lane?.busyWith === clientId && !lane.upload) return false;
       show(without(clientId));
       void advance(entry.conversation_id);
       return true;

@@ -1,6 +1,7 @@
 // The outbox as it is kept on the device: a row per entry, and a copy of its file.
 import type { DeviceStorage } from '../storage/types';
 import type { Outgoing } from '../stores/slices/outbox';
+import { copyIdOf } from './fileCopies';
 
 /** Unlike the cache, these rows cannot be fetched again: a new format must migrate the old ones. */
 const OUTBOX_FORMAT = 1;
@@ -13,17 +14,19 @@ export async function removeEntry(
   { own, files }: DeviceStorage,
   scope: string,
   entry: Outgoing,
+  keepsCopy = false,
 ): Promise<void> {
   await own.write(scope, new Map([[entry.client_id, null]]));
-  if (entry.type === 'message' && entry.file) await files.remove(entry.client_id);
+  const copyId = copyIdOf(entry);
+  if (copyId && !keepsCopy) await files.remove(copyId);
 }
 
-export async function readEntries({ own, files }: DeviceStorage, scope: string): Promise<Outgoing[]> {
-  const entries = [...(await own.read(scope)).values()].map((row): Outgoing => JSON.parse(row).entry);
-  for (const entry of entries) {
-    if (entry.type === 'message' && entry.file) entry.file.uri = (await files.locate(entry.client_id)) ?? '';
-  }
-  return entries;
+export function parseEntry(row: string): Outgoing {
+  return JSON.parse(row).entry;
+}
+
+export async function readEntries({ own }: DeviceStorage, scope: string): Promise<Outgoing[]> {
+  return [...(await own.read(scope)).values()].map(parseEntry);
 }
 
 export async function wipeEntries(storage: DeviceStorage, scope: string): Promise<void> {

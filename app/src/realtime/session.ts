@@ -3,7 +3,7 @@ import type { AccountSlice, Profile } from '../stores/slices/account';
 import { emptyWorkspaceState } from '../stores/state';
 import { type Cache, openCache } from './cache';
 import type { Context } from './context';
-import type { Drafts } from './drafts';
+import { type Drafts, wipeDrafts } from './drafts';
 import type { Outbox } from './outbox';
 import { wipeEntries } from './outboxRows';
 import type { Sync } from './sync';
@@ -60,7 +60,7 @@ export function createSession(
 
     async wipeUnsent(memberId) {
       await wipeEntries(platform.storage, scopeOf('outbox', memberId));
-      await platform.storage.own.wipe(scopeOf('drafts', memberId));
+      await wipeDrafts(platform.storage, scopeOf('drafts', memberId));
     },
   };
 }

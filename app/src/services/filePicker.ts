@@ -12,10 +12,6 @@ import {
 import type { Attachment } from '../stores/slices/outbox';
 import { requireGranted } from './permissions';
 
-export async function sizeOfFile(uri: string): Promise<number> {
-  return new File(uri).size;
-}
-
 /** The size comes from the file itself: a picker reports the original's, not that of what it exported. */
 function describe(uri: string, name: string | null | undefined, mimeType: string | undefined): Attachment {
   const file = new File(uri);

@@ -3,13 +3,15 @@ import { type MediaKind, SENDABLE_TYPES } from '@team-inbox/contract';
 import { getDocumentAsync } from 'expo-document-picker';
 import type { Attachment } from '../stores/slices/outbox';
 
-export async function sizeOfFile(uri: string): Promise<number> {
-  return (await (await fetch(uri)).blob()).size;
-}
+const TYPES: Record<MediaKind, string[]> = {
+  image: ['image/*', '.heic', '.heif'],
+  video: ['video/*'],
+  audio: ['audio/*'],
+  document: [...SENDABLE_TYPES.document],
+};
 
 export async function pickFiles(kind: MediaKind): Promise<Attachment[]> {
-  const type = kind === 'document' ? [...SENDABLE_TYPES.document] : `${kind}/*`;
-  const { assets } = await getDocumentAsync({ type, multiple: true, base64: false });
+  const { assets } = await getDocumentAsync({ type: TYPES[kind], multiple: true, base64: false });
   return (assets ?? []).map(({ uri, name, mimeType = '', size = 0 }) => ({
     uri,
     name,

@@ -1,7 +1,6 @@
 // Turns any photo that the device can read, HEIC too, into one that the provider takes.
 import { type ChannelKind, mediaProblem } from '@team-inbox/contract';
 import type { Attachment } from '../stores/slices/outbox';
-import { sizeOfFile } from './filePicker';
 
 /** Tried in turn. Even noise fits 5 MB at the last. */
 const LONG_EDGES = [2560, 1600];
@@ -12,14 +11,9 @@ export async function fitPhoto(photo: Attachment, channel: ChannelKind): Promise
   for (const edge of LONG_EDGES) {
     const problem = mediaProblem(channel, { kind: 'image', ...fitted });
     if (problem === null || problem === 'empty') break;
-    const { ImageManipulator, SaveFormat } = await import('expo-image-manipulator');
-    const editing = ImageManipulator.manipulate(photo.uri);
-    const { width, height } = await editing.renderAsync();
-    if (Math.max(width, height) > edge) editing.resize(width > height ? { width: edge } : { height: edge });
-    const image = await editing.renderAsync();
-    const { uri } = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+    const { toJpeg } = await import('./jpeg');
     const name = `${photo.name.replace(/\.\w+$/, '')}.jpg`;
-    fitted = { uri, name, mime_type: 'image/jpeg', size: await sizeOfFile(uri) };
+    fitted = { ...(await toJpeg(photo.uri, edge, JPEG_QUALITY)), name, mime_type: 'image/jpeg' };
   }
   return fitted;
 }

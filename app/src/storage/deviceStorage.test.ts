@@ -6,11 +6,26 @@ const mockKeychain = new Map();
 const mockStatements = [];
 
 jest.mock('expo-file-system', () => ({
-  Paths: { document: 'file:///documents' },
+  Paths: { document: 'file:///documents', cache: 'file:///cache' },
   Directory: class {
+    exists = true;
     create() {}
+    list() {
+      const uris = [...mockFiles].filter((uri) => uri.startsWith('file:///cache/pictures/'));
+      return uris.map((uri) => ({ name: uri.split('/').pop(), info: () => ({ size: 7 }) }));
+    }
   },
   File: class {
+    size = 7;
+    static async downloadFileAsync(url, to) {
+      mockFiles.add(to.uri);
+      if (url.endsWith('cut')) throw new Error('The connection was lost');
+    }
+    async move(to) {
+      await this.copy(to);
+      this.delete();
+      this.uri = to.uri;
+    }
     constructor(...parts) {
       this.uri = parts.join('/');
     }
@@ -58,6 +73,16 @@ test("a queued file outlives the picker's copy, is uploaded from disk and is the
   expect(form.append).toHaveBeenCalledWith('file', part);
   await files.remove('one');
   expect(await files.attach('one', photo, form)).toBe(false);
+});
+
+test('a picture is kept only once it is whole', async () => {
+  const { pictures } = deviceStorage;
+  await expect(pictures.save('half', 'https://inbox.example/cut')).rejects.toThrow('lost');
+  await pictures.save('whole', 'https://inbox.example/whole');
+  expect([...(await pictures.list())]).toEqual([['whole', 7]]);
+  expect(await pictures.locate('whole')).toBe('file:///cache/pictures/whole');
+  await pictures.remove('whole');
+  expect(await pictures.locate('whole')).toBeNull();
 });
 
 test('the token lives in the keychain', async () => {

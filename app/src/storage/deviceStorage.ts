@@ -1,4 +1,4 @@
-// A phone's storage: SQLite, the keychain and the app's documents folder.
+// A phone's storage: SQLite, the keychain and the app's folders.
 import { Directory, File, Paths } from 'expo-file-system';
 import {
   AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
@@ -7,7 +7,7 @@ import {
   setItemAsync,
 } from 'expo-secure-store';
 import { sqliteRows } from './sqliteRows';
-import type { DeviceStorage, FileStore, SecretStore } from './types';
+import type { DeviceStorage, FileStore, PictureStore, SecretStore } from './types';
 
 const KEYCHAIN = { keychainAccessible: AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
@@ -17,6 +17,12 @@ const secrets: SecretStore = {
     value === null ? deleteItemAsync(key, KEYCHAIN) : setItemAsync(key, value, KEYCHAIN),
 };
 
+const uriOf = (file: File) => (file.exists ? file.uri : null);
+
+function deleteIfThere(file: File): void {
+  if (file.exists) file.delete();
+}
+
 // Looked up each time, since iOS moves the documents folder when the app is updated.
 const copyOf = (id: string) => new File(Paths.document, 'outbox', id);
 
@@ -25,20 +31,41 @@ const files: FileStore = {
     new Directory(Paths.document, 'outbox').create({ idempotent: true });
     await new File(uri).copy(copyOf(id));
   },
-  async locate(id) {
-    const copy = copyOf(id);
-    return copy.exists ? copy.uri : null;
-  },
+  locate: async (id) => uriOf(copyOf(id)),
   async attach(id, { name, mime_type }, form) {
     const uri = await files.locate(id);
     // React Native streams a part of this shape from disk.
     if (uri) form.append('file', { uri, name, type: mime_type } as unknown as Blob);
     return uri !== null;
   },
-  async remove(id) {
-    const copy = copyOf(id);
-    if (copy.exists) copy.delete();
+  remove: async (id) => deleteIfThere(copyOf(id)),
+};
+
+// The system may empty its cache folder, and leaves it out of backups.
+const pictureOf = (id: string) => new File(Paths.cache, 'pictures', id);
+
+const pictures: PictureStore = {
+  async list() {
+    const folder = new Directory(Paths.cache, 'pictures');
+    const kept = folder.exists ? folder.list().map((file) => ({ name: file.name, ...file.info() })) : [];
+    kept.sort((a, b) => (a.modificationTime ?? 0) - (b.modificationTime ?? 0));
+    return new Map(kept.map(({ name, size = 0 }) => [name, size]));
   },
+  async save(id, uri) {
+    new Directory(Paths.cache, 'pictures').create({ idempotent: true });
+    // Android leaves half a file when a download fails, so it gets its name only once it is whole.
+    const partial = pictureOf(`${id}.part`);
+    try {
+      if (uri.startsWith('file:')) await new File(uri).copy(partial);
+      else await File.downloadFileAsync(uri, partial, { idempotent: true });
+      await partial.move(pictureOf(id));
+    } finally {
+      await pictures.remove(`${id}.part`);
+    }
+    return pictureOf(id).size;
+  },
+  locate: async (id) => uriOf(pictureOf(id)),
+  remove: async (id) => deleteIfThere(pictureOf(id)),
 };
 
 export const deviceStorage: DeviceStorage = {
@@ -46,4 +73,5 @@ export const deviceStorage: DeviceStorage = {
   own: sqliteRows('own.db'),
   secrets,
   files,
+  pictures,
 };

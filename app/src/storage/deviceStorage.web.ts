@@ -1,7 +1,7 @@
 // A browser's storage. Only one tab can open SQLite, so what must never be lost is kept where all can.
-import { del, get, set } from 'idb-keyval';
+import { createStore, del, entries, get, set, type UseStore } from 'idb-keyval';
 import { sqliteRows } from './sqliteRows';
-import type { DeviceStorage, FileStore, RowStore, SecretStore } from './types';
+import type { DeviceStorage, FileStore, OtherTabs, PictureStore, RowStore, SecretStore } from './types';
 
 /** Long enough for a page that is being reloaded to let go. */
 const LOCK_TRIES = 4;
@@ -63,25 +63,69 @@ const secrets: SecretStore = {
   write: async (key, value) => setOrRemove(`team-inbox.${key}`, value),
 };
 
-const objectUrls = new Map<string, string>();
+const otherTabs: OtherTabs = {
+  onWrite(listener) {
+    window.addEventListener('storage', ({ key, newValue }) => {
+      const [, scope, row] = /^team-inbox\|(.*)\|(.*)$/.exec(key ?? '') ?? [];
+      if (scope && row) listener(scope, row, newValue);
+    });
+  },
+  async takeTurn(name, work) {
+    // Without locks two tabs may both send, which the server takes as one.
+    if (!navigator.locks) return work().then(() => true);
+    return navigator.locks.request(`team-inbox ${name}`, { ifAvailable: true }, async (lock) => {
+      if (lock) await work();
+      return lock !== null;
+    });
+  },
+};
+
+/** Blobs in IndexedDB, shown through object URLs. */
+function blobsIn(store?: UseStore): Pick<FileStore, 'locate' | 'remove'> {
+  const objectUrls = new Map<string, string>();
+  return {
+    async locate(id) {
+      const blob = objectUrls.has(id) ? undefined : await get<Blob>(id, store);
+      if (blob && !objectUrls.has(id)) objectUrls.set(id, URL.createObjectURL(blob));
+      return objectUrls.get(id) ?? null;
+    },
+    async remove(id) {
+      await del(id, store);
+      URL.revokeObjectURL(objectUrls.get(id) ?? '');
+      objectUrls.delete(id);
+    },
+  };
+}
 
 const files: FileStore = {
+  ...blobsIn(),
   keep: async (id, { uri }) => set(id, await (await fetch(uri)).blob()),
-  async locate(id) {
-    const blob = await get<Blob>(id);
-    if (blob && !objectUrls.has(id)) objectUrls.set(id, URL.createObjectURL(blob));
-    return objectUrls.get(id) ?? null;
-  },
   async attach(id, { name, mime_type }, form) {
     const blob = await get<Blob>(id);
     if (blob) form.append('file', blob.slice(0, blob.size, mime_type), name);
     return blob !== undefined;
   },
-  async remove(id) {
-    URL.revokeObjectURL(objectUrls.get(id) ?? '');
-    objectUrls.delete(id);
-    await del(id);
+};
+
+const pictureBlobs = createStore('team-inbox-pictures', 'pictures');
+
+const pictures: PictureStore = {
+  ...blobsIn(pictureBlobs),
+  async list() {
+    // They go with the cached threads, so they belong to the tab that has those.
+    if ((await tabCache) === noCache) return null;
+    const kept = await entries<string, File>(pictureBlobs);
+    kept.sort(([, a], [, b]) => a.lastModified - b.lastModified);
+    return new Map(kept.map(([id, { size }]) => [id, size]));
+  },
+  async save(id, uri) {
+    // A copy in the browser's own cache could not be erased.
+    const response = await fetch(uri, { cache: 'no-store' });
+    if (!response.ok) throw new Error(`The picture's link answered ${response.status}`);
+    const blob = await response.blob();
+    await set(id, new File([blob], id, { type: blob.type }), pictureBlobs);
+    return blob.size;
   },
 };
 
-export const deviceStorage: DeviceStorage = { cache, own, secrets, files };
+export const deviceStorage: DeviceStorage = { cache, own, secrets, files, pictures, otherTabs };

@@ -15,7 +15,7 @@ export interface SecretStore {
   write(key: string, value: string | null): Promise<void>;
 }
 
-/** Copies of queued attachments, by client id: a picker's own file may be gone by the next launch. */
+/** Copies of the files in drafts and the outbox: a picker's own file may be gone by the next launch. */
 export interface FileStore {
   keep(id: string, file: Attachment): Promise<void>;
   /** Where the copy can be shown from in this run of the app, or null if it is gone. */
@@ -25,6 +25,23 @@ export interface FileStore {
   remove(id: string): Promise<void>;
 }
 
+/** Copies of pictures that the member has seen, by file id. */
+export interface PictureStore {
+  /** Their sizes, oldest first. Null where none can be kept. */
+  list(): Promise<Map<string, number> | null>;
+  /** From a link or a file on this device. Resolves to its size. */
+  save(id: string, uri: string): Promise<number>;
+  locate(id: string): Promise<string | null>;
+  remove(id: string): Promise<void>;
+}
+
+/** A browser's tabs share the `own` rows. */
+export interface OtherTabs {
+  onWrite(listener: (scope: string, key: string, value: string | null) => void): void;
+  /** Resolves to false, with the work not done, while another tab works under that name. */
+  takeTurn(name: string, work: () => Promise<void>): Promise<boolean>;
+}
+
 export interface DeviceStorage {
   /** Copies of the server's records, which can be fetched again. */
   cache: RowStore;
@@ -32,4 +49,6 @@ export interface DeviceStorage {
   own: RowStore;
   secrets: SecretStore;
   files: FileStore;
+  pictures: PictureStore;
+  otherTabs?: OtherTabs;
 }

@@ -65,7 +65,7 @@ export const Composer = memo(function Composer(options: ComposerOptions): ReactN
     <View testID="composer" style={styles.composer}>
       <SuggestionList suggestions={suggestions} />
       <Notices composer={composer} onTemplates={() => setSheet('templates')} />
-      {mode === 'reply' && <StagedChips staged={composer.staged} />}
+      {mode !== 'note' && <StagedChips staged={composer.staged} />}
       <ErrorText>{composer.problem}</ErrorText>
       <Toolbar composer={composer} onOpen={setSheet} />
       <View style={[styles.pill, { backgroundColor: palette[fill], borderColor: palette[border] }]}>

@@ -1,15 +1,30 @@
 // The files that will go with the next message.
 import { Image } from 'expo-image';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { ScrollView } from 'react-native';
 import type { StagedFiles } from '../../hooks/chat/useStagedFiles';
 import { t } from '../../locales';
+import { locateCopy } from '../../realtime/fileCopies';
+import { client } from '../../stores/client';
 import { RADIUS } from '../../theme';
 import { Disc } from '../thread/Tile';
 import { formatBytes } from '../thread/wording';
 import { IconButton, Text, XStack, YStack } from '../ui';
 import { FILE_ICONS } from './AttachSheet';
+
+function Thumbnail({ copyId }: { copyId: string | undefined }): ReactNode {
+  const [uri, setUri] = useState<string>();
+  useEffect(() => void locateCopy(client, copyId).then(setUri, () => {}), [copyId]);
+  return (
+    <Image
+      source={uri}
+      accessibilityLabel={t('inbox.kind.image')}
+      cachePolicy="none"
+      style={{ width: 44, height: 44, borderRadius: RADIUS.small }}
+    />
+  );
+}
 
 export function StagedChips({ staged: { files, set } }: { staged: StagedFiles }): ReactNode {
   if (files.length === 0) return null;
@@ -17,22 +32,14 @@ export function StagedChips({ staged: { files, set } }: { staged: StagedFiles })
     <ScrollView horizontal keyboardShouldPersistTaps="handled" contentContainerStyle={{ gap: 8 }}>
       {files.map(({ kind, file }) => (
         <XStack
-          key={file.uri}
+          key={file.copy_id}
           gap={8}
           paddingLeft={4}
           paddingVertical={4}
           borderRadius={RADIUS.medium}
           backgroundColor="bubble"
         >
-          {kind === 'image' ? (
-            <Image
-              source={{ uri: file.uri }}
-              accessibilityLabel={t('inbox.kind.image')}
-              style={{ width: 44, height: 44, borderRadius: RADIUS.small }}
-            />
-          ) : (
-            <Disc icon={FILE_ICONS[kind]} />
-          )}
+          {kind === 'image' ? <Thumbnail copyId={file.copy_id} /> : <Disc icon={FILE_ICONS[kind]} />}
           <YStack maxWidth={160}>
             <Text variant="small" weight={500} numberOfLines={1}>
               {file.name}

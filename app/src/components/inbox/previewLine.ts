@@ -70,8 +70,9 @@ export function previewLine(
       ? { mark: STATUS_MARKS.failed, lead: notSent, text }
       : { mark: STATUS_MARKS.queued, text };
   }
-  if (draft?.text.trim()) {
-    return { lead: { text: t('inbox.row.draft'), color: 'accent' }, text: words('text', draft.text) };
+  if (draft?.text.trim() || draft?.files) {
+    const text = words(draft.files?.[0]?.kind ?? 'text', draft.text);
+    return { lead: { text: t('inbox.row.draft'), color: 'accent' }, text };
   }
   if (!preview) return { text: '' };
   if (preview.deleted) return { mark: STATUS_MARKS.cancelled, text: t('inbox.row.deleted') };

@@ -1,80 +1,41 @@
 // Plays audio in its bubble. It starts when drawn, and starting one pauses any other.
-import {
-  type AudioPlayer as Player,
-  setAudioModeAsync,
-  useAudioPlayer,
-  useAudioPlayerStatus,
-} from 'expo-audio';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { saveFile, useFileUrl } from '../../hooks/chat/fileLinks';
+import { useFileUrl } from '../../hooks/chat/fileLinks';
+import { useSound } from '../../hooks/chat/useSound';
 import { t } from '../../locales';
-import { toast } from '../../services/toast';
 import { TARGET } from '../../theme';
 import { Tappable, Text, YStack } from '../ui';
 import { Disc, TILE, Tile } from './Tile';
 import type { ShownFile } from './threadActions';
+import { UnplayableActions, useUnplayableReason } from './Unplayable';
 import { fileTitle } from './wording';
 
 const STEP_SECONDS = 10;
-let sounding: Player | null = null;
-
-function start(player: Player): void {
-  if (sounding !== player) sounding?.pause();
-  sounding = player;
-  player.play();
-}
 
 function clock(seconds: number): string {
   return `${Math.floor(seconds / 60)}:${String(Math.floor(seconds % 60)).padStart(2, '0')}`;
 }
 
-function Controls({ url, file }: ShownFile & { url: string }): ReactNode {
-  const player = useAudioPlayer(url, { updateInterval: 200 });
-  const { playing, currentTime, error, ...status } = useAudioPlayerStatus(player);
+function Controls({ url, name, onError }: { url: string; name: string; onError: () => void }): ReactNode {
+  const sound = useSound(url, onError);
+  const { playing, position, duration } = sound;
   const [width, setWidth] = useState(1);
-  const duration = Number.isFinite(status.duration) ? status.duration : 0;
-  const name = fileTitle(file);
-  const seek = (to: number) => player.seekTo(Math.min(duration, Math.max(0, to))).catch(toast.failure);
-
-  useEffect(() => {
-    setAudioModeAsync({ playsInSilentMode: true }).catch(toast.failure);
-    start(player);
-    return () => {
-      if (sounding === player) sounding = null;
-    };
-  }, [player]);
-
-  async function toggle(): Promise<void> {
-    if (playing) return player.pause();
-    if (currentTime >= duration - 0.1) await seek(0);
-    start(player);
-  }
-
-  if (error) {
-    return (
-      <Tile
-        icon={CircleAlert}
-        title={name}
-        detail={t('chat.file.unplayable')}
-        onPress={() => saveFile(file)}
-      />
-    );
-  }
+  const seek = (to: number) => sound.seek(Math.min(duration, Math.max(0, to)));
   const tap = Gesture.Tap()
     .runOnJS(true)
-    .onEnd(({ x }) => void seek((x / width) * duration));
+    .onEnd(({ x }) => seek((x / width) * duration));
   return (
     <View style={TILE}>
       <Tappable
         feedback="dim"
         aria-label={t(playing ? 'chat.file.pause' : 'chat.file.play', { name })}
-        onPress={toggle}
+        onPress={playing ? sound.pause : sound.play}
       >
         <Disc icon={playing ? Pause : Play} />
       </Tappable>
@@ -85,10 +46,10 @@ function Controls({ url, file }: ShownFile & { url: string }): ReactNode {
           aria-label={t('chat.file.seek', { name })}
           aria-valuemin={0}
           aria-valuemax={Math.round(duration)}
-          aria-valuenow={Math.round(currentTime)}
+          aria-valuenow={Math.round(position)}
           accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
           onAccessibilityAction={({ nativeEvent }) =>
-            seek(currentTime + (nativeEvent.actionName === 'increment' ? STEP_SECONDS : -STEP_SECONDS))
+            seek(position + (nativeEvent.actionName === 'increment' ? STEP_SECONDS : -STEP_SECONDS))
           }
           onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
           style={{ flex: 1, justifyContent: 'flex-end', gap: 6, height: TARGET }}
@@ -96,11 +57,11 @@ function Controls({ url, file }: ShownFile & { url: string }): ReactNode {
           <YStack height={4} borderRadius={2} overflow="hidden" backgroundColor="track">
             <YStack
               height={4}
-              width={duration ? (currentTime / duration) * width : 0}
+              width={duration ? (position / duration) * width : 0}
               backgroundColor="accent"
             />
           </YStack>
-          <Text variant="caption" color="muted">{`${clock(currentTime)} / ${clock(duration)}`}</Text>
+          <Text variant="caption" color="muted">{`${clock(position)} / ${clock(duration)}`}</Text>
         </View>
       </GestureDetector>
     </View>
@@ -108,13 +69,15 @@ function Controls({ url, file }: ShownFile & { url: string }): ReactNode {
 }
 
 export function AudioPlayer(shown: ShownFile): ReactNode {
-  const { url, failed, retry } = useFileUrl(shown);
+  const { url, failed, retry, onError } = useFileUrl(shown);
+  const reason = useUnplayableReason(shown);
   const title = fileTitle(shown.file);
-  if (failed)
-    return <Tile icon={CircleAlert} title={title} detail={t('chat.file.unavailable')} onPress={retry} />;
-  return url ? (
-    <Controls {...shown} url={url} />
-  ) : (
-    <Tile icon={Hourglass} title={title} detail={t('common.loading')} />
+  if (url) return <Controls url={url} name={title} onError={onError} />;
+  if (!failed) return <Tile icon={Hourglass} title={title} detail={t('common.loading')} />;
+  return (
+    <>
+      <Tile icon={CircleAlert} title={title} detail={reason} />
+      <UnplayableActions {...shown} onRetry={retry} />
+    </>
   );
 }

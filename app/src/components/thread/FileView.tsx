@@ -9,16 +9,17 @@ import { lazy, type ReactNode, Suspense, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { saveFile, useFileUrl } from '../../hooks/chat/fileLinks';
 import { t } from '../../locales';
-import { useUploadProgress } from '../../stores/selectors';
+import { useConnection, useUploadProgress } from '../../stores/selectors';
 import { RADIUS, usePalette } from '../../theme';
 import { Spinner, Tappable, Text } from '../ui';
 import { LONG_PRESS_MS } from './Bubble';
 import type { Written } from './rows';
-import { CARD_WIDTH, Disc, Tile } from './Tile';
+import { CARD_WIDTH, Tile } from './Tile';
 import { type ShownFile, useThreadActions } from './threadActions';
 import { fileTitle, formatBytes } from './wording';
 
 const AudioPlayer = lazy(async () => ({ default: (await import('./AudioPlayer')).AudioPlayer }));
+const VideoPoster = lazy(async () => ({ default: (await import('./VideoPlayer')).VideoPoster }));
 const STICKER_SIZE = 128;
 
 interface PartProps extends ShownFile {
@@ -38,7 +39,7 @@ function Frame({
   const size =
     file.kind === 'sticker'
       ? { width: STICKER_SIZE, height: STICKER_SIZE }
-      : { width: CARD_WIDTH, height: file.kind === 'video' ? 140 : 200, backgroundColor: hovered };
+      : { width: CARD_WIDTH, height: file.kind === 'video' ? 160 : 200, backgroundColor: hovered };
   return (
     <Tappable
       aria-label={t(file.kind === 'video' ? 'chat.file.play' : 'chat.file.view', { name: fileTitle(file) })}
@@ -55,18 +56,19 @@ function Frame({
 
 function Photo(props: PartProps): ReactNode {
   const { url, failed, retry, onError } = useFileUrl(props);
+  const offline = useConnection() === 'offline';
   return (
     <Frame {...props} onPress={failed ? retry : undefined}>
       {failed ? (
         <Text variant="small" color="muted" center>
-          {t('chat.file.unavailable')}
+          {t(offline ? 'chat.file.needsConnection' : 'chat.file.unavailable')}
         </Text>
       ) : (
         url && (
           <Image
             source={{ uri: url }}
             accessibilityLabel={fileTitle(props.file)}
-            // A copy on disk would outlive signing out, and the customer's unsending.
+            // expo-image's own copy on disk would outlive signing out, and the customer's unsending.
             cachePolicy="memory"
             contentFit={props.file.kind === 'sticker' ? 'contain' : 'cover'}
             onError={onError}
@@ -74,6 +76,18 @@ function Photo(props: PartProps): ReactNode {
           />
         )
       )}
+    </Frame>
+  );
+}
+
+function Video(props: PartProps): ReactNode {
+  const { url, onError } = useFileUrl(props);
+  return (
+    <Frame {...props}>
+      <Suspense>{url && <VideoPoster url={url} onError={onError} />}</Suspense>
+      <View style={styles.play}>
+        <Play size={22} color="white" fill="white" />
+      </View>
     </Frame>
   );
 }
@@ -118,14 +132,7 @@ function Content(props: PartProps): ReactNode {
     case 'audio':
       return <Audio {...props} />;
     case 'video':
-      return (
-        <Frame {...props}>
-          <Disc icon={Play} />
-          <Text variant="small" color="muted" aria-hidden>
-            {title}
-          </Text>
-        </Frame>
-      );
+      return <Video {...props} />;
     case 'document':
       return (
         <Tile
@@ -173,5 +180,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     borderRadius: RADIUS.medium,
   },
+  // The same in both themes, as it lies on the video's own picture.
+  play: { padding: 14, borderRadius: RADIUS.pill, backgroundColor: 'rgba(0, 0, 0, 0.65)' },
   progress: { flexDirection: 'row', alignItems: 'center', gap: 8 },
 });

@@ -12,6 +12,7 @@ import { t } from '../../locales';
 import { AlwaysDark, SPRING } from '../../theme';
 import { Button, IconButton, Overlay, Spinner, Text, XStack } from '../ui';
 import type { ShownFile } from './threadActions';
+import { UnplayableActions, useUnplayableReason } from './Unplayable';
 import { fileTitle } from './wording';
 
 const VideoPlayer = lazy(async () => ({ default: (await import('./VideoPlayer')).VideoPlayer }));
@@ -75,7 +76,8 @@ function ZoomablePhoto({
 
 export function FileViewer({ onClose, ...shown }: ShownFile & { onClose: () => void }): ReactNode {
   const { top, bottom } = useSafeAreaInsets();
-  const { url, failed, retry } = useFileUrl(shown);
+  const { url, failed, retry, onError } = useFileUrl(shown);
+  const unplayable = useUnplayableReason(shown);
   const { file, local } = shown;
   const title = fileTitle(file);
   return (
@@ -92,12 +94,20 @@ export function FileViewer({ onClose, ...shown }: ShownFile & { onClose: () => v
             )}
           </XStack>
           <View style={{ flex: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' }}>
-            {failed && <Button kind="plain" label={t('chat.file.unavailable')} onPress={retry} />}
+            {failed && file.kind === 'video' && (
+              <View style={{ alignItems: 'center', gap: 8, padding: 24 }}>
+                <Text center>{unplayable}</Text>
+                <UnplayableActions {...shown} onRetry={retry} />
+              </View>
+            )}
+            {failed && file.kind !== 'video' && (
+              <Button kind="plain" label={t('chat.file.unavailable')} onPress={retry} />
+            )}
             {!failed && !url && <Spinner />}
             {url && file.kind !== 'video' && <ZoomablePhoto url={url} label={title} onClose={onClose} />}
             {url && file.kind === 'video' && (
               <Suspense fallback={<Spinner />}>
-                <VideoPlayer url={url} />
+                <VideoPlayer url={url} onError={onError} />
               </Suspense>
             )}
           </View>

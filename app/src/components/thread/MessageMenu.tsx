@@ -1,4 +1,5 @@
 // The long-press menu of a message or note.
+import { MediaKind } from '@team-inbox/contract';
 import Copy from 'lucide-react-native/icons/copy';
 import Download from 'lucide-react-native/icons/download';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -10,10 +11,17 @@ import { saveFile } from '../../hooks/chat/fileLinks';
 import { cancelSending, copyText, failureOf, retrySending } from '../../hooks/chat/messageCommands';
 import type { ComposerHandle } from '../../hooks/chat/useComposer';
 import { t } from '../../locales';
+import { copyIdOf } from '../../realtime/fileCopies';
 import { outbox } from '../../stores/client';
+import type { Outgoing, StagedFile } from '../../stores/slices/outbox';
 import { formatDateTime } from '../../utils/format';
 import { ActionSheet, type SheetAction } from '../ui';
 import type { Written } from './rows';
+
+function filesOf(unsent: Outgoing): StagedFile[] {
+  if (unsent.type === 'note' || !unsent.file) return [];
+  return [{ kind: MediaKind.parse(unsent.input.kind), file: { ...unsent.file, copy_id: copyIdOf(unsent) } }];
+}
 
 export function menuActions(entry: Written, composer: ComposerHandle | null): SheetAction[] {
   const { unsent } = entry;
@@ -22,10 +30,13 @@ export function menuActions(entry: Written, composer: ComposerHandle | null): Sh
   const file = unsent ? undefined : message?.meta.files?.find(({ state }) => state === 'ready');
   const waits = message?.status === 'scheduled' || message?.status === 'queued';
   const isText = entry.type === 'note' || message?.kind === 'text';
-  const editable = isText && (unsent?.refusal || message?.status === 'cancelled');
+  const files = unsent ? filesOf(unsent) : [];
+  const editable = (isText || files.length > 0) && (unsent?.refusal || message?.status === 'cancelled');
 
   function edit(): void {
-    if (!unsent || outbox.discard(unsent.client_id)) composer?.restore(body, entry.type === 'note');
+    // The draft takes a file before the outbox lets go, or its copy would be removed.
+    composer?.restore(body, entry.type === 'note', files);
+    if (composer && unsent) outbox.discard(unsent.client_id);
   }
   return [
     message?.external_id && {

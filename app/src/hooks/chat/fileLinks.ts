@@ -1,16 +1,16 @@
-// Where a message's file can be loaded from: a signed link, or the outbox's own copy.
+// Where a message's file can be loaded from: a signed link, a kept picture, or the outbox's own copy.
 import { api, type MediaFile, MINUTE } from '@team-inbox/contract';
 import { useEffect, useState } from 'react';
 import { Linking } from 'react-native';
 import { call } from '../../api/call';
 import type { ShownFile } from '../../components/thread/threadActions';
+import { copyIdOf, locateCopy } from '../../realtime/fileCopies';
 import { toast } from '../../services/toast';
-import { deviceStorage } from '../../storage/deviceStorage';
-import { store } from '../../stores/client';
+import { client, store } from '../../stores/client';
 import { useConnection } from '../../stores/selectors';
 
 const MAX_LINKS = 500;
-/** Reused while they last, so that a photo scrolled back to comes from the cache. */
+/** Reused while they last, so that a video scrolled back to comes from the cache. */
 const links = new Map<string, { url: string; until: number }>();
 
 function heldLink(id: string): string | undefined {
@@ -43,8 +43,9 @@ interface FileUrl {
 }
 
 /** For one file: key the component by the file's id. A failure is tried again on reconnecting. */
-export function useFileUrl({ file: { id }, local }: ShownFile): FileUrl {
-  const [url, setUrl] = useState(() => heldLink(id));
+export function useFileUrl({ file: { id, kind }, local }: ShownFile): FileUrl {
+  const isPicture = kind === 'image' || kind === 'sticker';
+  const [url, setUrl] = useState<string>();
   const [failed, setFailed] = useState(false);
   const online = useConnection() === 'online';
   useEffect(() => {
@@ -52,25 +53,24 @@ export function useFileUrl({ file: { id }, local }: ShownFile): FileUrl {
   }, [online]);
   useEffect(() => {
     if (url || failed) return;
-    const found = local ? localCopy(id) : signedLink(id);
-    found.then((at) => (at ? setUrl(at) : setFailed(true))).catch(() => setFailed(true));
-  }, [id, local, url, failed]);
+    const link = () => signedLink(id);
+    const found = local ? localCopy(id) : isPicture ? client.pictures.find(id, link) : link();
+    found.then(setUrl, () => setFailed(true));
+  }, [id, local, isPicture, url, failed]);
   return {
     url,
     failed,
     retry: () => setFailed(false),
     onError() {
       links.delete(id);
+      client.pictures.forget(id);
       setUrl(undefined);
       setFailed(true);
     },
   };
 }
 
-/** The row shows before the outbox has made its copy, and until then the picked file serves. */
-async function localCopy(clientId: string): Promise<string | undefined> {
+function localCopy(clientId: string): Promise<string> {
   const entry = store.getState().outbox.find(({ client_id }) => client_id === clientId);
-  return (
-    (await deviceStorage.files.locate(clientId)) ?? (entry?.type === 'message' ? entry.file?.uri : undefined)
-  );
+  return locateCopy(client, entry && copyIdOf(entry));
 }

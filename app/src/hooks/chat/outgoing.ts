@@ -1,19 +1,8 @@
 // Turns what is in the composer into outbox entries, or says why it cannot go.
-import {
-  type ChannelKind,
-  exceededTextLimit,
-  LIMITS,
-  type MediaKind,
-  scheduleProblem,
-} from '@team-inbox/contract';
+import { type ChannelKind, exceededTextLimit, LIMITS, scheduleProblem } from '@team-inbox/contract';
 import { t } from '../../locales';
-import type { Attachment, Draft, MessageInput } from '../../stores/slices/outbox';
+import type { Attachment, Draft, MessageInput, StagedFile } from '../../stores/slices/outbox';
 import { formatNumber } from '../../utils/format';
-
-export interface StagedFile {
-  kind: MediaKind;
-  file: Attachment;
-}
 
 export interface Part {
   input: MessageInput;

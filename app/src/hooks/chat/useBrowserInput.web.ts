@@ -1,7 +1,10 @@
-// The composer's field in a browser: it grows, takes pasted files, and on a desktop sends on Enter.
+// The composer's field in a browser: it grows, takes pasted and dropped files, and on a desktop sends on Enter.
 import type { MediaKind } from '@team-inbox/contract';
 import { useEffect, useLayoutEffect, useRef } from 'react';
-import type { StagedFile } from './outgoing';
+import { t } from '../../locales';
+import { toast } from '../../services/toast';
+import { store } from '../../stores/client';
+import type { StagedFile } from '../../stores/slices/outbox';
 import type { ComposerState } from './useComposer';
 import type { Suggestions } from './useSuggestions';
 
@@ -11,11 +14,17 @@ const PLAYABLE: MediaKind[] = ['image', 'video', 'audio'];
 const COMPOSING_KEY = 229;
 
 function asStaged(file: File): StagedFile {
-  const kind = PLAYABLE.find((one) => file.type.startsWith(one)) ?? 'document';
+  // Windows gives a HEIC photo no type.
+  const type = /\.hei[cf]$/i.test(file.name) ? 'image' : file.type;
+  const kind = PLAYABLE.find((one) => type.startsWith(one)) ?? 'document';
   return {
     kind,
     file: { uri: URL.createObjectURL(file), name: file.name, mime_type: file.type, size: file.size },
   };
+}
+
+function allowFileDrop(event: DragEvent): void {
+  if (event.dataTransfer?.types.includes('Files')) event.preventDefault();
 }
 
 export function useBrowserInput(composer: ComposerState, suggestions: Suggestions): void {
@@ -41,9 +50,11 @@ export function useBrowserInput(composer: ComposerState, suggestions: Suggestion
   function onFiles(event: ClipboardEvent | DragEvent): void {
     const data = 'clipboardData' in event ? event.clipboardData : event.dataTransfer;
     // Office programs put a picture of the copied text beside it.
-    if (!data?.files.length || data.types.includes('text/rtf') || composer.mode !== 'reply') return;
+    if (!data?.files.length || data.types.includes('text/rtf')) return;
+    if (store.getState().chatOnScreen !== composer.chat.id) return;
     event.preventDefault();
-    void composer.staged.add([...data.files].map(asStaged));
+    if (composer.mode === 'reply') void composer.staged.add([...data.files].map(asStaged));
+    else toast.error(t(composer.mode === 'note' ? 'chat.attach.notInNotes' : 'chat.attach.windowClosed'));
   }
 
   // React 19.2's useEffectEvent keeps its first closure inside a memoised component.
@@ -56,8 +67,10 @@ export function useBrowserInput(composer: ComposerState, suggestions: Suggestion
     const field = input.current;
     const listening = new AbortController();
     field?.addEventListener('keydown', (event) => handlers.current.onKeyDown(event), listening);
-    field?.addEventListener('paste', (event) => handlers.current.onFiles(event), listening);
-    field?.addEventListener('drop', (event) => handlers.current.onFiles(event), listening);
+    // On the whole window: a file dropped beside the field would otherwise open in place of the app.
+    window.addEventListener('paste', (event) => handlers.current.onFiles(event), listening);
+    window.addEventListener('drop', (event) => handlers.current.onFiles(event), listening);
+    window.addEventListener('dragover', allowFileDrop, listening);
     if (isDesktop()) field?.focus({ preventScroll: true });
     field?.setSelectionRange(field.value.length, field.value.length);
     return () => listening.abort();

@@ -9,15 +9,15 @@ import { haptic } from '../../services/haptics';
 import { toast } from '../../services/toast';
 import { attention, drafts, outbox } from '../../stores/client';
 import { useMyId } from '../../stores/selectors';
-import type { Draft, MessageInput } from '../../stores/slices/outbox';
+import type { Draft, MessageInput, StagedFile } from '../../stores/slices/outbox';
 import { useNow } from '../inbox/useNow';
 import { lengthProblem, type Part, partsOf, timeProblem } from './outgoing';
-import { type StagedFiles, useStagedFiles } from './useStagedFiles';
+import { type StagedFiles, stagedIn, useStagedFiles } from './useStagedFiles';
 
 /** What the thread may ask of the composer. */
 export interface ComposerHandle {
   quote(messageId: string): void;
-  restore(text: string, note: boolean): void;
+  restore(text: string, note: boolean, files?: readonly StagedFile[]): void;
 }
 
 export interface ComposerOptions {
@@ -53,9 +53,8 @@ export function useComposer({ chat, channel, ref, onSent }: ComposerOptions): Co
   const [draft, setDraft] = useState<Draft>(() => drafts.get(chat.id) ?? { text: '' });
   // Ahead of the drawn draft, so that a second press of Send finds it empty.
   const latest = useRef(draft);
-  const staged = useStagedFiles(channel);
-  const sentFiles = useRef<StagedFiles['files']>(null);
-  const [sendAt, setSendAt] = useState<Date | null>(null);
+  const staged = useStagedFiles(chat.id, channel);
+  const sendAt = draft.send_at ? new Date(draft.send_at) : null;
   const [overruledId, setOverruledId] = useState<string | null>(null);
   const myId = useMyId();
   const open = isWindowOpen(chat.last_inbound_at, useNow());
@@ -71,7 +70,12 @@ export function useComposer({ chat, channel, ref, onSent }: ComposerOptions): Co
     drafts.set(chat.id, latest.current);
   }
 
-  function putBack(text: string, note: boolean): void {
+  function setSendAt(at: Date | null): void {
+    change({ send_at: at?.toISOString() });
+  }
+
+  function putBack(text: string, note: boolean, files: readonly StagedFile[] = []): void {
+    staged.set([...files, ...stagedIn(chat.id)]);
     const typed = latest.current;
     // Mixed with a note's words, it stays a note: those must never reach the customer unnoticed.
     change({
@@ -113,10 +117,8 @@ export function useComposer({ chat, channel, ref, onSent }: ComposerOptions): Co
 
   /** Resolves to the parts that could not be saved. */
   async function queue(parts: Part[]): Promise<Part[]> {
-    const { reply_to_id } = latest.current;
-    const send_at = sendAt?.toISOString();
-    change({ reply_to_id: undefined });
-    setSendAt(null);
+    const { reply_to_id, send_at } = latest.current;
+    change({ reply_to_id: undefined, send_at: undefined });
     announceSent();
     const lost = parts.map((part, index) =>
       outbox
@@ -129,7 +131,7 @@ export function useComposer({ chat, channel, ref, onSent }: ComposerOptions): Co
           () => [],
           (error) => {
             toast.failure(error);
-            setSendAt(sendAt);
+            change({ reply_to_id, send_at });
             return [part];
           },
         ),
@@ -152,16 +154,17 @@ export function useComposer({ chat, channel, ref, onSent }: ComposerOptions): Co
 
   async function sendReply(): Promise<void> {
     if (!isOnTime() || (holderId && !(await agreesToReply()))) return;
-    const files = sentFiles.current === staged.files ? [] : staged.files;
+    const files = stagedIn(chat.id);
     const parts = partsOf(channel, latest.current.text, files);
     if (parts.length === 0) return;
-    sentFiles.current = staged.files;
-    staged.set([]);
     change({ text: '' });
-    const lost = await queue(parts);
+    // The outbox takes the files before the draft lets go, or their copies would be removed.
+    const queued = queue(parts);
+    staged.set([]);
+    const lost = await queued;
     if (lost.length === 0) return;
-    putBack(lost.map((part) => part.input.body ?? '').join(''), false);
-    staged.set(files.filter(({ file }) => lost.some((part) => part.file === file)));
+    const lostFiles = files.filter(({ file }) => lost.some((part) => part.file === file));
+    putBack(lost.map((part) => part.input.body ?? '').join(''), false, lostFiles);
   }
 
   return {

@@ -1,4 +1,4 @@
-// The files waiting in the composer. Each is fitted and checked before it is let in.
+// The files in a chat's draft. Each is fitted and checked before it is let in.
 import {
   type ChannelKind,
   canonicalMediaType,
@@ -12,10 +12,12 @@ import { CHANNEL_KINDS } from '../../components/ui';
 import { t } from '../../locales';
 import { fitPhoto } from '../../services/photos';
 import { toast } from '../../services/toast';
-import type { Attachment } from '../../stores/slices/outbox';
-import type { StagedFile } from './outgoing';
+import { drafts } from '../../stores/client';
+import { useSelector } from '../../stores/selectors';
+import type { Attachment, StagedFile } from '../../stores/slices/outbox';
 
 const MAX_FILES = 10;
+const NONE: readonly StagedFile[] = [];
 
 export interface StagedFiles {
   files: readonly StagedFile[];
@@ -48,21 +50,29 @@ async function prepare(channel: ChannelKind, { kind, file: picked }: StagedFile)
   return [{ kind, file: { ...file, mime_type: canonicalMediaType(file.mime_type) } }];
 }
 
-export function useStagedFiles(channel: ChannelKind): StagedFiles {
-  const [files, set] = useState<readonly StagedFile[]>([]);
+export function stagedIn(chatId: string): readonly StagedFile[] {
+  return drafts.get(chatId)?.files ?? NONE;
+}
+
+export function useStagedFiles(chatId: string, channel: ChannelKind): StagedFiles {
+  const files = useSelector((state) => state.drafts.get(chatId)?.files ?? NONE);
   const [underWay, setUnderWay] = useState(0);
 
   async function add(picked: readonly StagedFile[]): Promise<void> {
-    const room = MAX_FILES - files.length;
-    if (picked.length > room) toast.error(t('chat.attach.tooMany', { count: MAX_FILES }));
     setUnderWay((count) => count + 1);
     // One at a time: a decoded photo takes a lot of memory.
-    for (const one of picked.slice(0, room)) {
-      const ready = await prepare(channel, one);
-      set((held) => [...held.filter(({ file }) => file.uri !== one.file.uri), ...ready]);
+    for (const one of picked) {
+      if (stagedIn(chatId).length >= MAX_FILES) {
+        toast.error(t('chat.attach.tooMany', { count: MAX_FILES }));
+        break;
+      }
+      for (const ready of await prepare(channel, one)) {
+        const notKept = () => toast.error(t('chat.attach.notKept', { name: one.file.name }));
+        await drafts.addFile(chatId, ready).catch(notKept);
+      }
     }
     setUnderWay((count) => count - 1);
   }
 
-  return { files, preparing: underWay > 0, add, set };
+  return { files, preparing: underWay > 0, add, set: (left) => drafts.setFiles(chatId, left) };
 }

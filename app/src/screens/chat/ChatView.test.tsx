@@ -156,6 +156,7 @@ test('text follows audio, which has no caption, and too long a text is held back
   await showChat();
   const memo = { uri: 'file:///memo', name: 'memo.m4a', mime_type: 'audio/x-m4a', size: 9 };
   pickFiles.mockResolvedValue([memo]);
+  jest.spyOn(client.platform.storage.files, 'keep').mockResolvedValue();
   await press('Attach');
   await press(/^Audio/);
   type('x'.repeat(4097));
@@ -164,7 +165,7 @@ test('text follows audio, which has no caption, and too long a text is held back
   type('Listen');
   await press('Send');
   expect(sendMessage.mock.calls).toEqual([
-    ['a', { kind: 'audio' }, { ...memo, mime_type: 'audio/mp4' }],
+    ['a', { kind: 'audio' }, { ...memo, mime_type: 'audio/mp4', copy_id: expect.stringMatching(/\.m4a$/) }],
     ['a', { kind: 'text', body: 'Listen' }, undefined],
   ]);
 });

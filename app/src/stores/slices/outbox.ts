@@ -1,5 +1,5 @@
 // What the member has written and the server does not have yet.
-import type { sendMessageBody } from '@team-inbox/contract';
+import type { MediaKind, sendMessageBody } from '@team-inbox/contract';
 import type { z } from 'zod';
 
 export type MessageInput = Omit<z.input<typeof sendMessageBody>, 'client_id'>;
@@ -10,10 +10,18 @@ export interface NoteInput {
 }
 
 export interface Attachment {
+  /** The picker's file, which may be gone by the next launch. */
   uri: string;
   name: string;
   mime_type: string;
   size: number;
+  /** Names the device's own copy. Without it, the outbox makes one under the entry's client id. */
+  copy_id?: string;
+}
+
+export interface StagedFile {
+  kind: MediaKind;
+  file: Attachment;
 }
 
 export type OutgoingContent =
@@ -35,6 +43,8 @@ export interface Draft {
   note?: boolean;
   reply_to_id?: string;
   mention_ids?: string[];
+  send_at?: string;
+  files?: readonly StagedFile[];
 }
 
 export interface OutboxSlice {
