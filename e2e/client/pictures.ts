@@ -53,7 +53,12 @@ async function fetched(device) {
 /** Loads every list and thread whole, after which only events keep them current. */
 export async function loadEverything(device) {
   for (const filter of FILTERS) await device.loaders.firstListPage(filter);
-  await Promise.all([...device.state().chats.keys()].map((id) => device.loaders.thread(id)));
+  await Promise.all(
+    [...device.state().chats.keys()].map(async (id) => {
+      await device.loaders.thread(id);
+      while (device.state().threads.get(id)?.range?.from) await device.loaders.olderRows(id);
+    }),
+  );
 }
 
 export function expectLevelWithServer(device, after = '') {

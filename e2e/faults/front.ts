@@ -7,12 +7,13 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 export async function startFront(upPorts, random) {
   const sockets = new Set();
-  const front = { url: '', trouble: 0, lostAnswers: 0, cutSockets, close };
+  const front = { url: '', trouble: 0, lostAnswers: 0, webhooksTo: new Map(), cutSockets, close };
   const anyPort = () => upPorts()[Math.floor(random() * upPorts().length)];
 
   async function forward({ method, url: path, headers }, body) {
     const port = anyPort();
     if (!port) throw new Error('No server is up.');
+    if (path.startsWith('/webhooks')) front.webhooksTo.set(port, (front.webhooksTo.get(port) ?? 0) + 1);
     const sent = request({ host: '127.0.0.1', port, method, path, headers, agent: false }).end(body);
     const [answer] = await once(
       sent.on('error', () => {}),

@@ -1,13 +1,14 @@
 // Real `team-inbox serve` processes behind one address, with the stand-ins and a team.
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { api } from '@team-inbox/contract';
 import fc from 'fast-check';
 import { onTestFinished, vi } from 'vitest';
+import { bundleServer } from '../../scripts/steps/buildServer';
 import { checkPort } from '../../server/cli/running';
 import { startStandins } from '../../standins';
 import { callerFor } from '../support/person';
@@ -23,7 +24,19 @@ function seededRandom(seed) {
   return () => draws[drawn++ % draws.length] / 1_000_000;
 }
 
-export async function startSite({ dataDir, databaseUrl = '', processes = 1 }) {
+/** What is shipped, which also starts in a fraction of the source's time. It must lie where it finds PGlite. */
+async function buildProgram() {
+  const cache = here('../../node_modules/.cache/team-inbox');
+  mkdirSync(cache, { recursive: true });
+  const folder = mkdtempSync(join(cache, 'server-'));
+  onTestFinished(() => rmSync(folder, { recursive: true }));
+  writeFileSync(join(folder, 'package.json'), '{"type": "module"}');
+  await bundleServer(folder);
+  return join(folder, 'main.js');
+}
+
+export async function startSite({ dataDir, databaseUrl = '', processes = 1, agents: agentCount = 3 }) {
+  const program = await buildProgram();
   const folder = mkdtempSync(join(tmpdir(), 'team-inbox-site-'));
   const clockFile = join(folder, 'clock');
   let ahead = 0;
@@ -66,13 +79,7 @@ export async function startSite({ dataDir, databaseUrl = '', processes = 1 }) {
         PUSH_GATEWAY_URL: standins.pushUrl,
         LOG_LEVEL: 'debug',
       };
-      const loaders = [
-        '--import',
-        here('../../node_modules/tsx/dist/loader.mjs'),
-        '--import',
-        here('preload.js'),
-      ];
-      const child = spawn(process.execPath, [...loaders, here('../../server/cli/main.ts'), 'serve'], {
+      const child = spawn(process.execPath, ['--import', here('preload.js'), program, 'serve'], {
         env,
         cwd: folder,
       });
@@ -117,18 +124,20 @@ export async function startSite({ dataDir, databaseUrl = '', processes = 1 }) {
   const body = { external_id: number.id, credential: number.credential };
   await owner.call(api.connectChannel, { body });
   const agents = [];
-  for (const email of ['ana@example.com', 'ben@example.com', 'cleo@example.com']) {
+  for (let index = 0; index < agentCount; index += 1) {
+    const email = `agent${index}@example.com`;
     await owner.call(api.inviteMember, { body: { email } });
     agents.push(await signIn(email));
   }
   await owner.call(api.updateRouting, { body: { enabled: true, limit: null } });
 
-  const { meta } = standins;
+  const { meta, mailbox } = standins;
   const log = () => output.join('');
   return {
     servers,
     front,
     meta,
+    mailbox,
     number,
     owner,
     agents,

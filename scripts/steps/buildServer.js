@@ -21,27 +21,31 @@ function licencesOf(bundledFiles) {
   );
 }
 
+export async function bundleServer(outdir) {
+  const { build } = await import('esbuild');
+  const { metafile } = await build({
+    absWorkingDir: root,
+    entryPoints: { main: 'server/cli/main.ts', embeddedWorker: 'server/core/database/embeddedWorker.ts' },
+    outdir,
+    bundle: true,
+    // Keeps the stand-ins in a file that only `demo` loads.
+    splitting: true,
+    format: 'esm',
+    platform: 'node',
+    target: 'node20.20',
+    // PGlite reads its WebAssembly from its own folder.
+    external: ['@electric-sql/pglite', 'pg-native'],
+    banner: { js: COMMONJS_SCOPE },
+    metafile: true,
+    logLevel: 'error',
+  });
+  writeFileSync(join(outdir, 'LICENSES.txt'), licencesOf(Object.keys(metafile.inputs)).join('\n\n'));
+}
+
 export function buildServer() {
   const sources = ['contract', 'server', 'standins', 'package.json'];
-  return buildIfStale({ name: 'server', sources }, async (outdir) => {
+  return buildIfStale({ name: 'server', sources }, (outdir) => {
     console.error('Building the server');
-    const { build } = await import('esbuild');
-    const { metafile } = await build({
-      absWorkingDir: root,
-      entryPoints: { main: 'server/cli/main.ts', embeddedWorker: 'server/core/database/embeddedWorker.ts' },
-      outdir,
-      bundle: true,
-      // Keeps the stand-ins in a file that only `demo` loads.
-      splitting: true,
-      format: 'esm',
-      platform: 'node',
-      target: 'node20.20',
-      // PGlite reads its WebAssembly from its own folder.
-      external: ['@electric-sql/pglite', 'pg-native'],
-      banner: { js: COMMONJS_SCOPE },
-      metafile: true,
-      logLevel: 'error',
-    });
-    writeFileSync(join(outdir, 'LICENSES.txt'), licencesOf(Object.keys(metafile.inputs)).join('\n\n'));
+    return bundleServer(outdir);
   });
 }
