@@ -34,7 +34,11 @@ const config: ExpoConfig = {
     'expo-video',
     '@react-native-community/datetimepicker',
     ['expo-secure-store', { faceIDPermission: false }],
-    ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND }],
+    // The channel that the app creates. Without it Android files a gateway's pushes under "Miscellaneous".
+    [
+      'expo-notifications',
+      { icon: './assets/notification-icon.png', color: BRAND, defaultChannel: 'default' },
+    ],
     [
       'expo-splash-screen',
       {

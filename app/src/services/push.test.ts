@@ -5,9 +5,6 @@ let mockShown = new Map();
 let mockPermission = {};
 let mockLaunchedBy = null;
 
-jest.mock('../storage/deviceStorage', () => ({
-  deviceStorage: { own: { read: async () => new Map(), write: async () => {} } },
-}));
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { HIGH: 6 },
   setNotificationHandler: jest.fn(),
@@ -32,10 +29,10 @@ const gatewayPush = (id) => ({
   trigger: { type: 'push', payload: { notification_id: id, conversation_id: `chat-${id}` } },
 });
 
-async function launch(me = {}) {
+async function launch(me = {}, { gateway = false } = {}) {
   jest.resetModules();
   const client = require('../realtime/createClient').createClient({ storage: {}, defaultServerUrl: '' });
-  const call = jest.fn(async () => {});
+  const call = jest.fn(async () => ({ gateway }));
   const push = require('./push');
   push.startPush({ ...client, call });
   client.store.setState({ ...signedInAsAna(me), connection: 'online', syncCount: 1 });
@@ -105,6 +102,19 @@ test("a gateway's push and the local one never both show", async () => {
   client.store.setState({ connection: 'offline' });
   expect((await handleNotification({ request: gatewayPush('m') })).shouldShowBanner).toBe(true);
 });
+
+test.each([
+  [true, 0],
+  [false, 1],
+])(
+  'behind other apps, with a gateway %s, the very first alert shows %i local copies',
+  async (gateway, copies) => {
+    const { receive } = await launch({}, { gateway });
+    require('react-native').AppState.currentState = 'background';
+    await receive(alert('n'));
+    expect(mockShown.size).toBe(copies);
+  },
+);
 
 test('the tap that launched the app opens its chat once there is a navigator', async () => {
   mockLaunchedBy = { notification: { request: gatewayPush('n') } };

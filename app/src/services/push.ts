@@ -11,6 +11,7 @@ const received = createSignal<[PushPayload]>();
 let client: Client | undefined;
 let tapListener: ((tap: PushTap) => void) | undefined;
 let unheardTap: PushTap | undefined;
+let viaGateway = false;
 
 const pushService: PushService = {
   register: () => notifier.token(),
@@ -18,7 +19,7 @@ const pushService: PushService = {
   async send(memberId, payload) {
     console.info(`[push] ${payload.id} for member ${memberId}, chat ${payload.conversationId ?? 'none'}`);
     received.emit(payload);
-    await notifier.show(payload);
+    await notifier.show(payload, viaGateway);
   },
 };
 
@@ -56,7 +57,8 @@ export function startPush(started: Client): void {
     if (registeredAt === epoch || (notifier.platform !== 'web' && pushPermission !== 'granted')) return;
     const push_token = await pushService.register();
     if (!push_token) return;
-    await call(api.registerDevice, { body: { push_token, platform: notifier.platform } });
+    const { gateway } = await call(api.registerDevice, { body: { push_token, platform: notifier.platform } });
+    viaGateway = gateway;
     registeredAt = epoch;
   }
 

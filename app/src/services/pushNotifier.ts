@@ -1,27 +1,17 @@
 // A phone's notifications, through expo-notifications.
 import * as Notifications from 'expo-notifications';
 import { AppState, Linking, Platform } from 'react-native';
-import { deviceStorage } from '../storage/deviceStorage';
 import type { PushPermission } from '../stores/slices/device';
 import type { Notifier } from './pushTypes';
 
 const ANDROID_CHANNEL = 'default';
-const SCOPE = 'push';
-
-/** Learnt from the first gateway push that is seen here. The system shows those while the app is behind. */
-let gatewayDelivers = false;
 
 function describe({ request }: Notifications.Notification) {
   const trigger = request.trigger as Partial<Notifications.PushNotificationTrigger> | null;
   // On iOS a gateway's keys sit beside `aps`, in the raw payload.
   const data = { ...trigger?.payload, ...trigger?.remoteMessage?.data, ...request.content.data };
-  const fromGateway = trigger?.type === 'push';
-  if (fromGateway && !gatewayDelivers) {
-    gatewayDelivers = true;
-    void deviceStorage.own.write(SCOPE, new Map([['gateway', 'true']]));
-  }
   return {
-    fromGateway,
+    fromGateway: trigger?.type === 'push',
     identifier: request.identifier,
     id: typeof data.notification_id === 'string' ? data.notification_id : null,
     conversationId:
@@ -61,7 +51,6 @@ export const notifier: Notifier = {
       const importance = Notifications.AndroidImportance.HIGH;
       await Notifications.setNotificationChannelAsync(ANDROID_CHANNEL, { name: channelName, importance });
     }
-    if ((await deviceStorage.own.read(SCOPE)).has('gateway')) gatewayDelivers = true;
   },
 
   // A build without Firebase or the push entitlement has no token. Local notifications still work.
@@ -75,9 +64,10 @@ export const notifier: Notifier = {
   requestPermission: async () => permissionOf(await Notifications.requestPermissionsAsync()),
   openSettings: () => Linking.openSettings(),
 
-  async show({ id, conversationId, title, body }) {
+  async show({ id, conversationId, title, body }, viaGateway) {
     const alreadyPushed = (await presented()).some((shown) => shown.fromGateway && shown.id === id);
-    if (alreadyPushed || (gatewayDelivers && AppState.currentState === 'background')) return;
+    // While the app is behind, the system shows a gateway's push without asking.
+    if (alreadyPushed || (viaGateway && AppState.currentState === 'background')) return;
     await Notifications.scheduleNotificationAsync({
       identifier: id,
       content: { title, body, sound: true, data: { notification_id: id, conversation_id: conversationId } },

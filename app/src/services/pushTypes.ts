@@ -32,7 +32,8 @@ export interface Notifier {
   requestPermission(): Promise<PushPermission>;
   /** Null where an app cannot open them. */
   openSettings: (() => Promise<void>) | null;
-  show(payload: PushPayload): Promise<void>;
+  /** `viaGateway` says that a gateway sends this device the same push. */
+  show(payload: PushPayload, viaGateway: boolean): Promise<void>;
   /** Withdraws every shown notification whose id is not among these. */
   keepOnly(ids: ReadonlySet<string>): Promise<void>;
   setBadge(count: number): Promise<void>;

@@ -95,7 +95,8 @@ export const accountCalls = {
     access: 'member',
     summary: 'Receive pushes on this device until the token is signed out',
     body: z.object({ push_token: textField(4096), platform: z.enum(['ios', 'android', 'web']) }),
-    response: done,
+    /** `gateway` says whether the server sends pushes itself, which a phone then need not repeat. */
+    response: done.extend({ gateway: z.boolean() }),
   },
   changes: {
     method: 'GET',

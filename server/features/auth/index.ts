@@ -74,7 +74,7 @@ export function authFeature(context: Context): void {
         member_id = excluded.member_id, registered_at = excluded.registered_at`);
     await db.rows(sql`delete from devices where push_token_hash in (
       select push_token_hash from devices where member_id = ${member.id} order by registered_at desc offset ${MAX_DEVICES})`);
-    return OK;
+    return { ...OK, gateway: context.adapters.push !== null };
   });
 
   chores.every(HOUR, 'forget old codes and tokens', async () => {
