@@ -40,7 +40,7 @@ export const account = {
     connectedTitle: 'Channel connected',
     connectedHint: 'Now tell Meta where to deliver messages.',
     inviteTitle: 'Invite your team',
-    inviteHint: 'Each person gets a mail and signs in with a code.',
+    inviteHint: 'They get a mail and sign in with a code.',
     role: 'Role',
     roleHint: {
       agent: 'Agents answer chats and keep contacts up to date.',

@@ -1,46 +1,18 @@
 // Step 3, which may be skipped: invite colleagues one after another.
-import { zodResolver } from '@hookform/resolvers/zod';
-import { api } from '@team-inbox/contract';
 import type { ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
-import { call } from '../../api/call';
-import {
-  Badge,
-  Button,
-  Card,
-  ControlledField,
-  confirmDiscard,
-  EMAIL_INPUT,
-  Field,
-  ListRow,
-  Segmented,
-  Wizard,
-} from '../../components/ui';
-import { useSubmit } from '../../hooks/ui/useSubmit';
+import { Badge, Button, Card, confirmDiscard, ListRow, Wizard } from '../../components/ui';
+import { useInviteForm } from '../../components/useInviteForm';
 import { t } from '../../locales';
 import { useMembers } from '../../stores/selectors';
 import { goToStep } from './progress';
 
-const ROLE_OPTIONS = (['agent', 'admin'] as const).map((value) => ({
-  value,
-  label: t(`common.role.${value}`),
-}));
-
 export function InviteStep(): ReactNode {
   const invited = useMembers().filter((member) => member.role !== 'owner');
-  const form = useForm({
-    resolver: zodResolver(api.inviteMember.body),
-    defaultValues: { email: '', role: 'agent' },
-  });
-  const submit = useSubmit(form, async (body) => {
-    await call(api.inviteMember, { body });
-    form.resetField('email');
-  });
-  const role = form.watch('role') ?? 'agent';
+  const { fields, submit } = useInviteForm();
   const anyInvited = invited.length > 0;
 
   async function finish(): Promise<void> {
-    if (form.getValues('email').trim() === '' || (await confirmDiscard())) goToStep(null);
+    if (!submit.dirty || (await confirmDiscard())) goToStep(null);
   }
 
   return (
@@ -79,23 +51,7 @@ export function InviteStep(): ReactNode {
           ))}
         </Card>
       )}
-      <ControlledField
-        {...EMAIL_INPUT}
-        control={form.control}
-        name="email"
-        label={t('account.signIn.email')}
-        returnKeyType="send"
-        onSubmitEditing={submit.onSave}
-      />
-      <Field label={t('account.onboarding.role')} hint={t(`account.onboarding.roleHint.${role}`)}>
-        <Segmented
-          kind="choice"
-          label={t('account.onboarding.role')}
-          options={ROLE_OPTIONS}
-          value={role}
-          onChange={(chosen) => form.setValue('role', chosen)}
-        />
-      </Field>
+      {fields}
     </Wizard>
   );
 }
