@@ -1,6 +1,6 @@
 import { api } from '@team-inbox/contract';
 import { afterAll, afterEach, expect, test } from 'vitest';
-import { accessibilityFaults } from './support/browser';
+import { accessibilityFaults, SIZES } from './support/browser';
 import { fill, press } from './support/controls';
 import { addContacts, approvedTemplate } from './support/outreach';
 import { startSystem } from './support/system';
@@ -33,6 +33,10 @@ test('acceptance check 8: broadcast targeting', async () => {
   await page.getByRole('textbox', { name: 'With any of these tags' }).fill('vip,');
   await page.getByText('2 contacts will get it').waitFor();
   await page.getByText('Left out, not opted in: 1').waitFor();
+  await page.setViewportSize({ width: 320, height: 480 });
+  const { y, height } = await page.getByRole('button', { name: 'Continue' }).boundingBox();
+  expect(y + height).toBeLessThan(480);
+  await page.setViewportSize(SIZES.phone);
   await press(page, 'Continue');
   await press(page, 'Continue');
   await page.getByText('Give a value').waitFor();

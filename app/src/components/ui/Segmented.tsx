@@ -29,7 +29,13 @@ export function Segmented<Value extends string>({
     <View
       role={tabs ? 'tablist' : 'radiogroup'}
       aria-label={label}
-      style={{ flexDirection: 'row', borderRadius: RADIUS.medium, backgroundColor: palette.track }}
+      // With large text the choices move to a second line rather than break inside a word.
+      style={{
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        borderRadius: RADIUS.medium,
+        backgroundColor: palette.track,
+      }}
     >
       {options.map((option) => {
         const chosen = option.value === value;
@@ -43,7 +49,13 @@ export function Segmented<Value extends string>({
               haptic('select');
               onChange(option.value);
             }}
-            style={{ flexGrow: 1, flexShrink: 1, minHeight: TARGET, padding: 3, borderRadius: RADIUS.medium }}
+            style={{
+              flexGrow: 1,
+              maxWidth: '100%',
+              minHeight: TARGET,
+              padding: 3,
+              borderRadius: RADIUS.medium,
+            }}
           >
             <View
               style={{
@@ -52,7 +64,7 @@ export function Segmented<Value extends string>({
                 alignItems: 'center',
                 justifyContent: 'center',
                 gap: 5,
-                paddingHorizontal: 8,
+                paddingHorizontal: 4,
                 borderRadius: RADIUS.medium - 3,
                 backgroundColor: chosen ? palette.page : undefined,
               }}

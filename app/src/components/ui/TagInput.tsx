@@ -9,7 +9,7 @@ import type { FieldProps } from './Field';
 import { YStack } from './Stack';
 import { TextField } from './TextField';
 
-const SUGGESTIONS_SHOWN = 8;
+const SUGGESTIONS_SHOWN = 6;
 
 interface TagInputProps extends FieldProps {
   value: readonly string[];

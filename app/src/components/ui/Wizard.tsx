@@ -26,8 +26,12 @@ interface WizardProps {
   error?: string;
   /** The step's buttons, the main one first. */
   footer?: ReactNode;
+  /** Keeps the buttons in view, side by side, under a step that may be taller than the screen. */
+  pinFooter?: boolean;
   children?: ReactNode;
 }
+
+const COLUMN = { width: '100%', maxWidth: WIDTH.dialog, alignSelf: 'center' } as const;
 
 function Dots({ step, steps }: { step: number; steps: number }): ReactNode {
   return (
@@ -54,6 +58,7 @@ export function Wizard({
   corner,
   error,
   footer,
+  pinFooter,
   children,
 }: WizardProps): ReactNode {
   const insets = useSafeAreaInsets();
@@ -68,6 +73,7 @@ export function Wizard({
     return () => listener.remove();
   }, [onBack]);
 
+  const failure = error ? <Banner tone="danger" message={error} /> : null;
   return (
     <YStack flex={1} paddingTop={insets.top} backgroundColor="page">
       <XStack minHeight={52} paddingHorizontal={4}>
@@ -85,13 +91,11 @@ export function Wizard({
         keyboardShouldPersistTaps="handled"
         style={{ backgroundColor: palette.page }}
         contentContainerStyle={{
-          width: '100%',
-          maxWidth: WIDTH.dialog,
-          alignSelf: 'center',
+          ...COLUMN,
           gap: 16,
           padding: 24,
           paddingTop: wide ? 48 : 16,
-          paddingBottom: 24 + insets.bottom,
+          paddingBottom: pinFooter ? 12 : 24 + insets.bottom,
         }}
       >
         <YStack alignItems="center" gap={8} marginBottom={8}>
@@ -106,11 +110,25 @@ export function Wizard({
           ) : null}
         </YStack>
         {children}
-        {error ? <Banner tone="danger" message={error} /> : null}
-        <YStack gap={8} marginTop={8}>
-          {footer}
-        </YStack>
+        {!pinFooter && (
+          <>
+            {failure}
+            <YStack gap={8} marginTop={8}>
+              {footer}
+            </YStack>
+          </>
+        )}
       </KeyboardAwareScrollView>
+      {pinFooter && (
+        <YStack borderTopWidth={1} borderColor="divider" paddingBottom={insets.bottom}>
+          <YStack {...COLUMN} gap={8} paddingHorizontal={24} paddingVertical={12}>
+            {failure}
+            <XStack flexDirection="row-reverse" flexWrap="wrap" gap={8}>
+              {footer}
+            </XStack>
+          </YStack>
+        </YStack>
+      )}
     </YStack>
   );
 }

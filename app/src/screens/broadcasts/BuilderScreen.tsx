@@ -30,11 +30,13 @@ function BuilderWizard(origin: Origin): ReactNode {
       error={builder.error}
       onBack={builder.back}
       corner={<Button kind="quiet" label={t('common.cancel')} onPress={goBack} />}
+      pinFooter
       footer={
         <>
           {builder.approved.length > 0 && (
             <Button
               large
+              grow
               label={step === 'time' ? sendLabel : t('common.continue')}
               loading={busy === 'send'}
               onPress={builder.next}
