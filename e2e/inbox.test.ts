@@ -78,6 +78,9 @@ test('tabs count and narrow the list, as do the filters', async () => {
   await tab(page, 'Unassigned').click();
   await page.getByRole('checkbox', { name: 'Needs reply' }).click();
   await expectRows(page, [MARIA]);
+  await expect
+    .poll(() => page.getByRole('tab').allTextContents())
+    .toEqual(['Assigned to me1', 'Unassigned1', 'All2']);
   await press(page, 'Filters');
   await page.getByRole('checkbox', { name: 'vip' }).click();
   await press(page, 'Show chats');
@@ -168,13 +171,16 @@ test('scrolling pages to the last chat', async () => {
 test("a refused credential shows admins a banner that leads to the fix, and a break shows one's own", async () => {
   const { admin, number, params } = await busyTeam();
   const { page } = await system.open(admin);
-  system.standins.meta.revokeCredential(number);
+  const credential = system.standins.meta.revokeCredential(number);
   await admin.call(api.sendMessage, { params: params(MARIA), body: { body: 'On its way' } });
   await admin.call(api.updateMember, { params: { id: admin.id }, body: { availability: 'break' } });
   await press(page, 'I’m back');
   await page.getByRole('button', { name: 'Your availability: Available' }).waitFor();
   await press(page, 'Fix');
-  await page.waitForURL('**/settings/channels');
+  await press(page, 'Replace credential');
+  await fill(page, 'Access token', credential);
+  await press(page, 'Save');
+  await page.getByText('Connected', { exact: true }).waitFor();
 });
 
 test.each([

@@ -1,12 +1,19 @@
 // Cuts a message that a search matched so that the matching word is in view.
 import { foldText } from '../../utils/search';
+import { spansOf } from '../thread/spans';
 import { oneLine } from './previewLine';
 
 const CHARS_BEFORE = 16;
 
 /** The text before the first matching word, the word, and the text after. */
 export function hitSnippet(body: string, typed: string): [before: string, hit: string, after: string] {
-  const characters = [...oneLine(body)];
+  const characters = [
+    ...oneLine(
+      spansOf(body, { styled: true })
+        .map(({ text }) => text)
+        .join(''),
+    ),
+  ];
   const folded = characters.map(foldText);
   const whole = folded.join('');
   // Folding changes lengths, so each folded unit remembers the character that it came from.

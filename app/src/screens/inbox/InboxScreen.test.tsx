@@ -128,6 +128,6 @@ test("denied notifications link to the phone's settings", async () => {
 });
 
 test('a search hit is cut around the word, whatever its case and accents', () => {
-  const snippet = hitSnippet('Good morning, I would like a table at the Café tonight', 'cafe');
+  const snippet = hitSnippet('Good morning, I would like a table at the *Café* tonight', 'cafe');
   expect(snippet).toEqual(['…a table at the ', 'Café', ' tonight']);
 });

@@ -14,6 +14,7 @@ import { ChannelRow } from '../../components/channels/ChannelRow';
 import {
   ActionSheet,
   Banner,
+  Button,
   Card,
   ControlledField,
   confirm,
@@ -130,6 +131,15 @@ export function ChannelCard({ channel }: { channel: Channel }): ReactNode {
       />
       <Divider />
       <Health channel={channel} />
+      {channel.status === 'error' && (
+        <YStack paddingHorizontal={12} paddingBottom={12}>
+          <Button
+            icon={KeyRound}
+            label={t('settings.channels.replace')}
+            onPress={() => setSheet('credential')}
+          />
+        </YStack>
+      )}
       <ActionSheet
         open={sheet === 'actions'}
         title={label}
