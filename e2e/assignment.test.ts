@@ -165,7 +165,7 @@ test('changing the usual person shows in the contact’s history, and moves no c
   const [chat] = await customersWrite(system, team, 'Maria Lopez');
   await assign(team.agent, chat, team.agent);
   const { page } = await system.open(team.admin, { path: `/app/contacts/${chat.contact_id}` });
-  await press(page, /^Assignee/);
+  await press(page, /^Usual person/);
   await choose(page, 'Olivia Owens');
   await expect
     .poll(() => page.getByRole('listitem').allInnerTexts())

@@ -82,3 +82,30 @@ test('contacts are searched, filtered and saved as a segment, and a duplicate le
   await press(page, 'Delete');
   await expect.poll(rows).toEqual([expect.stringContaining('Ana Lima')]);
 });
+
+test('a contact with no number or handle is listed with their channel', async () => {
+  const { owner } = await system.createTeam();
+  const account = system.standins.meta.addPage();
+  const body = {
+    kind: 'facebook',
+    label: 'Our page',
+    external_id: account.id,
+    credential: account.credential,
+  };
+  await owner.call(api.connectChannel, { body });
+  await system.standins.meta.write(account, { name: 'Igor Petrenko' }, 'Hello');
+  const { page } = await system.open(owner, { path: '/app/contacts' });
+  await expect.poll(() => page.getByTestId('contact-row').innerText()).toMatch(/Igor Petrenko\s+Messenger/);
+});
+
+test('a screen that cannot be downloaded says so, and opens on another try', async () => {
+  const { page } = await system.open((await system.createTeam()).agent, { size: 'desktop' });
+  await page.getByText('No conversations yet').waitFor();
+  await page.route('**/ContactsScreen-*.js', (route) => route.abort(), { times: 1 });
+  await page.getByText('Contacts', { exact: true }).click();
+  await page.getByText('cannot be reached').waitFor();
+  // A failed download is remembered for half a second.
+  await page.waitForTimeout(600);
+  await press(page, 'Try again');
+  await page.getByText('No contacts yet').waitFor();
+});

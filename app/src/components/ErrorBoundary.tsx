@@ -1,9 +1,10 @@
 // Catches a failure to draw, reports it, and offers another try.
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { Component, type ReactNode } from 'react';
+import { noAnswer } from '../api/errors';
 import { t } from '../locales';
 import { reportCrash } from '../services/crashReports';
-import { EmptyState, YStack } from './ui';
+import { EmptyState, ErrorState, YStack } from './ui';
 
 interface Props {
   /** Stays above the notice, so that there is still a way out. */
@@ -11,28 +12,41 @@ interface Props {
   children: ReactNode;
 }
 
-export class ErrorBoundary extends Component<Props, { failed: boolean }> {
-  override state = { failed: false };
+interface State {
+  error: Error | null;
+}
 
-  static getDerivedStateFromError(): { failed: boolean } {
-    return { failed: true };
+/** In a browser, a rarely opened screen is downloaded on first use. */
+const isDownloadFailure = (error: Error): boolean => error.name === 'AsyncRequireError';
+
+export class ErrorBoundary extends Component<Props, State> {
+  override state: State = { error: null };
+
+  static getDerivedStateFromError(error: Error): State {
+    return { error };
   }
 
   override componentDidCatch(error: Error): void {
-    reportCrash(error);
+    if (!isDownloadFailure(error)) reportCrash(error);
   }
 
   override render(): ReactNode {
-    if (!this.state.failed) return this.props.children;
+    const { error } = this.state;
+    if (!error) return this.props.children;
+    const retry = (): void => this.setState({ error: null });
     return (
       <YStack flex={1} backgroundColor="page">
         {this.props.header}
-        <EmptyState
-          icon={TriangleAlert}
-          title={t('common.crash.title')}
-          message={t('common.crash.message')}
-          action={{ label: t('common.retry'), onPress: () => this.setState({ failed: false }) }}
-        />
+        {isDownloadFailure(error) ? (
+          <ErrorState error={noAnswer('unreachable')} onRetry={retry} />
+        ) : (
+          <EmptyState
+            icon={TriangleAlert}
+            title={t('common.crash.title')}
+            message={t('common.crash.message')}
+            action={{ label: t('common.retry'), onPress: retry }}
+          />
+        )}
       </YStack>
     );
   }

@@ -2,7 +2,7 @@
 import { z } from 'zod';
 import { byId, idField, nameField, pageOf, pageQuery, phoneField, queryTags, tagsField } from '../fields';
 import { LIMITS } from '../limits';
-import { Contact, Segment } from '../records/contacts';
+import { Contact, ListedContact, Segment } from '../records/contacts';
 import type { Call } from './call';
 import { deleteCall } from './crud';
 
@@ -32,7 +32,7 @@ export const contactCalls = {
       tags: queryTags.optional(),
       exclude_tags: queryTags.optional(),
     }),
-    response: pageOf(Contact),
+    response: pageOf(ListedContact),
   },
   createContact: {
     method: 'POST',

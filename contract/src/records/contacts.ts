@@ -18,6 +18,10 @@ export const Contact = recordBase.extend({
 });
 export type Contact = z.infer<typeof Contact>;
 
+/** In the list, each says on which channels it has a chat. */
+export const ListedContact = Contact.extend({ channel_ids: z.array(z.string()) });
+export type ListedContact = z.infer<typeof ListedContact>;
+
 /** Contacts with any of the include tags, or all when there are none, and none of the exclude tags. */
 export const Segment = recordBase.extend({
   workspace_id: z.string(),

@@ -10,11 +10,12 @@ const MAX_TAGS_LISTED = 1000;
 const NEAREST_CONTACTS = 2000;
 const BY_NAME = sql`order by sort_name, id`;
 
-type ListedContact = ContactRow & { sort_name: string };
+type ListedContact = ContactRow & { sort_name: string; channel_ids: string[] };
 
 function readInOrder(db: Reader, condition: Sql, count: number): Promise<ListedContact[]> {
   return db.planned(
-    sql`select ${contacts.all}, sort_name from contacts where ${condition} ${BY_NAME} limit ${count}`,
+    sql`select page.*, array(select channel_id::text from conversations where contact_id = page.id) as channel_ids
+      from (select ${contacts.all}, sort_name from contacts where ${condition} ${BY_NAME} limit ${count}) page ${BY_NAME}`,
   );
 }
 
@@ -38,7 +39,7 @@ export async function readContactPage(
   db: Reader,
   workspaceId: string,
   { q, tags, exclude_tags, cursor, limit }: CheckedInput<typeof api.listContacts>['query'],
-): Promise<Page<ContactRow>> {
+): Promise<Page<ListedContact>> {
   const conditions = [sql`workspace_id = ${workspaceId}`];
   const words = q ? contactQuery(q) : undefined;
   if (words === null) return wholeList([]);

@@ -66,8 +66,10 @@ function Details({ contact }: { contact: Contact }): ReactNode {
     <Card flush title={t('contacts.details')}>
       <ListRow
         chevron
-        title={t('contacts.assignee')}
-        subtitle={assignee?.display_name ?? t('contacts.nobody')}
+        title={t('assignment.usual.title')}
+        subtitle={
+          assignee ? t('inbox.row.assignedTo', { name: assignee.display_name }) : t('contacts.unassigned')
+        }
         onPress={() => setAssigning(true)}
       />
       <ListRow title={t('contacts.broadcasts')} subtitle={t(`contacts.consent.${consent}`)} />

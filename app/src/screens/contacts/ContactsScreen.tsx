@@ -1,55 +1,19 @@
 // Every contact, searchable and filtered by tags.
-import { api, type Contact, LIMITS } from '@team-inbox/contract';
+import { api, LIMITS } from '@team-inbox/contract';
 import BookUser from 'lucide-react-native/icons/book-user';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Users from 'lucide-react-native/icons/users';
-import { type ReactElement, type ReactNode, useDeferredValue, useState } from 'react';
+import { type ReactNode, useDeferredValue, useState } from 'react';
 import { isSameFilter, NO_TAGS } from '../../components/contacts/tagFilter';
-import {
-  Avatar,
-  Badge,
-  EmptyState,
-  IconButton,
-  ListRow,
-  PagedList,
-  Screen,
-  SearchField,
-  XStack,
-  YStack,
-} from '../../components/ui';
+import { EmptyState, IconButton, PagedList, Screen, SearchField, YStack } from '../../components/ui';
 import { usePagedCall } from '../../hooks/data/usePagedCall';
 import { t } from '../../locales';
-import { navigate } from '../../navigation/navigate';
 import { hasAddressBook, pickAddressBookContact } from '../../services/addressBook';
 import { explainFailure } from '../../services/permissions';
 import { ContactEditor, type ContactStart } from './ContactEditor';
 import { ContactFilters } from './ContactFilters';
-
-const TAGS_SHOWN = 3;
-
-function contactRow({ item: { id, name, phone, handle, tags } }: { item: Contact }): ReactElement {
-  return (
-    <ListRow
-      card
-      chevron
-      testID="contact-row"
-      title={name}
-      subtitle={phone ?? handle ?? undefined}
-      leading={<Avatar id={id} name={name} />}
-      onPress={() => navigate('Contact', { contactId: id })}
-    >
-      {tags.length > 0 && (
-        <XStack gap={4} paddingTop={2}>
-          {tags.slice(0, TAGS_SHOWN).map((tag) => (
-            <Badge key={tag} label={tag} />
-          ))}
-          {tags.length > TAGS_SHOWN && <Badge label={`+${tags.length - TAGS_SHOWN}`} />}
-        </XStack>
-      )}
-    </ListRow>
-  );
-}
+import { ContactRow } from './ContactRow';
 
 export function ContactsScreen(): ReactNode {
   const [typed, setTyped] = useState('');
@@ -101,7 +65,7 @@ export function ContactsScreen(): ReactNode {
       <PagedList
         source={source}
         keyExtractor={(contact) => contact.id}
-        renderItem={contactRow}
+        renderItem={({ item }) => <ContactRow contact={item} />}
         empty={
           q || !isSameFilter(filter, NO_TAGS) ? (
             <EmptyState
