@@ -81,7 +81,7 @@ export async function buildServer({ config, database, clock, adapters }: ServerP
     http,
   };
 
-  await addPlugins(http, config);
+  await addPlugins(http);
   guardRoutes(http, callers);
   addHealthCheck(context);
   for (const install of FEATURES) await install(context);

@@ -102,7 +102,15 @@ test('a file link opens that one file, for a short time, and never as a page', a
 });
 
 test('every answer has the security headers, refusals too', async () => {
-  for (const path of ['/health', '/openapi.json', '/me', '/files/x', '/nowhere']) {
+  for (const path of [
+    '/health',
+    '/openapi.json',
+    '/me',
+    '/files/x',
+    '/nowhere',
+    '/%E0',
+    `/members/${'x'.repeat(200)}/holdings`,
+  ]) {
     const { headers } = await send(system, undefined, { method: 'GET', path });
     expect.soft(headers, path).toMatchObject({
       'content-security-policy': expect.stringContaining("frame-ancestors 'self'"),

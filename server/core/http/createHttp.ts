@@ -1,6 +1,5 @@
 // The HTTP server with what every route shares: headers, limits, errors, OpenAPI and the web app.
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import websocket from '@fastify/websocket';
@@ -13,6 +12,7 @@ import Fastify, {
   LogController,
 } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import helmet from 'helmet';
 import type { Config } from '../config';
 import { Refusal } from '../errors';
 import { validateWithSchemas } from './validation';
@@ -40,29 +40,9 @@ function answerError(error: FastifyError | Refusal, request: FastifyRequest, rep
   }
 }
 
-export function createHttp(config: Config): FastifyInstance {
-  const http = Fastify({
-    logger: { level: config.logLevel, serializers: { err: describeError } },
-    // Addresses hold search words and signed links.
-    logController: new LogController({ disableRequestLogging: true }),
-    trustProxy: config.trustProxy,
-    bodyLimit: LIMITS.requestBytes,
-    // No hook has run, so this answer lacks the security headers. The stock one would quote the address.
-    frameworkErrors: (_error, request, reply) =>
-      answerError(new Refusal(400, 'bad_request', 'That address is not valid.'), request, reply),
-  });
-  http.setErrorHandler(answerError);
-  http.setNotFoundHandler(() => {
-    throw new Refusal(404, 'not_found', 'There is no such address on this server.');
-  });
-  validateWithSchemas(http);
-  return http;
-}
-
-export async function addPlugins(http: FastifyInstance, config: Config): Promise<void> {
-  const isHttps = config.publicUrl.startsWith('https:');
-  await http.register(helmet, {
-    strictTransportSecurity: isHttps,
+function securityHeaders({ publicUrl }: Config): ReturnType<typeof helmet> {
+  return helmet({
+    strictTransportSecurity: publicUrl.startsWith('https:'),
     contentSecurityPolicy: {
       directives: {
         'script-src': ["'self'", "'wasm-unsafe-eval'"],
@@ -75,6 +55,32 @@ export async function addPlugins(http: FastifyInstance, config: Config): Promise
       },
     },
   });
+}
+
+export function createHttp(config: Config): FastifyInstance {
+  const addHeaders = securityHeaders(config);
+  const http = Fastify({
+    logger: { level: config.logLevel, serializers: { err: describeError } },
+    // Addresses hold search words and signed links.
+    logController: new LogController({ disableRequestLogging: true }),
+    trustProxy: config.trustProxy,
+    bodyLimit: LIMITS.requestBytes,
+    // No hook runs before this answer. The stock one would quote the address.
+    frameworkErrors: (_error, request, reply) =>
+      addHeaders(request.raw, reply.raw, () =>
+        answerError(new Refusal(400, 'bad_request', 'That address is not valid.'), request, reply),
+      ),
+  });
+  http.addHook('onRequest', (request, reply, done) => addHeaders(request.raw, reply.raw, () => done()));
+  http.setErrorHandler(answerError);
+  http.setNotFoundHandler(() => {
+    throw new Refusal(404, 'not_found', 'There is no such address on this server.');
+  });
+  validateWithSchemas(http);
+  return http;
+}
+
+export async function addPlugins(http: FastifyInstance): Promise<void> {
   // No cookie carries authority, so any origin may call with its own token.
   await http.register(cors, { methods: ['GET', 'POST', 'PATCH', 'DELETE'], maxAge: 7200 });
   await http.register(rateLimit, {
