@@ -31,7 +31,7 @@ test('pushes go in batches that gorush takes, and a failing gateway rejects', as
     data: { conversation_id: 'c' },
   };
   await outside.adapters.push.send(
-    Array.from({ length: 150 }, (_, n) => ({ ...push, platform: n ? 'android' : 'ios' })),
+    Array.from({ length: 150 }, (_, n) => ({ ...push, badge: 2 + n, platform: n ? 'android' : 'ios' })),
   );
   const [ios, android] = outside.push.pushes;
   expect(outside.push.pushes).toHaveLength(150);
@@ -44,6 +44,20 @@ test('pushes go in batches that gorush takes, and a failing gateway rejects', as
     topic: 'app.teaminbox.mobile',
   });
   expect([android.platform, android.topic, android.data]).toEqual([2, undefined, push.data]);
+
+  const toPool = Array.from({ length: 1200 }, (_, n) => ({
+    ...push,
+    token: `t${n}`,
+    body: n % 100 ? 'Hi' : '',
+    platform: n % 7 ? 'android' : 'ios',
+  }));
+  await outside.adapters.push.send(toPool);
+  expect(
+    outside.push.pushes
+      .slice(150)
+      .map(({ tokens, message, platform }) => `${tokens} ${message} ${platform === 1}`)
+      .sort(),
+  ).toEqual(toPool.map(({ token, body, platform }) => `${token} ${body} ${platform === 'ios'}`).sort());
   outside.push.mode = 'failing';
   await expect(outside.adapters.push.send([{ ...push, platform: 'ios' }])).rejects.toThrow('500');
 });

@@ -14,7 +14,7 @@ export interface Push {
   title: string;
   body: string;
   badge: number;
-  /** Pushes with one key replace each other on the device. */
+  /** Pushes with one key replace each other on the device. Those sent together share their title and data. */
   collapseKey: string;
   data: Record<string, string>;
 }

@@ -2,7 +2,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import pg from 'pg';
 import { createPool, ignoreLostConnection } from './postgresPool';
-import { analyzeGrownTable, startUpkeep } from './postgresUpkeep';
+import { analyzeGrownTable, filePendingEntries, startUpkeep } from './postgresUpkeep';
 import type { Database } from './types';
 
 const POOL_SIZE = 16;
@@ -29,7 +29,7 @@ export async function openPostgres(url: string): Promise<Database> {
   const pool = createPool({ ...connection, max: POOL_SIZE, idleTimeoutMillis: 300_000 });
   await pool.query('select 1');
 
-  const stopUpkeep = startUpkeep(() => analyzeGrownTable(pool));
+  const stopUpkeep = startUpkeep(() => analyzeGrownTable(pool).then(() => filePendingEntries(pool)));
   const listeners = new Set<pg.Client>();
   let closed = false;
 

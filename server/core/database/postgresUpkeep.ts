@@ -20,6 +20,15 @@ export function startUpkeep(step: () => Promise<unknown>): () => Promise<void> {
   };
 }
 
+/** New entries of a GIN index wait in a list that every search reads whole, and that a write must empty when full. */
+export async function filePendingEntries(pool: Pool): Promise<void> {
+  await pool.query({
+    name: 'upkeep_pending_entries',
+    text: `select gin_clean_pending_list(pg_class.oid) from pg_class join pg_am on pg_am.oid = relam
+           where amname = 'gin' and relnamespace = current_schema()::regnamespace`,
+  });
+}
+
 /**
  * Analyzes one table that has doubled. A prepared statement keeps the plan it got while its table was small
  * until then, and autovacuum looks only once a minute. Returns whether there was one.

@@ -1,6 +1,6 @@
 // Runs parameterised SQL on the pool or on a transaction's connection, as prepared statements.
 import type { Pool, PoolClient } from 'pg';
-import type { Sql } from 'sql-template-tag';
+import { raw, type Sql } from 'sql-template-tag';
 
 export { default as sql, empty, join, raw, type Sql } from 'sql-template-tag';
 
@@ -30,3 +30,9 @@ export class Reader {
     return (await this.connection.query(query.text, query.values)).rows;
   }
 }
+
+/**
+ * A condition that always holds, and lets a statement outside a write commit without waiting for the disk. For
+ * bookkeeping that a crash may undo harmlessly.
+ */
+export const LOSABLE = raw("(select set_config('synchronous_commit', 'off', true)) is not null");

@@ -3,6 +3,7 @@ import { type Access, type Call, type CallResult, type CheckedInput, roleAllows 
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { Caller, Callers, Membership } from '../callers';
 import { forbidden, Refusal } from '../errors';
+import type { WrittenJson } from './writtenJson';
 
 declare module 'fastify' {
   interface FastifyContextConfig {
@@ -24,7 +25,7 @@ type Identified<Level extends Access> = Level extends 'public'
 
 export type Handler<C extends Call> = (
   input: CheckedInput<C> & Identified<C['access']>,
-) => Promise<CallResult<C>>;
+) => Promise<CallResult<C> | WrittenJson>;
 
 /** `perMinute` counts by workspace for a member's call, and otherwise by client address. */
 export type AddRoute = <C extends Call>(call: C, handler: Handler<C>, limits?: { perMinute: number }) => void;

@@ -3,6 +3,7 @@ import { LIMITS } from '@team-inbox/contract';
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 import { invalid, notFound, type Refusal } from '../errors';
+import { WrittenJson } from './writtenJson';
 
 /** The database cannot store NUL or half a surrogate pair. */
 function unstorable(value: unknown, depth = 0): string | null {
@@ -49,6 +50,7 @@ export function validateWithSchemas(http: FastifyInstance): void {
   http.setSerializerCompiler<z.ZodType>(({ schema }) => {
     let compiled: z.ZodType | undefined;
     return (data) => {
+      if (data instanceof WrittenJson) return data.text;
       compiled ??= z.compile(schema);
       return JSON.stringify(compiled.parse(data));
     };

@@ -25,7 +25,7 @@ create unique index contacts_by_phone on contacts (workspace_id, phone_key) wher
 create index contacts_by_name on contacts (workspace_id, sort_name, id);
 create index contacts_by_assignee on contacts (assignee_id) where assignee_id is not null;
 create index contacts_by_tag on contacts using gin (tags) with (fastupdate = off);
-create index contacts_search on contacts using gin (search) with (fastupdate = off);
+create index contacts_search on contacts using gin (search) with (gin_pending_list_limit = 256);
 create index contacts_without_phone on contacts (workspace_id) where phone is null and opted_in;
 
 -- How many contacts are alike in these columns.
@@ -96,7 +96,7 @@ create index inbox_by_channel on conversations (channel_id, status, last_message
 create index inbox_unread on conversations (workspace_id, status, last_message_at, id) where unread_count > 0;
 create index inbox_groups on conversations (workspace_id, status, last_message_at, id) where is_group;
 create index inbox_waiting on conversations (workspace_id, status, last_message_at, id) where waiting_since is not null;
-create index inbox_by_tag on conversations using gin (tags) where tags <> '{}';
+create index inbox_by_tag on conversations using gin (tags) with (gin_pending_list_limit = 128) where tags <> '{}';
 create index routing_queue on conversations (channel_id, waiting_since, wait_order) where queued;
 create index routing_load on conversations (assignee_id, busy_until) include (waiting_since) where busy_until is not null;
 create index routing_timer on conversations (workspace_id, timer_from) where timer_from is not null;
@@ -128,7 +128,7 @@ create table messages (
 create index messages_in_thread on messages (conversation_id, position);
 create unique index messages_by_external_id on messages (external_id, channel_id) where external_id is not null;
 create unique index messages_by_client_id on messages (client_id, conversation_id) where client_id is not null;
-create index messages_search on messages using gin (search) with (fastupdate = off) where search is not null;
+create index messages_search on messages using gin (search) with (gin_pending_list_limit = 512) where search is not null;
 
 -- A status, edit or unsend that overtook its message. With no event: the id of an erased message, kept for good.
 create table parked_events (

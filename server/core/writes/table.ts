@@ -25,16 +25,19 @@ export interface Table<Row extends TableRow> extends TableDescription<Row> {
   all: Sql;
   /** Inserts or updates the rows in a JSON array, whose placeholder goes between the two parts. */
   upsert: [Sql, Sql];
+  blank: Record<string, unknown>;
 }
 
 export function defineTable<Row extends TableRow>(description: TableDescription<Row>): Table<Row> {
   const { name, columns, derived = {} } = description;
-  const written = [...columns, ...Object.keys(derived)].map((column) => `"${column}"`);
+  const stored = [...columns, ...Object.keys(derived)];
+  const written = stored.map((column) => `"${column}"`);
   const updates = written
     .filter((column) => column !== '"id"')
     .map((column) => `${column} = excluded.${column}`);
   return {
     ...description,
+    blank: Object.fromEntries(stored.map((column) => [column, undefined])),
     all: raw(columns.map((column) => `${name}."${column}"`).join(', ')),
     upsert: [
       raw(`insert into ${name} (${written}) select ${written} from json_populate_recordset(null::${name}, `),
@@ -44,8 +47,10 @@ export function defineTable<Row extends TableRow>(description: TableDescription<
 }
 
 export function storedValues<Row extends TableRow>(table: Table<Row>, row: Row): Record<string, unknown> {
-  const values: Record<string, unknown> = {};
-  for (const column of table.columns) values[column] = row[column];
-  for (const column in table.derived) values[column] = table.derived[column]?.(row);
+  // A copy of a template keeps V8's fast layout, which an object loses when it is given many keys one by one.
+  const values = { ...table.blank };
+  // A missing key is stored as null, and costs the database nothing to parse.
+  for (const column of table.columns) values[column] = row[column] ?? undefined;
+  for (const column in table.derived) values[column] = table.derived[column]?.(row) ?? undefined;
   return values;
 }

@@ -1,6 +1,5 @@
 // Reading and creating chats. A chat always comes with its contact.
-import { Contact, Conversation } from '@team-inbox/contract';
-import { type Reader, raw, type Sql, sql } from '../../core/database/reader';
+import { type Reader, type Sql, sql } from '../../core/database/reader';
 import { found, orRefusal } from '../../core/errors';
 import { newId } from '../../core/ids';
 import type { ChatRow, ContactRow } from '../../core/schema/rows';
@@ -8,40 +7,19 @@ import { contacts, conversations } from '../../core/schema/tables';
 import type { ChangeOptions, Write } from '../../core/writes/write';
 import type { Batch } from '../../core/writes/writeQueue';
 
-const WHOLE = { chat: conversations.all, contact: contacts.all };
-const PUBLIC = {
-  chat: raw(Conversation.keyof().exclude(['contact']).options.join()),
-  contact: raw(Contact.keyof().options.join()),
-};
-
 /** `condition` follows `where`, and may end in `order by` and `limit`. */
-function chatsQuery(condition: Sql, columns = WHOLE): Sql {
-  return sql`select ${columns.chat},
-      (select row_to_json(contact) from (select ${columns.contact} from contacts where id = conversations.contact_id) contact)
+export async function readChats(db: Reader, condition: Sql): Promise<ChatRow[]> {
+  const chats = await db.rows<ChatRow>(sql`
+    select ${conversations.all},
+      (select row_to_json(contact) from (select ${contacts.all} from contacts where id = conversations.contact_id) contact)
         as contact
-    from conversations where ${condition}`;
-}
-
-/** Inside JSON the database spells a time its own way. */
-function withPlainTimes<Chat extends { contact: Contact & Partial<ContactRow> }>(chats: Chat[]): Chat[] {
+    from conversations where ${condition}`);
+  // Inside JSON the database spells a time its own way.
   for (const { contact } of chats) {
     contact.created_at = new Date(contact.created_at).toISOString();
     contact.marketing_changed_at &&= new Date(contact.marketing_changed_at).toISOString();
   }
   return chats;
-}
-
-export async function readChats(db: Reader, condition: Sql): Promise<ChatRow[]> {
-  return withPlainTimes(await db.rows<ChatRow>(chatsQuery(condition)));
-}
-
-/** Only what clients see, which is half the columns. `how` is the reader's method. */
-export async function readListedChats(
-  db: Reader,
-  condition: Sql,
-  how: 'rows' | 'planned' = 'rows',
-): Promise<Conversation[]> {
-  return withPlainTimes(await db[how]<Conversation>(chatsQuery(condition, PUBLIC)));
 }
 
 export async function readChat(db: Reader, workspaceId: string, id: string): Promise<ChatRow> {

@@ -123,3 +123,15 @@ test('a word that was common only in chats outside the filter is still found beh
   });
   expect(items).toMatchObject([{ id: old.id, match: { body: 'A refund, please' } }]);
 });
+
+test('a chat in the inbox is the same record as when read alone, with no field of the server’s', async () => {
+  const shop = await openShop(system);
+  const { id, contact_id } = await shop.write({ name: 'Zoë "Z" \\ 王', phone: '+447700900555' }, 'Hi\n🎂');
+  await shop.admin.call(api.changeTags, { params: { id: contact_id }, body: { add: ['é, "x"'] } });
+  const read = async (path) =>
+    (await fetch(system.url + path, { headers: { authorization: `Bearer ${shop.admin.token}` } })).json();
+  expect(await read('/conversations')).toEqual({
+    items: [await read(`/conversations/${id}`)],
+    next_cursor: null,
+  });
+});

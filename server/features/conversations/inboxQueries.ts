@@ -1,9 +1,10 @@
 // Inbox pages and tab counts: the SQL twin of the contract's `matchesInboxFilter`.
-import { type Conversation, type InboxFilter, inboxSortKey, LIMITS, type Page } from '@team-inbox/contract';
+import { type InboxFilter, inboxSortKey, LIMITS } from '@team-inbox/contract';
 import type { Membership } from '../../core/callers';
 import { join, type Reader, raw, type Sql, sql } from '../../core/database/reader';
+import { WrittenJson } from '../../core/http/writtenJson';
 import { splitTimeCursor, toPage } from '../../core/paging';
-import { readListedChats } from './chats';
+import { type ListedChat, listedChatsQuery } from './listedChats';
 
 export const NEWEST_FIRST = sql`order by last_message_at desc, id desc`;
 
@@ -30,7 +31,7 @@ export async function readInboxPage(
   db: Reader,
   member: Membership,
   { cursor, limit, ...filter }: InboxFilter & { cursor?: string; limit: number },
-): Promise<Page<Conversation>> {
+): Promise<WrittenJson> {
   const start = cursor ? splitTimeCursor(cursor) : null;
   const older = start
     ? sql`and (last_message_at, id) < (${start.time}::timestamptz, ${start.id}::uuid)`
@@ -43,10 +44,10 @@ export async function readInboxPage(
   const count = raw(String(limit + 1));
   const pages = await Promise.all(
     statuses.map((status) =>
-      readListedChats(
-        db,
-        sql`${inboxCondition(member, { ...filter, status })} ${older} ${NEWEST_FIRST} limit ${count}`,
-        how,
+      db[how]<ListedChat>(
+        listedChatsQuery(
+          sql`${inboxCondition(member, { ...filter, status })} ${older} ${NEWEST_FIRST} limit ${count}`,
+        ),
       ),
     ),
   );
@@ -54,7 +55,10 @@ export async function readInboxPage(
     pages.length > 1
       ? pages.flat().sort((a, b) => (inboxSortKey(a) < inboxSortKey(b) ? 1 : -1))
       : pages.flat();
-  return toPage(chats, limit, inboxSortKey);
+  const { items, next_cursor } = toPage(chats, limit, inboxSortKey);
+  return new WrittenJson(
+    `{"items":[${items.map((chat) => chat.json)}],"next_cursor":${JSON.stringify(next_cursor)}}`,
+  );
 }
 
 type TabCounts = Record<'mine' | 'unassigned' | 'all', number>;

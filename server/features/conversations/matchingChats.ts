@@ -23,17 +23,17 @@ export const BY_CONTACT: Source = {
   table: sql`contacts`,
   key: sql`id`,
   chatKey: sql`contact_id`,
-  sample: sql`400`,
+  sample: sql`300`,
 };
 export const BY_MESSAGE: Source = {
   table: sql`messages`,
   key: sql`conversation_id`,
   chatKey: sql`id`,
-  sample: sql`2000`,
+  sample: sql`3000`,
 };
 
 /** With this many chats in the sample, both ways take about as long at a million messages. */
-const COMMON_FROM = 8;
+const COMMON_FROM = 6;
 const CHATS_TRIED_PER_HIT = 100;
 
 /** Written so that the search index cannot answer it, which would read every match to check one row. */

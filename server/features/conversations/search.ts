@@ -4,8 +4,8 @@ import type { Membership } from '../../core/callers';
 import { type Reader, sql } from '../../core/database/reader';
 import { badCursor } from '../../core/paging';
 import { contactQuery, searchQuery } from '../../core/searchText';
-import { readListedChats } from './chats';
 import { inboxCondition } from './inboxQueries';
+import { readListedChats } from './listedChats';
 import { BY_CONTACT, BY_MESSAGE, hasWords, newestMatchingChats } from './matchingChats';
 
 const MAX_RESULTS = 400;
@@ -16,7 +16,8 @@ async function newestMatches(db: Reader, chatIds: string[], words: string): Prom
   if (chatIds.length === 0) return new Map();
   const rows = await db.rows<Match & { chat_id: string }>(sql`
     select chat_id, newest.* from unnest(${chatIds}::uuid[]) chat_id, lateral (
-      select id as message_id, position, body from messages
+      select id as message_id, position, coalesce(nullif(body, ''), meta #>> '{files,0,filename}', '') as body
+      from messages
       where conversation_id = chat_id and ${hasWords(words)} order by position desc limit 1) newest`);
   return new Map(rows.map(({ chat_id, ...match }) => [chat_id, match]));
 }

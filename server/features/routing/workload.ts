@@ -6,7 +6,7 @@ import { isQueued } from '../../core/schema/derived';
 import type { ChatRow } from '../../core/schema/rows';
 import { loadRoster, type Roster } from '../../core/writes/roster';
 import { LONGEST_WAIT_FIRST, queueHead } from '../assignment/queue';
-import { readListedChats } from '../conversations/chats';
+import { readListedChats } from '../conversations/listedChats';
 import { choose, poolOf, type Seat } from './router';
 import { toSeat, toWaitingChat } from './seats';
 
