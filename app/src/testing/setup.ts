@@ -45,3 +45,15 @@ jest.mock('expo-contacts', () => ({
   Contact: { presentPicker: jest.fn(async () => null) },
   requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
 }));
+
+// The client's throttles, SWR's retries and Sentry's clean-up last as long as the app, which here is one file.
+const timers = [];
+for (const name of ['setTimeout', 'setInterval']) {
+  const start = global[name];
+  global[name] = (...given) => {
+    timers.push(start(...given));
+    return timers.at(-1);
+  };
+}
+const stop = clearTimeout;
+afterAll(() => timers.forEach(stop));
