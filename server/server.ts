@@ -22,7 +22,7 @@ import { Secrets } from './core/secrets';
 import { WriteQueue } from './core/writes/writeQueue';
 import { FEATURES } from './features';
 
-export interface ServerParts {
+interface ServerParts {
   config: Config;
   database: Database;
   clock: Clock;

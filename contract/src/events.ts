@@ -17,7 +17,7 @@ interface Gone {
   id: string;
 }
 
-export interface EventData {
+interface EventData {
   'message.new': Message;
   'message.status': Message;
   'message.updated': Message;

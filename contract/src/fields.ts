@@ -22,7 +22,7 @@ export const timeField = z.iso
   .refine((time) => /^[12]/.test(time), 'That year is out of range')
   .transform((time) => new Date(time).toISOString());
 
-export const tagField = z
+const tagField = z
   .string()
   .normalize('NFC')
   .trim()

@@ -10,7 +10,7 @@ import type { World } from './world';
 /** A demo left running must not grow without end. */
 const KEPT_CALLS = 200_000;
 
-export interface PlannedFault {
+interface PlannedFault {
   fault: Fault;
   action: RecordedCall['action'] | 'any';
   times: number;

@@ -1,7 +1,7 @@
 // What the Meta stand-in keeps, and what its handles take.
 
 export type AccountKind = 'whatsapp' | 'facebook' | 'instagram';
-export type FileKind = 'image' | 'video' | 'audio' | 'document' | 'sticker';
+type FileKind = 'image' | 'video' | 'audio' | 'document' | 'sticker';
 export type DeliveryStatus = 'sent' | 'delivered' | 'read' | 'failed';
 
 export interface Account {

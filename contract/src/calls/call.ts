@@ -13,7 +13,7 @@ export interface Call {
   response: z.ZodType;
 }
 
-export type CallParts = 'params' | 'query' | 'body';
+type CallParts = 'params' | 'query' | 'body';
 
 /** What a client passes. */
 export type CallInput<C extends Call> = { [Part in CallParts & keyof C]: z.input<C[Part]> };

@@ -4,7 +4,7 @@ import { recordBase } from '../fields';
 import { Contact } from './contacts';
 import { MessageKind, MessageStatus } from './messages';
 
-export const Preview = z.object({
+const Preview = z.object({
   message_id: z.string(),
   position: z.string(),
   direction: z.enum(['in', 'out']),
@@ -14,7 +14,6 @@ export const Preview = z.object({
   status: MessageStatus,
   deleted: z.boolean(),
 });
-export type Preview = z.infer<typeof Preview>;
 
 export const Conversation = recordBase.extend({
   channel_id: z.string(),

@@ -2,9 +2,9 @@
 import { z } from 'zod';
 import type { CustomField } from '../records/contacts';
 
-export type CustomValue = { value: string | number } | { problem: string };
+type CustomValue = { value: string | number } | { problem: string };
 
-export const CUSTOM_TEXT_CHARS = 1000;
+const CUSTOM_TEXT_CHARS = 1000;
 const MAX_EXACT_DIGITS = 15;
 
 function readNumber(typed: string): CustomValue {

@@ -1,7 +1,7 @@
 // How a flow's steps lead to one another, and what makes a flow unfit to run.
 import { END, type FlowNode } from '../records/bots';
 
-export interface FlowProblem {
+interface FlowProblem {
   index: number;
   message: string;
 }

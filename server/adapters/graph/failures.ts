@@ -3,7 +3,7 @@ import type { ChannelKind } from '@team-inbox/contract';
 import type { FailureClass } from '../messaging';
 import { type Fields, fieldsOf, labelOf, numberOf } from './loose';
 
-export interface Failure {
+interface Failure {
   failure: FailureClass;
   message: string;
 }

@@ -39,7 +39,7 @@ class ThreadSocket extends Duplex {
   }
 }
 
-export interface Bridge {
+interface Bridge {
   createSocket(): Duplex;
   close(): Promise<void>;
 }

@@ -2,7 +2,7 @@
 import { parentPort, workerData } from 'node:worker_threads';
 import { startEngine } from './embeddedEngine';
 
-export type WorkerRequest = Uint8Array | 'close';
+type WorkerRequest = Uint8Array | 'close';
 export type WorkerReply = Uint8Array | { crashed: string };
 
 /** AuthenticationOk, then ReadyForQuery. */

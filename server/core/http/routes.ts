@@ -23,7 +23,7 @@ type Identified<Level extends Access> = Level extends 'public'
     ? { caller: Caller }
     : { caller: Caller; member: Membership; workspaceId: string };
 
-export type Handler<C extends Call> = (
+type Handler<C extends Call> = (
   input: CheckedInput<C> & Identified<C['access']>,
 ) => Promise<CallResult<C> | WrittenJson>;
 

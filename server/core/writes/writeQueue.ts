@@ -13,7 +13,7 @@ import { type Counters, Write } from './write';
 
 /** Decides many requests of one kind with a fixed number of statements. One result each, in order. */
 export type Batch<Input, Output> = (write: Write, inputs: Input[]) => Promise<(Output | Refusal)[]>;
-export type LastStep = (write: Write) => Promise<void>;
+type LastStep = (write: Write) => Promise<void>;
 
 interface Request {
   batch: Batch<never, unknown>;

@@ -11,7 +11,7 @@ import { type MoveGroup, newsOf } from '../conversations/news';
 import { insertNote } from '../conversations/notes';
 import { startWait } from '../conversations/wait';
 
-export interface Move {
+interface Move {
   to: string | null;
   /** Null for the system. */
   by: string | null;

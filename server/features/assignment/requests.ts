@@ -10,7 +10,7 @@ import type { MoveGroup } from '../conversations/news';
 import { checkAssignable, moveChat, reasonFor } from './move';
 import { queueHead } from './queue';
 
-export interface AssignRequest {
+interface AssignRequest {
   chatId: string;
   actorId: string;
   to: string | null;

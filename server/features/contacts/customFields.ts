@@ -19,7 +19,7 @@ import type { Write } from '../../core/writes/write';
 
 const MAX_FIELDS = 100;
 
-export const customFields = defineTable<CustomField>({
+const customFields = defineTable<CustomField>({
   name: 'custom_fields',
   columns: CustomField.keyof().options,
   announce: (data) => ({ type: 'custom_field.updated', data }),

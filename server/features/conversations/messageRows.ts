@@ -7,7 +7,7 @@ import type { Write } from '../../core/writes/write';
 
 const PREVIEW_CHARS = 160;
 
-export type MessageFields = Pick<MessageRow, 'direction' | 'kind' | 'body' | 'status'> & Partial<MessageRow>;
+type MessageFields = Pick<MessageRow, 'direction' | 'kind' | 'body' | 'status'> & Partial<MessageRow>;
 
 export function excerpt(text: string): string {
   return text.slice(0, PREVIEW_CHARS).toWellFormed();

@@ -4,7 +4,7 @@ import type { ChatRow, NotificationRow } from '../../core/schema/rows';
 import { notifications } from '../../core/schema/tables';
 import { perWrite, type Write } from '../../core/writes/write';
 
-export type NotificationFields = Pick<NotificationRow, 'kind' | 'title'> & Partial<NotificationRow>;
+type NotificationFields = Pick<NotificationRow, 'kind' | 'title'> & Partial<NotificationRow>;
 
 export const toPush = perWrite(() => new Set<NotificationRow>());
 

@@ -1,7 +1,7 @@
 // Where a workspace's customers pay.
 import { type Reader, sql } from '../../core/database/reader';
 
-export interface Checkout {
+interface Checkout {
   url: string;
   /** The webhook secret, encrypted. */
   secret_ref: string;

@@ -25,7 +25,7 @@ export interface WaitingChat {
   skip: readonly string[];
 }
 
-export interface Decision {
+interface Decision {
   chatId: string;
   memberId: string;
   reason: AssignmentReason;

@@ -7,7 +7,7 @@ import { noteChannelFailure } from '../channels/account';
 import { updateMessage } from '../conversations/messageRows';
 import { endWaitByReply, withdrawReply } from '../conversations/wait';
 
-export interface Failure {
+interface Failure {
   failure: FailureClass;
   message: string;
 }
