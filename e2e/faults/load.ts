@@ -2,6 +2,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { api, MINUTE } from '@team-inbox/contract';
 import { expect, onTestFinished, vi } from 'vitest';
+import { MAX_PROVIDER_CALLS } from '../../server/features/sending/queue';
 import { allPages } from '../../server/testing/shop';
 import { createDevice, emptyDisk } from '../client/device';
 import { expectLevelWithServer, loadEverything } from '../client/pictures';
@@ -87,17 +88,29 @@ export async function startLoad(site, pauseMs) {
     const seconds = (texts) => texts.map((text) => secondOf.get(text));
     expect(seconds(bodies(incoming)), 'in the customer’s order').toEqual(seconds(asked));
     expect(bodies(outgoing), 'from the agent').toEqual(answered);
-    // A send cut short is never repeated, so it may not arrive. Then, and only then, it shows as failed.
+    // A send cut short is never repeated, so it may not arrive. Then it shows as failed.
     const arrived = outgoing.filter(({ status }) => status !== 'failed');
     expect(bodies(meta.received(number, customer)), 'on the customer’s phone').toEqual(bodies(arrived));
     expect(arrived.filter(({ status }) => status !== 'delivered')).toEqual([]);
     const failed = outgoing.filter(({ status }) => status === 'failed');
-    expect(failed.filter((message) => message.meta.failure !== 'uncertain')).toEqual([]);
+    // So does one that the provider kept throttling. A kill can use up one of its tries.
+    const refused = failed.filter((message) => message.meta.failure !== 'uncertain');
+    for (const { id, error } of refused) {
+      const calls = meta.callsOf('send').filter(({ body }) => body.biz_opaque_callback_data === id);
+      expect(error).toMatch(/slow down/);
+      expect(calls.length, 'calls before giving up').toBeGreaterThan(MAX_PROVIDER_CALLS / 2);
+    }
 
     const history = await everything(owner, api.listChatAssignments, chat.id);
     const holders = [null, ...history.map((move) => move.member_id)];
     expect([...history.map((move) => move.from_member_id), chat.assignee_id], 'history').toEqual(holders);
-    return { asked: asked.length, arrived: arrived.length, uncertain: failed.length, moves: history.length };
+    return {
+      asked: asked.length,
+      arrived: arrived.length,
+      uncertain: failed.length - refused.length,
+      throttledOut: refused.length,
+      moves: history.length,
+    };
   }
 
   /** Time may be skipped only while one process runs: another would take over its sends mid-call. */
@@ -113,6 +126,7 @@ export async function startLoad(site, pauseMs) {
       asked: 0,
       arrived: 0,
       uncertain: 0,
+      throttledOut: 0,
       moves: 0,
       reloads: 0,
       lostAnswers: front.lostAnswers,
@@ -125,7 +139,7 @@ export async function startLoad(site, pauseMs) {
       return Promise.all(talks.map((talk) => checkTalk(talk, chatOf(talk))));
     });
     for (const [name, count] of counts.flatMap(Object.entries)) totals[name] += count;
-    expect(totals.arrived).toBeGreaterThan(totals.uncertain);
+    expect(totals.arrived).toBeGreaterThan(totals.uncertain + totals.throttledOut);
 
     for (const device of devices) {
       await patiently(async () => {
