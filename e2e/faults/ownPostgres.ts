@@ -29,5 +29,10 @@ export async function startPostgres() {
   await run('initdb', '-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '--no-locale', '--no-sync');
   await start();
   onTestFinished(() => stop('immediate').finally(() => rmSync(folder, { recursive: true })), 60_000);
-  return { url: `postgres://postgres@127.0.0.1:${port}/postgres`, restart: (mode) => stop(mode).then(start) };
+  return {
+    url: `postgres://postgres@127.0.0.1:${port}/postgres`,
+    start,
+    stop,
+    restart: (mode) => stop(mode).then(start),
+  };
 }

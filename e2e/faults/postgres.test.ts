@@ -29,6 +29,12 @@ test.skipIf(!postgresPrograms)(
     expect(await servers[0].stop('SIGTERM')).toBe(0);
     report('postgres', await finishAndCheck());
 
+    await postgres.stop('fast');
+    const health = () => callerFor(servers[1].url)(api.health);
+    await expect(health()).rejects.toMatchObject({ status: 503, code: 'database_down' });
+    await postgres.start();
+    await vi.waitFor(health, 30_000);
+
     await servers[0].start();
     const [leaver] = site.agents;
     const sockets = await Promise.all(servers.map(({ url }) => connect(url, { token: leaver.token })));
