@@ -68,14 +68,14 @@ test('audio or a video that does not play says so, and can be saved', async () =
     await within.getByText('This did not play here.').waitFor();
     const save = within.getByRole('button', { name: 'Save file' }).last();
     const [download] = await Promise.all([page.waitForEvent('download'), save.click()]);
-    return readFile(await download.path());
+    return [download.suggestedFilename(), await readFile(await download.path())];
   }
 
   await press(page, /^(Audio|Voice message)/);
-  expect(await saved(page.getByTestId('thread'))).toEqual(buffer);
+  expect(await saved(page.getByTestId('thread'))).toEqual(['audio.amr', buffer]);
   await screenshot(page, 'chat-unplayable');
   await press(page, 'Play Video');
-  expect(await saved(page.getByRole('dialog'))).toEqual(buffer);
+  expect(await saved(page.getByRole('dialog'))).toEqual(['video.3gp', buffer]);
   await screenshot(page, 'chat-unplayable-video');
   expect(crashes).toEqual([]);
 });

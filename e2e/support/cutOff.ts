@@ -7,7 +7,7 @@ export async function cutOffApi(page: Page): Promise<() => Promise<void>> {
   let cut = true;
   await context.route('**/*', (route) => {
     const request = route.request();
-    const isApi = request.resourceType() === 'xhr' || request.url().includes('/files/');
+    const isApi = request.resourceType() === 'xhr' || new URL(request.url()).pathname.startsWith('/files/');
     return cut && isApi ? route.abort() : route.continue();
   });
   await context.routeWebSocket('**/realtime', (socket) => (cut ? socket.close() : socket.connectToServer()));

@@ -1,6 +1,6 @@
 // Exports the app for the web, with compressed copies so that the server never compresses on request.
 import { createHash } from 'node:crypto';
-import { mkdir, readdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { copyFile, mkdir, readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
@@ -52,6 +52,8 @@ export function buildWeb(sentryDsn) {
     const command = [...tool('expo'), 'export', '--platform', 'web', '--output-dir', folder];
     await step('Building the web app (a minute or two the first time)', command, { ...EXPO_OPTIONS, env });
     await rm(join(folder, 'metadata.json'), { force: true });
+    // The HEIC decoder is under the LGPL, which must go with it.
+    await copyFile(join(root, 'node_modules/heic-to/LICENSE'), join(folder, 'LICENSE-heic-to.txt'));
     await precompress(folder);
   });
 }

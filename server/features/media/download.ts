@@ -13,8 +13,18 @@ import { isSignedFile, LINK_LIFE_MS, signedFilePath } from './links';
 /** Links made within one step are equal, so a cache can answer the second. */
 const LINK_STEP_MS = 5 * MINUTE;
 const PLAYABLE = /^(image\/(jpeg|png|webp|gif)|(video|audio)\/[\w.-]+)$/;
+const EXTENSIONS: Record<string, string> = {
+  'audio/mpeg': 'mp3',
+  'audio/mp4': 'm4a',
+  'video/3gpp': '3gp',
+  'text/plain': 'txt',
+};
 
-const linkQuery = z.object({ expires: z.coerce.number().catch(0), signature: z.string().catch('') });
+const linkQuery = z.object({
+  expires: z.coerce.number().catch(0),
+  signature: z.string().catch(''),
+  download: z.stringbool().catch(false),
+});
 
 export function readMedia(db: Reader, id: string): Promise<MediaRow | undefined> {
   return db.row<MediaRow>(sql`select ${mediaFiles.all} from media_files where id = ${id}`);
@@ -27,16 +37,22 @@ function rangeOf(header: string | undefined, size: number): { start: number; end
   return last ? { start: Math.max(0, size - Number(last)), end: size - 1 } : null;
 }
 
-function headersOf({ mime_type, filename }: MediaRow): Record<string, string> {
+/** The provider names only documents. */
+function nameOf({ kind, mime_type, filename }: MediaRow): string {
+  return filename ?? `${kind}.${EXTENSIONS[mime_type] ?? /\/(\w{1,4})$/.exec(mime_type)?.[1] ?? 'bin'}`;
+}
+
+function headersOf(file: MediaRow, download: boolean): Record<string, string> {
+  const { mime_type } = file;
   const isPlayable = PLAYABLE.test(mime_type);
-  const name = encodeURIComponent(filename ?? 'file').replace(
+  const name = encodeURIComponent(nameOf(file)).replace(
     /['()*]/g,
     (mark) => `%${mark.charCodeAt(0).toString(16)}`,
   );
   return {
     'content-type':
       isPlayable || SENDABLE_TYPES.document.includes(mime_type) ? mime_type : 'application/octet-stream',
-    'content-disposition': `${isPlayable ? 'inline' : 'attachment'}; filename*=UTF-8''${name}`,
+    'content-disposition': `${isPlayable && !download ? 'inline' : 'attachment'}; filename*=UTF-8''${name}`,
     'content-security-policy': "default-src 'none'; media-src 'self'; sandbox allow-downloads",
     // The signature is the permission, and the app may be served from another origin.
     'cross-origin-resource-policy': 'cross-origin',
@@ -86,7 +102,7 @@ export function addDownload({ route, http, db, clock, secrets, adapters }: Conte
         throw error.code === 'ENOENT' ? notFound('file') : error;
       });
       reply.headers({
-        ...headersOf(file),
+        ...headersOf(file, query.download),
         'cache-control': `private, max-age=${secondsLeft}`,
         'content-length': range ? range.end - range.start + 1 : size,
       });

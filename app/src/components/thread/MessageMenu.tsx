@@ -10,6 +10,7 @@ import type { ReactNode } from 'react';
 import { saveFile } from '../../hooks/chat/fileLinks';
 import { cancelSending, copyText, failureOf, retrySending } from '../../hooks/chat/messageCommands';
 import type { ComposerHandle } from '../../hooks/chat/useComposer';
+import { isQuotable } from '../../hooks/chat/useSwipeToQuote';
 import { t } from '../../locales';
 import { copyIdOf } from '../../realtime/fileCopies';
 import { outbox } from '../../stores/client';
@@ -39,10 +40,10 @@ export function menuActions(entry: Written, composer: ComposerHandle | null): Sh
     if (composer && unsent) outbox.discard(unsent.client_id);
   }
   return [
-    message?.external_id && {
+    isQuotable(entry) && {
       label: t('chat.menu.reply'),
       icon: Reply,
-      onPress: () => composer?.quote(message.id),
+      onPress: () => composer?.quote(entry.data.id),
     },
     body && { label: t('chat.menu.copy'), icon: Copy, onPress: () => copyText(body) },
     file && { label: t('chat.file.save'), icon: Download, onPress: () => saveFile(file) },

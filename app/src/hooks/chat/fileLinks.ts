@@ -30,7 +30,7 @@ async function signedLink(id: string): Promise<string> {
 
 export function saveFile({ id }: MediaFile): void {
   signedLink(id)
-    .then((url) => Linking.openURL(url))
+    .then((url) => Linking.openURL(`${url}&download=true`))
     .catch(toast.failure);
 }
 

@@ -1,6 +1,7 @@
 // The composer's field in a browser: it grows, takes pasted and dropped files, and on a desktop sends on Enter.
 import type { MediaKind } from '@team-inbox/contract';
-import { useEffect, useLayoutEffect, useRef } from 'react';
+import { useEffect, useLayoutEffect } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { t } from '../../locales';
 import { toast } from '../../services/toast';
 import { store } from '../../stores/client';
@@ -58,21 +59,19 @@ export function useBrowserInput(composer: ComposerState, suggestions: Suggestion
   }
 
   // React 19.2's useEffectEvent keeps its first closure inside a memoised component.
-  const handlers = useRef({ onKeyDown, onFiles });
-  useLayoutEffect(() => {
-    handlers.current = { onKeyDown, onFiles };
-  });
+  const keyListener = useLatestCallback(onKeyDown);
+  const fileListener = useLatestCallback(onFiles);
 
   useEffect(() => {
     const field = input.current;
     const listening = new AbortController();
-    field?.addEventListener('keydown', (event) => handlers.current.onKeyDown(event), listening);
+    field?.addEventListener('keydown', keyListener, listening);
     // On the whole window: a file dropped beside the field would otherwise open in place of the app.
-    window.addEventListener('paste', (event) => handlers.current.onFiles(event), listening);
-    window.addEventListener('drop', (event) => handlers.current.onFiles(event), listening);
+    window.addEventListener('paste', fileListener, listening);
+    window.addEventListener('drop', fileListener, listening);
     window.addEventListener('dragover', allowFileDrop, listening);
     if (isDesktop()) field?.focus({ preventScroll: true });
     field?.setSelectionRange(field.value.length, field.value.length);
     return () => listening.abort();
-  }, [input]);
+  }, [input, keyListener, fileListener]);
 }
