@@ -83,8 +83,8 @@ test('contacts are searched, filtered and saved as a segment, and a duplicate le
   await expect.poll(rows).toEqual([expect.stringContaining('Ana Lima')]);
 });
 
-test('a contact with no number or handle is listed with their channel', async () => {
-  const { owner } = await system.createTeam();
+test('a contact with no number or handle is listed with their channel, and their alert has their name', async () => {
+  const { owner, agent } = await system.createTeam();
   const account = system.standins.meta.addPage();
   const body = {
     kind: 'facebook',
@@ -94,8 +94,10 @@ test('a contact with no number or handle is listed with their channel', async ()
   };
   await owner.call(api.connectChannel, { body });
   await system.standins.meta.write(account, { name: 'Igor Petrenko' }, 'Hello');
-  const { page } = await system.open(owner, { path: '/app/contacts' });
+  const { page } = await system.open(agent, { path: '/app/contacts' });
   await expect.poll(() => page.getByTestId('contact-row').innerText()).toMatch(/Igor Petrenko\s+Messenger/);
+  await page.goto('/app/notifications');
+  await page.getByTestId('notification').getByText('Igor Petrenko').waitFor();
 });
 
 test('a screen that cannot be downloaded says so, and opens on another try', async () => {
@@ -108,4 +110,11 @@ test('a screen that cannot be downloaded says so, and opens on another try', asy
   await page.waitForTimeout(600);
   await press(page, 'Try again');
   await page.getByText('No contacts yet').waitFor();
+});
+
+test('Contacts says when it is offline', async () => {
+  const { page } = await system.open((await system.createTeam()).agent, { path: '/app/contacts' });
+  await page.getByText('No contacts yet').waitFor();
+  await page.context().setOffline(true);
+  await page.getByTestId('offline-banner').filter({ visible: true }).waitFor();
 });

@@ -3,7 +3,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { t } from '../../locales';
 import { useConnection, useSelector } from '../../stores/selectors';
-import { Banner } from '../ui';
+import { Banner } from '../ui/Banner';
 
 export function ConnectionBanner(): ReactNode {
   const count = useSelector((state) => state.outbox.filter((entry) => !entry.refusal).length);

@@ -38,6 +38,9 @@ const ROW: ViewStyle = {
   paddingVertical: 10,
 };
 
+/** A name in a right-to-left script stays beside its avatar. */
+const LINED_UP = { textAlign: 'left' } as const;
+
 export function ListRow(props: ListRowProps): ReactNode {
   const {
     title,
@@ -60,11 +63,11 @@ export function ListRow(props: ListRowProps): ReactNode {
       {leading}
       {icon && <Icon icon={icon} color={destructive ? 'danger' : 'muted'} />}
       <View style={{ flex: 1, gap: 2 }}>
-        <Text weight={500} color={destructive ? 'danger' : 'text'} numberOfLines={2}>
+        <Text weight={500} color={destructive ? 'danger' : 'text'} numberOfLines={2} style={LINED_UP}>
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="small" color="muted" numberOfLines={3}>
+          <Text variant="small" color="muted" numberOfLines={3} style={LINED_UP}>
             {subtitle}
           </Text>
         ) : null}

@@ -4,6 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { Platform, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePalette, useScheme, WIDTH } from '../../theme';
+import { ConnectionBanner } from '../inbox/ConnectionBanner';
 import { HEADER_HEIGHT, Header, type HeaderProps } from './Header';
 import { KeyboardAvoidingView, KeyboardAwareScrollView } from './keyboard';
 
@@ -11,14 +12,12 @@ interface ScreenProps extends HeaderProps {
   /** A padded page that scrolls and keeps the focused field above the keyboard. Leave it off around a list. */
   scroll?: boolean;
   fullWidth?: boolean;
-  /** Stays under the header, such as a strip Banner. */
-  banner?: ReactNode;
   /** Stays at the bottom, above the keyboard. */
   footer?: ReactNode;
   children?: ReactNode;
 }
 
-export function Screen({ scroll, fullWidth, banner, footer, children, ...header }: ScreenProps): ReactNode {
+export function Screen({ scroll, fullWidth, footer, children, ...header }: ScreenProps): ReactNode {
   const { top, bottom } = useSafeAreaInsets();
   const palette = usePalette();
   const scheme = useScheme();
@@ -32,7 +31,7 @@ export function Screen({ scroll, fullWidth, banner, footer, children, ...header 
   const bar = (
     <>
       <Header {...header} />
-      {banner}
+      <ConnectionBanner />
     </>
   );
   return (

@@ -123,7 +123,7 @@ export function Wizard({
         <YStack borderTopWidth={1} borderColor="divider" paddingBottom={insets.bottom}>
           <YStack {...COLUMN} gap={8} paddingHorizontal={24} paddingVertical={12}>
             {failure}
-            <XStack flexDirection="row-reverse" flexWrap="wrap" gap={8}>
+            <XStack flexDirection="row-reverse" justifyContent="center" flexWrap="wrap" gap={8}>
               {footer}
             </XStack>
           </YStack>

@@ -4,7 +4,6 @@ import ScrollText from 'lucide-react-native/icons/scroll-text';
 import { type ReactNode, useState } from 'react';
 import { moveText } from '../../components/assignment/assignmentSentence';
 import { MoveDetails } from '../../components/assignment/MoveDetails';
-import { ConnectionBanner } from '../../components/inbox/ConnectionBanner';
 import { EmptyState, ListRow, PagedList, Screen, Text } from '../../components/ui';
 import { usePagedCall } from '../../hooks/data/usePagedCall';
 import { t } from '../../locales';
@@ -50,7 +49,7 @@ export function AssignmentLogScreen(): ReactNode {
         }
       : { title: t('assignmentLog.emptyTitle'), message: t('assignmentLog.empty') };
   return (
-    <Screen title={t('common.screens.AssignmentLog')} banner={<ConnectionBanner />}>
+    <Screen title={t('common.screens.AssignmentLog')}>
       <LogFilters filter={filter} onChange={setFilter} />
       <PagedList
         key={JSON.stringify(query)}

@@ -1,7 +1,7 @@
 // The wizard that makes a broadcast, edits one that has not started, or re-targets one that has.
 import { api, NAME_PLACEHOLDER } from '@team-inbox/contract';
 import type { ReactNode } from 'react';
-import { Button, ErrorState, Screen, Skeleton, Wizard } from '../../components/ui';
+import { Button, ErrorState, Screen, Skeleton, Wizard, YStack } from '../../components/ui';
 import { useCall } from '../../hooks/data/useCall';
 import { t } from '../../locales';
 import { goBack, type ScreenProps } from '../../navigation/navigate';
@@ -34,13 +34,14 @@ function BuilderWizard(origin: Origin): ReactNode {
       footer={
         <>
           {builder.approved.length > 0 && (
-            <Button
-              large
-              grow
-              label={step === 'time' ? sendLabel : t('common.continue')}
-              loading={busy === 'send'}
-              onPress={builder.next}
-            />
+            <YStack flexGrow={1}>
+              <Button
+                large
+                label={step === 'time' ? sendLabel : t('common.continue')}
+                loading={busy === 'send'}
+                onPress={builder.next}
+              />
+            </YStack>
           )}
           {step !== 'template' && (
             <Button

@@ -60,11 +60,12 @@ export function ContactChats({
   );
 }
 
-export function MessageButton({ contact, chats }: { contact: Contact; chats: Conversation[] }): ReactNode {
+/** Until their `chats` have loaded, it is not known where a contact without a number can be reached. */
+export function MessageButton({ contact, chats }: { contact: Contact; chats?: Conversation[] }): ReactNode {
   const [picking, setPicking] = useState(false);
   const [opening, setOpening] = useState(false);
   const usable = useChannels().filter(
-    ({ id, kind }) => (kind === 'whatsapp' && contact.phone) || chats.some((chat) => chat.channel_id === id),
+    ({ id, kind }) => (kind === 'whatsapp' && contact.phone) || chats?.some((chat) => chat.channel_id === id),
   );
 
   async function open(channel_id: string): Promise<void> {
@@ -85,7 +86,13 @@ export function MessageButton({ contact, chats }: { contact: Contact; chats: Con
 
   return (
     <>
-      <Button icon={MessageCircle} label={t('contacts.message')} loading={opening} onPress={choose} />
+      <Button
+        icon={MessageCircle}
+        label={t('contacts.message')}
+        disabled={!chats && !contact.phone}
+        loading={opening}
+        onPress={choose}
+      />
       <PickerSheet
         open={picking}
         title={t('contacts.messageFrom')}

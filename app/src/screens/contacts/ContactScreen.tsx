@@ -92,7 +92,7 @@ function Profile({ contact }: { contact: Contact }): ReactNode {
   return (
     <>
       <Identity contact={contact} />
-      <MessageButton contact={contact} chats={chats.data?.items ?? []} />
+      <MessageButton contact={contact} chats={chats.data?.items} />
       <Details contact={contact} />
       <ContactChats chats={chats} />
       <ContactHistory contactId={contact.id} />

@@ -11,7 +11,6 @@ import Timer from 'lucide-react-native/icons/timer';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { ConnectionBanner } from '../../components/inbox/ConnectionBanner';
 import {
   Button,
   EmptyState,
@@ -29,7 +28,7 @@ import { t } from '../../locales';
 import { openChat, openSection } from '../../navigation/navigate';
 import { toast } from '../../services/toast';
 import { chats, selectChannel, setInboxFilter } from '../../stores/client';
-import { useDirectoryLoaded, useNotifications } from '../../stores/selectors';
+import { useChat, useDirectoryLoaded, useNotifications } from '../../stores/selectors';
 import { TONES, type Tone } from '../../theme';
 import { formatAgo } from '../../utils/format';
 
@@ -64,7 +63,10 @@ function open({ id, kind, conversation_id }: Notification): void {
 }
 
 function NotificationRow({ notification }: { notification: Notification }): ReactNode {
-  const { id, kind, title, body, count, at } = notification;
+  const { id, kind, body, count, at } = notification;
+  // A Messenger or Instagram customer gets their name a moment after their first message.
+  const name = useChat(notification.conversation_id)?.contact.name;
+  const title = (kind === 'message' && name) || notification.title;
   const { icon, tone } = KINDS[kind];
   const now = useNow();
   const messages =
@@ -103,7 +105,6 @@ export function NotificationsScreen(): ReactNode {
   return (
     <Screen
       title={t('common.screens.Notifications')}
-      banner={<ConnectionBanner />}
       actions={
         items.length > 0 && (
           <Button kind="plain" label={t('notifications.clearAll')} onPress={() => dismiss()} />

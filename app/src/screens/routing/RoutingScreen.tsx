@@ -2,7 +2,6 @@
 import type { Routing, Workload } from '@team-inbox/contract';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactNode } from 'react';
-import { ConnectionBanner } from '../../components/inbox/ConnectionBanner';
 import { Card, confirm, Divider, ListRow, Screen, Skeleton, SwitchRow, YStack } from '../../components/ui';
 import { useWorkload } from '../../hooks/assignment/useWorkload';
 import { useNow } from '../../hooks/inbox/useNow';
@@ -66,7 +65,7 @@ export function RoutingScreen(): ReactNode {
   const routing = useRouting();
   const { data } = useWorkload();
   return (
-    <Screen scroll title={t('common.screens.Routing')} banner={<ConnectionBanner />}>
+    <Screen scroll title={t('common.screens.Routing')}>
       {routing ? (
         <>
           <SwitchCard routing={routing} queue={data?.queue} />

@@ -6,7 +6,6 @@ import { type ReactNode, useState } from 'react';
 import { MemberAvatar } from '../../components/assignment/MemberAvatar';
 import { MemberSheet } from '../../components/assignment/MemberSheet';
 import { availabilityText } from '../../components/assignment/memberFacts';
-import { ConnectionBanner } from '../../components/inbox/ConnectionBanner';
 import {
   Badge,
   Button,
@@ -61,7 +60,6 @@ export function TeamScreen(): ReactNode {
       subtitle={
         loaded ? t('team.count', { count: members.length, number: formatNumber(members.length) }) : undefined
       }
-      banner={<ConnectionBanner />}
       actions={
         <Button
           kind="plain"

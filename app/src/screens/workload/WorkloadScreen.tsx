@@ -1,7 +1,6 @@
 // One live screen of who carries what, and what waits.
 import type { Workload } from '@team-inbox/contract';
 import { type ReactNode, useState } from 'react';
-import { ConnectionBanner } from '../../components/inbox/ConnectionBanner';
 import {
   Banner,
   Button,
@@ -83,7 +82,6 @@ export function WorkloadScreen(): ReactNode {
     <Screen
       title={t('common.screens.Workload')}
       subtitle={routing ? t(routing.enabled ? 'workload.routingOn' : 'workload.routingOff') : undefined}
-      banner={<ConnectionBanner />}
       actions={
         isAdmin && (
           <Button kind="plain" label={t('common.screens.Routing')} onPress={() => openSection('Routing')} />
