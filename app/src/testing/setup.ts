@@ -57,3 +57,5 @@ for (const name of ['setTimeout', 'setInterval']) {
 }
 const stop = clearTimeout;
 afterAll(() => timers.forEach(stop));
+jest.mock('expo-audio', () => ({}));
+jest.mock('expo-video', () => ({}));
