@@ -15,6 +15,7 @@ import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import helmet from 'helmet';
 import type { Config } from '../config';
 import { Refusal } from '../errors';
+import { hangUpWhenDrained } from './hangUp';
 import { validateWithSchemas } from './validation';
 
 const MAX_SOCKET_FRAME_BYTES = 4096;
@@ -77,6 +78,7 @@ export function createHttp(config: Config): FastifyInstance {
     throw new Refusal(404, 'not_found', 'There is no such address on this server.');
   });
   validateWithSchemas(http);
+  hangUpWhenDrained(http);
   return http;
 }
 
