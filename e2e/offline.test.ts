@@ -28,10 +28,10 @@ async function send(page, text) {
   await page.getByRole('button', { name: 'Send', exact: true }).click();
 }
 
-async function inChat() {
+async function inChat(device = {}) {
   const { agent, number } = await system.createTeam();
   await system.standins.meta.write(number, MARIA, 'Where is my parcel?');
-  const { page, crashes } = await system.open(agent);
+  const { page, crashes } = await system.open(agent, device);
   await openChat(page);
   const received = () => system.standins.meta.received(number, MARIA).map(({ body }) => body);
   return { agent, page, crashes, received };
@@ -68,6 +68,27 @@ test('a cold start with the API unreachable shows the cache, and what is queued 
   await reconnect();
   await expect.poll(received).toEqual(['Written offline']);
   expect(crashes).toEqual([]);
+});
+
+test('a cold start with no network at all shows the cache', async () => {
+  const { page: first, received } = await inChat({ serviceWorker: true });
+  await expect.poll(() => cacheText(first), { timeout: 30_000 }).toContain('thread/');
+  await expect.poll(() => first.evaluate(() => navigator.serviceWorker.controller !== null)).toBe(true);
+  const context = first.context();
+  await context.setOffline(true);
+  // Playwright's offline switch leaves out a service worker's own requests, and the browser's cache.
+  await context.route('**/*', (route) => route.abort());
+  const page = await context.newPage();
+  await first.close();
+  await page.goto('/');
+  await banner(page).waitFor();
+  await openChat(page);
+  await send(page, 'From the train');
+  await expect.poll(() => clocks(page)).toBe(1);
+
+  await context.unroute('**/*');
+  await context.setOffline(false);
+  await expect.poll(received).toEqual(['From the train']);
 });
 
 test('a second tab works, and what it could not send goes from the first', async () => {

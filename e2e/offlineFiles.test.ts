@@ -1,7 +1,7 @@
 // Files with no connection, in the browser: queued, in a draft, and already seen.
 import { api, HOUR } from '@team-inbox/contract';
 import { afterAll, afterEach, beforeAll, expect, test } from 'vitest';
-import { chip, fromCustomer, pictureWidths, SAMPLES, stage } from './support/attaching';
+import { attach, chip, fromCustomer, pictureWidths, SAMPLES, stage } from './support/attaching';
 import { screenshot } from './support/browser';
 import { bubble, maya, reply, teamWithChat } from './support/chatting';
 import { fill, press } from './support/controls';
@@ -71,6 +71,22 @@ test('text, a photo and a document queued offline outlive a kill, and go once an
   await expect.poll(() => keptFiles(page)).toBe(1);
 }, 120_000);
 
+test('with no network a photo is converted, and a queued video and audio play', async () => {
+  const { agent, path } = await teamWithChat(system);
+  const { page, crashes } = await system.open(agent, { path });
+  await bubble(page, 'Where is my parcel?').waitFor();
+  await page.context().setOffline(true);
+  await attach(page, 'Photo', SAMPLES.sticker);
+  await chip(page, 'sticker.jpg').waitFor();
+  await stage(page, 'Video', SAMPLES.video);
+  await stage(page, 'Audio', SAMPLES.audio);
+  await press(page, 'Send');
+  await expect.poll(() => page.locator('video').evaluate((poster) => poster.videoWidth)).toBe(160);
+  await press(page, /^voice.ogg/);
+  await page.getByText(/0:0[1-9] \/ 0:20/).waitFor();
+  expect(crashes).toEqual([]);
+});
+
 test("a draft's file and send time outlive leaving and a kill, and go with it", async () => {
   const { agent, path, params } = await teamWithChat(system);
   const { page: first } = await system.open(agent, { path });
@@ -87,7 +103,7 @@ test("a draft's file and send time outlive leaving and a kill, and go with it", 
   const page = await killAndReopen(first, path);
   await page
     .getByTestId('composer')
-    .getByText(/^Sends /)
+    .getByText(/^Scheduled/)
     .waitFor();
   const thumbnail = page.getByTestId('composer').locator('img');
   await expect.poll(() => thumbnail.evaluate((image) => image.naturalWidth)).toBeGreaterThan(0);

@@ -11,6 +11,8 @@ export interface Device {
   size?: keyof typeof SIZES;
   scheme?: 'light' | 'dark';
   permissions?: string[];
+  /** Lets the app keep its own files for offline starts, which hides their requests from a test. */
+  serviceWorker?: boolean;
 }
 
 export interface Visitor {
@@ -36,6 +38,7 @@ export async function newVisitor(browser: Browser, baseURL: string, device: Devi
     viewport: SIZES[size],
     colorScheme: scheme,
     permissions,
+    serviceWorkers: device.serviceWorker ? 'allow' : 'block',
     locale: 'en-US',
     timezoneId: 'UTC',
   });

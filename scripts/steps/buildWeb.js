@@ -6,6 +6,7 @@ import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 import { buildIfStale } from './freshness.js';
+import { addOfflineCopy } from './offlineCopy.js';
 import { root, step, tool } from './shell.js';
 
 const COMPRESSIBLE = /\.(js|css|html|json|svg|wasm|ttf|ico)$/;
@@ -54,6 +55,7 @@ export function buildWeb(sentryDsn) {
     await rm(join(folder, 'metadata.json'), { force: true });
     // The HEIC decoder is under the LGPL, which must go with it.
     await copyFile(join(root, 'node_modules/heic-to/LICENSE'), join(folder, 'LICENSE-heic-to.txt'));
+    await addOfflineCopy(folder);
     await precompress(folder);
   });
 }

@@ -31,7 +31,7 @@ async function openChat(kind, { customer = maya, ...options } = {}) {
       to,
       isGroup: !!first.groupId,
       content,
-      quotedExternalId: null,
+      quotedExternalId: content.quoting ?? null,
       reference: 'ref-1',
     });
   const received = () => outside.meta.received(account, options.group ?? customer);
@@ -79,6 +79,14 @@ describe.each(Object.keys(ADD))('%s', (kind) => {
     );
     await send({ kind: 'document', caption: '', file: file('application/pdf', 'linked file') });
     expect(`${await outside.meta.mediaBytes(received()[0].media)}`).toBe('linked file');
+  });
+
+  test('text and files carry their quote', async () => {
+    const { first, send, received } = await openChat(kind);
+    const quoting = first.externalId;
+    await send({ ...text('This one'), quoting });
+    await send({ kind: 'document', caption: '', file: file('application/pdf', 'linked file'), quoting });
+    expect(received().map(({ quotedId }) => quotedId)).toEqual([quoting, quoting]);
   });
 
   test('places, cards and any number of choices reach the customer', async () => {

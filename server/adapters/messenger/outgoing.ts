@@ -43,6 +43,7 @@ export function messengerPayload(kind: ChannelKind, outgoing: OutgoingMessage): 
       recipient: JSON.stringify(recipient),
       messaging_type: 'RESPONSE',
       message: JSON.stringify(message),
+      ...(quotedExternalId && { reply_to: JSON.stringify({ mid: quotedExternalId }) }),
     };
     return formPayload(fields, 'filedata', content.file);
   }

@@ -1,7 +1,7 @@
 // The files that will go with the next message.
 import { Image } from 'expo-image';
 import X from 'lucide-react-native/icons/x';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { ScrollView } from 'react-native';
 import type { StagedFiles } from '../../hooks/chat/useStagedFiles';
 import { t } from '../../locales';
@@ -27,9 +27,16 @@ function Thumbnail({ copyId }: { copyId: string | undefined }): ReactNode {
 }
 
 export function StagedChips({ staged: { files, set } }: { staged: StagedFiles }): ReactNode {
+  const strip = useRef<ScrollView>(null);
   if (files.length === 0) return null;
   return (
-    <ScrollView horizontal keyboardShouldPersistTaps="handled" contentContainerStyle={{ gap: 8 }}>
+    <ScrollView
+      ref={strip}
+      onContentSizeChange={() => strip.current?.scrollToEnd()}
+      horizontal
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ gap: 8 }}
+    >
       {files.map(({ kind, file }) => (
         <XStack
           key={file.copy_id}

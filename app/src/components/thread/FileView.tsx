@@ -5,21 +5,21 @@ import FileText from 'lucide-react-native/icons/file-text';
 import FileX from 'lucide-react-native/icons/file-x';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Play from 'lucide-react-native/icons/play';
-import { lazy, type ReactNode, Suspense, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { saveFile, useFileUrl } from '../../hooks/chat/fileLinks';
 import { t } from '../../locales';
 import { useConnection, useUploadProgress } from '../../stores/selectors';
 import { RADIUS, usePalette } from '../../theme';
 import { Spinner, Tappable, Text } from '../ui';
+import { AudioPlayer } from './AudioPlayer';
 import { LONG_PRESS_MS } from './Bubble';
 import type { Written } from './rows';
 import { CARD_WIDTH, Tile } from './Tile';
 import { type ShownFile, useThreadActions } from './threadActions';
+import { VideoPoster } from './VideoPlayer';
 import { fileTitle, formatBytes } from './wording';
 
-const AudioPlayer = lazy(async () => ({ default: (await import('./AudioPlayer')).AudioPlayer }));
-const VideoPoster = lazy(async () => ({ default: (await import('./VideoPlayer')).VideoPoster }));
 const STICKER_SIZE = 128;
 
 interface PartProps extends ShownFile {
@@ -84,7 +84,7 @@ function Video(props: PartProps): ReactNode {
   const { url, onError } = useFileUrl(props);
   return (
     <Frame {...props}>
-      <Suspense>{url && <VideoPoster url={url} onError={onError} />}</Suspense>
+      {url && <VideoPoster url={url} onError={onError} />}
       <View style={styles.play}>
         <Play size={22} color="white" fill="white" />
       </View>
@@ -96,7 +96,8 @@ function Video(props: PartProps): ReactNode {
 function Audio({ onLongPress, ...shown }: PartProps): ReactNode {
   const [started, setStarted] = useState(false);
   const title = fileTitle(shown.file);
-  const resting = (
+  if (started) return <AudioPlayer {...shown} />;
+  return (
     <Tile
       icon={Play}
       title={title}
@@ -105,13 +106,6 @@ function Audio({ onLongPress, ...shown }: PartProps): ReactNode {
       onPress={() => setStarted(true)}
       onLongPress={onLongPress}
     />
-  );
-  return started ? (
-    <Suspense fallback={resting}>
-      <AudioPlayer {...shown} />
-    </Suspense>
-  ) : (
-    resting
   );
 }
 

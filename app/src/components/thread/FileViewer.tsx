@@ -2,7 +2,7 @@
 import { Image } from 'expo-image';
 import Download from 'lucide-react-native/icons/download';
 import X from 'lucide-react-native/icons/x';
-import { lazy, type ReactNode, Suspense } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
@@ -13,9 +13,9 @@ import { AlwaysDark, SPRING } from '../../theme';
 import { Button, IconButton, Overlay, Spinner, Text, XStack } from '../ui';
 import type { ShownFile } from './threadActions';
 import { UnplayableActions, useUnplayableReason } from './Unplayable';
+import { VideoPlayer } from './VideoPlayer';
 import { fileTitle } from './wording';
 
-const VideoPlayer = lazy(async () => ({ default: (await import('./VideoPlayer')).VideoPlayer }));
 const MAX_ZOOM = 5;
 const TAP_ZOOM = 2.5;
 const DISMISS_DRAG = 120;
@@ -105,11 +105,7 @@ export function FileViewer({ onClose, ...shown }: ShownFile & { onClose: () => v
             )}
             {!failed && !url && <Spinner />}
             {url && file.kind !== 'video' && <ZoomablePhoto url={url} label={title} onClose={onClose} />}
-            {url && file.kind === 'video' && (
-              <Suspense fallback={<Spinner />}>
-                <VideoPlayer url={url} onError={onError} />
-              </Suspense>
-            )}
+            {url && file.kind === 'video' && <VideoPlayer url={url} onError={onError} />}
           </View>
         </View>
       </AlwaysDark>

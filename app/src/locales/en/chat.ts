@@ -59,7 +59,7 @@ export const chat = {
     choices: 'Options offered',
     reactions: 'Reactions: {{emoji}}',
     quoteMissing: 'An earlier message',
-    scheduledFor: 'Sends {{when}}',
+    scheduledFor: 'Scheduled · {{when}}',
     cancelledLine: 'Cancelled. The customer did not get this.',
     notSent: 'Not sent. {{reason}}',
     orderLine: '{{quantity}} × {{product}}',

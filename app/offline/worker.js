@@ -1,0 +1,34 @@
+// A service worker that holds the web app's own files, so that it starts with no network. It stores no data.
+// The build puts `self.build`, its version and files, ahead of this.
+const { version, files } = self.build;
+const APP_PAGE = /^\/(app(\/.*)?)?$/;
+const PAGE_WAIT_MS = 4000;
+
+const held = (path) => caches.match(path, { cacheName: version, ignoreVary: true });
+
+/** The server's page comes first, so that an upgrade shows at the next load. */
+async function page(request) {
+  const fresh = fetch(request);
+  const silence = new Promise((resolve) => setTimeout(resolve, PAGE_WAIT_MS));
+  const answer = await Promise.race([fresh.catch(() => {}), silence]);
+  return answer && answer.status < 500 ? answer : ((await held('/')) ?? fresh);
+}
+
+async function install() {
+  await (await caches.open(version)).addAll(['/', ...files]);
+  await self.skipWaiting();
+}
+
+async function activate() {
+  for (const name of await caches.keys()) if (name !== version) await caches.delete(name);
+  await self.clients.claim();
+}
+
+addEventListener('install', (event) => event.waitUntil(install()));
+addEventListener('activate', (event) => event.waitUntil(activate()));
+addEventListener('fetch', (event) => {
+  const { request } = event;
+  const { pathname } = new URL(request.url);
+  if (request.mode === 'navigate' && APP_PAGE.test(pathname)) event.respondWith(page(request));
+  else if (files.includes(pathname)) event.respondWith(held(pathname).then((file) => file ?? fetch(request)));
+});
