@@ -58,6 +58,15 @@ test('without a channel, Inbox only offers to connect one', async () => {
   expect(await page.getByRole('heading', { level: 2 }).innerText()).toBe('Connect a channel');
 });
 
+test('where there is little room, as with large text, no choice breaks inside a word', async () => {
+  const { page } = await system.open(await system.signIn('uma@narrow.example'));
+  await nameWorkspace(page);
+  await page.setViewportSize({ width: 220, height: 600 });
+  for (const kind of ['WhatsApp', 'Instagram', 'Messenger']) {
+    expect((await page.getByRole('radio').getByText(kind).boundingBox()).height).toBeLessThan(24);
+  }
+});
+
 test('an invited person lands in Inbox and is asked their name', async () => {
   const { owner } = await system.createTeam();
   await owner.call(api.inviteMember, { body: { email: 'kai@invited.example' } });
