@@ -2,7 +2,7 @@
 import { api, HOUR, MINUTE } from '@team-inbox/contract';
 import { afterAll, afterEach, beforeAll, expect, test } from 'vitest';
 import { accessibilityFaults, screenshot } from './support/browser';
-import { bubble, reply, teamWithChat, ticks } from './support/chatting';
+import { bubble, maya, reply, teamWithChat, ticks } from './support/chatting';
 import { fill, press } from './support/controls';
 import { type System, startSystem } from './support/system';
 
@@ -160,6 +160,20 @@ test('on a desktop: quick replies, Enter, quoting, a kept draft, tags and a fail
   await page.getByTestId('chat-row').click();
   expect(await page.getByLabel('Note', { exact: true }).inputValue()).toBe('Half a thought');
   expect(crashes).toEqual([]);
+});
+
+test('the unread line shows when a link opens the chat, with no cache and with a stale one', async () => {
+  const { agent, number, path, params } = await teamWithChat(system);
+  const { page } = await system.open(agent, { path });
+  await page.getByText('1 unread message').waitFor();
+  await expect.poll(() => agent.call(api.getConversation, { params })).toMatchObject({ unread_count: 0 });
+  // The cache is saved once a second.
+  await page.waitForTimeout(1500);
+
+  await page.goto('/health');
+  for (const text of ['Hello?', 'Anyone?']) await system.standins.meta.write(number, maya, text);
+  await page.goto(path);
+  await page.getByText('2 unread messages').waitFor();
 });
 
 test('a chat whose contact is deleted says so, also after a reload', async () => {

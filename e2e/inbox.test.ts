@@ -98,7 +98,13 @@ test('a swipe archives with undo, and takes a chat in one tap', async () => {
   await press(page, 'Undo');
   await expectRows(page, [MARIA, OMAR, LENA]);
 
+  await swipe(page, MARIA);
+  await page.getByRole('button', { name: 'Archive', exact: true }).waitFor();
+  await page.waitForTimeout(600);
+  expect(await page.getByRole('button', { name: 'Archive', exact: true }).count()).toBe(1);
+
   await swipe(page, LENA);
+  await expect.poll(() => page.getByRole('button', { name: 'Take', exact: true }).count()).toBe(1);
   await press(page, 'Take');
   await expect
     .poll(() => agent.call(api.getConversation, { params: params(LENA) }))
@@ -166,6 +172,30 @@ test('scrolling pages to the last chat', async () => {
       { timeout: 30_000 },
     )
     .toBe(1);
+});
+
+test('a scrolled list holds still as messages arrive, and shows them once back at its top', async () => {
+  const { agent, number } = await system.createTeam();
+  const customer = (index) => ({ name: `Customer ${index}`, phone: `+1555030${1000 + index}` });
+  const write = (index, text, at = Date.now()) =>
+    system.standins.meta.write(number, customer(index), text, { at });
+  for (let index = 39; index >= 10; index--) await write(index, 'Hi', Date.now() - index * 60_000);
+  const { page } = await system.open(agent);
+  await row(page, customer(10)).hover();
+  await page.mouse.wheel(0, 900);
+  const topOf = async (index) => (await row(page, customer(index)).boundingBox()).y;
+  await expect.poll(() => topOf(22)).toBeLessThan(500);
+  const before = [await topOf(22), await topOf(23)];
+
+  for (const index of [50, 39]) await write(index, 'From out of sight');
+  await write(22, 'From in view');
+  await row(page, customer(22)).getByText('From in view').waitFor();
+  expect([await topOf(22), await topOf(23)]).toEqual(before);
+
+  await page.mouse.wheel(0, -2000);
+  await row(page, customer(50)).waitFor();
+  for (const index of [50, 39, 22])
+    await expect.poll(async () => (await topOf(index)) < (await topOf(10))).toBe(true);
 });
 
 test("a refused credential shows admins a banner that leads to the fix, and a break shows one's own", async () => {

@@ -11,6 +11,8 @@
       @media (prefers-color-scheme: dark) { body { background: #1a1a1a; } }
       #root { display: flex; }
       * { scrollbar-width: thin; }
+      /* As on a phone, where long text gives way before an icon does. */
+      svg { flex-shrink: 0; }
       :focus-visible { outline: 2px solid #10a37f; outline-offset: -2px; }
       [tabindex="-1"]:focus-visible { outline: none; }
       /* Fields draw their own focus border. */

@@ -2,7 +2,15 @@
 import { createDrawerNavigator } from '@react-navigation/drawer';
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { type ComponentType, type ReactElement, type ReactNode, Suspense, useEffect, useState } from 'react';
+import {
+  type ComponentType,
+  type ReactElement,
+  type ReactNode,
+  Suspense,
+  startTransition,
+  useEffect,
+  useState,
+} from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { SafeAreaView } from 'react-native-safe-area-context';
@@ -84,8 +92,11 @@ export function MainNavigator(): ReactNode {
   const split = useIsSplit();
   const [current, setCurrent] = useState<RouteName | null>(null);
   const ready = current !== null;
+  // A transition, so that the new screen is drawn before the drawer catches up with it.
   const noteCurrent = (): void =>
-    setCurrent((navigationRef.getCurrentRoute()?.name as RouteName | undefined) ?? null);
+    startTransition(() =>
+      setCurrent((navigationRef.getCurrentRoute()?.name as RouteName | undefined) ?? null),
+    );
 
   useEffect(() => {
     if (current) fitChatToWidth(split);

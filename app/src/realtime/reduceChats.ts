@@ -1,7 +1,7 @@
 // How chats, contacts and lists change.
 import type { Contact, Conversation, FoundConversation, InboxFilter, Page } from '@team-inbox/contract';
 import { filterKey } from '../stores/slices/inbox';
-import { type Revision, supersedes } from './revision';
+import { isUnchanged, type Revision, supersedes } from './revision';
 
 const MAX_LISTS = 24;
 const MAX_TOMBSTONES = 5000;
@@ -30,9 +30,10 @@ export function unloadListsGaining(next: Revision, contact: Contact): void {
 export function putChat(next: Revision, { match: _, ...chat }: FoundConversation): void {
   if (next.isDeleted(chat.contact_id, chat.channel_id)) return;
   putContact(next, chat.contact);
-  if (!supersedes(chat, next.state.chats.get(chat.id))) return;
+  const held = next.state.chats.get(chat.id);
+  if (!supersedes(chat, held)) return;
   const contact = next.state.contacts.get(chat.contact_id) ?? chat.contact;
-  next.edit('chats').set(chat.id, { ...chat, contact });
+  if (!isUnchanged(chat, held)) next.edit('chats').set(chat.id, { ...chat, contact });
   const read = next.state.localReads.get(chat.id);
   if (read && chat.unread_count < read.count) next.remove('localReads', chat.id);
 }

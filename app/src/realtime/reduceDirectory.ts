@@ -8,7 +8,7 @@ import {
   type Routing,
   type Template,
 } from '@team-inbox/contract';
-import { type Revision, supersedes } from './revision';
+import { isUnchanged, type Revision, supersedes } from './revision';
 
 interface Records {
   members: Member;
@@ -29,7 +29,8 @@ export function putRecord<Key extends Name>(next: Revision, name: Key, record: R
   const parents: Partial<Pick<Notification, 'id' | 'channel_id' | 'conversation_id'>> = record;
   if (next.isDeleted(parents.channel_id, parents.conversation_id)) return;
   if (record.seq <= (next.state.deleted.get(record.id) ?? -1)) return;
-  if (!supersedes(record, next.state[name].get(record.id))) return;
+  const held = next.state[name].get(record.id);
+  if (!supersedes(record, held) || isUnchanged(record, held)) return;
   (next.edit(name) as Map<string, Listed>).set(record.id, record);
 }
 

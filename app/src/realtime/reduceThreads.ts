@@ -1,7 +1,7 @@
 // How threads change: rows by position, and the range that pages have covered.
 import type { Message, ThreadItem } from '@team-inbox/contract';
 import { itemsInRange, type Range, type Thread, unloadedThread } from '../stores/slices/threads';
-import { type Revision, supersedes } from './revision';
+import { isUnchanged, type Revision, supersedes } from './revision';
 
 const MAX_THREADS = 80;
 
@@ -31,12 +31,13 @@ export function putThreadItem(next: Revision, item: ThreadItem): void {
 
   const thread = chatId === null ? undefined : next.state.threads.get(chatId);
   if (chatId === null || !thread) return;
-  const at = thread.items.findLastIndex((held) => held.data.id === id);
-  if (!supersedes(item.data, thread.items[at]?.data)) return;
+  const at = thread.items.findLastIndex(({ data }) => data.id === id);
+  const held = thread.items[at]?.data;
+  if (!supersedes(item.data, held) || isUnchanged(item.data, held)) return;
   const items = next.editList(thread.items);
   // A scheduled message moves when it goes out, so a known row is placed afresh too.
   if (at >= 0) items.splice(at, 1);
-  items.splice(items.findLastIndex((held) => held.data.position <= position) + 1, 0, item);
+  items.splice(items.findLastIndex(({ data }) => data.position <= position) + 1, 0, item);
   const isQuoted = item.type === 'message' && id in thread.quoted;
   const quoted = isQuoted ? { ...thread.quoted, [id]: item.data } : thread.quoted;
   next.edit('threads').set(chatId, { ...thread, items, quoted });

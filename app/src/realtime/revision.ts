@@ -58,3 +58,8 @@ export class Revision {
 export function supersedes(incoming: { seq: number }, held: { seq: number } | null | undefined): boolean {
   return !held || incoming.seq >= held.seq;
 }
+
+/** A record that was fetched again unchanged is kept as held, so that nothing redraws for it. */
+export function isUnchanged(incoming: { seq: number }, held: { seq: number } | undefined): boolean {
+  return incoming.seq === held?.seq && JSON.stringify(incoming) === JSON.stringify(held);
+}

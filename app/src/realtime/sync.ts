@@ -10,6 +10,8 @@ import { trimChats } from './trim';
 
 /** A lone event shows at once; a stream of them redraws the screen only this often. */
 const APPLY_EVERY_MS = 125;
+/** In a flood, every row of the Inbox changes each time, far faster than anyone could read or tap one. */
+const FLOOD = { events: 12, applyEveryMs: 500 };
 const MEMORY = { maxChats: 30_000, chatsPerList: 12_000 };
 
 export interface Sync extends LiveSocket {
@@ -54,7 +56,9 @@ export function createSync(context: Context): Sync {
   const events: Sync['events'] = createSignal();
   const directory = owedWork(() => refreshDirectory(context));
   const notifications = owedWork(() => refreshNotifications(context));
-  const applySoon = throttle(applyFrames, APPLY_EVERY_MS);
+  const applySoon = throttle(applyFrames, () =>
+    frames.flatMap((frame) => frame.events).length >= FLOOD.events ? FLOOD.applyEveryMs : APPLY_EVERY_MS,
+  );
   let socket: LiveSocket | null = null;
   let frames: ChangesFrame[] = [];
   let directoryAsked = false;

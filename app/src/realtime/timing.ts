@@ -6,16 +6,19 @@ export interface Throttled {
 }
 
 /** Runs at once, then at most once per interval; a request made in between is never dropped. */
-export function throttle(work: () => void, intervalMs: number): Throttled {
+export function throttle(work: () => void, intervalMs: number | (() => number)): Throttled {
   let timer: ReturnType<typeof setTimeout> | undefined;
   let wanted = false;
   function request(): void {
     wanted = timer !== undefined;
     if (wanted) return;
-    timer = setTimeout(() => {
-      timer = undefined;
-      if (wanted) request();
-    }, intervalMs);
+    timer = setTimeout(
+      () => {
+        timer = undefined;
+        if (wanted) request();
+      },
+      typeof intervalMs === 'number' ? intervalMs : intervalMs(),
+    );
     work();
   }
   request.cancel = (): void => {

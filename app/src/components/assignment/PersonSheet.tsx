@@ -169,6 +169,8 @@ export function PersonSheet(props: PersonSheetProps): ReactNode {
           data={rows}
           keyExtractor={(person) => (person === 'nobody' ? person : person.id)}
           renderItem={({ item }) => row(item)}
+          // Only the rows in view, so that the sheet opens sooner.
+          drawDistance={60}
           keyboardShouldPersistTaps="handled"
           maintainVisibleContentPosition={{ disabled: true }}
         />

@@ -2,10 +2,20 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import type { FoundConversation, InboxFilter } from '@team-inbox/contract';
 import Search from 'lucide-react-native/icons/search';
-import { memo, type ReactElement, type ReactNode, useCallback, useEffect, useRef } from 'react';
+import {
+  memo,
+  type ReactElement,
+  type ReactNode,
+  type RefObject,
+  useCallback,
+  useEffect,
+  useMemo,
+  useRef,
+} from 'react';
 import { useChatList } from '../../hooks/data/useChatList';
 import { useFoundChats } from '../../hooks/inbox/useFoundChats';
 import { usePrefetchThreads } from '../../hooks/inbox/usePrefetchThreads';
+import { useSteadyChats } from '../../hooks/inbox/useSteadyChats';
 import { t } from '../../locales';
 import { useConnection } from '../../stores/selectors';
 import { filterKey } from '../../stores/slices/inbox';
@@ -22,6 +32,8 @@ interface RowsProps {
 }
 
 interface ListProps extends RowsProps {
+  list: RefObject<FlashListRef<FoundConversation> | null>;
+  onScroll?(): void;
   source: ListSource<FoundConversation>;
   empty: ReactElement;
   /** The list returns to its top when this changes. */
@@ -31,9 +43,9 @@ interface ListProps extends RowsProps {
 
 const idOf = (chat: FoundConversation) => chat.id;
 
-function Rows({ source, empty, topic, typed, handlers, currentId, selectedIds }: ListProps): ReactNode {
-  const list = useRef<FlashListRef<FoundConversation>>(null);
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [topic]);
+const Rows = memo(function Rows(props: ListProps): ReactNode {
+  const { list, source, empty, topic, typed, handlers, currentId, selectedIds, onScroll } = props;
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [list, topic]);
 
   const renderItem = useCallback(
     ({ item }: { item: FoundConversation }) => (
@@ -58,10 +70,11 @@ function Rows({ source, empty, topic, typed, handlers, currentId, selectedIds }:
       keyExtractor={idOf}
       renderItem={renderItem}
       keyboardDismissMode="on-drag"
+      onScroll={onScroll}
       onScrollBeginDrag={closeSwipedRow}
     />
   );
-}
+});
 
 export const FilteredChats = memo(function FilteredChats({
   filter,
@@ -69,28 +82,30 @@ export const FilteredChats = memo(function FilteredChats({
 }: RowsProps & { filter: InboxFilter }): ReactNode {
   const { chats, loaded, error, hasMore, loadMore, refetch } = useChatList(filter);
   const offline = useConnection() === 'offline';
+  const list = useRef<FlashListRef<FoundConversation>>(null);
+  const topic = filterKey(filter);
+  const { shown, onScroll } = useSteadyChats(chats, topic, list);
   usePrefetchThreads(chats);
-  const source = {
-    items: chats,
-    loading: (!loaded || hasMore) && !offline,
-    // The Offline banner has said it already.
-    error: offline ? undefined : error,
-    hasMore,
-    loadMore,
-    refetch,
-  };
-  return (
-    <Rows
-      {...rows}
-      source={source}
-      topic={filterKey(filter)}
-      empty={<InboxEmpty loaded={loaded && !hasMore} />}
-    />
+  const source = useMemo(
+    () => ({
+      items: shown,
+      loading: (!loaded || hasMore) && !offline,
+      // The Offline banner has said it already.
+      error: offline ? undefined : error,
+      hasMore,
+      loadMore,
+      refetch,
+    }),
+    [shown, loaded, hasMore, offline, error, loadMore, refetch],
   );
+  const isWhole = loaded && !hasMore;
+  const empty = useMemo(() => <InboxEmpty loaded={isWhole} />, [isWhole]);
+  return <Rows {...rows} list={list} source={source} topic={topic} empty={empty} onScroll={onScroll} />;
 });
 
 export function FoundChats({ typed, ...rows }: RowsProps & { typed: string }): ReactNode {
   const source = useFoundChats(typed);
+  const list = useRef<FlashListRef<FoundConversation>>(null);
   const offline = useConnection() === 'offline';
   const empty = (
     <EmptyState icon={Search} title={t('inbox.empty.search')} message={t('inbox.empty.searchMessage')} />
@@ -102,7 +117,7 @@ export function FoundChats({ typed, ...rows }: RowsProps & { typed: string }): R
           {t('inbox.searchOffline')}
         </Text>
       )}
-      <Rows {...rows} source={source} topic={typed} typed={typed} empty={empty} />
+      <Rows {...rows} list={list} source={source} topic={typed} typed={typed} empty={empty} />
     </>
   );
 }

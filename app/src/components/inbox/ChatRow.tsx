@@ -67,7 +67,7 @@ export const ChatRow = memo(function ChatRow(props: ChatRowProps): ReactNode {
               role={selecting ? 'checkbox' : 'button'}
               aria-checked={checked}
               aria-label={IS_WEB ? undefined : spoken}
-              accessibilityActions={actions.map(({ name, label }) => ({ name, label }))}
+              accessibilityActions={IS_WEB ? undefined : actions.map(({ name, label }) => ({ name, label }))}
               onAccessibilityAction={({ nativeEvent }) =>
                 actions.find(({ name }) => name === nativeEvent.actionName)?.onPress()
               }

@@ -1,7 +1,8 @@
 // Slides a row aside to show its actions. Only one row is open at a time.
-import { type ReactNode, useLayoutEffect, useRef, useState } from 'react';
+import { type ReactNode, type RefObject, useLayoutEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import useLatestCallback from 'use-latest-callback';
 import { haptic } from '../../services/haptics';
 import { usePalette } from '../../theme';
 import { Icon, Tappable, Text } from '../ui';
@@ -10,12 +11,14 @@ import type { RowAction } from './rowActions';
 const ACTION_WIDTH = 76;
 const TINTED = ['take', 'assign'];
 
-let openRow: SwipeableMethods | null = null;
+let openRow: RefObject<SwipeableMethods | null> | null = null;
 
 export function closeSwipedRow(): void {
-  openRow?.close();
+  openRow?.current?.close();
   openRow = null;
 }
+
+const tick = (): void => haptic('medium');
 
 interface SwipeRowProps {
   /** The list recycles rows, and a row closes when it is given another chat. */
@@ -36,6 +39,14 @@ export function SwipeRow({ id, actions, enabled, children }: SwipeRowProps): Rea
     row.current?.reset();
     setSwipedId(null);
   }, [id, enabled, swipedId]);
+
+  // Stable, or the gesture would be set up again each time that the row is drawn.
+  const startDrag = useLatestCallback(() => {
+    if (openRow !== row) closeSwipedRow();
+    openRow = row;
+    setSwipedId(id);
+  });
+  const noteClosed = useLatestCallback(() => setSwipedId(null));
 
   function button({ name, label, icon, onPress }: RowAction): ReactNode {
     const first = name === actions[0]?.name;
@@ -68,13 +79,9 @@ export function SwipeRow({ id, actions, enabled, children }: SwipeRowProps): Rea
       rightThreshold={40}
       // A drag to the right is left to the drawer, unless it closes this row.
       dragOffsetFromLeftEdge={swipedId === null ? Number.MAX_SAFE_INTEGER : 10}
-      onSwipeableOpenStartDrag={() => {
-        if (swipedId === null) closeSwipedRow();
-        openRow = row.current;
-        setSwipedId(id);
-      }}
-      onSwipeableWillOpen={() => haptic('medium')}
-      onSwipeableClose={() => setSwipedId(null)}
+      onSwipeableOpenStartDrag={startDrag}
+      onSwipeableWillOpen={tick}
+      onSwipeableClose={noteClosed}
       renderRightActions={() => (
         <View style={[styles.actions, { width: ACTION_WIDTH * actions.length }]}>
           {swipedId !== null && actions.map(button)}

@@ -46,7 +46,10 @@ export function rowActions(chat: Conversation, handlers: RowHandlers): RowAction
   const action = (name: keyof typeof ACTIONS, run: (chatId: string) => unknown): RowAction => ({
     ...ACTIONS[name],
     name,
-    label: t(`inbox.action.${name}`),
+    // Every row lists its actions, and few are ever read.
+    get label() {
+      return t(`inbox.action.${name}`);
+    },
     onPress: () => void run(chat.id),
   });
   return [

@@ -12,7 +12,8 @@ import {
 import type { Row } from './rows';
 import { AT_END, AWAY, END_GAP, type ScrollerProps } from './scrollerProps';
 
-const USUAL_ROW_HEIGHT = 72;
+/** A row's least height, what each further line adds, and the narrowest that a character is on average. */
+const GUESS = { row: 42, line: 22, character: 7, widestLine: 536, header: 180 };
 /** Rows are added, a few per frame, while less than this much is drawn beyond either edge. */
 const MARGIN = 1200;
 const STEP = 8;
@@ -44,6 +45,17 @@ function indexOf(rows: Row[], { key, index }: Edge): number {
   return found < 0 ? edgeAt(rows, index).index : found;
 }
 
+/** The first row of the thread's last screenful. It errs towards too many, so that the first frame is full. */
+function lastScreenful(rows: Row[]): number {
+  const perLine = Math.min(innerWidth * 0.75, GUESS.widestLine) / GUESS.character;
+  let room = innerHeight - GUESS.header;
+  return rows.findLastIndex((row) => {
+    const text = row.type === 'entry' && row.entry.type !== 'assignment' ? row.entry.data.body : '';
+    room -= GUESS.row + GUESS.line * Math.floor(text.length / perLine);
+    return room <= 0;
+  });
+}
+
 export function Scroller({
   ref,
   rows,
@@ -55,10 +67,9 @@ export function Scroller({
 }: ScrollerProps): ReactNode {
   const frame = useRef<HTMLDivElement>(null);
   const content = useRef<HTMLDivElement>(null);
-  const screenful = Math.ceil(innerHeight / USUAL_ROW_HEIGHT);
   const [stretch, setStretch] = useState(() => {
-    const from = startIndex ?? rows.length - screenful;
-    return { first: edgeAt(rows, from), last: edgeAt(rows, from + 2 * screenful) };
+    const from = startIndex ?? lastScreenful(rows);
+    return { first: edgeAt(rows, from), last: edgeAt(rows, from + Math.ceil(innerHeight / GUESS.row)) };
   });
   const held = useRef({
     following: startIndex === undefined,
@@ -119,7 +130,7 @@ export function Scroller({
     goToEnd() {
       if (held.following) return;
       held.following = true;
-      show(rows.length - screenful, rows.length);
+      show(lastScreenful(rows), rows.length);
     },
   }));
 

@@ -1,6 +1,7 @@
 // A chat's rows, with their menu and viewer, or what stands in for them.
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { type ReactNode, type RefObject, useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { View } from 'react-native';
 import type { ComposerHandle } from '../../hooks/chat/useComposer';
 import type { ThreadState } from '../../hooks/data/useThread';
 import { t } from '../../locales';
@@ -8,8 +9,7 @@ import { haptic } from '../../services/haptics';
 import { toast } from '../../services/toast';
 import { store } from '../../stores/client';
 import { useConnection, useMyId, useOutgoing } from '../../stores/selectors';
-import { shownChat } from '../../stores/views';
-import { Banner, EmptyState, ErrorState, Skeleton, YStack } from '../ui';
+import { Banner, EmptyState, ErrorState, Skeleton } from '../ui';
 import { FileViewer } from './FileViewer';
 import { MessageMenu, menuActions } from './MessageMenu';
 import { threadRows, type Unread, unsentEntry, type Written } from './rows';
@@ -20,20 +20,17 @@ interface ThreadProps {
   chatId: string;
   contactName: string;
   thread: ThreadState;
+  unread: Unread;
   position: string | undefined;
   composer: RefObject<ComposerHandle | null>;
   sentCount: number;
-}
-
-function unreadNow(chatId: string): Unread {
-  const chat = shownChat(store.getState(), chatId);
-  return { count: chat?.unread_count ?? 0, upTo: chat?.preview?.position ?? '' };
 }
 
 export function Thread({
   chatId,
   contactName,
   thread,
+  unread,
   position,
   composer,
   sentCount,
@@ -42,7 +39,6 @@ export function Thread({
   const outgoing = useOutgoing(chatId);
   const myId = useMyId() ?? null;
   const offline = useConnection() === 'offline';
-  const [unread] = useState(() => unreadNow(chatId));
   // Each jump draws a fresh list, which opens at its goal without scrolling past what lies between.
   const [jump, setJump] = useState({ count: 0, goal: position });
   const [menuFor, setMenuFor] = useState<Written | null>(null);
@@ -112,9 +108,9 @@ export function Thread({
           action={{ label: t('common.retry'), onPress: thread.retry }}
         />
       )}
-      <YStack flex={1} overflow="hidden" role="region" aria-label={t('chat.thread.label')}>
+      <View style={{ flex: 1, overflow: 'hidden' }} role="region" aria-label={t('chat.thread.label')}>
         {body()}
-      </YStack>
+      </View>
       {menuFor && (
         <MessageMenu entry={menuFor} composer={composer.current} onClose={() => setMenuFor(null)} />
       )}

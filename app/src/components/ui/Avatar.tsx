@@ -1,8 +1,8 @@
 // A person's initials on a colour that their id always gives.
 import User from 'lucide-react-native/icons/user';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { AVATAR_HUES, usePalette } from '../../theme';
+import { StyleSheet, View } from 'react-native';
+import { AVATAR_HUES, RADIUS, usePalette } from '../../theme';
 import { Text } from './Text';
 
 function initialsOf(name: string): string[] {
@@ -29,17 +29,7 @@ export function Avatar({ id, name, size = 40, corner }: AvatarProps): ReactNode 
     .join('');
   const fontSize = Math.max(12, Math.round(size * 0.38));
   return (
-    <View
-      aria-hidden
-      style={{
-        width: size,
-        height: size,
-        borderRadius: size,
-        alignItems: 'center',
-        justifyContent: 'center',
-        backgroundColor: hueOf(id),
-      }}
-    >
+    <View aria-hidden style={[styles.disc, { width: size, height: size, backgroundColor: hueOf(id) }]}>
       {initials ? (
         <Text weight={600} allowFontScaling={false} style={{ color: 'white', fontSize, lineHeight: size }}>
           {initials}
@@ -47,20 +37,12 @@ export function Avatar({ id, name, size = 40, corner }: AvatarProps): ReactNode 
       ) : (
         <User size={size / 2} color="white" />
       )}
-      {corner && (
-        <View
-          style={{
-            position: 'absolute',
-            right: -3,
-            bottom: -3,
-            padding: 2,
-            borderRadius: size,
-            backgroundColor: palette.card,
-          }}
-        >
-          {corner}
-        </View>
-      )}
+      {corner && <View style={[styles.corner, { backgroundColor: palette.card }]}>{corner}</View>}
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  disc: { borderRadius: RADIUS.pill, alignItems: 'center', justifyContent: 'center' },
+  corner: { position: 'absolute', right: -3, bottom: -3, padding: 2, borderRadius: RADIUS.pill },
+});

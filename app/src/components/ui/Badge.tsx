@@ -1,6 +1,6 @@
 // Small marks of state: a word on a tint, a count, a dot.
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { RADIUS, TONES, type Tone, usePalette } from '../../theme';
 import { formatCount } from '../../utils/format';
 import { type Glyph, Icon } from './Icon';
@@ -41,15 +41,7 @@ export function CountBadge({ count }: { count: number }): ReactNode {
   const palette = usePalette();
   if (count === 0) return null;
   return (
-    <View
-      style={{
-        minWidth: 18,
-        paddingHorizontal: 5,
-        paddingVertical: 1,
-        borderRadius: RADIUS.pill,
-        backgroundColor: palette.accent,
-      }}
-    >
+    <View style={[styles.count, { backgroundColor: palette.accent }]}>
       <Text variant="caption" weight={600} color="onAccent" center>
         {formatCount(count)}
       </Text>
@@ -86,3 +78,7 @@ export function StatusDot({
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  count: { minWidth: 18, paddingHorizontal: 5, paddingVertical: 1, borderRadius: RADIUS.pill },
+});

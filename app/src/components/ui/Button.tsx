@@ -1,6 +1,6 @@
 // Buttons with a word, and buttons with only an icon.
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { type ColorName, RADIUS, TARGET, usePalette } from '../../theme';
 import { CountBadge } from './Badge';
 import { type Glyph, Icon, Spinner } from './Icon';
@@ -104,14 +104,7 @@ export function IconButton({
       aria-label={count ? `${label}, ${count}` : label}
       onPress={loading ? undefined : () => onPress()}
       feedback={active ? 'dim' : 'fill'}
-      style={{
-        width: TARGET,
-        height: TARGET,
-        alignItems: 'center',
-        justifyContent: 'center',
-        borderRadius: RADIUS.medium,
-        backgroundColor: active ? palette.accentTint : undefined,
-      }}
+      style={[styles.iconButton, active && { backgroundColor: palette.accentTint }]}
     >
       {loading ? <Spinner /> : <Icon icon={icon} color={active ? 'accent' : color} />}
       {count ? (
@@ -122,3 +115,13 @@ export function IconButton({
     </Tappable>
   );
 }
+
+const styles = StyleSheet.create({
+  iconButton: {
+    width: TARGET,
+    height: TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.medium,
+  },
+});

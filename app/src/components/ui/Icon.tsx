@@ -1,5 +1,5 @@
 // An outline icon in a palette colour. It is decoration: the control around it carries the label.
-import type { ComponentType, ReactNode } from 'react';
+import { type ComponentType, memo, type ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { t } from '../../locales';
 import { type ColorName, usePalette } from '../../theme';
@@ -11,7 +11,7 @@ export interface GlyphProps {
 }
 export type Glyph = ComponentType<GlyphProps>;
 
-export function Icon({
+export const Icon = memo(function Icon({
   icon: Drawing,
   size = 20,
   color = 'text',
@@ -21,7 +21,7 @@ export function Icon({
   color?: ColorName;
 }): ReactNode {
   return <Drawing aria-hidden size={size} color={usePalette()[color]} />;
-}
+});
 
 export function Spinner({ color = 'muted' }: { color?: ColorName }): ReactNode {
   return <ActivityIndicator aria-label={t('common.loading')} color={usePalette()[color]} />;

@@ -1,7 +1,20 @@
 // All text: a size from the type scale and a colour from the palette.
 import type { ReactNode } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
-import { type ColorName, fontOf, type TextVariant, TYPE, usePalette, type Weight } from '../../theme';
+import {
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  StyleSheet,
+  type TextStyle,
+} from 'react-native';
+import {
+  type ColorName,
+  fontOf,
+  PALETTES,
+  type TextVariant,
+  TYPE,
+  useScheme,
+  type Weight,
+} from '../../theme';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -12,6 +25,22 @@ export interface TextProps extends NativeTextProps {
   grow?: boolean;
 }
 
+function sheetOf<Value>(values: Record<string, Value>, style: (value: Value) => TextStyle) {
+  return StyleSheet.create(
+    Object.fromEntries(Object.entries(values).map(([key, value]) => [key, style(value)])),
+  );
+}
+
+// A browser turns these into classes once. Inline, they would be worked out again for every text drawn.
+// Without minWidth, it lets one long word push its row wider.
+const SIZES = sheetOf(TYPE, ({ fontSize, lineHeight }) => ({ minWidth: 0, fontSize, lineHeight }));
+const FONTS = StyleSheet.create({ 400: fontOf(400), 500: fontOf(500), 600: fontOf(600), 700: fontOf(700) });
+const INKS = {
+  light: sheetOf(PALETTES.light, (color) => ({ color })),
+  dark: sheetOf(PALETTES.dark, (color) => ({ color })),
+};
+const styles = StyleSheet.create({ center: { textAlign: 'center' }, grow: { flex: 1 } });
+
 export function Text({
   variant = 'body',
   color = 'text',
@@ -21,17 +50,17 @@ export function Text({
   style,
   ...rest
 }: TextProps): ReactNode {
-  const palette = usePalette();
-  const { fontSize, lineHeight, weight: usualWeight } = TYPE[variant];
+  const scheme = useScheme();
   return (
     <NativeText
       maxFontSizeMultiplier={2}
       {...rest}
       style={[
-        // Without minWidth, a browser lets one long word push its row wider.
-        { minWidth: 0, fontSize, lineHeight, color: palette[color], ...fontOf(weight ?? usualWeight) },
-        center && { textAlign: 'center' },
-        grow && { flex: 1 },
+        SIZES[variant],
+        FONTS[weight ?? TYPE[variant].weight],
+        INKS[scheme][color],
+        center && styles.center,
+        grow && styles.grow,
         style,
       ]}
     />

@@ -5,6 +5,7 @@ import type { ApiError } from '../../api/errors';
 import { attention, client, store } from '../../stores/client';
 import { useSelector } from '../../stores/selectors';
 import { itemsInRange, unloadedThread } from '../../stores/slices/threads';
+import { afterPaint } from '../../utils/afterPaint';
 import { useLoad } from './useLoad';
 import { useRefetch } from './useRefetch';
 
@@ -13,6 +14,8 @@ export interface ThreadState {
   items: ThreadItem[];
   /** False until there is a page to show, at `position` or else at the live end. */
   loaded: boolean;
+  /** The server has confirmed the chat and its rows since it was opened. */
+  isFresh: boolean;
   error: ApiError | undefined;
   hasOlder: boolean;
   /** True when the rows stop short of the live end, after opening at a position. */
@@ -41,7 +44,10 @@ export function useThread(chatId: string, position?: string): ThreadState {
   const older = useLoad(useCallback(() => loaders.olderRows(chatId), [chatId]));
   const newer = useLoad(useCallback(() => loaders.newerRows(chatId), [chatId]));
 
-  useEffect(() => void opening.run(), [opening.run]);
+  useEffect(() => {
+    if (store.getState().threads.get(chatId)?.range) return afterPaint(opening.run);
+    void opening.run();
+  }, [chatId, opening.run]);
   // Events keep a loaded range current, so a reconnect need not move the reader.
   useRefetch(() => {
     if (opening.error || !store.getState().threads.get(chatId)?.range) void opening.run();
@@ -58,6 +64,7 @@ export function useThread(chatId: string, position?: string): ThreadState {
   return {
     items,
     loaded: range !== null && (Boolean(holdsGoal) || opening.settled),
+    isFresh: range !== null && opening.settled && !opening.busy && !opening.error,
     error: opening.error ?? older.error ?? newer.error,
     hasOlder,
     hasNewer,
@@ -72,5 +79,11 @@ export function useThread(chatId: string, position?: string): ThreadState {
 
 /** While `shown`, the chat is marked read (unless incognito), colleagues see it open and it raises no push. */
 export function useChatOnScreen(chatId: string, shown: boolean): void {
-  useEffect(() => (shown ? attention.show(chatId) : undefined), [chatId, shown]);
+  useEffect(() => {
+    if (!shown) return;
+    let stop = afterPaint(() => {
+      stop = attention.show(chatId);
+    });
+    return () => stop();
+  }, [chatId, shown]);
 }

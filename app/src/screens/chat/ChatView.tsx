@@ -13,6 +13,7 @@ import { Thread } from '../../components/thread/Thread';
 import { Banner, EmptyState, ErrorState, KeyboardAvoidingView, Screen, Skeleton } from '../../components/ui';
 import type { ComposerHandle } from '../../hooks/chat/useComposer';
 import { useChatOnScreen, useThread } from '../../hooks/data/useThread';
+import { useUnread } from '../../hooks/data/useUnread';
 import { t } from '../../locales';
 import { closeChat } from '../../navigation/navigate';
 import { useChannel, useChat, useIsDeleted } from '../../stores/selectors';
@@ -35,6 +36,7 @@ export function ChatView({ conversationId, position, onClose }: ChatViewProps): 
   const chat = useChat(conversationId);
   const channel = useChannel(chat?.channel_id);
   const thread = useThread(conversationId, position);
+  const unread = useUnread(conversationId, thread.isFresh);
   const gone = useIsDeleted(conversationId) || thread.error?.status === 404;
   const composer = useRef<ComposerHandle>(null);
   const [sentCount, countSent] = useReducer((count: number) => count + 1, 0);
@@ -73,6 +75,7 @@ export function ChatView({ conversationId, position, onClose }: ChatViewProps): 
         chatId={conversationId}
         contactName={chat.contact.name}
         thread={thread}
+        unread={unread}
         position={position}
         composer={composer}
         sentCount={sentCount}

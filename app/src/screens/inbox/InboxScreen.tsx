@@ -6,6 +6,7 @@ import { t } from '../../locales';
 import { closeChat, type ScreenProps } from '../../navigation/navigate';
 import { useIsSplit } from '../../theme';
 import { ChatView } from '../chat/ChatView';
+import { WarmChat } from '../chat/WarmChat';
 import { InboxPane } from './InboxPane';
 
 const LIST_WIDTH = 390;
@@ -36,6 +37,7 @@ export function InboxScreen({ route }: ScreenProps<'Inbox'>): ReactNode {
           )}
         </YStack>
       )}
+      <WarmChat />
     </XStack>
   );
 }
