@@ -123,8 +123,6 @@ export function useViewers(chatId: string): Viewer[] {
   );
 }
 
-export const useUnsentCount = (): number => useSelector((state) => state.outbox.length);
-
 export function useOutgoing(chatId: string): Outgoing[] {
   return useSelector(useShallow((state) => state.outbox.filter((entry) => entry.conversation_id === chatId)));
 }

@@ -3,6 +3,7 @@ import type { MessageStatus } from '@team-inbox/contract';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
+import { useSwipeToQuote } from '../../hooks/chat/useSwipeToQuote';
 import { usePointerMenu } from '../../hooks/inbox/usePointerMenu';
 import { t } from '../../locales';
 import { type ColorName, RADIUS, TARGET, usePalette } from '../../theme';
@@ -26,7 +27,8 @@ interface BubbleProps {
 
 export function Bubble({ entry, startsRun, below, children }: BubbleProps): ReactNode {
   const palette = usePalette();
-  const { showMenu } = useThreadActions();
+  const { showMenu, quote } = useThreadActions();
+  const swipe = useSwipeToQuote(entry, quote);
   const openMenu = (): void => showMenu(entry);
   const pointer = usePointerMenu(openMenu);
   const status = entry.type === 'message' ? entry.data.status : undefined;
@@ -38,9 +40,11 @@ export function Bubble({ entry, startsRun, below, children }: BubbleProps): Reac
   return (
     <View
       {...pointer.props}
+      {...swipe.props}
       testID={entry.type}
       style={[
         styles.row,
+        swipe.style,
         { paddingTop: startsRun ? 10 : 3, alignItems: incoming ? 'flex-start' : 'flex-end' },
       ]}
     >
@@ -68,6 +72,7 @@ export function Bubble({ entry, startsRun, below, children }: BubbleProps): Reac
         )}
       </View>
       {below}
+      {swipe.mark}
     </View>
   );
 }

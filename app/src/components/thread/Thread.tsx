@@ -69,6 +69,7 @@ export function Thread({
   const actions = useMemo<ThreadActions>(
     () => ({
       showFile: setViewed,
+      quote: (messageId) => composer.current?.quote(messageId),
       goTo: (message) => go(message.position),
       showMenu(entry) {
         if (menuActions(entry, null).length === 0) return;
@@ -76,7 +77,7 @@ export function Thread({
         setMenuFor(entry);
       },
     }),
-    [go],
+    [go, composer],
   );
 
   function body(): ReactNode {

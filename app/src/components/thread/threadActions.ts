@@ -13,6 +13,7 @@ export interface ThreadActions {
   showMenu(entry: Written): void;
   showFile(shown: ShownFile): void;
   goTo(message: Message): void;
+  quote(messageId: string): void;
 }
 
 export const ThreadActionsContext = createContext<ThreadActions | null>(null);

@@ -1,13 +1,14 @@
-// Signing out, which asks first if that would lose unsent messages.
+// Signing out, which asks first if that would lose unsent messages or drafts.
 import { confirm } from '../../components/ui/confirm';
 import { t } from '../../locales';
 import { toast } from '../../services/toast';
-import { account } from '../../stores/client';
-import { useUnsentCount } from '../../stores/selectors';
+import { account, store } from '../../stores/client';
 
 export function useSignOut(): () => Promise<void> {
-  const count = useUnsentCount();
   return async () => {
+    const { outbox, drafts } = store.getState();
+    const count =
+      outbox.length + [...drafts.values()].filter(({ text, files }) => text.trim() || files).length;
     const question = {
       title: t('account.signOut.title', { count }),
       message: t('account.signOut.message'),

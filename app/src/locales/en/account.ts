@@ -21,7 +21,7 @@ export const account = {
     label: 'Sign out',
     title_one: 'Sign out with {{count}} unsent message?',
     title_other: 'Sign out with {{count}} unsent messages?',
-    message: 'What has not reached the server is deleted from this device and never sent.',
+    message: 'Drafts, and what has not reached the server, are deleted from this device and never sent.',
   },
   name: {
     ask: 'What is your name?',
