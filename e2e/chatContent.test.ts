@@ -117,6 +117,37 @@ test("a customer's photo opens, audio plays and a document downloads whole", asy
   expect(crashes).toEqual([]);
 });
 
+test('a finger swiping a bubble left quotes it, and a short swipe, a scroll or a mouse does not', async () => {
+  const { agent, path, received } = await teamWithChat(system);
+  const { page } = await system.open(agent, { path });
+  const screen = await page.context().newCDPSession(page);
+  const asked = bubble(page, 'Where is my parcel?');
+  async function swipe(dx, dy) {
+    const { y } = await asked.boundingBox();
+    const touch = (type, share?) => {
+      const touchPoints = share === undefined ? [] : [{ x: 200 + dx * share, y: y + 30 + dy * share }];
+      return screen.send('Input.dispatchTouchEvent', { type, touchPoints });
+    };
+    await touch('touchStart', 0);
+    for (const share of [0.25, 0.5, 0.75, 1]) await touch('touchMove', share);
+    await touch('touchEnd');
+  }
+
+  await swipe(-40, 0);
+  await swipe(-80, -200);
+  const { y } = await asked.boundingBox();
+  await page.mouse.move(200, y + 30);
+  await page.mouse.down();
+  await page.mouse.move(60, y + 30, { steps: 4 });
+  await page.mouse.up();
+  await reply(page, 'Plain');
+  await ticks(page, 'Plain', 'Delivered').waitFor();
+  await swipe(-120, 5);
+  await page.getByTestId('quoting').waitFor();
+  await reply(page, 'Quoting');
+  await expect.poll(() => received().map(({ quotedId }) => Boolean(quotedId))).toEqual([false, true]);
+});
+
 test.each([
   ['phone', 'light'],
   ['phone', 'dark'],

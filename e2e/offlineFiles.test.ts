@@ -146,6 +146,19 @@ test('seen pictures show offline, and leave the device on unsending and with the
   expect(crashes).toEqual([]);
 });
 
+test('signing out asks about a draft, and leaves no file or picture', async () => {
+  const { agent, number, path } = await teamWithChat(system);
+  await system.standins.meta.write(number, maya, fromCustomer('image', SAMPLES.photo));
+  const { page } = await system.open(agent, { path });
+  await stage(page, 'Document', SAMPLES.document);
+  await expect.poll(() => keptFiles(page)).toBe(2);
+  await page.goto('/app/settings');
+  await press(page, 'Sign out');
+  const question = page.getByRole('dialog').filter({ hasText: 'Sign out with 1 unsent message?' });
+  await question.getByRole('button', { name: 'Sign out' }).click();
+  await expect.poll(() => keptFiles(page)).toBe(0);
+});
+
 // Last, since it moves the clock.
 test('a file that can no longer be sent keeps its caption and the reason, and can go back to the composer', async () => {
   const { agent, number, path, received } = await teamWithChat(system, { ago: 23 * HOUR });
