@@ -1,6 +1,6 @@
 // A full disk gives errors, never a false success, and the server carries on once there is room.
 import { spawnSync } from 'node:child_process';
-import { cpSync, mkdtempSync, rmSync, statfsSync, writeFileSync } from 'node:fs';
+import { closeSync, cpSync, mkdtempSync, openSync, rmSync, statfsSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { api, MINUTE } from '@team-inbox/contract';
@@ -39,7 +39,10 @@ test.skipIf(process.platform !== 'linux')(
   { timeout: 4 * MINUTE },
   async () => {
     const disk = await smallDisk();
-    const { servers, front, meta, number, owner, skipTime } = await startSite(disk);
+    // The log has no room either.
+    const stdout = openSync('/dev/full', 'w');
+    onTestFinished(() => closeSync(stdout));
+    const { servers, front, meta, number, owner, skipTime } = await startSite({ ...disk, stdout });
     const [server] = servers;
     const customer = { name: 'Maya', phone: '+15555550101' };
     await meta.write(number, customer, 'Before');

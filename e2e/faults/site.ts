@@ -35,7 +35,13 @@ async function buildProgram() {
   return join(folder, 'main.js');
 }
 
-export async function startSite({ dataDir, databaseUrl = '', processes = 1, agents: agentCount = 3 }) {
+export async function startSite({
+  dataDir,
+  databaseUrl = '',
+  processes = 1,
+  agents: agentCount = 3,
+  stdout = 'pipe',
+}) {
   const program = await buildProgram();
   const folder = mkdtempSync(join(tmpdir(), 'team-inbox-site-'));
   const clockFile = join(folder, 'clock');
@@ -82,11 +88,12 @@ export async function startSite({ dataDir, databaseUrl = '', processes = 1, agen
       const child = spawn(process.execPath, ['--import', here('preload.js'), program, 'serve'], {
         env,
         cwd: folder,
+        stdio: ['ignore', stdout, 'pipe'],
       });
       Object.assign(server, { child, exited: once(child, 'exit') });
       const from = output.length;
       for (const stream of [child.stdout, child.stderr])
-        stream.on('data', (data) => output.push(String(data)));
+        stream?.on('data', (data) => output.push(String(data)));
       const answers = () => {
         if (child.exitCode !== null) throw new Error(`The server ended: ${output.slice(from).join('')}`);
         return fetch(`${server.url}/health`).then(

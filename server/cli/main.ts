@@ -105,6 +105,9 @@ program
     console.log('Start the server with the SECRET_KEY that it had then.');
   });
 
+// A line that cannot be written, as on a full disk, is dropped.
+process.stdout.on('error', () => {});
+
 try {
   await program.parseAsync();
   process.exit();

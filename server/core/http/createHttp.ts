@@ -61,7 +61,8 @@ function securityHeaders({ publicUrl }: Config): ReturnType<typeof helmet> {
 export function createHttp(config: Config): FastifyInstance {
   const addHeaders = securityHeaders(config);
   const http = Fastify({
-    logger: { level: config.logLevel, serializers: { err: describeError } },
+    // The logger's own stream tries a failed write for ever, which freezes a server whose log is on a full disk.
+    logger: { level: config.logLevel, serializers: { err: describeError }, stream: process.stdout },
     // Addresses hold search words and signed links.
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: config.trustProxy,
