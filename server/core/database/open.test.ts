@@ -1,6 +1,8 @@
-import { afterAll, beforeAll, expect, test, vi } from 'vitest';
+import { randomUUID } from 'node:crypto';
+import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
 import { createTestDatabase, type TestDatabase, testDatabaseKind } from '../../testing/databases';
-import { analyzeGrownTable } from './postgresUpkeep';
+import { analyzeGrownTable, filePendingEntries } from './postgresUpkeep';
+import { LOSABLE, Reader, sql } from './reader';
 import type { Database } from './types';
 
 let home: TestDatabase;
@@ -72,6 +74,37 @@ test('a table that has grown is analyzed once', async () => {
     20_000,
   );
   expect(await analyzeGrownTable(database.pool)).toBe(false);
+});
+
+test('a losable statement, even a failed one, leaves later commits durable', async () => {
+  const client = await database.pool.connect();
+  onTestFinished(() => client.release());
+  const db = new Reader(client);
+  const setting = sql`current_setting('synchronous_commit') as waits`;
+  const divide = (by) =>
+    db.row(sql`select ${setting}, 1 / (n * ${by}::int) from generate_series(1, 2) n where ${LOSABLE}`);
+  expect(await divide(1)).toMatchObject({ waits: 'off' });
+  expect(await db.row(sql`select ${setting}`)).toEqual({ waits: 'on' });
+  await expect(divide(0)).rejects.toMatchObject({ code: '22012' });
+  expect(await db.row(sql`select ${setting}`)).toEqual({ waits: 'on' });
+});
+
+test('upkeep passes over another role’s tables, and partitioned indexes', async () => {
+  const client = await database.pool.connect();
+  onTestFinished(() => client.query('rollback').finally(() => client.release()));
+  const role = `upkeep_${randomUUID().slice(0, 8)}`;
+  await client.query(`begin; create role ${role}; grant create on schema public to ${role};
+    create table theirs as select array[n] as words from generate_series(1, 20000) n;
+    create table their_notes (words int[]); create index on their_notes using gin (words);
+    set local role ${role};
+    create table parted (words int[]) partition by list (words); create index on parted using gin (words);
+    create table ours (words int[]); create index our_words on ours using gin (words);
+    insert into ours values ('{1}')`);
+  expect(await analyzeGrownTable(client)).toBe(false);
+  await filePendingEntries(client);
+  expect((await client.query(`select gin_clean_pending_list('our_words') as pages`)).rows).toEqual([
+    { pages: 0 },
+  ]);
 });
 
 test('rows are there after closing and opening', async () => {

@@ -2,6 +2,8 @@
 import type { Pool } from 'pg';
 
 const STEP_MS = 1000;
+/** A condition on `pg_class`. Another program may keep tables in the schema, which only their owner may tidy. */
+const IS_OURS = "relnamespace = current_schema()::regnamespace and pg_has_role(relowner, 'usage')";
 
 /** Runs `step` every second. The returned function stops it and waits for a step under way. */
 export function startUpkeep(step: () => Promise<unknown>): () => Promise<void> {
@@ -25,7 +27,7 @@ export async function filePendingEntries(pool: Pool): Promise<void> {
   await pool.query({
     name: 'upkeep_pending_entries',
     text: `select gin_clean_pending_list(pg_class.oid) from pg_class join pg_am on pg_am.oid = relam
-           where amname = 'gin' and relnamespace = current_schema()::regnamespace`,
+           where amname = 'gin' and relkind = 'i' and ${IS_OURS}`,
   });
 }
 
@@ -37,7 +39,7 @@ export async function analyzeGrownTable(pool: Pool): Promise<boolean> {
   const { rows } = await pool.query<{ name: string }>({
     name: 'upkeep_grown_table',
     text: `select oid::regclass::text as name from pg_class
-           where relkind = 'r' and relnamespace = current_schema()::regnamespace
+           where relkind = 'r' and ${IS_OURS}
              and pg_relation_size(oid) / 8192 > 2 * relpages + 8
            order by relpages limit 1`,
   });
