@@ -12,7 +12,9 @@ const TIME_COLUMN = /_(at|since)$/;
 /** Spells times as `toISOString()` does. */
 function selectList(columns: string[]): Sql {
   const spelled = (column: string): string =>
-    TIME_COLUMN.test(column) ? `to_char(${column}, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as ${column}` : column;
+    TIME_COLUMN.test(column)
+      ? `to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as ${column}`
+      : column;
   return raw(columns.map(spelled).join());
 }
 
