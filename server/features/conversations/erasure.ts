@@ -2,6 +2,7 @@
 import { type Sql, sql } from '../../core/database/reader';
 import type { Write } from '../../core/writes/write';
 import { deleteFilesJob } from '../media/jobs';
+import { dropFromSharedAlerts } from '../notifications/sharedAlerts';
 
 const FILES_PER_JOB = 500;
 
@@ -16,6 +17,7 @@ export async function eraseChats(write: Write, which: Sql, { keepProviderIds = t
       mediaIds: files.slice(start, start + FILES_PER_JOB).map((file) => file.id),
     });
   }
+  await dropFromSharedAlerts(write, chatIds);
   if (keepProviderIds) {
     await write.execute(sql`insert into parked_events (id, channel_id, external_id, at)
       select id, channel_id, external_id, ${write.nowIso} from messages

@@ -172,3 +172,15 @@ test('Workload counts and lists closing windows behind the 50 longest waits', as
   expect([queue.size, queue.closing]).toEqual([58, 2]);
   expect(queue.items.slice(50).map(({ contact }) => contact.name)).toEqual(['Customer 100', 'Customer 101']);
 });
+
+test('an alert about several chats counts down when a contact or a channel is erased', async () => {
+  const shop = await openShop(system);
+  const [bea] = shop.agents;
+  await shop.writeMany(times(3, customer));
+  const chats = await shop.chats();
+  await moveAll(shop.admin, chats, bea);
+  await shop.admin.call(api.deleteContact, { params: { id: chats[0].contact_id } });
+  expect(await titles(shop, bea)).toEqual([expect.stringMatching(/assigned 2 chats to you$/)]);
+  await shop.do(shop.owner, api.removeChannel, shop.channel);
+  expect(await titles(shop, bea)).toEqual([]);
+});

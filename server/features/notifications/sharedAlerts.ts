@@ -1,4 +1,5 @@
 // An alert about several chats counts down as they are dealt with, and goes with the last of them.
+import { type Sql, sql } from '../../core/database/reader';
 import type { ChatRow, NotificationRow } from '../../core/schema/rows';
 import { conversations, notifications } from '../../core/schema/tables';
 import type { Write } from '../../core/writes/write';
@@ -38,4 +39,19 @@ export function leaveSharedAlert(write: Write, news: ChatNews): void {
   // A summary says how many need a reply, which neither looking nor another message changes.
   if (isDealtWith || (alert.kind !== 'summary' && (hasOwnAlert || isOpened)))
     setSharedAlert(write, chat, null);
+}
+
+/** For chats about to be erased, which the write does not hold. `chatIds` is a query. */
+export async function dropFromSharedAlerts(write: Write, chatIds: Sql): Promise<void> {
+  const leaving = await write.query<{ id: string; count: number }>(sql`
+    select shared_alert_id as id, count(*) from conversations
+    where id in (${chatIds}) and shared_alert_id is not null group by 1`);
+  const alerts = await write.load(
+    notifications,
+    leaving.map(({ id }) => id),
+  );
+  for (const { id, count } of leaving) {
+    const alert = alerts.get(id);
+    if (alert) recount(write, alert, alert.count - count);
+  }
 }
