@@ -1,4 +1,2 @@
-import { registerRootComponent } from 'expo';
-import { App } from './App';
-
-registerRootComponent(App);
+// The entry point, on every platform.
+import './src/launch';

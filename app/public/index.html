@@ -25,6 +25,8 @@
         /* biome-ignore lint/complexity/noImportantStyles: it overrides the stack's inline style */
         display: flex !important;
         visibility: hidden;
+        /* Hiding restyles everything inside, which can wait until the screen on top has been drawn. */
+        transition: visibility 0s 150ms;
       }
     </style>
   </head>

@@ -121,7 +121,8 @@ export function MainNavigator(): ReactNode {
       onStateChange={noteCurrent}
     >
       <Drawer.Navigator
-        drawerContent={() => <DrawerPanel current={current ?? 'Inbox'} />}
+        // A closed drawer can wait until the first screen has been drawn.
+        drawerContent={() => (ready || permanent) && <DrawerPanel current={current ?? 'Inbox'} />}
         screenOptions={{
           headerShown: false,
           drawerType: permanent ? 'permanent' : 'front',

@@ -22,13 +22,16 @@ export function trackThread(next: Revision, chatId: string): void {
   }
 }
 
-export function putThreadItem(next: Revision, item: ThreadItem): void {
-  const { conversation_id: chatId, id, position } = item.data;
+function dropFromOutbox(next: Revision, item: ThreadItem): void {
   const clientId = item.type === 'assignment' ? null : item.data.client_id;
   if (clientId && next.state.outbox.some((entry) => entry.client_id === clientId)) {
     next.state.outbox = next.state.outbox.filter((entry) => entry.client_id !== clientId);
   }
+}
 
+export function putThreadItem(next: Revision, item: ThreadItem): void {
+  const { conversation_id: chatId, id, position } = item.data;
+  dropFromOutbox(next, item);
   const thread = chatId === null ? undefined : next.state.threads.get(chatId);
   if (chatId === null || !thread) return;
   const at = thread.items.findLastIndex(({ data }) => data.id === id);
@@ -53,14 +56,26 @@ function joinedRange(thread: Thread, { covers, jump }: ThreadPage): Range | null
   return { from: (startsEarlier ? covers : held).from, to: (endsLater ? covers : held).to };
 }
 
+function byPosition({ data: a }: ThreadItem, { data: b }: ThreadItem): number {
+  return a.position === b.position ? 0 : a.position < b.position ? -1 : 1;
+}
+
 export function putThreadPage(next: Revision, page: ThreadPage): void {
   const before = next.state.threads.get(page.chatId);
   if (!before) return;
   const range = joinedRange(before, page);
-  for (const item of page.items) putThreadItem(next, item);
+  // New rows are merged in one pass: placing each by itself would walk a long thread fifty times.
+  const known = new Set([...before.items.map(({ data }) => data.id), ...Object.keys(before.quoted)]);
+  const added = new Map<string, ThreadItem>();
+  for (const item of page.items) {
+    if (known.has(item.data.id)) putThreadItem(next, item);
+    else if (supersedes(item.data, added.get(item.data.id)?.data)) added.set(item.data.id, item);
+    dropFromOutbox(next, item);
+  }
   const thread = next.state.threads.get(page.chatId) ?? before;
+  const items = added.size > 0 ? [...thread.items, ...added.values()].sort(byPosition) : thread.items;
   const quoted = { ...thread.quoted };
   for (const message of page.quoted)
     if (supersedes(message, quoted[message.id])) quoted[message.id] = message;
-  next.edit('threads').set(page.chatId, { ...thread, range, quoted });
+  next.edit('threads').set(page.chatId, { items, range, quoted });
 }

@@ -69,6 +69,8 @@ const Rows = memo(function Rows(props: ListProps): ReactNode {
       empty={empty}
       keyExtractor={idOf}
       renderItem={renderItem}
+      // A phone's default. A browser's is twice this, and every row drawn ahead is redrawn in a flood.
+      drawDistance={250}
       keyboardDismissMode="on-drag"
       onScroll={onScroll}
       onScrollBeginDrag={closeSwipedRow}

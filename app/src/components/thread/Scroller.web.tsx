@@ -111,7 +111,8 @@ export function Scroller({
     else if (shift !== 0) box.scrollTop += shift;
     held.offset = box.scrollTop;
     const drawn = [...content.current.children] as HTMLElement[];
-    const row = drawn.find((one) => one.offsetTop >= held.offset) ?? drawn.at(-1);
+    // Never the very first, which may gain its sender's name when the row before it arrives.
+    const row = drawn.find((one, index) => index > 0 && one.offsetTop >= held.offset) ?? drawn.at(-1);
     held.anchor = row && { row, top: row.offsetTop };
   }
 

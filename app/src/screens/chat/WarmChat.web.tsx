@@ -1,27 +1,40 @@
-// A browser compiles code as it first runs, which would double the time to open the first chat. So one chat is
-// drawn outside the page while the app is idle. A hidden Activity runs no effects: nothing is fetched or marked read.
+// A browser compiles code and finds fonts as it first needs them, which would double the time to open the first
+// chat. So one chat is drawn outside the page while the app is idle. A hidden Activity runs no effects: nothing
+// is fetched or marked read.
 import { Activity, type ReactNode, useEffect, useState } from 'react';
 import { createPortal } from 'react-dom';
 import { store } from '../../stores/client';
+import { afterPaint } from '../../utils/afterPaint';
 import { ChatView } from './ChatView';
 
-const AFTER_MS = 150;
-const KEPT_MS = 3000;
+function layOutOnce(drawn: Element): void {
+  const copy = drawn.cloneNode(true) as HTMLElement;
+  copy.style.cssText = 'position: fixed; inset: 0; visibility: hidden';
+  document.body.append(copy);
+  copy.getBoundingClientRect();
+  copy.remove();
+}
 
 export function WarmChat(): ReactNode {
   const [chatId, setChatId] = useState<string>();
   const [outside] = useState(() => document.createElement('div'));
 
   useEffect(() => {
-    const timers = [
-      setTimeout(() => {
-        const { threads, chats } = store.getState();
-        setChatId([...threads.keys()].at(-1) ?? [...chats.keys()][0]);
-      }, AFTER_MS),
-      setTimeout(() => setChatId(undefined), KEPT_MS),
-    ];
-    return () => timers.forEach(clearTimeout);
-  }, []);
+    const drawing = new MutationObserver(() => {
+      drawing.disconnect();
+      if (outside.firstElementChild) layOutOnce(outside.firstElementChild);
+      setChatId(undefined);
+    });
+    drawing.observe(outside, { childList: true });
+    const cancel = afterPaint(() => {
+      const { threads, chats } = store.getState();
+      setChatId([...threads.keys()].at(-1) ?? [...chats.keys()][0]);
+    });
+    return () => {
+      drawing.disconnect();
+      cancel();
+    };
+  }, [outside]);
 
   if (!chatId) return null;
   return createPortal(
