@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
 import { createTestDatabase, type TestDatabase, testDatabaseKind } from '../../testing/databases';
+import { openDatabase } from './open';
 import { analyzeGrownTable, filePendingEntries } from './postgresUpkeep';
 import { LOSABLE, Reader, sql } from './reader';
 import type { Database } from './types';
@@ -129,5 +130,18 @@ test.runIf(testDatabaseKind === 'postgres')(
     await vi.waitFor(() => expect(onGap).toHaveBeenCalledOnce(), 20_000);
     await one(`select pg_notify('Changes', 'after')`);
     await vi.waitFor(() => expect(notices).toEqual(['after']), 20_000);
+  },
+);
+
+test.runIf(testDatabaseKind === 'postgres')(
+  'options in the address add to the session’s settings',
+  async () => {
+    const url = `${home.url}?options=${encodeURIComponent('-c work_mem=9MB -c timezone=Asia/Kolkata')}`;
+    const other = await openDatabase({ ...home, url });
+    onTestFinished(() => other.close());
+    const { rows } = await other.pool.query(
+      `select current_setting('work_mem') as memory, current_setting('timezone') as zone`,
+    );
+    expect(rows).toEqual([{ memory: '9MB', zone: 'UTC' }]);
   },
 );

@@ -17,10 +17,14 @@ const SESSION = [
 ].join(' ');
 
 export async function openPostgres(url: string): Promise<Database> {
+  // `pg` would let the address's options replace ours.
+  const address = new URL(url);
+  const options = `${address.searchParams.get('options') ?? ''} ${SESSION}`;
+  address.searchParams.delete('options');
   const connection: pg.ClientConfig = {
-    connectionString: url,
+    connectionString: address.href,
     application_name: 'team-inbox',
-    options: SESSION,
+    options,
     connectionTimeoutMillis: 10_000,
     keepAlive: true,
     keepAliveInitialDelayMillis: 10_000,

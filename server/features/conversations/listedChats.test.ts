@@ -7,7 +7,6 @@ import { readListedChats } from './listedChats';
 const system = await startSystem();
 afterAll(() => system.close());
 
-// `options` in DATABASE_URL replaces the server's own session settings.
 test('a listed chat has the same times whatever the session’s time zone', async () => {
   const shop = await openShop(system);
   const chat = await shop.write(customer(1));
