@@ -41,7 +41,7 @@ function edgeAt(rows: Row[], wanted: number): Edge {
 }
 
 function indexOf(rows: Row[], { key, index }: Edge): number {
-  const found = rows.findIndex((row) => row.key === key);
+  const found = rows[index]?.key === key ? index : rows.findIndex((row) => row.key === key);
   return found < 0 ? edgeAt(rows, index).index : found;
 }
 

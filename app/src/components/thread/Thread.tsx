@@ -12,7 +12,7 @@ import { useConnection, useMyId, useOutgoing } from '../../stores/selectors';
 import { Banner, EmptyState, ErrorState, Skeleton } from '../ui';
 import { FileViewer } from './FileViewer';
 import { MessageMenu, menuActions } from './MessageMenu';
-import { threadRows, type Unread, unsentEntry, type Written } from './rows';
+import { threadRows, type Unread, unsentEntry, type Written, withUnsent } from './rows';
 import { ThreadList } from './ThreadList';
 import { type ShownFile, type ThreadActions, ThreadActionsContext } from './threadActions';
 
@@ -44,10 +44,11 @@ export function Thread({
   const [menuFor, setMenuFor] = useState<Written | null>(null);
   const [viewed, setViewed] = useState<ShownFile | null>(null);
 
+  const stored = useMemo(() => threadRows(items, { hasOlder, unread }), [items, hasOlder, unread]);
   const rows = useMemo(() => {
     const unsent = hasNewer ? [] : outgoing.map((entry) => unsentEntry(entry, myId));
-    return threadRows(items, unsent, { hasOlder, unread });
-  }, [items, outgoing, myId, hasOlder, hasNewer, unread]);
+    return withUnsent(stored, unsent);
+  }, [stored, outgoing, myId, hasNewer]);
 
   const go = useCallback(
     (goal?: string) => {

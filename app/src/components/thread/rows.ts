@@ -114,17 +114,24 @@ function firstUnread(items: readonly ThreadItem[], { count, upTo }: Unread): Thr
 
 export function threadRows(
   items: readonly ThreadItem[],
-  unsent: readonly Written[],
   { hasOlder, unread }: { hasOlder: boolean; unread: Unread },
 ): Row[] {
   const unreadFrom = firstUnread(items, unread);
   const rows: Row[] = [];
   // The top row is drawn as it most likely will be once older ones arrive, so that nothing shifts then.
   let previous: Entry | undefined = hasOlder ? items[0] : undefined;
-  for (const entry of [...items, ...unsent]) {
+  for (const entry of items) {
     rows.push(...rowsOf(entry, previous));
     if (entry === unreadFrom) rows.splice(-1, 0, { key: 'unread', type: 'unread', count: unread.count });
     previous = entry;
   }
   return rows;
+}
+
+/** Kept apart from `threadRows`, so that sending does not lay a long thread out again. */
+export function withUnsent(rows: Row[], unsent: readonly Written[]): Row[] {
+  if (unsent.length === 0) return rows;
+  const last = rows.at(-1);
+  const before = last?.type === 'entry' ? last.entry : undefined;
+  return rows.concat(unsent.flatMap((entry, index) => rowsOf(entry, unsent[index - 1] ?? before)));
 }

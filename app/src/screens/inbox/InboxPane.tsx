@@ -2,7 +2,7 @@
 import { LIMITS } from '@team-inbox/contract';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import ListFilter from 'lucide-react-native/icons/list-filter';
-import { type ReactNode, useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { memo, type ReactNode, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { AssignSheet } from '../../components/assignment/AssignSheet';
 import { assignWithUndo } from '../../components/assignment/assignWithUndo';
@@ -37,7 +37,11 @@ function RowMenu(props: { chatId: string; handlers: RowHandlers; onClose(): void
   return <ActionSheet title={chat.contact.name} actions={actions} onClose={props.onClose} />;
 }
 
-export function InboxPane({ currentId }: { currentId: string | undefined }): ReactNode {
+export const InboxPane = memo(function InboxPane({
+  currentId,
+}: {
+  currentId: string | undefined;
+}): ReactNode {
   const filter = useInboxFilter();
   const filterCount = useActiveFilters().length;
   const hasNoChannel = useSelector((state) => state.directoryLoaded && state.channels.size === 0);
@@ -125,4 +129,4 @@ export function InboxPane({ currentId }: { currentId: string | undefined }): Rea
       )}
     </YStack>
   );
-}
+});

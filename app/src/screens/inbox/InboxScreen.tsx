@@ -1,6 +1,6 @@
 // The Inbox. Where there is room, the open chat sits beside the list.
 import MessageCircle from 'lucide-react-native/icons/message-circle';
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 import { EmptyState, XStack, YStack } from '../../components/ui';
 import { t } from '../../locales';
 import { closeChat, type ScreenProps } from '../../navigation/navigate';
@@ -14,10 +14,12 @@ const LIST_WIDTH = 390;
 export function InboxScreen({ route }: ScreenProps<'Inbox'>): ReactNode {
   const split = useIsSplit();
   const { conversationId, position } = route.params ?? {};
+  // The chat is drawn first, and its row is marked a moment later.
+  const currentId = useDeferredValue(split ? conversationId : undefined);
   return (
     <XStack flex={1} alignItems="stretch" backgroundColor="page">
       <YStack width={split ? LIST_WIDTH : '100%'}>
-        <InboxPane currentId={split ? conversationId : undefined} />
+        <InboxPane currentId={currentId} />
       </YStack>
       {split && (
         <YStack flex={1} borderLeftWidth={1} borderColor="divider">
