@@ -90,6 +90,10 @@ export function createAccount(context: Context, session: Session): Account {
     else await leave(code === 'member_removed' ? 'removed' : 'expired');
   }
   context.unauthorized.listen((code) => void onUnauthorized(code).catch(faults.emit));
+  // Another tab may have signed out with no connection, so the server's refusal cannot be waited for.
+  platform.storage.otherTabs?.onSecretRemoved(TOKEN, () => {
+    if (auth.token) leave('expired').catch(faults.emit);
+  });
 
   async function refresh(): Promise<void> {
     const profile = await fetchProfile();

@@ -3,7 +3,7 @@ import type { DeviceStorage } from '../storage/types';
 import type { Draft, StagedFile } from '../stores/slices/outbox';
 import type { Context } from './context';
 import { copyIdsIn, isCopyHeld, keepCopy } from './fileCopies';
-import { throttle } from './timing';
+import { createSignal, type Signal, throttle } from './timing';
 
 const SAVE_EVERY_MS = 400;
 
@@ -17,6 +17,8 @@ export interface Drafts {
   addFile(chatId: string, staged: StagedFile): Promise<void>;
   /** For files that already have their copies. */
   setFiles(chatId: string, files: readonly StagedFile[]): void;
+  /** Another browser tab has changed or sent this chat's draft. */
+  changedElsewhere: Signal<[chatId: string]>;
   flush(): void;
   close(): void;
 }
@@ -34,6 +36,7 @@ export function createDrafts(context: Context): Drafts {
   const { store, platform, faults } = context;
   const { storage } = platform;
   const saveSoon = throttle(flush, SAVE_EVERY_MS);
+  const changedElsewhere: Drafts['changedElsewhere'] = createSignal();
   let scope: string | null = null;
   let saved: ReadonlyMap<string, Draft> = new Map();
 
@@ -76,10 +79,12 @@ export function createDrafts(context: Context): Drafts {
     flush();
     saved = draftsWith(chatId, row === null ? null : JSON.parse(row));
     store.setState({ drafts: saved });
+    changedElsewhere.emit(chatId);
   });
 
   return {
     get,
+    changedElsewhere,
     flush,
     setFiles,
     async open(opened) {

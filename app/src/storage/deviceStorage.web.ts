@@ -58,9 +58,11 @@ const own: RowStore = {
   },
 };
 
+const secretKey = (key: string) => `team-inbox.${key}`;
+
 const secrets: SecretStore = {
-  read: async (key) => localStorage.getItem(`team-inbox.${key}`),
-  write: async (key, value) => setOrRemove(`team-inbox.${key}`, value),
+  read: async (key) => localStorage.getItem(secretKey(key)),
+  write: async (key, value) => setOrRemove(secretKey(key), value),
 };
 
 const otherTabs: OtherTabs = {
@@ -68,6 +70,11 @@ const otherTabs: OtherTabs = {
     window.addEventListener('storage', ({ key, newValue }) => {
       const [, scope, row] = /^team-inbox\|(.*)\|(.*)$/.exec(key ?? '') ?? [];
       if (scope && row) listener(scope, row, newValue);
+    });
+  },
+  onSecretRemoved(name, listener) {
+    window.addEventListener('storage', ({ key, newValue }) => {
+      if (key === secretKey(name) && newValue === null) listener();
     });
   },
   async takeTurn(name, work) {

@@ -35,9 +35,10 @@ export interface PictureStore {
   remove(id: string): Promise<void>;
 }
 
-/** A browser's tabs share the `own` rows. */
+/** A browser's tabs share the `own` rows and the secrets. */
 export interface OtherTabs {
   onWrite(listener: (scope: string, key: string, value: string | null) => void): void;
+  onSecretRemoved(key: string, listener: () => void): void;
   /** Resolves to false, with the work not done, while another tab works under that name. */
   takeTurn(name: string, work: () => Promise<void>): Promise<boolean>;
 }

@@ -1,6 +1,6 @@
 // The composer's state: the draft, its files and send time, who may reply, and sending.
 import { type ChannelKind, type Conversation, isWindowOpen } from '@team-inbox/contract';
-import { type Ref, type RefObject, useImperativeHandle, useRef, useState } from 'react';
+import { type Ref, type RefObject, useEffect, useImperativeHandle, useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
 import { nameOf } from '../../components/assignment/questions';
 import { confirm } from '../../components/ui';
@@ -63,6 +63,17 @@ export function useComposer({ chat, channel, ref, onSent }: ComposerOptions): Co
   const problem = lengthProblem(channel, draft);
   const hasContent = draft.text.trim() !== '' || (mode === 'reply' && staged.files.length > 0);
   const canSend = mode !== 'closed' && hasContent && !problem && !staged.preparing;
+
+  // Or words sent from another tab would stay here, to be sent again.
+  useEffect(
+    () =>
+      drafts.changedElsewhere.listen((chatId) => {
+        if (chatId !== chat.id) return;
+        latest.current = drafts.get(chatId) ?? { text: '', note: latest.current.note };
+        setDraft(latest.current);
+      }),
+    [chat.id],
+  );
 
   function change(patch: Partial<Draft>): void {
     latest.current = { ...latest.current, ...patch };

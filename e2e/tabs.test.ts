@@ -1,0 +1,67 @@
+// One member in two tabs of a browser.
+import { afterAll, afterEach, beforeAll, expect, test } from 'vitest';
+import { bubble, reply, teamWithChat } from './support/chatting';
+import { fill, press } from './support/controls';
+import { cacheText } from './support/cutOff';
+import { startSystem } from './support/system';
+
+let system = null;
+beforeAll(async () => {
+  system = await startSystem();
+});
+afterEach(() => system.closePages());
+afterAll(() => system.close());
+
+const typed = (page, label = 'Message') => page.getByLabel(label, { exact: true }).inputValue();
+
+async function inTwoTabs() {
+  const { agent, path, received } = await teamWithChat(system);
+  const { page: first } = await system.open(agent, { path });
+  await bubble(first, 'Where is my parcel?').waitFor();
+  const second = await first.context().newPage();
+  await second.goto(path);
+  await bubble(second, 'Where is my parcel?').waitFor();
+  return { first, second, bodies: () => received().map(({ body }) => body) };
+}
+
+test('what two tabs queue in one chat goes once and in order', async () => {
+  const { first, second, bodies } = await inTwoTabs();
+  const texts = ['One', 'Two', 'Three', 'Four'];
+  await first.context().setOffline(true);
+  for (const [index, text] of texts.entries()) {
+    await reply(index % 2 ? second : first, text);
+    for (const page of [first, second]) await bubble(page, text).waitFor();
+  }
+  await first.context().setOffline(false);
+  await expect.poll(bodies).toEqual(texts);
+});
+
+test('a draft follows the member to the other tab, and leaves both when it is sent', async () => {
+  const { first, second, bodies } = await inTwoTabs();
+  await fill(first, 'Message', 'It left today');
+  await expect.poll(() => typed(second)).toBe('It left today');
+  await press(second, 'Send');
+  await expect.poll(() => typed(first)).toBe('');
+  await expect.poll(bodies).toEqual(['It left today']);
+
+  await first.getByRole('switch', { name: 'Internal note' }).click();
+  await fill(first, 'Note', 'Check the courier');
+  await expect.poll(() => typed(second, 'Note')).toBe('Check the courier');
+  await fill(second, 'Note', '');
+  await expect.poll(() => typed(first, 'Note')).toBe('');
+});
+
+test('signing out with no connection signs out the other tab too, and leaves nothing', async () => {
+  const { first, second } = await inTwoTabs();
+  await expect.poll(() => cacheText(first), { timeout: 30_000 }).toContain('thread/');
+  await fill(first, 'Message', 'Half a thought');
+  await second.goto('/app/settings');
+  await second.getByRole('button', { name: 'Sign out' }).waitFor();
+  await first.context().route('**/auth/**', (route) => route.abort());
+  await press(second, 'Sign out');
+  await second.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+
+  await first.getByText('Sign in to Team Inbox').waitFor();
+  await expect.poll(() => cacheText(first)).not.toContain('Where is my parcel?');
+  expect(await first.evaluate(() => JSON.stringify(localStorage))).not.toContain('Half a thought');
+});
