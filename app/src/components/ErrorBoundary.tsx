@@ -1,9 +1,11 @@
 // Catches a failure to draw, reports it, and offers another try.
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { Component, type ReactNode } from 'react';
+import { Component, type ReactNode, useEffect, useState } from 'react';
 import { noAnswer } from '../api/errors';
 import { t } from '../locales';
 import { reportCrash } from '../services/crashReports';
+import { findUpgrade } from '../services/upgrade';
 import { EmptyState, ErrorState, YStack } from './ui';
 
 interface Props {
@@ -18,6 +20,26 @@ interface State {
 
 /** In a browser, a rarely opened screen is downloaded on first use. */
 const isDownloadFailure = (error: Error): boolean => error.name === 'AsyncRequireError';
+
+function DownloadFailure({ onRetry }: { onRetry: () => void }): ReactNode {
+  const [reload, setReload] = useState<(() => void) | null>(null);
+  useEffect(() => {
+    // With no answer, the failure was the connection's.
+    findUpgrade().then(
+      (found) => setReload(() => found),
+      () => {},
+    );
+  }, []);
+  if (!reload) return <ErrorState error={noAnswer('unreachable')} onRetry={onRetry} />;
+  return (
+    <EmptyState
+      icon={RefreshCw}
+      title={t('common.upgraded.title')}
+      message={t('common.upgraded.message')}
+      action={{ label: t('common.upgraded.reload'), onPress: reload }}
+    />
+  );
+}
 
 export class ErrorBoundary extends Component<Props, State> {
   override state: State = { error: null };
@@ -38,7 +60,7 @@ export class ErrorBoundary extends Component<Props, State> {
       <YStack flex={1} backgroundColor="page">
         {this.props.header}
         {isDownloadFailure(error) ? (
-          <ErrorState error={noAnswer('unreachable')} onRetry={retry} />
+          <DownloadFailure onRetry={retry} />
         ) : (
           <EmptyState
             icon={TriangleAlert}

@@ -45,6 +45,11 @@ export const common = {
     title: 'Something went wrong',
     message: 'Your messages and drafts are safe.',
   },
+  upgraded: {
+    title: 'Team Inbox has been updated',
+    message: 'Reload to open this screen. Your messages and drafts are safe.',
+    reload: 'Reload',
+  },
   time: {
     today: 'Today',
     yesterday: 'Yesterday',

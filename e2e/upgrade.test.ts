@@ -1,0 +1,76 @@
+// The server is upgraded while the web app is open.
+import { cp, mkdtemp, readdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { afterAll, afterEach, beforeAll, expect, test } from 'vitest';
+import { findWebApp } from '../server/cli/running';
+import { teamWithChat } from './support/chatting';
+import { fill, press } from './support/controls';
+import { startSystem } from './support/system';
+
+let system = null;
+let webRoot = '';
+beforeAll(async () => {
+  webRoot = await mkdtemp(join(tmpdir(), 'team-inbox-web-'));
+  await cp(findWebApp(process.env.WEB_ROOT), webRoot, {
+    recursive: true,
+    filter: (path) => !/\.(gz|br)$/.test(path),
+  });
+  system = await startSystem({ config: { webRoot } });
+});
+afterEach(() => system.closePages());
+afterAll(async () => {
+  await system.close();
+  await rm(webRoot, { recursive: true });
+});
+
+/** Gives every script another hash, as a new build does. */
+async function upgrade(mark) {
+  const renamed = (text) =>
+    text.replace(/(-[0-9a-f]{32})\w*\.js/g, `$1${mark}.js`).replace('self.build = {"version":"', `$&${mark}`);
+  for (const name of await readdir(webRoot, { recursive: true })) {
+    if (!/\.(js|html)$/.test(name)) continue;
+    const content = await readFile(join(webRoot, name), 'utf8');
+    await rm(join(webRoot, name));
+    await writeFile(join(webRoot, renamed(name)), renamed(content));
+  }
+}
+
+const scripts = (page) => page.evaluate(() => [...document.scripts].map(({ src }) => src).join());
+const storedVersions = (page) => page.evaluate(() => caches.keys());
+
+test('a screen that the old app can no longer fetch offers a reload, which keeps the draft', async () => {
+  const { agent, path } = await teamWithChat(system);
+  const { page } = await system.open(agent, { path });
+  await fill(page, 'Message', 'Half a thought');
+  await upgrade('x');
+  await page.getByTestId('chat-contact').click();
+  await page.getByText('Team Inbox has been updated').waitFor();
+  await press(page, 'Reload');
+  await page.getByText('+15555550101').filter({ visible: true }).first().waitFor();
+  await page.goto(path);
+  expect(await page.getByLabel('Message', { exact: true }).inputValue()).toBe('Half a thought');
+});
+
+test('the stored app gives way to the new one at the next load, and holds no data', async () => {
+  const { agent, path } = await teamWithChat(system);
+  const { page } = await system.open(agent, { path, serviceWorker: true });
+  await expect.poll(() => page.evaluate(() => navigator.serviceWorker.controller !== null)).toBe(true);
+  const [old] = await storedVersions(page);
+  await upgrade('y');
+  await page.reload();
+  await page.getByLabel('Message', { exact: true }).waitFor();
+  expect(await scripts(page)).toContain('y.js');
+  await expect.poll(() => storedVersions(page)).toEqual([`y${old}`]);
+
+  const stored = await page.evaluate(
+    async (name) => (await (await caches.open(name)).keys()).map(({ url }) => new URL(url).pathname),
+    `y${old}`,
+  );
+  expect(stored.filter((name) => !/^\/(_expo|assets)\//.test(name)).sort()).toEqual([
+    '/',
+    '/favicon.ico',
+    '/offline-register.js',
+  ]);
+  expect(await (await page.goto('/openapi.json')).json()).toHaveProperty('openapi');
+});
