@@ -105,6 +105,15 @@ test('acceptance check 9: incognito', async () => {
   await unreadRow(colleague.page).waitFor({ state: 'detached' });
 });
 
+test("a toast leaves the chat's actions in reach", async () => {
+  const { agent, path } = await teamWithChat(system);
+  const { page } = await system.open(agent, { path });
+  await press(page, 'Take');
+  await page.getByRole('button', { name: 'Undo' }).waitFor();
+  await page.getByRole('button', { name: 'Tags', exact: true }).click({ trial: true, timeout: 5000 });
+  expect(await page.getByTestId('toast').isVisible()).toBe(true);
+});
+
 test("in a colleague's chat, each sees the other and a reply asks first", async () => {
   const { agent, admin, path, params, received } = await teamWithChat(system);
   await admin.call(api.assign, { params, body: { member_id: admin.id, note: 'I know this order' } });

@@ -3,8 +3,9 @@ import { type ReactNode, useEffect } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
+import { create } from 'zustand';
 import { raiseToast, type ToastContent, toast } from '../../services/toast';
-import { AlwaysDark, FLOATING_SHADOW, PALETTES, RADIUS, TONES, WIDTH } from '../../theme';
+import { AlwaysDark, FLOATING_SHADOW, PALETTES, RADIUS, TARGET, TONES, WIDTH } from '../../theme';
 import { TONE_ICONS } from './Banner';
 import { Button } from './Button';
 import { Icon } from './Icon';
@@ -12,8 +13,22 @@ import { Text } from './Text';
 
 const TONE_OF = { success: 'accent', info: 'neutral', error: 'danger' } as const;
 
+/** Centred on a phone, and on a wide screen over the thread, clear of the list's tabs. */
+const BELOW_BAR = { marginTop: TARGET, alignSelf: 'flex-end', marginRight: '4%' } as const;
+
+const useBarCount = create(() => 0);
+
+/** For a bar of controls under the header, which toasts would otherwise cover. */
+export function useToastsBelowBar(): void {
+  useEffect(() => {
+    useBarCount.setState((count) => count + 1);
+    return () => useBarCount.setState((count) => count - 1);
+  }, []);
+}
+
 function ToastCard({ kind, title, detail, action }: ToastContent): ReactNode {
   const tone = TONE_OF[kind];
+  const isBelowBar = useBarCount() > 0;
   return (
     <View
       role={kind === 'error' ? 'alert' : 'status'}
@@ -22,6 +37,7 @@ function ToastCard({ kind, title, detail, action }: ToastContent): ReactNode {
         flexDirection: 'row',
         alignItems: 'center',
         gap: 10,
+        ...(isBelowBar && BELOW_BAR),
         width: '92%',
         maxWidth: WIDTH.dialog,
         paddingLeft: 16,

@@ -23,6 +23,7 @@ import {
   Text,
   XStack,
 } from '../../components/ui';
+import { useToastsBelowBar } from '../../components/ui/ToastHost';
 import { archiveWithUndo, setIncognito, unarchive } from '../../hooks/inbox/chatCommands';
 import { t } from '../../locales';
 import { closeChat, navigate } from '../../navigation/navigate';
@@ -95,6 +96,7 @@ export const ChatHeader = memo(function ChatHeader({ chat, onClose }: ChatHeader
   const incognito = usePreference('incognito');
   const offline = useConnection() === 'offline';
   const myId = useMyId();
+  useToastsBelowBar();
   function archive(): void {
     void archiveWithUndo(chat.id);
     if (!offline) closeChat();
