@@ -25,6 +25,8 @@ test('the sample team has chats of every sort, and a number left to connect', as
     { meta: { files: [{ state: 'ready' }] } },
     { direction: 'in' },
   ]);
+  const names = (await call(api.listContacts, { query: { limit: 200 } })).items.map(({ name }) => name);
+  expect(names).toEqual([...new Set(names)]);
   expect((await call(api.listTemplates, { query: {} })).items).toHaveLength(6);
   const body = { external_id: spareNumber.id, credential: spareNumber.credential };
   expect(await call(api.connectChannel, { body })).toMatchObject({ status: 'connected' });
