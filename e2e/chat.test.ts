@@ -185,6 +185,14 @@ test('the unread line shows when a link opens the chat, with no cache and with a
   await page.getByText('2 unread messages').waitFor();
 });
 
+test('the unread line shows when the list of chats is slow to arrive', async () => {
+  const { agent, path } = await teamWithChat(system);
+  const { page } = await system.open(agent, { path: '/health' });
+  await page.route('**/conversations?*', (route) => setTimeout(() => route.continue().catch(() => {}), 1000));
+  await page.goto(path);
+  await page.getByText('1 unread message').waitFor();
+});
+
 test('a chat whose contact is deleted says so, also after a reload', async () => {
   const { agent, owner, chat, path } = await teamWithChat(system);
   const { page } = await system.open(agent, { path });

@@ -14,11 +14,16 @@ export function useUnread(chatId: string, isFresh: boolean): Unread {
   useEffect(() => {
     if (isFresh) return;
     // The server's own count is read, since the shown one is cleared the moment that it arrives.
-    return store.subscribe(({ chats }, previous) => {
-      const chat = chats.get(chatId);
-      if (!chat?.unread_count || chat === previous.chats.get(chatId)) return;
+    function recount(): void {
+      const chat = store.getState().chats.get(chatId);
+      if (!chat?.unread_count) return;
       const count = chat.unread_count - readHere;
       setUnread((last) => (count > last.count ? { count, upTo: chat.preview?.position ?? '' } : last));
+    }
+    // The chat may have arrived between the first drawing and now.
+    recount();
+    return store.subscribe(({ chats }, previous) => {
+      if (chats.get(chatId) !== previous.chats.get(chatId)) recount();
     });
   }, [chatId, isFresh, readHere]);
 

@@ -36,7 +36,8 @@ export function ChatView({ conversationId, position, onClose }: ChatViewProps): 
   const chat = useChat(conversationId);
   const channel = useChannel(chat?.channel_id);
   const thread = useThread(conversationId, position);
-  const unread = useUnread(conversationId, thread.isFresh);
+  // On a first connection the rows can be fresh before the chat itself has arrived.
+  const unread = useUnread(conversationId, thread.isFresh && chat !== undefined);
   const gone = useIsDeleted(conversationId) || thread.error?.status === 404;
   const composer = useRef<ComposerHandle>(null);
   const [sentCount, countSent] = useReducer((count: number) => count + 1, 0);
