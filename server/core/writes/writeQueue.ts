@@ -8,6 +8,7 @@ import { Reader } from '../database/reader';
 import { onOneConnection } from '../database/transaction';
 import { found, Refusal } from '../errors';
 import type { Commit } from '../eventLog';
+import { Overlap } from './overlap';
 import { loadRoster, type Roster } from './roster';
 import { type Counters, Write } from './write';
 
@@ -117,30 +118,39 @@ export class WriteQueue {
   }
 
   private async drain(workspaceId: string, queue: Request[]): Promise<void> {
+    const overlap = new Overlap();
+    let answers: 'held' | 'released' = 'released';
     do {
       // Lets the last commit's answers leave, and requests already read from the network join in.
-      await nextTurn();
+      if (answers === 'released') await nextTurn();
       const firstAlone = queue.findIndex((request) => request.alone);
-      const count = Math.min(firstAlone < 0 ? queue.length : Math.max(firstAlone, 1), MAX_PER_COMMIT);
-      await this.settle(workspaceId, queue.splice(0, count));
+      const together = firstAlone < 0 ? queue.length : Math.max(firstAlone, 1);
+      const requests = queue.splice(0, Math.min(together, overlap.share(queue.length), MAX_PER_COMMIT));
+      await this.settle(workspaceId, requests, overlap);
+      // What `run` returns may be a row of the roster, which the next write could change before it is sent.
+      const mayHold = queue.length > 0 && requests.every((request) => request.batch !== runWork);
+      answers = overlap.holdOrRelease(requests.length, mayHold);
     } while (queue.length > 0);
     this.waiting.delete(workspaceId);
   }
 
-  private async settle(workspaceId: string, requests: Request[]): Promise<void> {
-    const progress = { deciding: false };
+  private async settle(workspaceId: string, requests: Request[], overlap: Overlap): Promise<void> {
+    const progress = { deciding: false, onSaving: () => overlap.release() };
     try {
       const results = await this.commit(workspaceId, requests, progress);
       for (const [index, request] of requests.entries()) {
         const result = results[index];
-        if (result instanceof Refusal) request.reject(result);
-        else request.resolve(result);
+        overlap.add(() => (result instanceof Refusal ? request.reject(result) : request.resolve(result)));
       }
     } catch (error) {
+      overlap.release();
       this.rosters.delete(workspaceId);
       // Only a failure before the commit was sent is known to have changed nothing, and so is safe to run again.
       if (progress.deciding && requests.length > 1) {
-        for (const request of requests) await this.settle(workspaceId, [request]);
+        for (const request of requests) {
+          await this.settle(workspaceId, [request], overlap);
+          overlap.release();
+        }
       } else {
         for (const request of requests) request.reject(error);
       }
@@ -150,14 +160,16 @@ export class WriteQueue {
   private async commit(
     workspaceId: string,
     requests: Request[],
-    progress: { deciding: boolean },
+    progress: { deciding: boolean; onSaving(): void },
   ): Promise<unknown[]> {
     const { write, results, commit } = await onOneConnection(this.pool, async (client) => {
       const write = await this.begin(client, workspaceId);
       progress.deciding = true;
       const results = await decide(write, requests);
       for (const step of this.lastSteps) await step(write);
-      const commit = await write.seal(this.bus);
+      const sealing = write.seal(this.bus);
+      progress.onSaving();
+      const commit = await sealing;
       progress.deciding = false;
       await client.query('commit');
       return { write, results, commit };

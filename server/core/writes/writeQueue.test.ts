@@ -1,0 +1,45 @@
+import { afterAll, expect, test } from 'vitest';
+import { startSystem } from '../../../e2e/support/system';
+import { times } from '../../testing/shop';
+
+const system = await startSystem();
+afterAll(() => system.close());
+
+async function rush(batch, callers, rounds) {
+  const { workspace } = await system.createTeam();
+  const { writes } = system.server().context;
+  const answers = times(callers, async (caller) => {
+    const own = [];
+    for (let round = 0; round < rounds; round++) {
+      own.push(await writes.batch(workspace.id, batch, `${caller}.${round}`).catch(({ message }) => message));
+    }
+    return own;
+  });
+  return Promise.all(answers);
+}
+
+test('in a rush every caller gets its own answer, and a request that fails takes no other with it', async () => {
+  const echo = async (write, inputs) => {
+    write.updateWorkspace({ name: inputs[0] });
+    if (inputs.includes('7.2')) throw new Error('failed');
+    return inputs;
+  };
+  expect(await rush(echo, 32, 6)).toEqual(
+    times(32, (caller) =>
+      times(6, (round) => (caller === 7 && round === 2 ? 'failed' : `${caller}.${round}`)),
+    ),
+  );
+});
+
+test('an answer that is held for the next commit does not wait for it when that is slow', async () => {
+  const { workspace } = await system.createTeam();
+  const { writes } = system.server().context;
+  let slow = null;
+  const startsAnother = async (_write, inputs) => {
+    slow = writes.run(workspace.id, () => answered);
+    return inputs;
+  };
+  const answered = Promise.all(times(20, (index) => writes.batch(workspace.id, startsAnother, index)));
+  expect(await answered).toEqual(times(20, (index) => index));
+  await slow;
+});
