@@ -1,6 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { fsyncSync } from 'node:fs';
+import { fdatasyncSync } from 'node:fs';
 import { mkdir, rename, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
@@ -10,7 +10,7 @@ import { embeddedFolder } from './open';
 
 vi.mock('node:fs', async (original) => {
   const fs = await original<typeof import('node:fs')>();
-  return { ...fs, fsyncSync: vi.fn(fs.fsyncSync) };
+  return { ...fs, fdatasyncSync: vi.fn(fs.fdatasyncSync) };
 });
 
 async function newHome() {
@@ -39,9 +39,9 @@ describe.runIf(testDatabaseKind === 'embedded')('the embedded database', () => {
   test('syncs its log to disk for every commit', async () => {
     const engine = await startEngine(embeddedFolder((await newHome()).dataDir), expect.unreachable);
     await engine.exec('create table synced (id int)');
-    vi.mocked(fsyncSync).mockClear();
+    vi.mocked(fdatasyncSync).mockClear();
     for (let id = 0; id < 20; id++) await engine.exec(`insert into synced values (${id})`);
-    expect(fsyncSync).toHaveBeenCalledTimes(20);
+    expect(fdatasyncSync).toHaveBeenCalledTimes(20);
     await engine.close();
   });
 

@@ -17,7 +17,8 @@ types.setTypeParser(INT8, Number);
 export function ignoreLostConnection(): void {}
 
 export function createPool(config: pg.PoolConfig): pg.Pool {
-  const pool = new pg.Pool({ ...config, types });
+  // With `pipeline`, queries started together on one connection share a round trip.
+  const pool = new pg.Pool({ ...config, types, pipeline: true });
   pool.on('error', ignoreLostConnection);
   pool.on('connect', (client) => client.on('error', ignoreLostConnection));
   return pool;

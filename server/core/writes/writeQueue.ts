@@ -15,6 +15,8 @@ import { type Counters, Write } from './write';
 /** Decides many requests of one kind with a fixed number of statements. One result each, in order. */
 export type Batch<Input, Output> = (write: Write, inputs: Input[]) => Promise<(Output | Refusal)[]>;
 type LastStep = (write: Write) => Promise<void>;
+/** `moreFollow` says that another commit was already waiting. */
+type CommitListener = (commit: Commit, moreFollow: boolean) => void;
 
 interface Request {
   batch: Batch<never, unknown>;
@@ -59,7 +61,7 @@ export class WriteQueue {
   private readonly draining = new Set<Promise<void>>();
   private readonly rosters = new LRUCache<string, Roster>({ max: 2000 });
   private readonly lastSteps: LastStep[] = [];
-  private readonly commitListeners: ((commit: Commit) => void)[] = [];
+  private readonly commitListeners: CommitListener[] = [];
 
   constructor(
     private readonly pool: pg.Pool,
@@ -73,7 +75,7 @@ export class WriteQueue {
     this.lastSteps.push(step);
   }
 
-  onCommit(listener: (commit: Commit) => void): void {
+  onCommit(listener: CommitListener): void {
     this.commitListeners.push(listener);
   }
 
@@ -88,11 +90,6 @@ export class WriteQueue {
 
   batch<Input, Output>(workspaceId: string, batch: Batch<Input, Output>, input: Input): Promise<Output> {
     return this.add(workspaceId, batch, input, false) as Promise<Output>;
-  }
-
-  /** Whether another commit is about to follow the one under way. */
-  hasWaiting(workspaceId: string): boolean {
-    return Boolean(this.waiting.get(workspaceId)?.length);
   }
 
   async idle(): Promise<void> {
@@ -135,9 +132,9 @@ export class WriteQueue {
   }
 
   private async settle(workspaceId: string, requests: Request[], overlap: Overlap): Promise<void> {
-    const progress = { deciding: false, onSaving: () => overlap.release() };
+    const progress = { deciding: false };
     try {
-      const results = await this.commit(workspaceId, requests, progress);
+      const results = await this.commit(workspaceId, requests, progress, overlap);
       for (const [index, request] of requests.entries()) {
         const result = results[index];
         overlap.add(() => (result instanceof Refusal ? request.reject(result) : request.resolve(result)));
@@ -160,7 +157,8 @@ export class WriteQueue {
   private async commit(
     workspaceId: string,
     requests: Request[],
-    progress: { deciding: boolean; onSaving(): void },
+    progress: { deciding: boolean },
+    overlap: Overlap,
   ): Promise<unknown[]> {
     const { write, results, commit } = await onOneConnection(this.pool, async (client) => {
       const write = await this.begin(client, workspaceId);
@@ -168,14 +166,15 @@ export class WriteQueue {
       const results = await decide(write, requests);
       for (const step of this.lastSteps) await step(write);
       const sealing = write.seal(this.bus);
-      progress.onSaving();
+      overlap.release();
       const commit = await sealing;
       progress.deciding = false;
       await client.query('commit');
       return { write, results, commit };
     });
     for (const notice of write.notices) this.bus.deliver(notice);
-    if (commit) for (const listener of this.commitListeners) listener(commit);
+    const moreFollow = Boolean(this.waiting.get(workspaceId)?.length);
+    if (commit) for (const listener of this.commitListeners) overlap.add(() => listener(commit, moreFollow));
     if (write.hasJobs) this.onJobsAdded();
     return results;
   }

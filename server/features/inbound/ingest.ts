@@ -35,15 +35,19 @@ function counterpart({ groupId, customer }: MessageEvent): Customer {
   return groupId ? { userId: groupId, phone: null, name: null, handle: null } : customer;
 }
 
-function addressesIn(
+function addressesIn(event: ProviderEvent): CustomerAddress[] {
+  if (event.type === 'message') return [counterpart(event)];
+  if (event.type === 'identity') return [event.previous, event.current];
+  return event.type === 'marketing' || event.type === 'watermark' ? [event.customer] : [];
+}
+
+/** A status can tell the user id of someone whom we know only by phone. */
+function addressLearntFrom(
   event: ProviderEvent,
   known: KnownMessages,
   { id, kind }: ChannelRow,
   write: Write,
 ): CustomerAddress[] {
-  if (event.type === 'message') return [counterpart(event)];
-  if (event.type === 'identity') return [event.previous, event.current];
-  if (event.type === 'marketing' || event.type === 'watermark') return [event.customer];
   if (event.type !== 'status' || kind !== 'whatsapp' || !event.customer?.userId) return [];
   const message = known.get(id, event.externalId) ?? known.referencedBy(id, event);
   return message && heldChat(write, message.conversation_id).customer_user_id === null
@@ -168,12 +172,14 @@ export const ingestEvents: Batch<ChannelEvent, void> = async (write, inputs) => 
   });
   const known = new KnownMessages(write);
   const customers = new Customers(write);
-  await known.load(items.map((item) => item.event));
-  await customers.load(
-    items.flatMap(({ channel, event }) =>
-      addressesIn(event, known, channel, write).map((address) => ({ channel, address })),
-    ),
-  );
+  const loadCustomers = (
+    named: (event: ProviderEvent, channel: ChannelRow) => CustomerAddress[],
+  ): Promise<void> =>
+    customers.load(
+      items.flatMap(({ channel, event }) => named(event, channel).map((address) => ({ channel, address }))),
+    );
+  await Promise.all([known.load(items.map((item) => item.event)), loadCustomers(addressesIn)]);
+  await loadCustomers((event, channel) => addressLearntFrom(event, known, channel, write));
   for (const { channel, event } of items) {
     noteActivity(write, channel);
     await apply({ write, channel, customers, known }, event);

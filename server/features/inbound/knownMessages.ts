@@ -34,14 +34,14 @@ export class KnownMessages {
     const { write } = this;
     const externalIds = events.flatMap(externalIdsIn);
     if (externalIds.length === 0) return;
-    const ours = await write.select(
-      messages,
-      sql`external_id = any(${externalIds}) and workspace_id = ${write.workspace.id}`,
-    );
+    const [ours, parked] = await Promise.all([
+      write.select(messages, sql`external_id = any(${externalIds}) and workspace_id = ${write.workspace.id}`),
+      write.select(parkedEvents, sql`external_id = any(${externalIds}) order by id`),
+    ]);
+    this.parked = parked;
     for (const message of ours) this.add(message);
     const referenced = events.flatMap((event) => messageIdIn(referenceIn(event)) ?? []);
     const held = await write.load(messages, referenced);
-    this.parked = await write.select(parkedEvents, sql`external_id = any(${externalIds}) order by id`);
     await loadChats(
       write,
       [...ours, ...referenced.flatMap((id) => held.get(id) ?? [])].map((row) => row.conversation_id),

@@ -19,7 +19,7 @@ export interface Client extends Listener {
 const MAX_BUFFERED_BYTES = 16 * 1024 * 1024;
 
 /** While commits follow each other, they share a frame: writing to every socket is the dearest part of one. */
-const SHARED_FRAME_MS = 60;
+const SHARED_FRAME_MS = 80;
 
 export function send(socket: WebSocket, frame: Buffer | string): void {
   if (socket.bufferedAmount > MAX_BUFFERED_BYTES) socket.terminate();
@@ -31,6 +31,7 @@ export class Room {
   private reading: Promise<void> | null = null;
   private readAgain = false;
   private held: Commit | null = null;
+  private heldSince = 0;
   private timer: NodeJS.Timeout | undefined;
 
   constructor(
@@ -51,7 +52,9 @@ export class Room {
     this.held = held
       ? { ...held, lastSeq: commit.lastSeq, events: held.events.concat(commit.events) }
       : commit;
-    if (!moreFollow) this.release();
+    if (!held) this.heldSince = performance.now();
+    // Now is a better moment than the timer's, since the database is busy with the next commit.
+    if (!moreFollow || performance.now() - this.heldSince > SHARED_FRAME_MS / 2) this.release();
     else if (!held) this.timer = setTimeout(() => this.release(), SHARED_FRAME_MS);
   }
 

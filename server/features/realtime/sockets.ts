@@ -33,9 +33,7 @@ export class Sockets {
 
   constructor(private readonly context: Context) {
     const { writes, bus, presence, chores } = context;
-    writes.onCommit((commit) =>
-      this.rooms.get(commit.workspaceId)?.publish(commit, writes.hasWaiting(commit.workspaceId)),
-    );
+    writes.onCommit((commit, moreFollow) => this.rooms.get(commit.workspaceId)?.publish(commit, moreFollow));
     bus.on('committed', ({ workspaceId }) => this.rooms.get(workspaceId)?.catchUp());
     bus.on('callers', ({ memberId, sessionId }) => this.recheck(memberId, sessionId));
     bus.on('gap', () => {

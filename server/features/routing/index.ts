@@ -6,10 +6,8 @@ import { sql } from '../../core/database/reader';
 import { found, invalid } from '../../core/errors';
 import type { Write } from '../../core/writes/write';
 import { readChat } from '../conversations/chats';
-import { passState, runRoutingPass } from './pass';
+import { passState, runRoutingPass, TICK_MS } from './pass';
 import { readWaitReason, readWorkload } from './workload';
-
-const TICK_MS = 400;
 
 function changeSettings(write: Write, patch: Partial<Routing>): Routing {
   if (Object.keys(patch.pools ?? {}).some((id) => !write.channels.has(id))) {

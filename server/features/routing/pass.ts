@@ -4,8 +4,9 @@ import { MINUTE } from '@team-inbox/contract';
 import { iso } from '../../core/clock';
 import { sql } from '../../core/database/reader';
 import { busyUntil, isQueued, timerFrom } from '../../core/schema/derived';
-import type { ChatRow } from '../../core/schema/rows';
+import type { ChatRow, WorkspaceRow } from '../../core/schema/rows';
 import { conversations, members } from '../../core/schema/tables';
+import type { RowChange } from '../../core/writes/heldRows';
 import { perWrite, type Write } from '../../core/writes/write';
 import { moveChat } from '../assignment/move';
 import { queueHead } from '../assignment/queue';
@@ -17,9 +18,18 @@ import { toSeat, toWaitingChat } from './seats';
 /** Keeps each commit short, so that other calls get their turn while a backlog drains. */
 const CHATS_PER_PASS = 200;
 const MAX_TIMER_MOVES = 2;
+export const TICK_MS = 400;
 
 /** Set by the caller to force a pass; `more` comes back true when there may be chats left to route. */
 export const passState = perWrite(() => ({ wanted: false, timerDue: false, continuing: false, more: false }));
+
+/** Until when a workspace's seats are taken to be full without counting again. Every tick counts. */
+const fullUntil = new WeakMap<WorkspaceRow, number>();
+
+function makesRoom({ row, before }: RowChange<ChatRow>): boolean {
+  if (!before?.assignee_id) return false;
+  return row.assignee_id !== before.assignee_id || (busyUntil(row) ?? '') < (busyUntil(before) ?? '');
+}
 
 async function loadSeats(write: Write, changed: ChatRow[]): Promise<Seat[]> {
   const active = [...write.members.values()].filter((member) => member.status === 'active');
@@ -93,6 +103,7 @@ async function loadTimedOut(write: Write): Promise<ChatRow[]> {
 async function assignWaiting(write: Write, changed: ChatRow[], timedOut: ChatRow[]): Promise<void> {
   const state = passState(write);
   const seats = await loadSeats(write, changed);
+  if (!seats.some((seat) => roomOf(seat) > 0)) fullUntil.set(write.workspace, write.now + TICK_MS);
   const queue = await loadQueue(write, seats, changed);
   const movable = timedOut.filter(
     (chat) => chat.routed && chat.timer_moves < MAX_TIMER_MOVES && !isQueued(chat),
@@ -115,7 +126,10 @@ export async function runRoutingPass(write: Write): Promise<void> {
   const timedOut = await loadTimedOut(write);
   const versions = timedOut.map((chat) => chat.assignment_version);
   // Room made in any other way is found by the next tick.
-  const isCalledFor = passState(write).wanted || write.changes(members).length > 0 || changed.some(isQueued);
+  const isForced = passState(write).wanted || write.changes(members).length > 0;
+  if (isForced || write.changes(conversations).some(makesRoom)) fullUntil.delete(write.workspace);
+  const mayHaveRoom = write.now >= (fullUntil.get(write.workspace) ?? 0);
+  const isCalledFor = isForced || (mayHaveRoom && changed.some(isQueued));
   if (enabled && isCalledFor) await assignWaiting(write, changed, timedOut);
 
   for (const chat of timedOut.filter((chat, index) => chat.assignment_version === versions[index])) {
