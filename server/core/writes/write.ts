@@ -38,6 +38,7 @@ export class Write {
   private readonly held = new Map<string, Pick<HeldRows<TableRow>, 'takeStatements'>>();
   private readonly announcements: (() => Announcement)[] = [];
   private readonly unsavedStatements: Sql[] = [];
+  private readonly postponed: (() => Promise<void>)[] = [];
   private unsavedJobs: NewJob[] = [];
   private workspaceChanged = false;
   private ordinal: number;
@@ -105,6 +106,17 @@ export class Write {
   alsoSave(statement: Sql): void {
     this.unsavedStatements.push(statement);
     this.changeCount += 1;
+  }
+
+  /** For an answer that no other step needs: its query shares the next round trip, and is acted on last. */
+  beforeSeal<Answer>(asked: Promise<Answer>, act: (answer: Answer) => Promise<void>): void {
+    // Its failure is reported by `finishPostponed`, or by the step that fails because of it.
+    asked.catch(() => {});
+    this.postponed.push(async () => act(await asked));
+  }
+
+  async finishPostponed(): Promise<void> {
+    for (const finish of this.postponed.splice(0)) await finish();
   }
 
   delete<Row extends TableRow>(table: Table<Row>, row: Row): void {

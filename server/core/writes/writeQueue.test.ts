@@ -1,6 +1,7 @@
 import { afterAll, expect, test } from 'vitest';
 import { startSystem } from '../../../e2e/support/system';
 import { times } from '../../testing/shop';
+import { sql } from '../database/reader';
 
 const system = await startSystem();
 afterAll(() => system.close());
@@ -42,4 +43,21 @@ test('an answer that is held for the next commit does not wait for it when that 
   const answered = Promise.all(times(20, (index) => writes.batch(workspace.id, startsAnother, index)));
   expect(await answered).toEqual(times(20, (index) => index));
   await slow;
+});
+
+test('a postponed answer is acted on within its commit, and its failure undoes the write', async () => {
+  const { workspace } = await system.createTeam();
+  const { writes, db } = system.server().context;
+  const renameToShare = (parts) =>
+    writes.run(workspace.id, (write) => {
+      write.updateWorkspace({ name: 'Undecided' });
+      write.beforeSeal(write.stored.row(sql`select 12 / ${parts}::int as share`), async ({ share }) =>
+        write.updateWorkspace({ name: `Share ${share}` }),
+      );
+    });
+  await renameToShare(4);
+  await expect(renameToShare(0)).rejects.toThrow('division by zero');
+  expect(await db.row(sql`select name from workspaces where id = ${workspace.id}`)).toEqual({
+    name: 'Share 3',
+  });
 });

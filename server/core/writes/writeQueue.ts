@@ -165,6 +165,7 @@ export class WriteQueue {
       progress.deciding = true;
       const results = await decide(write, requests);
       for (const step of this.lastSteps) await step(write);
+      await write.finishPostponed();
       const sealing = write.seal(this.bus);
       overlap.release();
       const commit = await sealing;

@@ -85,11 +85,12 @@ async function followStatuses(write: Write): Promise<void> {
     where message_id = any(${ids}::uuid[])`);
 }
 
-async function countReplies(write: Write): Promise<void> {
+/** Returns the broadcast of each recipient who has just replied for the first time. */
+async function markReplies(write: Write): Promise<string[]> {
   const arrivals = [...allNews(write).values()].flatMap((news) =>
     news.arrivals.map(({ message }) => message),
   );
-  if (arrivals.length === 0) return;
+  if (arrivals.length === 0) return [];
   const chatIds = arrivals.map((message) => message.conversation_id);
   const times = arrivals.map((message) => Number.parseInt(message.position, 10));
   const replies = await write.stored.rows<{ broadcast_id: string }>(sql`
@@ -100,13 +101,16 @@ async function countReplies(write: Write): Promise<void> {
           ${times.map((time) => iso(time + TIME_GRAIN_MS))}::timestamptz[]) reply(chat_id, earliest, latest)
         where chat_id = conversation_id and queued_at between earliest and latest)
     returning broadcast_id`);
-  const answered = await write.load(broadcasts, new Set(replies.map((reply) => reply.broadcast_id)));
-  for (const reply of replies)
-    addToCount(write, answered.get(reply.broadcast_id) as BroadcastRow, 'replied', 1);
+  return replies.map((reply) => reply.broadcast_id);
+}
+
+async function countReplies(write: Write, broadcastIds: string[]): Promise<void> {
+  const answered = await write.load(broadcasts, new Set(broadcastIds));
+  for (const id of broadcastIds) addToCount(write, answered.get(id) as BroadcastRow, 'replied', 1);
 }
 
 export async function tallyBroadcasts(write: Write): Promise<void> {
   await dropRetriesOfStopped(write);
   await followStatuses(write);
-  await countReplies(write);
+  write.beforeSeal(markReplies(write), (broadcastIds) => countReplies(write, broadcastIds));
 }

@@ -7,7 +7,7 @@ import type { ChannelRow, ChatRow, ContactRow } from '../../core/schema/rows';
 import { contacts, conversations, identities } from '../../core/schema/tables';
 import type { Write } from '../../core/writes/write';
 import { insertContact } from '../contacts/insertContact';
-import { insertChat, storedChats } from '../conversations/chats';
+import { insertChat, selectChats } from '../conversations/chats';
 
 export const lookUpNameJob = defineJob<{ chatId: string }>('look_up_name', { maxAttempts: 3 });
 
@@ -29,7 +29,7 @@ export class Customers {
 
   constructor(private readonly write: Write) {}
 
-  /** Two statements, whatever the number of customers. */
+  /** One round trip for any number of customers, and a second if some of them have no chat. */
   async load(named: { channel: ChannelRow; address: CustomerAddress }[]): Promise<void> {
     if (named.length === 0) return;
     const { write } = this;
@@ -37,22 +37,19 @@ export class Customers {
       address.userId ? identityKey(channel, address.userId) : [],
     );
     const phones = named.flatMap(({ address }) => (address.phone ? phoneKey(address.phone) : []));
-    const rows = await write.query<ContactRow & { identity: string | null }>(sql`
-      select ${contacts.all}, known.id as identity from contact_identities known join contacts on contacts.id = contact_id
-      where known.id = any(${keys})
+    const matching = sql`select contact_id, id as identity from contact_identities where id = any(${keys})
       union all
-      select ${contacts.all}, null from contacts where workspace_id = ${write.workspace.id} and phone_key = any(${phones})`);
-    for (const { identity, ...row } of rows) {
-      const [contact = row] = write.adopt(contacts, [row]);
+      select id, null from contacts where workspace_id = ${write.workspace.id} and phone_key = any(${phones})`;
+    const [matches, chats] = await Promise.all([
+      write.query<{ contact_id: string; identity: string | null }>(matching),
+      selectChats(write, sql`contact_id = any(array(select contact_id from (${matching}) matching))`),
+    ]);
+    for (const chat of chats) this.chats.set(chat.contact_id + chat.channel_id, chat);
+    const held = await write.load(contacts, new Set(matches.map((match) => match.contact_id)));
+    for (const { contact_id, identity } of matches) {
+      const contact = held.get(contact_id) as ContactRow;
       if (identity) this.byIdentity.set(identity, contact);
       if (contact.phone) this.byPhone.set(phoneKey(contact.phone), contact);
-    }
-    if (rows.length === 0) return;
-    for (const chat of await storedChats(
-      write,
-      sql`contact_id = any(${[...new Set(rows.map((row) => row.id))]})`,
-    )) {
-      this.chats.set(chat.contact_id + chat.channel_id, chat);
     }
   }
 
