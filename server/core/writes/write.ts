@@ -38,7 +38,7 @@ export class Write {
   private readonly held = new Map<string, Pick<HeldRows<TableRow>, 'takeStatements'>>();
   private readonly announcements: (() => Announcement)[] = [];
   private readonly unsavedStatements: Sql[] = [];
-  private readonly postponed: (() => Promise<void>)[] = [];
+  private readonly postponed: { asked: Promise<unknown>; finish(): Promise<void> }[] = [];
   private unsavedJobs: NewJob[] = [];
   private workspaceChanged = false;
   private ordinal: number;
@@ -110,13 +110,17 @@ export class Write {
 
   /** For an answer that no other step needs: its query shares the next round trip, and is acted on last. */
   beforeSeal<Answer>(asked: Promise<Answer>, act: (answer: Answer) => Promise<void>): void {
-    // Its failure is reported by `finishPostponed`, or by the step that fails because of it.
+    // Its failure is reported by `postponedAnswers`.
     asked.catch(() => {});
-    this.postponed.push(async () => act(await asked));
+    this.postponed.push({ asked, finish: async () => act(await asked) });
+  }
+
+  postponedAnswers(): Promise<unknown> {
+    return Promise.all(this.postponed.map(({ asked }) => asked));
   }
 
   async finishPostponed(): Promise<void> {
-    for (const finish of this.postponed.splice(0)) await finish();
+    for (const { finish } of this.postponed.splice(0)) await finish();
   }
 
   delete<Row extends TableRow>(table: Table<Row>, row: Row): void {

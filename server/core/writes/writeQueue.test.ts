@@ -1,7 +1,9 @@
 import { afterAll, expect, test } from 'vitest';
 import { startSystem } from '../../../e2e/support/system';
-import { times } from '../../testing/shop';
+import { sendDrafts } from '../../features/sending/compose';
+import { customer, openShop, times } from '../../testing/shop';
 import { sql } from '../database/reader';
+import { channels, messages } from '../schema/tables';
 
 const system = await startSystem();
 afterAll(() => system.close());
@@ -49,15 +51,49 @@ test('a postponed answer is acted on within its commit, and its failure undoes t
   const { workspace } = await system.createTeam();
   const { writes, db } = system.server().context;
   const renameToShare = (parts) =>
-    writes.run(workspace.id, (write) => {
+    writes.run(workspace.id, async (write) => {
       write.updateWorkspace({ name: 'Undecided' });
       write.beforeSeal(write.stored.row(sql`select 12 / ${parts}::int as share`), async ({ share }) =>
         write.updateWorkspace({ name: `Share ${share}` }),
       );
+      await write.stored.rows(sql`select 1`);
     });
   await renameToShare(4);
   await expect(renameToShare(0)).rejects.toThrow('division by zero');
   expect(await db.row(sql`select name from workspaces where id = ${workspace.id}`)).toEqual({
     name: 'Share 3',
   });
+});
+
+test('a rush of sends never uses a credential that the next write changes and rolls back', async () => {
+  const shop = await openShop(system);
+  for (let index = 0; index < 20; index++) await shop.write(customer(index));
+  const { writes, secrets, db } = system.server().context;
+  const { id } = shop.workspace;
+  let undone = null;
+  writes.addLastStep(async (write) => {
+    const started = write.changes(messages).find(({ row }) => row.started_at);
+    if (write.workspace.id !== id || !started) return;
+    undone ??= writes
+      .run(id, (next) => {
+        const credential_ref = secrets.encrypt('never committed');
+        next.update(channels, next.channels.get(started.row.channel_id), { credential_ref });
+        next.alsoSave(sql`select from no_such_table`);
+      })
+      .catch(({ message }) => message);
+  });
+  const draft = () => ({ client_id: crypto.randomUUID(), kind: 'text', body: 'Hello' });
+  const chats = await shop.chats();
+  await Promise.all(
+    chats.map((chat) =>
+      writes.batch(id, sendDrafts, { chatId: chat.id, authorId: shop.admin.id, draft: draft() }),
+    ),
+  );
+  await shop.settle();
+  expect(await undone).toMatch('no_such_table');
+  expect(
+    await db.row(
+      sql`select count(external_id) as sent from messages where workspace_id = ${id} and direction = 'out'`,
+    ),
+  ).toEqual({ sent: 20 });
 });

@@ -12,7 +12,10 @@ import { Overlap } from './overlap';
 import { loadRoster, type Roster } from './roster';
 import { type Counters, Write } from './write';
 
-/** Decides many requests of one kind with a fixed number of statements. One result each, in order. */
+/**
+ * Decides many requests of one kind with a fixed number of statements. One result each, in order. A result may
+ * leave after the next write has begun, so it holds copies of members and channels, never the roster's own rows.
+ */
 export type Batch<Input, Output> = (write: Write, inputs: Input[]) => Promise<(Output | Refusal)[]>;
 type LastStep = (write: Write) => Promise<void>;
 /** `moreFollow` says that another commit was already waiting. */
@@ -163,8 +166,14 @@ export class WriteQueue {
     const { write, results, commit } = await onOneConnection(this.pool, async (client) => {
       const write = await this.begin(client, workspaceId);
       progress.deciding = true;
-      const results = await decide(write, requests);
-      for (const step of this.lastSteps) await step(write);
+      let results: unknown[];
+      try {
+        results = await decide(write, requests);
+        for (const step of this.lastSteps) await step(write);
+      } finally {
+        // If one of these failed, later queries said only that the transaction was aborted.
+        await write.postponedAnswers();
+      }
       await write.finishPostponed();
       const sealing = write.seal(this.bus);
       overlap.release();

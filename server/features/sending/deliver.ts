@@ -74,7 +74,7 @@ function start(write: Write, message: MessageRow | undefined): StartedSend | nul
   write.update(messages, message, { started_at: write.nowIso }, { quiet: true });
   const template = write.peek(templates, message.meta.template?.id ?? '');
   const quotedExternalId = write.peek(messages, message.meta.reply_to_id ?? '')?.external_id ?? null;
-  return { message, chat, channel, template, quotedExternalId };
+  return { message, chat, channel: { ...channel }, template, quotedExternalId };
 }
 
 const startSends: Batch<SendOrder, StartedSend | null> = async (write, orders) => {
