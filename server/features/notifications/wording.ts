@@ -14,7 +14,7 @@ const KIND_NAMES: Record<MessageKind, string> = {
   contact: 'Contact card',
   template: 'Template',
   order: 'Order',
-  form: 'Form reply',
+  form: 'Form answer',
   unsupported: 'A message that cannot be shown here',
   notice: 'Notice',
 };
