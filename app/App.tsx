@@ -4,12 +4,12 @@ import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect } from 'react';
 import { ErrorBoundary } from './src/components/ErrorBoundary';
 import { Providers } from './src/components/Providers';
+import { useAccountStatus } from './src/hooks/selectors';
+import { useChosenScheme } from './src/hooks/ui/useChosenScheme';
 import { AccountGate } from './src/navigation/AccountGate';
+import { startClient } from './src/services/client';
 import { startCrashReports } from './src/services/crashReports';
-import { startClient } from './src/stores/client';
-import { useAccountStatus } from './src/stores/selectors';
 import { useFontsReady } from './src/theme/fonts';
-import { useChosenScheme } from './src/theme/useChosenScheme';
 
 preventAutoHideAsync();
 startCrashReports();

@@ -14,7 +14,7 @@ beforeEach(async () => {
 afterEach(() => rm(dataDir, { recursive: true, force: true, maxRetries: 3 }));
 
 function startDemo(port = '0') {
-  const args = ['--import', 'tsx', 'server/cli/main.ts', 'demo', '--port', port, '--data-dir', dataDir];
+  const args = ['--import', 'tsx', 'server/main.ts', 'demo', '--port', port, '--data-dir', dataDir];
   // Production's settings must be ignored.
   const child = spawn(process.execPath, args, { env: { ...process.env, DATABASE_URL: 'nonsense' } });
   onTestFinished(() => void child.kill('SIGKILL'));

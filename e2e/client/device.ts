@@ -2,7 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import axios, { AxiosError } from 'axios';
 import { WebSocket } from 'ws';
-import { createClient } from '../../app/src/realtime/createClient';
+import { createClient } from '../../app/src/client/createClient';
 import { socketsOf } from '../../app/src/realtime/socket';
 
 function memoryRows(scopes) {

@@ -1,7 +1,7 @@
 // The pictures that a device keeps are bounded, and leave with the member.
 import { api } from '@team-inbox/contract';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { MAX_PICTURE_BYTES } from '../../app/src/realtime/pictures';
+import { MAX_PICTURE_BYTES } from '../../app/src/client/pictures';
 import { crackedMugPng } from '../../server/demo/sampleTeamFiles';
 import { startOffice } from './office';
 

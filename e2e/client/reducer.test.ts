@@ -1,8 +1,8 @@
 // The reducer against orders of arrival that a real server gives only now and then.
 import { inboxSortKey } from '@team-inbox/contract';
 import { expect, test } from 'vitest';
+import { trimChats, trimThread } from '../../app/src/client/trim';
 import { reduce } from '../../app/src/realtime/reducer';
-import { trimChats, trimThread } from '../../app/src/realtime/trim';
 import { itemsInRange } from '../../app/src/stores/slices/threads';
 import { initialState } from '../../app/src/stores/state';
 import {

@@ -3,7 +3,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
 import { expect, onTestFinished, test } from 'vitest';
-import { copyIdOf, locateCopy } from '../../app/src/realtime/fileCopies';
+import { copyIdOf, locateCopy } from '../../app/src/client/fileCopies';
 import { restore } from '../../server/cli/backup/restore';
 import { createTestDatabase } from '../../server/testing/databases';
 import { createDevice } from '../client/device';

@@ -3,7 +3,7 @@ import { createReadStream, createWriteStream } from 'node:fs';
 import { mkdir, open, rename, rm } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { pipeline } from 'node:stream/promises';
-import { syncPath } from '../core/syncToDisk';
+import { syncPath } from './syncToDisk';
 import type { FileStore } from './types';
 
 export function createFileStore(root: string): FileStore {

@@ -2,7 +2,7 @@
 import { type Addressing, DAY } from '@team-inbox/contract';
 import { iso } from './clock';
 import { type Reader, type Sql, sql } from './database/reader';
-import type { Announcement } from './writes/table';
+import type { Announcement } from './schema/table';
 
 /** Serialised once, however many sockets get it. */
 export interface LoggedEvent {

@@ -1,7 +1,7 @@
 // Reading one row of a workspace by id, outside a write.
 import { type Reader, raw, sql } from './database/reader';
 import { found } from './errors';
-import type { Table, TableRow } from './writes/table';
+import type { Table, TableRow } from './schema/table';
 
 /** `what` names the record in the 404. */
 export async function readOwn<Row extends TableRow & { workspace_id: string }>(

@@ -1,8 +1,8 @@
 // Asks for, or changes, the member's own name.
 import { api, type Member } from '@team-inbox/contract';
 import type { ReactNode } from 'react';
-import { call } from '../api/call';
 import { t } from '../locales';
+import { call } from '../services/call';
 import { RenameSheet } from './ui';
 
 export function NameSheet({ me, onClose }: { me: Member; onClose: () => void }): ReactNode {

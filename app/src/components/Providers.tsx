@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { type Scheme, ThemeProvider } from '../theme';
-import { ConfirmHost } from './ui/confirm';
+import { ConfirmHost } from './ui/ConfirmHost';
 import { KeyboardProvider } from './ui/keyboard';
 import { ToastHost } from './ui/ToastHost';
 

@@ -3,9 +3,9 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { api, nameField } from '@team-inbox/contract';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { call } from '../api/call';
 import { useSubmit } from '../hooks/ui/useSubmit';
 import { t } from '../locales';
+import { call } from '../services/call';
 import { emptyAsAbsent } from '../utils/emptyAsAbsent';
 import { ControlledField, EMAIL_INPUT, Field, Segmented } from './ui';
 

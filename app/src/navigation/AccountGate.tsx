@@ -2,10 +2,10 @@
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { NameSheet } from '../components/NameSheet';
+import { useAccountStatus, useMe } from '../hooks/selectors';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
-import { useOnboardingStep } from '../screens/onboarding/progress';
 import { SignInScreen } from '../screens/signin/SignInScreen';
-import { useAccountStatus, useMe } from '../stores/selectors';
+import { useOnboardingStep } from '../stores/onboardingProgress';
 import { MainNavigator } from './MainNavigator';
 
 function AskNameOnce(): ReactNode {

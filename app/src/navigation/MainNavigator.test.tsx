@@ -1,13 +1,13 @@
 import { act, fireEvent, renderAsync, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { Providers } from '../components/Providers';
-import { store } from '../stores/client';
+import { store } from '../services/client';
+import { goBack, navigate, navigationRef, openChat } from '../services/navigate';
 import { linking } from './linking';
 import { MainNavigator } from './MainNavigator';
-import { goBack, navigate, navigationRef, openChat } from './navigate';
 
 jest.mock('./screens', () => {
-  const names = require('./routes').ROUTE_NAMES;
+  const names = require('../services/routes').ROUTE_NAMES;
   const Broken = () => {
     throw new Error('cannot draw');
   };

@@ -17,14 +17,21 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { DrawerPanel } from '../components/drawer/DrawerPanel';
 import { ErrorBoundary } from '../components/ErrorBoundary';
 import { Header, Screen, Skeleton } from '../components/ui';
+import { useOpenRoutes } from '../hooks/ui/useOpenRoutes';
 import { t } from '../locales';
+import {
+  closeChat,
+  navigate,
+  navigationRef,
+  openChat,
+  runWaitingMove,
+  type ShellParams,
+} from '../services/navigate';
 import { onPushOpen } from '../services/push';
+import { ROUTES, type RouteName, type RouteParams } from '../services/routes';
 import { useIsSplit, useIsWide, usePalette, useScheme, WIDTH } from '../theme';
 import { linking } from './linking';
-import { closeChat, navigate, navigationRef, openChat, runWaitingMove, type ShellParams } from './navigate';
-import { ROUTES, type RouteName, type RouteParams } from './routes';
 import { SCREENS } from './screens';
-import { useOpenRoutes } from './useOpenRoutes';
 
 const Drawer = createDrawerNavigator<ShellParams>();
 const Stack = createNativeStackNavigator<RouteParams>();

@@ -2,9 +2,9 @@
 import { getStateFromPath, type LinkingOptions, type PathConfigMap } from '@react-navigation/native';
 import { Linking, Platform } from 'react-native';
 import { t } from '../locales';
-import { store } from '../stores/client';
-import type { ShellParams } from './navigate';
-import { ROUTE_NAMES, ROUTES, type RouteName, type RouteParams } from './routes';
+import { store } from '../services/client';
+import type { ShellParams } from '../services/navigate';
+import { ROUTE_NAMES, ROUTES, type RouteName, type RouteParams } from '../services/routes';
 
 /** The screens that Back passes through from `name`, Inbox first. */
 function screensBeneath(name: RouteName): { name: RouteName }[] {

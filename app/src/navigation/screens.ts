@@ -2,9 +2,9 @@
 import type { ComponentType } from 'react';
 import { ChatScreen } from '../screens/chat/ChatScreen';
 import { InboxScreen } from '../screens/inbox/InboxScreen';
+import type { ScreenProps } from '../services/navigate';
+import type { RouteName } from '../services/routes';
 import { lazyScreen } from './lazyScreen';
-import type { ScreenProps } from './navigate';
-import type { RouteName } from './routes';
 
 export const SCREENS: { [Name in RouteName]?: ComponentType<ScreenProps<Name>> } = {
   Inbox: InboxScreen,

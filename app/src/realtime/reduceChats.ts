@@ -1,16 +1,16 @@
 // How chats, contacts and lists change.
 import type { Contact, Conversation, FoundConversation, InboxFilter, Page } from '@team-inbox/contract';
 import { filterKey } from '../stores/slices/inbox';
-import { isUnchanged, type Revision, supersedes } from './revision';
+import { isUnchanged, type StateDraft, supersedes } from './stateDraft';
 
 const MAX_LISTS = 24;
 const MAX_TOMBSTONES = 5000;
 
-export function markDeleted(next: Revision, id: string, seq: number): void {
+export function markDeleted(next: StateDraft, id: string, seq: number): void {
   next.putRecent('deleted', id, seq, MAX_TOMBSTONES);
 }
 
-export function putContact(next: Revision, contact: Contact): void {
+export function putContact(next: StateDraft, contact: Contact): void {
   const held = next.state.contacts.get(contact.id);
   if (next.isDeleted(contact.id) || (held && held.seq >= contact.seq)) return;
   next.edit('contacts').set(contact.id, contact);
@@ -21,13 +21,13 @@ export function putContact(next: Revision, contact: Contact): void {
 }
 
 /** A new tag can bring chats that are not held into a tag's list, which must then be fetched again. */
-export function unloadListsGaining(next: Revision, contact: Contact): void {
+export function unloadListsGaining(next: StateDraft, contact: Contact): void {
   const had = next.state.contacts.get(contact.id)?.tags ?? [];
   const gained = contact.tags.filter((tag) => !had.includes(tag));
   next.removeWhere('lists', ({ filter }) => gained.some((tag) => filter.tags?.includes(tag)));
 }
 
-export function putChat(next: Revision, { match: _, ...chat }: FoundConversation): void {
+export function putChat(next: StateDraft, { match: _, ...chat }: FoundConversation): void {
   if (next.isDeleted(chat.contact_id, chat.channel_id)) return;
   putContact(next, chat.contact);
   const held = next.state.chats.get(chat.id);
@@ -40,7 +40,7 @@ export function putChat(next: Revision, { match: _, ...chat }: FoundConversation
 
 /** `after` is the cursor that the page was asked for with. */
 export function putListPage(
-  next: Revision,
+  next: StateDraft,
   filter: InboxFilter,
   after: string | undefined,
   page: Page<Conversation>,
@@ -55,7 +55,7 @@ export function putListPage(
 }
 
 /** Erasure: nothing of these chats stays, not even what was written to them and never sent. */
-export function eraseChats(next: Revision, seq: number, doomed: (chat: Conversation) => boolean): void {
+export function eraseChats(next: StateDraft, seq: number, doomed: (chat: Conversation) => boolean): void {
   const ids = new Set([...next.state.chats.values()].filter(doomed).map((chat) => chat.id));
   if (ids.size === 0) return;
   for (const id of ids) {

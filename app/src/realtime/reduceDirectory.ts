@@ -8,7 +8,7 @@ import {
   type Routing,
   type Template,
 } from '@team-inbox/contract';
-import { isUnchanged, type Revision, supersedes } from './revision';
+import { isUnchanged, type StateDraft, supersedes } from './stateDraft';
 
 interface Records {
   members: Member;
@@ -25,7 +25,7 @@ export type Listing = { [Key in Name]?: Records[Key][] } & { asOf: number };
 
 const NAMES = ['members', 'channels', 'templates', 'quickReplies', 'notifications'] as const;
 
-export function putRecord<Key extends Name>(next: Revision, name: Key, record: Records[Key]): void {
+export function putRecord<Key extends Name>(next: StateDraft, name: Key, record: Records[Key]): void {
   const parents: Partial<Pick<Notification, 'id' | 'channel_id' | 'conversation_id'>> = record;
   if (next.isDeleted(parents.channel_id, parents.conversation_id)) return;
   if (record.seq <= (next.state.deleted.get(record.id) ?? -1)) return;
@@ -35,12 +35,12 @@ export function putRecord<Key extends Name>(next: Revision, name: Key, record: R
 }
 
 /** No events come for an audience that the member has left, so its notifications would go stale. */
-function dropOthersNotifications(next: Revision): void {
+function dropOthersNotifications(next: StateDraft): void {
   const { me, routing } = next.state;
   if (me && routing) next.removeWhere('notifications', (held) => !isAddressedTo(held, me, routing));
 }
 
-export function putMember(next: Revision, member: Member): void {
+export function putMember(next: StateDraft, member: Member): void {
   putRecord(next, 'members', member);
   const { me } = next.state;
   if (me?.id !== member.id || !supersedes(member, me)) return;
@@ -48,13 +48,13 @@ export function putMember(next: Revision, member: Member): void {
   dropOthersNotifications(next);
 }
 
-export function putRouting(next: Revision, routing: Routing): void {
+export function putRouting(next: StateDraft, routing: Routing): void {
   if (!supersedes(routing, next.state.routing)) return;
   next.state.routing = routing;
   dropOthersNotifications(next);
 }
 
-export function putListing(next: Revision, listing: Listing): void {
+export function putListing(next: StateDraft, listing: Listing): void {
   for (const name of NAMES) {
     const records: Listed[] | undefined = listing[name];
     if (!records) continue;
@@ -68,7 +68,7 @@ export function putListing(next: Revision, listing: Listing): void {
 }
 
 /** After a reload the old copies stay on screen, but any fetched copy beats them. */
-export function outdateDirectory(next: Revision): void {
+export function outdateDirectory(next: StateDraft): void {
   const { state } = next;
   for (const name of NAMES) {
     const records = next.edit(name) as Map<string, Listed>;

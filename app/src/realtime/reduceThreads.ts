@@ -1,7 +1,7 @@
 // How threads change: rows by position, and the range that pages have covered.
 import type { Message, ThreadItem } from '@team-inbox/contract';
 import { itemsInRange, type Range, type Thread, unloadedThread } from '../stores/slices/threads';
-import { isUnchanged, type Revision, supersedes } from './revision';
+import { isUnchanged, type StateDraft, supersedes } from './stateDraft';
 
 const MAX_THREADS = 80;
 
@@ -15,21 +15,21 @@ export interface ThreadPage {
 }
 
 /** From here on the thread receives events, so none is missed while its first page is fetched. */
-export function trackThread(next: Revision, chatId: string): void {
+export function trackThread(next: StateDraft, chatId: string): void {
   const { threads, chatOnScreen } = next.state;
   for (const id of new Set([chatOnScreen ?? chatId, chatId])) {
     next.putRecent('threads', id, threads.get(id) ?? unloadedThread, MAX_THREADS);
   }
 }
 
-function dropFromOutbox(next: Revision, item: ThreadItem): void {
+function dropFromOutbox(next: StateDraft, item: ThreadItem): void {
   const clientId = item.type === 'assignment' ? null : item.data.client_id;
   if (clientId && next.state.outbox.some((entry) => entry.client_id === clientId)) {
     next.state.outbox = next.state.outbox.filter((entry) => entry.client_id !== clientId);
   }
 }
 
-export function putThreadItem(next: Revision, item: ThreadItem): void {
+export function putThreadItem(next: StateDraft, item: ThreadItem): void {
   const { conversation_id: chatId, id, position } = item.data;
   dropFromOutbox(next, item);
   const thread = chatId === null ? undefined : next.state.threads.get(chatId);
@@ -60,7 +60,7 @@ function byPosition({ data: a }: ThreadItem, { data: b }: ThreadItem): number {
   return a.position === b.position ? 0 : a.position < b.position ? -1 : 1;
 }
 
-export function putThreadPage(next: Revision, page: ThreadPage): void {
+export function putThreadPage(next: StateDraft, page: ThreadPage): void {
   const before = next.state.threads.get(page.chatId);
   if (!before) return;
   const range = joinedRange(before, page);

@@ -12,7 +12,7 @@ import {
   putRouting,
 } from './reduceDirectory';
 import { putThreadItem, putThreadPage, type ThreadPage, trackThread } from './reduceThreads';
-import { Revision } from './revision';
+import { StateDraft } from './stateDraft';
 
 /** An event, or an answer dressed as one and so without `seq`, or one of the app's own steps. */
 export type Update =
@@ -34,7 +34,7 @@ const DELETED_FROM = {
   'quick_reply.deleted': 'quickReplies',
 } as const;
 
-function apply(next: Revision, update: Update): void {
+function apply(next: StateDraft, update: Update): void {
   const { state } = next;
   switch (update.type) {
     case 'message.new':
@@ -136,7 +136,7 @@ function apply(next: Revision, update: Update): void {
 }
 
 export function reduce(state: AppState, updates: readonly Update[]): AppState {
-  const next = new Revision(state);
+  const next = new StateDraft(state);
   for (const update of updates) apply(next, update);
   return next.state;
 }

@@ -1,4 +1,4 @@
-// Small tools for pacing work and passing word.
+// Throttle, backoff and signals.
 
 export interface Throttled {
   (): void;

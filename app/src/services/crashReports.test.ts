@@ -1,8 +1,8 @@
 import * as Sentry from '@sentry/react-native';
 import { api } from '@team-inbox/contract';
 import Constants from 'expo-constants';
-import { call } from '../api/call';
-import { store } from '../stores/client';
+import { call } from './call';
+import { store } from './client';
 import { reportCrash, startCrashReports } from './crashReports';
 
 const BODY = 'my card number is 4111 1111';

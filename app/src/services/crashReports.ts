@@ -1,8 +1,8 @@
 // Reports unhandled errors and failed calls to Sentry, when the build has a DSN. Nothing anyone wrote is sent.
 import type { ErrorEvent } from '@sentry/react-native';
 import Constants from 'expo-constants';
-import { onCallFailure } from '../api/call';
-import { client } from '../stores/client';
+import { onCallFailure } from './call';
+import { client } from './client';
 
 let sentry: Promise<typeof import('@sentry/react-native')> | undefined;
 

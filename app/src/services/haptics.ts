@@ -1,7 +1,7 @@
 // The one door to haptics, which applies the person's preference.
 import * as Haptics from 'expo-haptics';
 import { Platform } from 'react-native';
-import { store } from '../stores/client';
+import { store } from './client';
 
 const EFFECTS = {
   select: () => Haptics.selectionAsync(),

@@ -31,7 +31,7 @@ const gatewayPush = (id) => ({
 
 async function launch(me = {}, { gateway = false } = {}) {
   jest.resetModules();
-  const client = require('../realtime/createClient').createClient({ storage: {}, defaultServerUrl: '' });
+  const client = require('../client/createClient').createClient({ storage: {}, defaultServerUrl: '' });
   const call = jest.fn(async () => ({ gateway }));
   const push = require('./push');
   push.startPush({ ...client, call });

@@ -1,7 +1,7 @@
 // The local PushService: it logs a push and shows it on this device. A gateway covers a closed app.
 import { api } from '@team-inbox/contract';
+import type { Client } from '../client/createClient';
 import { t } from '../locales';
-import type { Client } from '../realtime/createClient';
 import { createSignal } from '../realtime/timing';
 import { followAlerts } from './pushAlerts';
 import { notifier } from './pushNotifier';

@@ -1,6 +1,6 @@
 // Decides which notification events become a push on this device, and when one is withdrawn.
 import { pushText } from '@team-inbox/contract';
-import type { Client } from '../realtime/createClient';
+import type { Client } from '../client/createClient';
 import { throttle } from '../realtime/timing';
 import { listedNotifications, watchedChatId } from '../stores/views';
 import type { Notifier, PushPayload, PushService } from './pushTypes';

@@ -3,7 +3,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { render } from '@testing-library/react-native';
 import { Providers } from '../components/Providers';
-import { navigationRef } from '../navigation/navigate';
+import { navigationRef } from '../services/navigate';
 
 const Stack = createNativeStackNavigator();
 

@@ -66,3 +66,11 @@ export function formatNumber(value: number): string {
 export function formatCount(count: number): string {
   return count >= LIMITS.tabCount ? `${LIMITS.tabCount - 1}+` : String(count);
 }
+
+const KB = 1024;
+
+/** Rounded up, so that a file just over a limit never reads as the limit itself. */
+export function formatBytes(bytes: number): string {
+  if (bytes < KB * KB) return t('chat.file.kilobytes', { size: formatNumber(Math.ceil(bytes / KB)) });
+  return t('chat.file.megabytes', { size: formatNumber(Math.ceil((bytes / KB / KB) * 10) / 10) });
+}

@@ -1,7 +1,7 @@
 // Copies a files folder: a folder per workspace, holding files that never change once they have their name.
 import { copyFile, mkdir, readdir, stat } from 'node:fs/promises';
 import { join } from 'node:path';
-import { syncTree } from '../../core/syncToDisk';
+import { syncTree } from '../../adapters/syncToDisk';
 
 /** A running server may delete a file, or a workspace's folder, at any moment. */
 function unlessGone(error: NodeJS.ErrnoException): undefined {

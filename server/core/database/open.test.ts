@@ -3,7 +3,7 @@ import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
 import { createTestDatabase, type TestDatabase, testDatabaseKind } from '../../testing/databases';
 import { openDatabase } from './open';
 import { analyzeGrownTable, filePendingEntries } from './postgresUpkeep';
-import { LOSABLE, Reader, sql } from './reader';
+import { Reader, SKIP_DISK_SYNC, sql } from './reader';
 import type { Database } from './types';
 
 let home: TestDatabase;
@@ -83,7 +83,7 @@ test('a losable statement, even a failed one, leaves later commits durable', asy
   const db = new Reader(client);
   const setting = sql`current_setting('synchronous_commit') as waits`;
   const divide = (by) =>
-    db.row(sql`select ${setting}, 1 / (n * ${by}::int) from generate_series(1, 2) n where ${LOSABLE}`);
+    db.row(sql`select ${setting}, 1 / (n * ${by}::int) from generate_series(1, 2) n where ${SKIP_DISK_SYNC}`);
   expect(await divide(1)).toMatchObject({ waits: 'off' });
   expect(await db.row(sql`select ${setting}`)).toEqual({ waits: 'on' });
   await expect(divide(0)).rejects.toMatchObject({ code: '22012' });

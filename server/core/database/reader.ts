@@ -35,4 +35,4 @@ export class Reader {
  * A condition that always holds, and lets a statement outside a write commit without waiting for the disk. For
  * bookkeeping that a crash may undo harmlessly.
  */
-export const LOSABLE = raw("(select set_config('synchronous_commit', 'off', true)) is not null");
+export const SKIP_DISK_SYNC = raw("(select set_config('synchronous_commit', 'off', true)) is not null");

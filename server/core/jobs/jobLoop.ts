@@ -2,7 +2,7 @@
 import { MINUTE } from '@team-inbox/contract';
 import type { FastifyBaseLogger } from 'fastify';
 import { type Clock, iso } from '../clock';
-import { LOSABLE, type Reader, sql } from '../database/reader';
+import { type Reader, SKIP_DISK_SYNC, sql } from '../database/reader';
 import type { JobHandler, JobKind } from './job';
 
 interface Worker {
@@ -111,7 +111,7 @@ export class JobLoop {
     const slots = free.map((worker) => worker.kind.concurrency - worker.busy);
     return this.db.rows<ClaimedJob>(sql`
       update jobs set run_at = ${iso(now + LEASE_MS)}, attempts = attempts + 1
-      where ${LOSABLE} and id = any(array(
+      where ${SKIP_DISK_SYNC} and id = any(array(
         select due.id from unnest(${kinds}::text[], ${slots}::int[]) free(kind, slots), lateral (
           select id from jobs job
           where job.kind = free.kind and job.run_at <= ${iso(now)}

@@ -4,7 +4,6 @@ import {
   Assignment,
   Channel,
   Contact,
-  Conversation,
   Member,
   Message,
   Note,
@@ -13,16 +12,15 @@ import {
 } from '@team-inbox/contract';
 import { z } from 'zod';
 import { foldText, searchVector } from '../searchText';
-import { defineTable } from '../writes/table';
-import { busyUntil, isQueued, phoneKey, timerFrom } from './derived';
+import { phoneKey } from './derived';
 import type * as Rows from './rows';
+import { defineTable } from './table';
 
 const SORT_NAME_CHARS = 40;
 
 /** Compiled, because every message announces several of these. */
 const PUBLIC = {
   contact: z.compile(Contact),
-  chat: z.compile(Conversation),
   message: z.compile(Message),
   assignment: z.compile(Assignment),
   notification: z.compile(Notification),
@@ -63,38 +61,6 @@ export const contacts = defineTable<Rows.ContactRow>({
 export const identities = defineTable<Rows.IdentityRow>({
   name: 'contact_identities',
   columns: ['id', 'contact_id'],
-});
-
-export const conversations = defineTable<Rows.ChatRow>({
-  name: 'conversations',
-  columns: [
-    ...Conversation.keyof().exclude(['contact']).options,
-    'workspace_id',
-    'customer_user_id',
-    'customer_phone',
-    'unmarked_external_id',
-    'last_reply_at',
-    'assigned_at',
-    'routed',
-    'needs_cover',
-    'needed_cover',
-    'shared_alert_id',
-    'wait_order',
-    'ended_wait',
-    'passed_over',
-    'held_by',
-    'rest_until',
-    'timer_moves',
-    'timer_alerted',
-    'bot_state',
-  ],
-  derived: {
-    queued: isQueued,
-    busy_until: busyUntil,
-    timer_from: timerFrom,
-    tags: (chat) => chat.contact.tags,
-  },
-  announce: (row) => ({ type: 'conversation.updated', data: PUBLIC.chat.parse(row) }),
 });
 
 function messageSearch({ body, meta }: Rows.MessageRow): string | null {

@@ -1,6 +1,6 @@
 // The rows of one table that a write has in memory, and which of them it has changed.
 import { raw, type Sql, sql } from '../database/reader';
-import { storedValues, type Table, type TableRow } from './table';
+import { storedValues, type Table, type TableRow } from '../schema/table';
 
 export interface RowChange<Row> {
   row: Row;

@@ -9,10 +9,10 @@ import { appendToLog, type Commit, loggedEvent } from '../eventLog';
 import { newId } from '../ids';
 import { insertJobs, type JobKind, type NewJob } from '../jobs/job';
 import type { ChannelRow, MemberRow, WorkspaceRow } from '../schema/rows';
+import type { Announcement, Table, TableRow } from '../schema/table';
 import { channels, members } from '../schema/tables';
 import { HeldRows, type RowChange } from './heldRows';
 import type { Roster } from './roster';
-import type { Announcement, Table, TableRow } from './table';
 
 export interface Counters {
   seq: number;

@@ -2,7 +2,8 @@
 import { api } from '@team-inbox/contract';
 import type { Context } from '../../core/context';
 import { found, Refusal } from '../../core/errors';
-import { contacts, conversations } from '../../core/schema/tables';
+import { contacts } from '../../core/schema/tables';
+import { conversations } from '../conversations/chatTable';
 import { addHistoryRoutes } from './history';
 import { checkAssignable, setUsualPerson } from './move';
 import { assignChats, takeNextChat, undoAssignment } from './requests';

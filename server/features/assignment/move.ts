@@ -3,10 +3,12 @@ import { type AssignmentReason, LIMITS, type RoutingExplanation } from '@team-in
 import { iso } from '../../core/clock';
 import { invalid } from '../../core/errors';
 import { newId } from '../../core/ids';
-import type { AssignmentRow, ChatRow, ContactRow } from '../../core/schema/rows';
-import { assignments, contacts, conversations } from '../../core/schema/tables';
+import type { AssignmentRow, ContactRow } from '../../core/schema/rows';
+import { assignments, contacts } from '../../core/schema/tables';
 import type { Write } from '../../core/writes/write';
+import type { ChatRow } from '../conversations/chatRow';
 import { NO_BOT } from '../conversations/chatState';
+import { conversations } from '../conversations/chatTable';
 import { type MoveGroup, newsOf } from '../conversations/news';
 import { insertNote } from '../conversations/notes';
 import { startWait } from '../conversations/wait';

@@ -2,9 +2,9 @@
 import { Conversation, isAdmin, LIMITS } from '@team-inbox/contract';
 import { sql } from '../../core/database/reader';
 import { conflict, forbidden, type Refusal } from '../../core/errors';
-import type { ChatRow } from '../../core/schema/rows';
 import { assignments } from '../../core/schema/tables';
 import type { Write } from '../../core/writes/write';
+import type { ChatRow } from '../conversations/chatRow';
 import { chatBatch, getChat, selectChats } from '../conversations/chats';
 import type { MoveGroup } from '../conversations/news';
 import { checkAssignable, moveChat, reasonFor } from './move';

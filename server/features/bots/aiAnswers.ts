@@ -1,8 +1,8 @@
 // Asks the AI outside any write, and gives its answer to the flow if that is still waiting for it.
 import type { Context } from '../../core/context';
 import { type Reader, sql } from '../../core/database/reader';
-import { conversations } from '../../core/schema/tables';
 import { loadChats } from '../conversations/chats';
+import { conversations } from '../conversations/chatTable';
 import { pauseOf } from './botState';
 import { askAiJob, FlowRunner } from './runner';
 

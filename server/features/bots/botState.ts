@@ -1,11 +1,11 @@
 // What a chat's `bot_state` holds, and the ways a chat leaves its flow early.
 import { HOUR, windowClosesAt } from '@team-inbox/contract';
 import { iso } from '../../core/clock';
-import type { ChatRow } from '../../core/schema/rows';
-import { conversations } from '../../core/schema/tables';
 import type { Write } from '../../core/writes/write';
 import { handOffFromBot } from '../assignment/move';
+import type { ChatRow } from '../conversations/chatRow';
 import { NO_BOT } from '../conversations/chatState';
+import { conversations } from '../conversations/chatTable';
 import type { Pause } from './stepTypes';
 
 interface BotState {

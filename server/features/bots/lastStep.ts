@@ -1,9 +1,9 @@
 // What bots do at the end of a write, before routing. It reads nothing unless a flow has to run.
 import { DAY } from '@team-inbox/contract';
 import { iso } from '../../core/clock';
-import type { ChatRow } from '../../core/schema/rows';
 import { messages } from '../../core/schema/tables';
 import type { Write } from '../../core/writes/write';
+import type { ChatRow } from '../conversations/chatRow';
 import { heldChat } from '../conversations/chats';
 import { type Arrival, allNews, type ChatNews } from '../conversations/news';
 import { startWait } from '../conversations/wait';

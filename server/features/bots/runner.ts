@@ -3,11 +3,12 @@ import { type BotFlow, type FlowNode, isWindowOpen } from '@team-inbox/contract'
 import { sql } from '../../core/database/reader';
 import { newId } from '../../core/ids';
 import { defineJob } from '../../core/jobs/job';
-import type { ChatRow } from '../../core/schema/rows';
-import { contacts, conversations } from '../../core/schema/tables';
+import { contacts } from '../../core/schema/tables';
 import type { Write } from '../../core/writes/write';
 import { loadCustomFields } from '../contacts/customFields';
+import type { ChatRow } from '../conversations/chatRow';
 import { NO_BOT } from '../conversations/chatState';
+import { conversations } from '../conversations/chatTable';
 import { endWait } from '../conversations/wait';
 import { readCheckout } from '../payments/checkout';
 import { openPayment } from '../payments/payments';

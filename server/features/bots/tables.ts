@@ -1,6 +1,6 @@
 // Flows and bookings as a write holds them.
 import { BotFlow } from '@team-inbox/contract';
-import { defineTable } from '../../core/writes/table';
+import { defineTable } from '../../core/schema/table';
 
 export const botFlows = defineTable<BotFlow>({
   name: 'bot_flows',

@@ -1,9 +1,10 @@
 // Hands recipients to the sender a few at a time. All progress is in rows, so a restart carries on where it was.
 import { broadcastValues, fillTemplate } from '@team-inbox/contract';
 import { sql } from '../../core/database/reader';
-import type { ChatRow, ContactRow, MessageRow, TemplateRow } from '../../core/schema/rows';
+import type { ContactRow, MessageRow, TemplateRow } from '../../core/schema/rows';
 import { contacts, templates } from '../../core/schema/tables';
 import type { Write } from '../../core/writes/write';
+import type { ChatRow } from '../conversations/chatRow';
 import { insertChat, selectChats } from '../conversations/chats';
 import { queueMessage } from '../sending/queue';
 import { listMoreRecipients } from './audience';

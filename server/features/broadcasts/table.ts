@@ -1,6 +1,6 @@
 // The broadcast row, with what the server needs to carry on after a restart.
 import { type Addressing, Broadcast, type BroadcastCounts } from '@team-inbox/contract';
-import { defineTable } from '../../core/writes/table';
+import { defineTable } from '../../core/schema/table';
 import type { Write } from '../../core/writes/write';
 
 export interface BroadcastRow extends Broadcast {

@@ -3,7 +3,7 @@ import type { api, CallResult } from '@team-inbox/contract';
 import { ProviderError } from '../../adapters/messaging';
 import type { Context } from '../../core/context';
 import type { ChannelRow } from '../../core/schema/rows';
-import { providerAccount } from './account';
+import { providerAccount } from '../providers/account';
 
 type Diagnosis = CallResult<typeof api.diagnoseChannel>;
 

@@ -10,9 +10,9 @@ import { wholeList } from '../../core/paging';
 import type { ChannelRow } from '../../core/schema/rows';
 import { channels } from '../../core/schema/tables';
 import type { Write } from '../../core/writes/write';
-import { eraseChats } from '../conversations/erasure';
+import { eraseChats } from '../erasure/erase';
+import { readChannel } from '../providers/account';
 import { syncTemplatesJob } from '../templates/review';
-import { readChannel } from './account';
 import { diagnose } from './diagnose';
 import { verifyToken, WEBHOOK_PATH } from './webhookSetup';
 

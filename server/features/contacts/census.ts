@@ -2,9 +2,10 @@
 import { v5 as idFromText } from 'uuid';
 import { sql } from '../../core/database/reader';
 import type { ContactRow } from '../../core/schema/rows';
-import { contacts, conversations } from '../../core/schema/tables';
+import { contacts } from '../../core/schema/tables';
 import type { Write } from '../../core/writes/write';
 import { storedChats } from '../conversations/chats';
+import { conversations } from '../conversations/chatTable';
 
 function kindOf({ tags, opted_in, marketing_stopped, is_group, phone }: ContactRow): string {
   return JSON.stringify({ tags: tags.toSorted(), opted_in, marketing_stopped, is_group, has_phone: !!phone });

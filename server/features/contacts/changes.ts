@@ -4,11 +4,12 @@ import { sql } from '../../core/database/reader';
 import { invalid, Refusal } from '../../core/errors';
 import { phoneKey } from '../../core/schema/derived';
 import type { ContactRow } from '../../core/schema/rows';
-import { contacts, conversations } from '../../core/schema/tables';
+import { contacts } from '../../core/schema/tables';
 import type { Write } from '../../core/writes/write';
 import { checkAssignable, setUsualPerson } from '../assignment/move';
 import { selectChats } from '../conversations/chats';
-import { eraseChats } from '../conversations/erasure';
+import { conversations } from '../conversations/chatTable';
+import { eraseChats } from '../erasure/erase';
 import { withCustomValues } from './customFields';
 import { insertContact } from './insertContact';
 

@@ -14,7 +14,7 @@ import { OK } from '../../core/http/routes';
 import { newId } from '../../core/ids';
 import { wholeList } from '../../core/paging';
 import { readOwn } from '../../core/records';
-import { defineTable } from '../../core/writes/table';
+import { defineTable } from '../../core/schema/table';
 import type { Write } from '../../core/writes/write';
 
 const MAX_FIELDS = 100;

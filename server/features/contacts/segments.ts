@@ -6,7 +6,7 @@ import { found, invalid } from '../../core/errors';
 import { OK } from '../../core/http/routes';
 import { newId } from '../../core/ids';
 import { wholeList } from '../../core/paging';
-import { defineTable } from '../../core/writes/table';
+import { defineTable } from '../../core/schema/table';
 import type { Write } from '../../core/writes/write';
 
 const MAX_SEGMENTS = 200;

@@ -1,10 +1,10 @@
 // Reading, archiving and dismissing a chat.
 import type { Membership } from '../../core/callers';
 import { defineJob } from '../../core/jobs/job';
-import type { ChatRow } from '../../core/schema/rows';
-import { conversations } from '../../core/schema/tables';
 import type { Write } from '../../core/writes/write';
+import type { ChatRow } from './chatRow';
 import { chatBatch } from './chats';
+import { conversations } from './chatTable';
 import { newsOf } from './news';
 import { endWait, endWaitByArchiving, reopen } from './wait';
 

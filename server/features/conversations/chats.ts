@@ -2,10 +2,12 @@
 import { type Reader, type Sql, sql } from '../../core/database/reader';
 import { found, orRefusal } from '../../core/errors';
 import { newId } from '../../core/ids';
-import type { ChatRow, ContactRow } from '../../core/schema/rows';
-import { contacts, conversations } from '../../core/schema/tables';
+import type { ContactRow } from '../../core/schema/rows';
+import { contacts } from '../../core/schema/tables';
 import type { ChangeOptions, Write } from '../../core/writes/write';
 import type { Batch } from '../../core/writes/writeQueue';
+import type { ChatRow } from './chatRow';
+import { conversations } from './chatTable';
 
 /** `condition` follows `where`, and may end in `order by` and `limit`. */
 export async function readChats(db: Reader, condition: Sql): Promise<ChatRow[]> {

@@ -1,9 +1,11 @@
 // Adding and changing a chat's messages, with the preview that its inbox row shows kept in step.
 import { iso } from '../../core/clock';
 import { newId } from '../../core/ids';
-import type { ChatRow, MessageRow } from '../../core/schema/rows';
-import { conversations, messages } from '../../core/schema/tables';
+import type { MessageRow } from '../../core/schema/rows';
+import { messages } from '../../core/schema/tables';
 import type { Write } from '../../core/writes/write';
+import type { ChatRow } from './chatRow';
+import { conversations } from './chatTable';
 
 const PREVIEW_CHARS = 160;
 

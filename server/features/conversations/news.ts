@@ -1,6 +1,8 @@
 // What happened to each chat during a write, for the last steps that act on it: bots and notifications.
-import type { AssignmentRow, ChatRow, MessageRow } from '../../core/schema/rows';
+
+import type { AssignmentRow, MessageRow } from '../../core/schema/rows';
 import { perWrite, type Write } from '../../core/writes/write';
+import type { ChatRow } from './chatRow';
 
 export interface Arrival {
   message: MessageRow;

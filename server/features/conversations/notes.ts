@@ -1,9 +1,9 @@
 // Internal notes. They have a table of their own, so nothing that sends messages can pick one up.
 import type { Note } from '@team-inbox/contract';
 import { newId } from '../../core/ids';
-import type { ChatRow } from '../../core/schema/rows';
 import { notes } from '../../core/schema/tables';
 import type { Write } from '../../core/writes/write';
+import type { ChatRow } from './chatRow';
 
 export function insertNote(write: Write, chat: ChatRow, fields: Pick<Note, 'body'> & Partial<Note>): Note {
   return write.insert(notes, {

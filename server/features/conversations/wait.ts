@@ -1,7 +1,8 @@
 // A wait starts at the first unanswered customer message and ends with an answer. A failed answer restores it.
-import type { ChatRow, EndedWait } from '../../core/schema/rows';
-import { conversations } from '../../core/schema/tables';
+
 import type { Write } from '../../core/writes/write';
+import type { ChatRow, EndedWait } from './chatRow';
+import { conversations } from './chatTable';
 import { newsOf } from './news';
 
 /** With this many replies behind it, a wait is answered whichever of them fail. */

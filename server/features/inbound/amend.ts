@@ -2,9 +2,10 @@
 import type { ProviderEvent } from '../../adapters/messaging';
 import { sql } from '../../core/database/reader';
 import { dropLogThrough } from '../../core/eventLog';
-import type { ChatRow, MessageRow } from '../../core/schema/rows';
+import type { MessageRow } from '../../core/schema/rows';
 import { mediaFiles, messages } from '../../core/schema/tables';
 import type { Write } from '../../core/writes/write';
+import type { ChatRow } from '../conversations/chatRow';
 import { heldChat } from '../conversations/chats';
 import { updateMessage } from '../conversations/messageRows';
 import { newsOf } from '../conversations/news';

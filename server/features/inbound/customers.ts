@@ -3,11 +3,13 @@ import type { Customer, CustomerAddress } from '../../adapters/messaging';
 import { sql } from '../../core/database/reader';
 import { defineJob } from '../../core/jobs/job';
 import { phoneKey } from '../../core/schema/derived';
-import type { ChannelRow, ChatRow, ContactRow } from '../../core/schema/rows';
-import { contacts, conversations, identities } from '../../core/schema/tables';
+import type { ChannelRow, ContactRow } from '../../core/schema/rows';
+import { contacts, identities } from '../../core/schema/tables';
 import type { Write } from '../../core/writes/write';
 import { insertContact } from '../contacts/insertContact';
+import type { ChatRow } from '../conversations/chatRow';
 import { insertChat, selectChats } from '../conversations/chats';
+import { conversations } from '../conversations/chatTable';
 
 export const lookUpNameJob = defineJob<{ chatId: string }>('look_up_name', { maxAttempts: 3 });
 

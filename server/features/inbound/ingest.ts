@@ -2,10 +2,11 @@
 import type { Customer, CustomerAddress, ProviderEvent } from '../../adapters/messaging';
 import { iso } from '../../core/clock';
 import { sql } from '../../core/database/reader';
-import type { ChannelRow, ChatRow, MessageRow } from '../../core/schema/rows';
+import type { ChannelRow, MessageRow } from '../../core/schema/rows';
 import { channels, messages } from '../../core/schema/tables';
 import type { Write } from '../../core/writes/write';
 import type { Batch } from '../../core/writes/writeQueue';
+import type { ChatRow } from '../conversations/chatRow';
 import { heldChat } from '../conversations/chats';
 import { insertMessage, updateMessage } from '../conversations/messageRows';
 import { reportDelivery } from '../sending/delivery';

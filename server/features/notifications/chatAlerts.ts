@@ -1,9 +1,11 @@
 // The one alert that asks a person to answer a chat: about a message, a return to the queue or a long silence.
 import { type Addressing, servesChannel } from '@team-inbox/contract';
-import { isQueued } from '../../core/schema/derived';
-import type { ChatRow, NotificationRow } from '../../core/schema/rows';
-import { conversations, notifications } from '../../core/schema/tables';
+import type { NotificationRow } from '../../core/schema/rows';
+import { notifications } from '../../core/schema/tables';
 import { perWrite, type Write } from '../../core/writes/write';
+import type { ChatRow } from '../conversations/chatRow';
+import { conversations } from '../conversations/chatTable';
+import { isQueued } from '../conversations/derivedColumns';
 import { type ChatNews, type MoveGroup, newsOf } from '../conversations/news';
 import { markSeen, raise, raiseAgain } from './raise';
 import { setSharedAlert, sharedTitle } from './sharedAlerts';

@@ -2,9 +2,10 @@
 import { isListedFor, type NotificationKind } from '@team-inbox/contract';
 import { sql } from '../../core/database/reader';
 import type { NotificationRow } from '../../core/schema/rows';
-import { conversations, messages, notes, notifications } from '../../core/schema/tables';
+import { messages, notes, notifications } from '../../core/schema/tables';
 import type { Write } from '../../core/writes/write';
 import { heldChat, selectChats } from '../conversations/chats';
+import { conversations } from '../conversations/chatTable';
 import { excerpt } from '../conversations/messageRows';
 import { allNews, type ChatNews, newsOf } from '../conversations/news';
 import {

@@ -2,9 +2,10 @@
 import { MINUTE } from '@team-inbox/contract';
 import { iso } from '../../core/clock';
 import { sql } from '../../core/database/reader';
-import type { AssignmentRow, ChatRow, NotificationRow } from '../../core/schema/rows';
+import type { AssignmentRow, NotificationRow } from '../../core/schema/rows';
 import { notifications } from '../../core/schema/tables';
 import type { Write } from '../../core/writes/write';
+import type { ChatRow } from '../conversations/chatRow';
 import { excerpt } from '../conversations/messageRows';
 import type { ChatNews, MoveGroup } from '../conversations/news';
 import { raise, raiseAgain, returnedMembers } from './raise';

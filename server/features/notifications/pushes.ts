@@ -4,7 +4,7 @@ import { isListedFor, pushText, type Routing } from '@team-inbox/contract';
 import type { Push, PushGateway } from '../../adapters/types';
 import { iso } from '../../core/clock';
 import type { Context } from '../../core/context';
-import { LOSABLE, sql } from '../../core/database/reader';
+import { SKIP_DISK_SYNC, sql } from '../../core/database/reader';
 import { defineJob } from '../../core/jobs/job';
 import type { MemberRow, NotificationRow } from '../../core/schema/rows';
 import { members, notifications } from '../../core/schema/tables';
@@ -73,7 +73,7 @@ async function sendPushes(
   if (pushes.length === 0) return;
   await gateway.send(pushes);
   await db.rows(sql`update sessions set reached_at = ${iso(clock.now())}
-    where ${LOSABLE} and id = any(array(select id from sessions where id = any(${[...reached]}) for no key update skip locked))`);
+    where ${SKIP_DISK_SYNC} and id = any(array(select id from sessions where id = any(${[...reached]}) for no key update skip locked))`);
 }
 
 export function pushThroughGateway(context: Context): void {

@@ -1,8 +1,9 @@
 // Stores a notification, which is then announced to those it is for and pushed after the commit.
 import { newId } from '../../core/ids';
-import type { ChatRow, NotificationRow } from '../../core/schema/rows';
+import type { NotificationRow } from '../../core/schema/rows';
 import { notifications } from '../../core/schema/tables';
 import { perWrite, type Write } from '../../core/writes/write';
+import type { ChatRow } from '../conversations/chatRow';
 
 type NotificationFields = Pick<NotificationRow, 'kind' | 'title'> & Partial<NotificationRow>;
 

@@ -1,8 +1,10 @@
 // An alert about several chats counts down as they are dealt with, and goes with the last of them.
 import { type Sql, sql } from '../../core/database/reader';
-import type { ChatRow, NotificationRow } from '../../core/schema/rows';
-import { conversations, notifications } from '../../core/schema/tables';
+import type { NotificationRow } from '../../core/schema/rows';
+import { notifications } from '../../core/schema/tables';
 import type { Write } from '../../core/writes/write';
+import type { ChatRow } from '../conversations/chatRow';
+import { conversations } from '../conversations/chatTable';
 import type { ChatNews } from '../conversations/news';
 import { chats, TITLES } from './wording';
 

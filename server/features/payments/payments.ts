@@ -2,9 +2,9 @@
 import { formatMoney, HOUR, Payment } from '@team-inbox/contract';
 import type { Charge } from '../../adapters/payments';
 import { defineJob } from '../../core/jobs/job';
-import type { ChatRow } from '../../core/schema/rows';
-import { defineTable } from '../../core/writes/table';
+import { defineTable } from '../../core/schema/table';
 import type { Write } from '../../core/writes/write';
+import type { ChatRow } from '../conversations/chatRow';
 import { getChat } from '../conversations/chats';
 import { insertMessage } from '../conversations/messageRows';
 

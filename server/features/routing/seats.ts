@@ -1,6 +1,7 @@
 // Turns members and chats into what the router takes.
 import type { Routing } from '@team-inbox/contract';
-import type { ChatRow, MemberRow } from '../../core/schema/rows';
+import type { MemberRow } from '../../core/schema/rows';
+import type { ChatRow } from '../conversations/chatRow';
 import type { Seat, WaitingChat } from './router';
 
 export function toSeat(member: MemberRow, routing: Routing, load = 0): Seat {

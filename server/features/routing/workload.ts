@@ -2,10 +2,10 @@
 import { LIMITS, type WaitReason, type Workload } from '@team-inbox/contract';
 import { iso } from '../../core/clock';
 import { type Reader, sql } from '../../core/database/reader';
-import { isQueued } from '../../core/schema/derived';
-import type { ChatRow } from '../../core/schema/rows';
 import { loadRoster, type Roster } from '../../core/writes/roster';
 import { LONGEST_WAIT_FIRST, queueHead } from '../assignment/queue';
+import type { ChatRow } from '../conversations/chatRow';
+import { isQueued } from '../conversations/derivedColumns';
 import { readListedChats } from '../conversations/listedChats';
 import { choose, poolOf, type Seat } from './router';
 import { toSeat, toWaitingChat } from './seats';

@@ -1,11 +1,12 @@
 // Moves an outgoing message's state on the provider's word, and keeps the customer's wait true to it.
 import { advanceDelivery, type ReportedStatus } from '@team-inbox/contract';
 import type { FailureClass } from '../../adapters/messaging';
-import type { ChatRow, MessageRow } from '../../core/schema/rows';
+import type { MessageRow } from '../../core/schema/rows';
 import type { Write } from '../../core/writes/write';
-import { noteChannelFailure } from '../channels/account';
+import type { ChatRow } from '../conversations/chatRow';
 import { updateMessage } from '../conversations/messageRows';
 import { endWaitByReply, withdrawReply } from '../conversations/wait';
+import { noteChannelFailure } from '../providers/account';
 
 interface Failure {
   failure: FailureClass;

@@ -1,9 +1,10 @@
 // The one gate before the provider. Replies, schedules, bots and broadcasts all leave through `queueMessage`.
 import { defineJob } from '../../core/jobs/job';
-import type { ChatRow, MessageRow } from '../../core/schema/rows';
-import { conversations } from '../../core/schema/tables';
+import type { MessageRow } from '../../core/schema/rows';
 import type { Write } from '../../core/writes/write';
+import type { ChatRow } from '../conversations/chatRow';
 import { NO_BOT } from '../conversations/chatState';
+import { conversations } from '../conversations/chatTable';
 import { insertMessage, updateMessage } from '../conversations/messageRows';
 import { endWaitByReply } from '../conversations/wait';
 
@@ -34,7 +35,7 @@ export function countAsReply(write: Write, chat: ChatRow, message: MessageRow): 
   write.update(conversations, chat, { ...NO_BOT, last_reply_at: write.nowIso });
 }
 
-function joinLine(write: Write, chat: ChatRow, message: MessageRow): MessageRow {
+function enqueueSend(write: Write, chat: ChatRow, message: MessageRow): MessageRow {
   const order = { messageId: message.id, resends: message.resends };
   if (message.meta.source === 'broadcast') write.enqueue(broadcastSendJob, order);
   else write.enqueue(sendJob, order, { lane: chat.id });
@@ -45,7 +46,7 @@ function joinLine(write: Write, chat: ChatRow, message: MessageRow): MessageRow 
 /** The caller has checked the content. The window is checked again when the message goes out. */
 export function queueMessage(write: Write, chat: ChatRow, outgoing: Outgoing): MessageRow {
   if (!outgoing.send_at) {
-    return joinLine(
+    return enqueueSend(
       write,
       chat,
       insertMessage(write, chat, { ...outgoing, direction: 'out', status: 'queued' }),
@@ -70,5 +71,5 @@ export function queueAgain(
     reached: 'queued',
     position: write.position(),
   });
-  return joinLine(write, chat, message);
+  return enqueueSend(write, chat, message);
 }

@@ -4,9 +4,10 @@ import { iso } from '../../core/clock';
 import type { Context } from '../../core/context';
 import { sql } from '../../core/database/reader';
 import type { MemberRow } from '../../core/schema/rows';
-import { conversations, members } from '../../core/schema/tables';
+import { members } from '../../core/schema/tables';
 import type { Write } from '../../core/writes/write';
 import { selectChats } from '../conversations/chats';
+import { conversations } from '../conversations/chatTable';
 import { returnedMembers } from '../notifications/raise';
 
 export async function setAvailability(

@@ -9,7 +9,7 @@ import { splitCursor, toPage } from '../../core/paging';
 import { readOwn } from '../../core/records';
 import type { ChannelRow, TemplateRow } from '../../core/schema/rows';
 import { channels, templates } from '../../core/schema/tables';
-import { providerAccount, readChannel } from '../channels/account';
+import { providerAccount, readChannel } from '../providers/account';
 import { addCopies, copiesOf, mirrorList, storedFields } from './copies';
 import { addQuickReplyRoutes } from './quickReplies';
 import { syncTemplatesJob } from './review';

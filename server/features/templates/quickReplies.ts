@@ -7,7 +7,7 @@ import { OK } from '../../core/http/routes';
 import { newId } from '../../core/ids';
 import { toPage } from '../../core/paging';
 import { readOwn } from '../../core/records';
-import { defineTable } from '../../core/writes/table';
+import { defineTable } from '../../core/schema/table';
 import type { Write } from '../../core/writes/write';
 
 const MAX_QUICK_REPLIES = 2000;

@@ -2,8 +2,8 @@
 
 import { api } from '@team-inbox/contract';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { client, store } from '../../services/client';
 import { toast } from '../../services/toast';
-import { client, store } from '../../stores/client';
 import { initialState } from '../../stores/state';
 import { aChat, aMember, byId, signedInAsAna } from '../../stores/testing/records';
 import { renderInApp } from '../../testing/render';

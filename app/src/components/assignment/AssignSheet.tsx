@@ -1,17 +1,18 @@
 // Assigning one chat or a selection of them.
 import type { Conversation } from '@team-inbox/contract';
 import { type ReactNode, useState } from 'react';
+import type { BulkResult } from '../../client/chatActions';
+import { isMe, nameOf } from '../../hooks/assignment/names';
+import { useChat, useIsAdmin, useMyId } from '../../hooks/selectors';
 import { t } from '../../locales';
-import type { BulkResult } from '../../realtime/chatActions';
+import { chats, store } from '../../services/client';
 import { toast } from '../../services/toast';
-import { chats, store } from '../../stores/client';
-import { useChat, useIsAdmin, useMyId } from '../../stores/selectors';
 import { shownChat } from '../../stores/views';
 import { Banner } from '../ui';
 import { moveAgreed } from './assignWithUndo';
 import { BulkResultsSheet } from './BulkResultsSheet';
 import { type Choice, PersonSheet } from './PersonSheet';
-import { agreesToMove, isMe, nameOf } from './questions';
+import { agreesToMove } from './questions';
 
 interface AssignSheetProps {
   conversationIds: readonly string[];

@@ -1,7 +1,7 @@
 // What became of each chat in a bulk move that did not wholly succeed. The refused come first.
 import type { ReactNode } from 'react';
+import type { BulkResult } from '../../client/chatActions';
 import { t } from '../../locales';
-import type { BulkResult } from '../../realtime/chatActions';
 import { Badge, Button, ListRow, Sheet } from '../ui';
 
 export function BulkResultsSheet({

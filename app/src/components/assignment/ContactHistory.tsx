@@ -2,8 +2,8 @@
 import { type Assignment, api } from '@team-inbox/contract';
 import type { ReactNode } from 'react';
 import { usePagedCall } from '../../hooks/data/usePagedCall';
+import { useChannels, useSelector } from '../../hooks/selectors';
 import { t } from '../../locales';
-import { useChannels, useSelector } from '../../stores/selectors';
 import { Card } from '../ui';
 import { Timeline } from './Timeline';
 

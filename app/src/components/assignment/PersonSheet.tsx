@@ -6,25 +6,15 @@ import Inbox from 'lucide-react-native/icons/inbox';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import { type ReactElement, type ReactNode, useMemo, useRef, useState } from 'react';
 import { type Carried, useWorkload } from '../../hooks/assignment/useWorkload';
+import { useMembers, useMyId } from '../../hooks/selectors';
 import { t } from '../../locales';
+import { confirmDiscard } from '../../services/confirm';
 import { haptic } from '../../services/haptics';
 import { toast } from '../../services/toast';
-import { useMembers, useMyId } from '../../stores/selectors';
 import { useIsWide } from '../../theme';
 import { formatNumber } from '../../utils/format';
 import { filterByWords } from '../../utils/search';
-import {
-  Badge,
-  Button,
-  confirmDiscard,
-  Icon,
-  ListRow,
-  SearchField,
-  Sheet,
-  Text,
-  TextField,
-  YStack,
-} from '../ui';
+import { Badge, Button, Icon, ListRow, SearchField, Sheet, Text, TextField, YStack } from '../ui';
 import { MemberAvatar } from './MemberAvatar';
 import { assignable, availabilityText, isAtLimit, loadText } from './memberFacts';
 

@@ -1,11 +1,11 @@
 // Removing a member: what they hold, and where it goes.
 import { api, type Member } from '@team-inbox/contract';
 import { type ReactNode, useState } from 'react';
-import { call } from '../../api/call';
 import { useCall } from '../../hooks/data/useCall';
+import { useMember } from '../../hooks/selectors';
 import { t } from '../../locales';
+import { call } from '../../services/call';
 import { toast } from '../../services/toast';
-import { useMember } from '../../stores/selectors';
 import { errorText } from '../../utils/errorText';
 import { formatNumber } from '../../utils/format';
 import { Banner, Button, SelectField, Sheet, Skeleton, StatTile, Text, XStack } from '../ui';

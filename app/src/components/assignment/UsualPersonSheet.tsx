@@ -1,10 +1,10 @@
 // Choosing a contact's usual person, whom routing prefers for their chats.
 import { api } from '@team-inbox/contract';
 import type { ReactNode } from 'react';
-import { call } from '../../api/call';
+import { useContact } from '../../hooks/selectors';
 import { t } from '../../locales';
+import { call } from '../../services/call';
 import { toast } from '../../services/toast';
-import { useContact } from '../../stores/selectors';
 import { Text } from '../ui';
 import { type Choice, PersonSheet } from './PersonSheet';
 

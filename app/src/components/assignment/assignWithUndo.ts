@@ -1,10 +1,11 @@
 // Moving one chat: the questions first, then a toast that offers Undo or says why it was refused.
 import type { Conversation } from '@team-inbox/contract';
+import { isMe, nameOf } from '../../hooks/assignment/names';
 import { t } from '../../locales';
+import { chats, store } from '../../services/client';
 import { toast } from '../../services/toast';
-import { chats, store } from '../../stores/client';
 import { shownChat } from '../../stores/views';
-import { agreesToMove, isMe, nameOf } from './questions';
+import { agreesToMove } from './questions';
 
 function outcomeText(memberId: string | null): string {
   if (memberId === null) return t('assignment.done.released');

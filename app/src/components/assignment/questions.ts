@@ -1,18 +1,11 @@
 // What is asked before a move: whether to take a colleague's chat, and whether to go past a limit.
 import { api, type Conversation } from '@team-inbox/contract';
-import { call } from '../../api/call';
+import { isMe, nameOf } from '../../hooks/assignment/names';
 import type { Carried } from '../../hooks/assignment/useWorkload';
 import { t } from '../../locales';
-import { store } from '../../stores/client';
-import { confirm } from '../ui';
-
-export function nameOf(memberId: string | null): string {
-  return store.getState().members.get(memberId ?? '')?.display_name ?? t('assignment.sentence.someone');
-}
-
-export function isMe(memberId: string | null): boolean {
-  return memberId === store.getState().me?.id;
-}
+import { call } from '../../services/call';
+import { store } from '../../services/client';
+import { confirm } from '../../services/confirm';
 
 async function agreesToTakeOver(moving: readonly Conversation[]): Promise<boolean> {
   const held = moving.filter((chat) => chat.assignee_id !== null);

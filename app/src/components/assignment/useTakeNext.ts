@@ -1,10 +1,10 @@
 // "Take next": takes the chat that has waited longest, and opens it.
 import { useRef, useState } from 'react';
 import { ApiError } from '../../api/errors';
-import { openChat } from '../../navigation/navigate';
+import { useMyId } from '../../hooks/selectors';
+import { chats } from '../../services/client';
+import { openChat } from '../../services/navigate';
 import { toast } from '../../services/toast';
-import { chats } from '../../stores/client';
-import { useMyId } from '../../stores/selectors';
 import { offerUndo } from './assignWithUndo';
 import { agreesToLoad } from './questions';
 

@@ -2,8 +2,8 @@
 import { api, type BotFlow } from '@team-inbox/contract';
 import Bot from 'lucide-react-native/icons/bot';
 import type { ReactNode } from 'react';
-import { call } from '../../api/call';
 import { t } from '../../locales';
+import { call } from '../../services/call';
 import { toast } from '../../services/toast';
 import { EmptyState, ErrorState, ListRow, Sheet, Skeleton } from '../ui';
 import { flowSummary, useFlows } from './flowSummary';

@@ -2,11 +2,11 @@
 import { api } from '@team-inbox/contract';
 import Bot from 'lucide-react-native/icons/bot';
 import type { ReactNode } from 'react';
-import { call } from '../../api/call';
 import { useCall } from '../../hooks/data/useCall';
+import { useChat } from '../../hooks/selectors';
 import { t } from '../../locales';
+import { call } from '../../services/call';
 import { toast } from '../../services/toast';
-import { useChat } from '../../stores/selectors';
 import { Banner } from '../ui';
 
 export function RunningFlowStrip({ conversationId }: { conversationId: string }): ReactNode {

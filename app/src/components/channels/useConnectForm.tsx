@@ -3,10 +3,10 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { api, type Channel, ChannelKind, connectChannelBody } from '@team-inbox/contract';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { call } from '../../api/call';
 import { useCall } from '../../hooks/data/useCall';
 import { type Submission, useSubmit } from '../../hooks/ui/useSubmit';
 import { t } from '../../locales';
+import { call } from '../../services/call';
 import { emptyAsAbsent } from '../../utils/emptyAsAbsent';
 import { CHANNEL_KINDS, ControlledField, SECRET_INPUT, Segmented, VERBATIM_INPUT } from '../ui';
 

@@ -19,9 +19,9 @@ import {
   useDeniedPermissions,
 } from '../../services/permissions';
 import type { Attachment } from '../../stores/slices/outbox';
-import { formatBytes } from '../thread/wording';
+import { formatBytes } from '../../utils/format';
 import { ActionSheet, type Glyph, type SheetAction } from '../ui';
-import type { ComposerSheet, ComposerSheetProps } from './ComposerSheets';
+import type { ComposerSheet, ComposerSheetProps } from './sheetProps';
 
 export const FILE_ICONS: Record<MediaKind, Glyph> = {
   image: Image,

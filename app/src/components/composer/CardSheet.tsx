@@ -7,7 +7,7 @@ import { z } from 'zod';
 import { useSubmit } from '../../hooks/ui/useSubmit';
 import { t } from '../../locales';
 import { ControlledField, EditorSheet, EMAIL_INPUT } from '../ui';
-import type { ComposerSheetProps } from './ComposerSheets';
+import type { ComposerSheetProps } from './sheetProps';
 
 const cardField = sendMessageBody.shape.contacts.unwrap().element;
 const listed = z.string().transform((typed) => typed.split(/[,;]/).flatMap((part) => part.trim() || []));

@@ -10,10 +10,11 @@ import { useSuggestions } from '../../hooks/chat/useSuggestions';
 import { t } from '../../locales';
 import { RADIUS, TARGET, usePalette } from '../../theme';
 import { BareInput, ErrorText, Icon, IconButton, Tappable } from '../ui';
-import { type ComposerSheet, ComposerSheets } from './ComposerSheets';
+import { ComposerSheets } from './ComposerSheets';
 import { Notices } from './Notices';
 import { StagedChips } from './StagedChips';
 import { SuggestionList } from './SuggestionList';
+import type { ComposerSheet } from './sheetProps';
 import { Toolbar } from './Toolbar';
 
 function placeholderOf({ mode, staged }: ComposerState): string {

@@ -1,29 +1,15 @@
 // Whichever of the composer's sheets is open.
-import type { ContactCard, Template } from '@team-inbox/contract';
 import type { ReactNode } from 'react';
 import type { ComposerState } from '../../hooks/chat/useComposer';
+import { useQuickReplies } from '../../hooks/selectors';
 import { t } from '../../locales';
-import { useQuickReplies } from '../../stores/selectors';
 import { PickerSheet } from '../ui';
 import { AttachSheet } from './AttachSheet';
 import { CardSheet } from './CardSheet';
 import { PlaceSheet } from './PlaceSheet';
 import { ScheduleSheet } from './ScheduleSheet';
+import type { ComposerSheet, ComposerSheetProps } from './sheetProps';
 import { TemplatePicker, TemplateSheet } from './TemplateSheet';
-
-export type ComposerSheet =
-  | 'attach'
-  | 'quickReplies'
-  | 'templates'
-  | 'schedule'
-  | 'place'
-  | { card: ContactCard | null }
-  | { template: Template };
-
-export interface ComposerSheetProps {
-  composer: ComposerState;
-  onClose: () => void;
-}
 
 function QuickReplySheet({ composer: { draft, change }, onClose }: ComposerSheetProps): ReactNode {
   const replies = useQuickReplies();

@@ -11,8 +11,8 @@ import { currentPlace } from '../../services/location';
 import { explainFailure, PermissionDenied } from '../../services/permissions';
 import { toast } from '../../services/toast';
 import { Button, ControlledField, EditorSheet, VERBATIM_INPUT } from '../ui';
-import type { ComposerSheetProps } from './ComposerSheets';
 import { readCoordinates } from './coordinates';
+import type { ComposerSheetProps } from './sheetProps';
 
 const placeForm = Place.pick({ name: true, address: true }).extend({
   point: z

@@ -9,7 +9,7 @@ import { timeProblem } from '../../hooks/chat/outgoing';
 import { t } from '../../locales';
 import { formatDateTime } from '../../utils/format';
 import { Button, Chip, ChipRow, DateTimeField, Sheet } from '../ui';
-import type { ComposerSheetProps } from './ComposerSheets';
+import type { ComposerSheetProps } from './sheetProps';
 
 const MORNING_HOUR = 9;
 

@@ -3,13 +3,13 @@ import { Image } from 'expo-image';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { ScrollView } from 'react-native';
+import { locateCopy } from '../../client/fileCopies';
 import type { StagedFiles } from '../../hooks/chat/useStagedFiles';
 import { t } from '../../locales';
-import { locateCopy } from '../../realtime/fileCopies';
-import { client } from '../../stores/client';
+import { client } from '../../services/client';
 import { RADIUS } from '../../theme';
+import { formatBytes } from '../../utils/format';
 import { Disc } from '../thread/Tile';
-import { formatBytes } from '../thread/wording';
 import { IconButton, Text, XStack, YStack } from '../ui';
 import { FILE_ICONS } from './AttachSheet';
 

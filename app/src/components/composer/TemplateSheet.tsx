@@ -9,9 +9,9 @@ import {
 } from '@team-inbox/contract';
 import type { ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
+import { useTemplates } from '../../hooks/selectors';
 import { useSubmit } from '../../hooks/ui/useSubmit';
 import { t } from '../../locales';
-import { useTemplates } from '../../stores/selectors';
 import { RADIUS } from '../../theme';
 import { RichText } from '../thread/RichText';
 import {
@@ -23,7 +23,7 @@ import {
   PickerSheet,
   YStack,
 } from '../ui';
-import type { ComposerSheetProps } from './ComposerSheets';
+import type { ComposerSheetProps } from './sheetProps';
 
 const variablesForm = sendMessageBody.pick({ variables: true });
 

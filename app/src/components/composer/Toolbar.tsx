@@ -13,7 +13,7 @@ import { t } from '../../locales';
 import { haptic } from '../../services/haptics';
 import { formatDuration } from '../../utils/format';
 import { Badge, IconButton, XStack } from '../ui';
-import type { ComposerSheet } from './ComposerSheets';
+import type { ComposerSheet } from './sheetProps';
 
 function Countdown({ lastInboundAt }: { lastInboundAt: string | null }): ReactNode {
   const left = Math.max(MINUTE, windowClosesAt(lastInboundAt) - useNow());

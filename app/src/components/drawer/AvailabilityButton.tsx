@@ -1,6 +1,6 @@
 // The member and their availability, which they change from here.
 import { type ReactNode, useState } from 'react';
-import { useMe } from '../../stores/selectors';
+import { useMe } from '../../hooks/selectors';
 import { RADIUS, TARGET } from '../../theme';
 import { AvailabilitySheet } from '../assignment/AvailabilitySheet';
 import { availabilityText } from '../assignment/memberFacts';

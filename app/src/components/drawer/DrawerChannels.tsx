@@ -1,10 +1,10 @@
 // The channels with their status. Choosing one narrows Inbox to it.
 import Layers from 'lucide-react-native/icons/layers';
 import type { ReactNode } from 'react';
+import { useChannels, useSelectedChannelId } from '../../hooks/selectors';
 import { t } from '../../locales';
-import { openSection } from '../../navigation/navigate';
-import { selectChannel } from '../../stores/client';
-import { useChannels, useSelectedChannelId } from '../../stores/selectors';
+import { selectChannel } from '../../services/client';
+import { openSection } from '../../services/navigate';
 import { CHANNEL_KINDS, CHANNEL_TONES, GroupLabel, StatusDot, YStack } from '../ui';
 import { DrawerRow } from './DrawerRow';
 

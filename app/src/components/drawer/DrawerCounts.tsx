@@ -2,8 +2,8 @@
 import type { ReactNode } from 'react';
 import { useCounts } from '../../hooks/data/useCounts';
 import { t } from '../../locales';
-import { openSection } from '../../navigation/navigate';
-import { setInboxFilter } from '../../stores/client';
+import { setInboxFilter } from '../../services/client';
+import { openSection } from '../../services/navigate';
 import { formatCount } from '../../utils/format';
 import { StatTile, XStack } from '../ui';
 

@@ -5,11 +5,11 @@ import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 import { useCall } from '../../hooks/data/useCall';
+import { useMe, useWorkspace } from '../../hooks/selectors';
 import { t } from '../../locales';
-import { goToStep } from '../../screens/onboarding/progress';
+import { account } from '../../services/client';
 import { toast } from '../../services/toast';
-import { account } from '../../stores/client';
-import { useMe, useWorkspace } from '../../stores/selectors';
+import { goToStep } from '../../stores/onboardingProgress';
 import { RADIUS, TARGET } from '../../theme';
 import {
   Avatar,

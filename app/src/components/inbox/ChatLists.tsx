@@ -13,13 +13,14 @@ import {
   useRef,
 } from 'react';
 import { useChatList } from '../../hooks/data/useChatList';
+import type { ListSource } from '../../hooks/data/usePagedCall';
 import { useFoundChats } from '../../hooks/inbox/useFoundChats';
 import { usePrefetchThreads } from '../../hooks/inbox/usePrefetchThreads';
 import { useSteadyChats } from '../../hooks/inbox/useSteadyChats';
+import { useConnection } from '../../hooks/selectors';
 import { t } from '../../locales';
-import { useConnection } from '../../stores/selectors';
 import { filterKey } from '../../stores/slices/inbox';
-import { EmptyState, type ListSource, PagedList, Text } from '../ui';
+import { EmptyState, PagedList, Text } from '../ui';
 import { ChatRow } from './ChatRow';
 import { InboxEmpty } from './InboxEmpty';
 import type { RowHandlers } from './rowActions';

@@ -4,15 +4,15 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { memo, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { usePointerMenu } from '../../hooks/inbox/usePointerMenu';
-import { useRowFacts } from '../../hooks/inbox/useRowFacts';
+import { useChat } from '../../hooks/selectors';
 import { t } from '../../locales';
 import { haptic } from '../../services/haptics';
-import { useChat } from '../../stores/selectors';
 import { RADIUS, usePalette } from '../../theme';
 import { IconButton, Tappable } from '../ui';
 import { ChatRowBody } from './ChatRowBody';
 import { type RowHandlers, rowActions } from './rowActions';
 import { SwipeRow } from './SwipeRow';
+import { useRowFacts } from './useRowFacts';
 
 const HOLD_MS = 400;
 /** A browser names a button by its content, so there the sentence labels the content. */

@@ -7,11 +7,11 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { PixelRatio, StyleSheet, View } from 'react-native';
-import { firstName, type RowFacts } from '../../hooks/inbox/useRowFacts';
 import { t } from '../../locales';
 import { RADIUS, TONES, usePalette } from '../../theme';
 import { Avatar, CHANNEL_KINDS, CountBadge, type Glyph, Icon, Text } from '../ui';
 import { hitSnippet } from './hitSnippet';
+import { firstName, type RowFacts } from './useRowFacts';
 
 const AVATAR = 44;
 const TAGS_SHOWN = 2;

@@ -3,9 +3,9 @@ import { api } from '@team-inbox/contract';
 import { type ReactNode, useState } from 'react';
 import { useCall } from '../../hooks/data/useCall';
 import { changeFilter, clearFilters, useInboxFilter } from '../../hooks/inbox/useInboxFilter';
+import { useMembers, useMyId } from '../../hooks/selectors';
 import { t } from '../../locales';
-import { store } from '../../stores/client';
-import { useMembers, useMyId } from '../../stores/selectors';
+import { store } from '../../services/client';
 import {
   Avatar,
   Button,

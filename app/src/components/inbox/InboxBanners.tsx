@@ -6,12 +6,6 @@ import Coffee from 'lucide-react-native/icons/coffee';
 import Moon from 'lucide-react-native/icons/moon';
 import { memo, type ReactNode } from 'react';
 import { useShallow } from 'zustand/react/shallow';
-import { call } from '../../api/call';
-import { t } from '../../locales';
-import { navigate, openChat, openSection } from '../../navigation/navigate';
-import { canOpenPushSettings, openPushSettings, requestPushPermission } from '../../services/push';
-import { toast } from '../../services/toast';
-import { setPreferences } from '../../stores/client';
 import {
   useChannels,
   useIsAdmin,
@@ -19,10 +13,16 @@ import {
   usePreference,
   usePushPermission,
   useSelector,
-} from '../../stores/selectors';
+} from '../../hooks/selectors';
+import { t } from '../../locales';
+import { call } from '../../services/call';
+import { setPreferences } from '../../services/client';
+import { navigate, openChat, openSection } from '../../services/navigate';
+import { canOpenPushSettings, openPushSettings, requestPushPermission } from '../../services/push';
+import { toast } from '../../services/toast';
 import { formatTime } from '../../utils/format';
 import { Banner } from '../ui';
-import { ConnectionBanner } from './ConnectionBanner';
+import { ConnectionBanner } from '../ui/ConnectionBanner';
 
 function ChannelErrorBanner(): ReactNode {
   const failing = useChannels().filter(({ status }) => status === 'error');

@@ -6,9 +6,9 @@ import ListFilter from 'lucide-react-native/icons/list-filter';
 import Plug from 'lucide-react-native/icons/plug';
 import type { ReactNode } from 'react';
 import { clearFilters, useActiveFilters, useInboxFilter } from '../../hooks/inbox/useInboxFilter';
+import { useIsAdmin, useSelector } from '../../hooks/selectors';
 import { t } from '../../locales';
-import { navigate } from '../../navigation/navigate';
-import { useIsAdmin, useSelector } from '../../stores/selectors';
+import { navigate } from '../../services/navigate';
 import { filterKey } from '../../stores/slices/inbox';
 import { EmptyState } from '../ui';
 

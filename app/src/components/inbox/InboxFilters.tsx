@@ -4,8 +4,8 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import { memo, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { changeFilter, useActiveFilters, useInboxFilter } from '../../hooks/inbox/useInboxFilter';
+import { useCounts } from '../../hooks/selectors';
 import { t } from '../../locales';
-import { useCounts } from '../../stores/selectors';
 import { useTakeNext } from '../assignment/useTakeNext';
 import { Button, Chip, ChipRow, Segmented, XStack, YStack } from '../ui';
 

@@ -6,9 +6,6 @@ import Layers from 'lucide-react-native/icons/layers';
 import { memo, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { setIncognito } from '../../hooks/inbox/chatCommands';
-import { t } from '../../locales';
-import { navigate } from '../../navigation/navigate';
-import { selectChannel } from '../../stores/client';
 import {
   useChannel,
   useChannels,
@@ -17,7 +14,10 @@ import {
   useNotificationCount,
   usePreference,
   useSelectedChannelId,
-} from '../../stores/selectors';
+} from '../../hooks/selectors';
+import { t } from '../../locales';
+import { selectChannel } from '../../services/client';
+import { navigate } from '../../services/navigate';
 import type { Connection } from '../../stores/slices/connection';
 import { RADIUS, TARGET, type Tone } from '../../theme';
 import { AvailabilitySheet } from '../assignment/AvailabilitySheet';

@@ -1,12 +1,6 @@
 // The second line of a row: what was last said, or what of the member's own is not out yet.
 
-import type { Conversation, MessageKind, MessageStatus } from '@team-inbox/contract';
-import Ban from 'lucide-react-native/icons/ban';
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import Check from 'lucide-react-native/icons/check';
-import CheckCheck from 'lucide-react-native/icons/check-check';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import Clock from 'lucide-react-native/icons/clock';
+import type { Conversation, MessageKind } from '@team-inbox/contract';
 import FileText from 'lucide-react-native/icons/file-text';
 import Image from 'lucide-react-native/icons/image';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -17,10 +11,11 @@ import { t } from '../../locales';
 import type { Draft, Outgoing } from '../../stores/slices/outbox';
 import type { ColorName } from '../../theme';
 import { spansOf } from '../thread/spans';
+import { type Mark, STATUS_MARKS } from '../thread/statusMarks';
 import type { Glyph } from '../ui';
 
 export interface PreviewLine {
-  mark?: { icon: Glyph; color: ColorName };
+  mark?: Mark;
   /** Set apart in colour, before the text. */
   lead?: { text: string; color: ColorName };
   text: string;
@@ -36,16 +31,6 @@ const KIND_ICONS: Partial<Record<MessageKind, Glyph>> = {
   document: FileText,
   location: MapPin,
   contact: User,
-};
-
-export const STATUS_MARKS: Record<MessageStatus, PreviewLine['mark']> = {
-  scheduled: { icon: CalendarClock, color: 'muted' },
-  queued: { icon: Clock, color: 'muted' },
-  sent: { icon: Check, color: 'muted' },
-  delivered: { icon: CheckCheck, color: 'muted' },
-  read: { icon: CheckCheck, color: 'accent' },
-  failed: { icon: CircleAlert, color: 'danger' },
-  cancelled: { icon: Ban, color: 'muted' },
 };
 
 export function oneLine(text: string): string {

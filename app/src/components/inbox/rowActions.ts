@@ -10,8 +10,8 @@ import MailOpen from 'lucide-react-native/icons/mail-open';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { archiveWithUndo, unarchive } from '../../hooks/inbox/chatCommands';
 import { t } from '../../locales';
+import { attention, chats } from '../../services/client';
 import { toast } from '../../services/toast';
-import { attention, chats } from '../../stores/client';
 import type { Glyph } from '../ui';
 
 /** The screen's part in a row's actions. */

@@ -6,13 +6,13 @@ import Play from 'lucide-react-native/icons/play';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import type { ShownFile } from '../../hooks/chat/fileLinks';
 import { useFileUrl } from '../../hooks/chat/fileLinks';
 import { useSound } from '../../hooks/chat/useSound';
 import { t } from '../../locales';
 import { TARGET } from '../../theme';
 import { Tappable, Text, YStack } from '../ui';
 import { Disc, TILE, Tile } from './Tile';
-import type { ShownFile } from './threadActions';
 import { UnplayableActions, useUnplayableReason } from './Unplayable';
 import { fileTitle } from './wording';
 

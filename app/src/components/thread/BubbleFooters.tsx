@@ -2,10 +2,10 @@
 import type { ReactNode } from 'react';
 import { cancelSending, failureOf, retrySending } from '../../hooks/chat/messageCommands';
 import { t } from '../../locales';
+import type { Written } from '../../stores/threadRows';
 import { RADIUS } from '../../theme';
 import { formatDateTime } from '../../utils/format';
 import { Button, Text, XStack } from '../ui';
-import type { Written } from './rows';
 
 export function Reactions({ reactions }: { reactions: Record<string, string> }): ReactNode {
   const all = Object.values(reactions).filter(Boolean);

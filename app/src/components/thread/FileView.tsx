@@ -7,18 +7,19 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import Play from 'lucide-react-native/icons/play';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { saveFile, useFileUrl } from '../../hooks/chat/fileLinks';
+import { type ShownFile, saveFile, useFileUrl } from '../../hooks/chat/fileLinks';
+import { useConnection, useUploadProgress } from '../../hooks/selectors';
 import { t } from '../../locales';
-import { useConnection, useUploadProgress } from '../../stores/selectors';
+import type { Written } from '../../stores/threadRows';
 import { RADIUS, usePalette } from '../../theme';
+import { formatBytes } from '../../utils/format';
 import { Spinner, Tappable, Text } from '../ui';
 import { AudioPlayer } from './AudioPlayer';
 import { LONG_PRESS_MS } from './Bubble';
-import type { Written } from './rows';
 import { CARD_WIDTH, Tile } from './Tile';
-import { type ShownFile, useThreadActions } from './threadActions';
+import { useThreadActions } from './threadActions';
 import { VideoPoster } from './VideoPlayer';
-import { fileTitle, formatBytes } from './wording';
+import { fileTitle } from './wording';
 
 const STICKER_SIZE = 128;
 

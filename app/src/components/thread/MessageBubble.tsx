@@ -11,9 +11,10 @@ import Pointer from 'lucide-react-native/icons/pointer';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useQuotedMessage, useSelector } from '../../hooks/selectors';
 import { t } from '../../locales';
-import { useQuotedMessage, useSelector } from '../../stores/selectors';
 import type { AppState } from '../../stores/state';
+import type { Written } from '../../stores/threadRows';
 import { RADIUS } from '../../theme';
 import { type Glyph, Icon, Tappable, Text } from '../ui';
 import { Bubble, Caption, LastLine } from './Bubble';
@@ -22,7 +23,6 @@ import { AdCard, Choices, ContactCards, FormAnswers, OrderCard, PlaceCard } from
 import { FileView } from './FileView';
 import { Quote } from './Quote';
 import { RichText } from './RichText';
-import type { Written } from './rows';
 import { useThreadActions } from './threadActions';
 import { senderName } from './wording';
 

@@ -7,17 +7,17 @@ import Reply from 'lucide-react-native/icons/reply';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
+import { copyIdOf } from '../../client/fileCopies';
 import { saveFile } from '../../hooks/chat/fileLinks';
 import { cancelSending, copyText, failureOf, retrySending } from '../../hooks/chat/messageCommands';
 import type { ComposerHandle } from '../../hooks/chat/useComposer';
-import { isQuotable } from '../../hooks/chat/useSwipeToQuote';
 import { t } from '../../locales';
-import { copyIdOf } from '../../realtime/fileCopies';
-import { outbox } from '../../stores/client';
+import { outbox } from '../../services/client';
 import type { Outgoing, StagedFile } from '../../stores/slices/outbox';
+import type { Written } from '../../stores/threadRows';
 import { formatDateTime } from '../../utils/format';
 import { ActionSheet, type SheetAction } from '../ui';
-import type { Written } from './rows';
+import { isQuotable } from './useSwipeToQuote';
 
 function filesOf(unsent: Outgoing): StagedFile[] {
   if (unsent.type === 'note' || !unsent.file) return [];

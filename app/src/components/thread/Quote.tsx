@@ -2,8 +2,8 @@
 import type { Message } from '@team-inbox/contract';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useSelector } from '../../hooks/selectors';
 import { t } from '../../locales';
-import { useSelector } from '../../stores/selectors';
 import { RADIUS, TARGET, usePalette } from '../../theme';
 import { Text } from '../ui';
 import { senderName, summaryOf } from './wording';

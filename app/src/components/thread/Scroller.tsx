@@ -2,7 +2,7 @@
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
 import { type ReactNode, useCallback, useImperativeHandle, useRef } from 'react';
 import { type NativeScrollEvent, View } from 'react-native';
-import type { Row } from './rows';
+import type { Row } from '../../stores/threadRows';
 import { AT_END, AWAY, END_GAP, type ScrollerProps } from './scrollerProps';
 
 const KEEP_PLACE = { startRenderingFromBottom: true };

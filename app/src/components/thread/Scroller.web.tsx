@@ -9,7 +9,7 @@ import {
   useRef,
   useState,
 } from 'react';
-import type { Row } from './rows';
+import type { Row } from '../../stores/threadRows';
 import { AT_END, AWAY, END_GAP, type ScrollerProps } from './scrollerProps';
 
 /** A row's least height, what each further line adds, and the narrowest that a character is on average. */

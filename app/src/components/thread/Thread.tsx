@@ -2,19 +2,20 @@
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { type ReactNode, type RefObject, useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
+import type { ShownFile } from '../../hooks/chat/fileLinks';
 import type { ComposerHandle } from '../../hooks/chat/useComposer';
 import type { ThreadState } from '../../hooks/data/useThread';
+import { useConnection, useMyId, useOutgoing } from '../../hooks/selectors';
 import { t } from '../../locales';
+import { store } from '../../services/client';
 import { haptic } from '../../services/haptics';
 import { toast } from '../../services/toast';
-import { store } from '../../stores/client';
-import { useConnection, useMyId, useOutgoing } from '../../stores/selectors';
+import { threadRows, type Unread, unsentEntry, type Written, withUnsent } from '../../stores/threadRows';
 import { Banner, EmptyState, ErrorState, Skeleton } from '../ui';
 import { FileViewer } from './FileViewer';
 import { MessageMenu, menuActions } from './MessageMenu';
-import { threadRows, type Unread, unsentEntry, type Written, withUnsent } from './rows';
 import { ThreadList } from './ThreadList';
-import { type ShownFile, type ThreadActions, ThreadActionsContext } from './threadActions';
+import { type ThreadActions, ThreadActionsContext } from './threadActions';
 
 interface ThreadProps {
   chatId: string;

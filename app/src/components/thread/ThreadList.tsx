@@ -4,9 +4,9 @@ import { type ReactNode, useCallback, useEffect, useLayoutEffect, useRef, useSta
 import { View } from 'react-native';
 import type { ThreadState } from '../../hooks/data/useThread';
 import { t } from '../../locales';
+import type { Row } from '../../stores/threadRows';
 import { FLOATING_SHADOW, RADIUS, TARGET } from '../../theme';
 import { IconButton, Spinner, YStack } from '../ui';
-import type { Row } from './rows';
 import { Scroller } from './Scroller';
 import type { ScrollerHandle } from './scrollerProps';
 import { ThreadRow } from './ThreadRow';

@@ -4,8 +4,9 @@ import Lock from 'lucide-react-native/icons/lock';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
+import { useMembersById, useMyId, useSelector } from '../../hooks/selectors';
 import { t } from '../../locales';
-import { useMembersById, useMyId, useSelector } from '../../stores/selectors';
+import type { Row, Written } from '../../stores/threadRows';
 import { usePalette } from '../../theme';
 import { formatDay, formatTime } from '../../utils/format';
 import { assignmentSentence } from '../assignment/assignmentSentence';
@@ -14,7 +15,6 @@ import { Bubble, Caption, LastLine } from './Bubble';
 import { Outcome } from './BubbleFooters';
 import { MessageBubble } from './MessageBubble';
 import { RichText } from './RichText';
-import type { Row, Written } from './rows';
 import { memberName } from './wording';
 
 function NoteBubble({ entry }: { entry: Extract<Written, { type: 'note' }> }): ReactNode {

@@ -1,10 +1,10 @@
 // What stands in for audio or a video that did not play. A player cannot tell a bad format from a bad link.
 import type { ReactNode } from 'react';
+import type { ShownFile } from '../../hooks/chat/fileLinks';
 import { saveFile } from '../../hooks/chat/fileLinks';
+import { useConnection } from '../../hooks/selectors';
 import { t } from '../../locales';
-import { useConnection } from '../../stores/selectors';
 import { Button, XStack } from '../ui';
-import type { ShownFile } from './threadActions';
 
 export function useUnplayableReason({ local }: ShownFile): string {
   const offline = useConnection() === 'offline';

@@ -2,7 +2,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useAudioPlayerStatus } from 'expo-audio';
 import { Image } from 'expo-image';
-import { client } from '../../stores/client';
+import { client } from '../../services/client';
 import { renderInApp } from '../../testing/render';
 import { AudioPlayer } from './AudioPlayer';
 import { VideoPoster } from './VideoPlayer';

@@ -1,6 +1,6 @@
 // What a thread's scroller takes on every platform.
 import type { ReactElement, Ref } from 'react';
-import type { Row } from './rows';
+import type { Row } from '../../stores/threadRows';
 
 /** Within this of the end, new rows are followed. */
 export const AT_END = 16;

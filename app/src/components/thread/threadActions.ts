@@ -1,13 +1,8 @@
 // What a row may ask of the chat around it. The value never changes, so rows do not redraw for it.
-import type { MediaFile, Message } from '@team-inbox/contract';
+import type { Message } from '@team-inbox/contract';
 import { createContext, use } from 'react';
-import type { Written } from './rows';
-
-export interface ShownFile {
-  file: MediaFile;
-  /** It is still in this device's outbox, under the file's id. */
-  local: boolean;
-}
+import type { ShownFile } from '../../hooks/chat/fileLinks';
+import type { Written } from '../../stores/threadRows';
 
 export interface ThreadActions {
   showMenu(entry: Written): void;

@@ -4,8 +4,6 @@ import { t } from '../../locales';
 import type { AppState } from '../../stores/state';
 import { formatNumber } from '../../utils/format';
 
-const KB = 1024;
-
 export function memberName({ me, members }: AppState, id: string): string {
   return id === me?.id ? t('chat.you') : (members.get(id)?.display_name ?? t('chat.formerMember'));
 }
@@ -27,12 +25,6 @@ export function summaryOf({ kind, body, meta }: Message): string {
 export function fileTitle({ kind, voice, filename }: MediaFile): string {
   if (voice) return t('chat.file.voice');
   return ((kind === 'document' || kind === 'audio') && filename) || t(`inbox.kind.${kind}`);
-}
-
-/** Rounded up, so that a file just over a limit never reads as the limit itself. */
-export function formatBytes(bytes: number): string {
-  if (bytes < KB * KB) return t('chat.file.kilobytes', { size: formatNumber(Math.ceil(bytes / KB)) });
-  return t('chat.file.megabytes', { size: formatNumber(Math.ceil((bytes / KB / KB) * 10) / 10) });
 }
 
 export function formatMoney(amount: number, currency: string): string {

@@ -1,9 +1,9 @@
 // A destructive action that asks first, shows that it is busy, and reports a failure.
 import { type ReactNode, useState } from 'react';
 import { t } from '../../locales';
+import { confirm } from '../../services/confirm';
 import { toast } from '../../services/toast';
 import { Button } from './Button';
-import { confirm } from './confirm';
 
 interface ConfirmedButtonProps {
   label: string;

@@ -1,9 +1,9 @@
 // A form in a sheet, headed Cancel, title, Save. It asks before losing what was typed.
 import type { ReactNode } from 'react';
 import { t } from '../../locales';
+import { confirmDiscard } from '../../services/confirm';
 import { Banner } from './Banner';
 import { Button } from './Button';
-import { confirmDiscard } from './confirm';
 import { Sheet, type SheetProps } from './Sheet';
 import { XStack, YStack } from './Stack';
 import { Text } from './Text';

@@ -2,23 +2,13 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { ListSource } from '../../hooks/data/usePagedCall';
 import { t } from '../../locales';
 import { errorText } from '../../utils/errorText';
 import { Banner } from './Banner';
 import { Spinner } from './Icon';
 import { YStack } from './Stack';
 import { ErrorState, Skeleton } from './States';
-
-/** The shape that `usePagedCall` returns. Only `items` is needed for a list that is already whole. */
-export interface ListSource<Item> {
-  items: readonly Item[];
-  loading?: boolean;
-  loadingMore?: boolean;
-  hasMore?: boolean;
-  error?: unknown;
-  loadMore?: () => unknown;
-  refetch?: () => unknown;
-}
 
 interface PagedListProps<Item> extends Omit<FlashListProps<Item>, 'data'> {
   source: ListSource<Item>;

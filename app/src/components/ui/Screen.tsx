@@ -4,7 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { Platform, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePalette, useScheme, WIDTH } from '../../theme';
-import { ConnectionBanner } from '../inbox/ConnectionBanner';
+import { ConnectionBanner } from './ConnectionBanner';
 import { HEADER_HEIGHT, Header, type HeaderProps } from './Header';
 import { KeyboardAvoidingView, KeyboardAwareScrollView } from './keyboard';
 

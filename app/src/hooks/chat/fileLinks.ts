@@ -1,13 +1,19 @@
 // Where a message's file can be loaded from: a signed link, a kept picture, or the outbox's own copy.
+
 import { api, type MediaFile, MINUTE } from '@team-inbox/contract';
 import { useEffect, useState } from 'react';
 import { Linking } from 'react-native';
-import { call } from '../../api/call';
-import type { ShownFile } from '../../components/thread/threadActions';
-import { copyIdOf, locateCopy } from '../../realtime/fileCopies';
+import { copyIdOf, locateCopy } from '../../client/fileCopies';
+import { call } from '../../services/call';
+import { client, store } from '../../services/client';
 import { toast } from '../../services/toast';
-import { client, store } from '../../stores/client';
-import { useConnection } from '../../stores/selectors';
+import { useConnection } from '../selectors';
+
+export interface ShownFile {
+  file: MediaFile;
+  /** It is still in this device's outbox, under the file's id. */
+  local: boolean;
+}
 
 const MAX_LINKS = 500;
 /** Reused while they last, so that a video scrolled back to comes from the cache. */

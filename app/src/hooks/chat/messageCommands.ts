@@ -1,12 +1,12 @@
 // What can be done to one message, with its question and its worded refusal.
 import { api, hasReached } from '@team-inbox/contract';
 import { setStringAsync } from 'expo-clipboard';
-import { call } from '../../api/call';
-import type { Written } from '../../components/thread/rows';
-import { confirm } from '../../components/ui';
 import { t } from '../../locales';
+import { call } from '../../services/call';
+import { outbox } from '../../services/client';
+import { confirm } from '../../services/confirm';
 import { toast } from '../../services/toast';
-import { outbox } from '../../stores/client';
+import type { Written } from '../../stores/threadRows';
 
 export function copyText(text: string): void {
   setStringAsync(text).then(() => toast.success(t('common.copied')), toast.failure);

@@ -2,15 +2,15 @@
 import { type ChannelKind, type Conversation, isWindowOpen } from '@team-inbox/contract';
 import { type Ref, type RefObject, useEffect, useImperativeHandle, useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
-import { nameOf } from '../../components/assignment/questions';
-import { confirm } from '../../components/ui';
 import { t } from '../../locales';
+import { attention, drafts, outbox } from '../../services/client';
+import { confirm } from '../../services/confirm';
 import { haptic } from '../../services/haptics';
 import { toast } from '../../services/toast';
-import { attention, drafts, outbox } from '../../stores/client';
-import { useMyId } from '../../stores/selectors';
 import type { Draft, MessageInput, StagedFile } from '../../stores/slices/outbox';
+import { nameOf } from '../assignment/names';
 import { useNow } from '../inbox/useNow';
+import { useMyId } from '../selectors';
 import { lengthProblem, type Part, partsOf, timeProblem } from './outgoing';
 import { type StagedFiles, stagedIn, useStagedFiles } from './useStagedFiles';
 

@@ -7,14 +7,13 @@ import {
   mediaProblem,
 } from '@team-inbox/contract';
 import { useState } from 'react';
-import { formatBytes } from '../../components/thread/wording';
-import { CHANNEL_KINDS } from '../../components/ui';
 import { t } from '../../locales';
+import { drafts } from '../../services/client';
 import { fitPhoto } from '../../services/photos';
 import { toast } from '../../services/toast';
-import { drafts } from '../../stores/client';
-import { useSelector } from '../../stores/selectors';
 import type { Attachment, StagedFile } from '../../stores/slices/outbox';
+import { formatBytes } from '../../utils/format';
+import { useSelector } from '../selectors';
 
 const MAX_FILES = 10;
 const NONE: readonly StagedFile[] = [];
@@ -36,7 +35,7 @@ function isAcceptable(channel: ChannelKind, kind: MediaKind, file: Attachment): 
   }
   if (problem === 'wrong_type') {
     const types = t(`chat.attach.types.${channel === 'instagram' && kind === 'document' ? 'pdf' : kind}`);
-    toast.error(t('chat.attach.wrong_type', { name, channel: CHANNEL_KINDS[channel].label }), {
+    toast.error(t('chat.attach.wrong_type', { name, channel: t(`common.channelKind.${channel}`) }), {
       detail: t('chat.attach.wrong_typeDetail', { types }),
     });
   }

@@ -1,8 +1,8 @@
 // What the composer offers while typing: quick replies after "/", and colleagues after "@" in a note.
 import { useState } from 'react';
 import { t } from '../../locales';
-import { useMembers, useMyId, useQuickReplies } from '../../stores/selectors';
 import { filterByWords, foldText } from '../../utils/search';
+import { useMembers, useMyId, useQuickReplies } from '../selectors';
 import type { ComposerState } from './useComposer';
 
 const SHOWN = 5;

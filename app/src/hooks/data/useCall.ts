@@ -5,8 +5,8 @@ import useSWR from 'swr';
 import { useStore } from 'zustand';
 import type { ApiError } from '../../api/errors';
 import type { Input } from '../../api/http';
-import { answerAsUpdates } from '../../realtime/answers';
-import { client, store } from '../../stores/client';
+import { answerAsUpdates } from '../../client/answers';
+import { client, store } from '../../services/client';
 import { type RefetchOptions, useRefetch } from './useRefetch';
 
 export interface CallOptions extends RefetchOptions {

@@ -2,10 +2,10 @@
 import type { Conversation, InboxFilter } from '@team-inbox/contract';
 import { useCallback, useEffect, useMemo } from 'react';
 import type { ApiError } from '../../api/errors';
-import { client } from '../../stores/client';
-import { useSelector } from '../../stores/selectors';
+import { client } from '../../services/client';
 import { filterKey } from '../../stores/slices/inbox';
 import { listSelector } from '../../stores/views';
+import { useSelector } from '../selectors';
 import { useLoad } from './useLoad';
 
 /** When events have emptied a list to below this, its next page is fetched without scrolling. */

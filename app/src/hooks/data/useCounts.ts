@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 import useLatestCallback from 'use-latest-callback';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import { client, store } from '../../stores/client';
+import { client, store } from '../../services/client';
 import { type Counts, filterKey } from '../../stores/slices/inbox';
 import { useRefetch } from './useRefetch';
 

@@ -5,9 +5,20 @@ import useSWRInfinite from 'swr/infinite';
 import type { ApiError } from '../../api/errors';
 import type { AnyInput, Input } from '../../api/http';
 import type { Update } from '../../realtime/reducer';
-import { client } from '../../stores/client';
+import { client } from '../../services/client';
 import { type CallOptions, SWR_OPTIONS, useCallerKey } from './useCall';
 import { useRefetch } from './useRefetch';
+
+/** The shape that `usePagedCall` returns. Only `items` is needed for a list that is already whole. */
+export interface ListSource<Item> {
+  items: readonly Item[];
+  loading?: boolean;
+  loadingMore?: boolean;
+  hasMore?: boolean;
+  error?: unknown;
+  loadMore?: () => unknown;
+  refetch?: () => unknown;
+}
 
 type ItemOf<C extends Call> = CallResult<C> extends Page<infer Item> ? Item : never;
 

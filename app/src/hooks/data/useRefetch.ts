@@ -3,7 +3,7 @@ import type { EventType } from '@team-inbox/contract';
 import { useEffect } from 'react';
 import useLatestCallback from 'use-latest-callback';
 import { throttle } from '../../realtime/timing';
-import { client } from '../../stores/client';
+import { client } from '../../services/client';
 
 export interface RefetchOptions {
   refetchOn?: readonly EventType[];

@@ -2,10 +2,10 @@
 import { api, type ThreadItem } from '@team-inbox/contract';
 import { useCallback, useEffect, useMemo } from 'react';
 import type { ApiError } from '../../api/errors';
-import { attention, client, store } from '../../stores/client';
-import { useSelector } from '../../stores/selectors';
+import { attention, client, store } from '../../services/client';
 import { itemsInRange, unloadedThread } from '../../stores/slices/threads';
 import { afterPaint } from '../../utils/afterPaint';
+import { useSelector } from '../selectors';
 import { useLoad } from './useLoad';
 import { useRefetch } from './useRefetch';
 

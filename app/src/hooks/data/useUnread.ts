@@ -1,7 +1,7 @@
 // What was unread when a chat was opened. After a link or a cold start, that is known only once the server answers.
 import { useEffect, useState } from 'react';
-import type { Unread } from '../../components/thread/rows';
-import { store } from '../../stores/client';
+import { store } from '../../services/client';
+import type { Unread } from '../../stores/threadRows';
 import { shownChat } from '../../stores/views';
 
 export function useUnread(chatId: string, isFresh: boolean): Unread {

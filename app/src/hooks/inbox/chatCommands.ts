@@ -1,7 +1,7 @@
 // Chat actions as a screen offers them: with their toast, their Undo and a worded refusal.
 import { t } from '../../locales';
+import { chats, setPreferences } from '../../services/client';
 import { toast } from '../../services/toast';
-import { chats, setPreferences } from '../../stores/client';
 
 export async function archiveWithUndo(chatId: string): Promise<void> {
   const undo = { label: t('common.undo'), onPress: () => void chats.unarchive(chatId).catch(toast.failure) };

@@ -1,13 +1,13 @@
 // Search: the server's hits, or with no connection the matching chats that are held here.
 import { api, type FoundConversation } from '@team-inbox/contract';
 import { useEffect, useMemo, useState } from 'react';
-import type { ListSource } from '../../components/ui';
-import { chatUpdate } from '../../realtime/answers';
-import { store } from '../../stores/client';
-import { useConnection, useSelectedChannelId } from '../../stores/selectors';
+import { chatUpdate } from '../../client/answers';
+import { store } from '../../services/client';
 import { listSelector } from '../../stores/views';
 import { filterByWords } from '../../utils/search';
+import type { ListSource } from '../data/usePagedCall';
 import { usePagedCall } from '../data/usePagedCall';
+import { useConnection, useSelectedChannelId } from '../selectors';
 
 const PAUSE_MS = 150;
 

@@ -2,8 +2,8 @@
 import type { InboxFilter } from '@team-inbox/contract';
 import { useMemo } from 'react';
 import { t } from '../../locales';
-import { setInboxFilter, store } from '../../stores/client';
-import { useMember, useSelectedChannelId, useSelector } from '../../stores/selectors';
+import { setInboxFilter, store } from '../../services/client';
+import { useMember, useSelectedChannelId, useSelector } from '../selectors';
 
 export interface ActiveFilter {
   label: string;

@@ -2,7 +2,7 @@
 import type { Conversation } from '@team-inbox/contract';
 import { useEffect } from 'react';
 import useLatestCallback from 'use-latest-callback';
-import { client, store } from '../../stores/client';
+import { client, store } from '../../services/client';
 
 const TOP = 10;
 /** A pause keeps the list's own drawing first, and a busy list from fetching without end. */

@@ -3,8 +3,8 @@ import { type InboxFilter, LIMITS } from '@team-inbox/contract';
 import { useCallback, useEffect, useState } from 'react';
 import { BackHandler, Platform } from 'react-native';
 import { t } from '../../locales';
+import { client, store } from '../../services/client';
 import { toast } from '../../services/toast';
-import { client, store } from '../../stores/client';
 import { filterKey } from '../../stores/slices/inbox';
 import { listSelector } from '../../stores/views';
 

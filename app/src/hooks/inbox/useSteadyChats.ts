@@ -12,8 +12,8 @@ import {
   useRef,
   useState,
 } from 'react';
-import { steadyOrder } from '../../components/inbox/steadyOrder';
-import { store } from '../../stores/client';
+import { store } from '../../services/client';
+import { steadyOrder } from '../../stores/steadyOrder';
 
 interface SteadyChats {
   shown: readonly Conversation[];

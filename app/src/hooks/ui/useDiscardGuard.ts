@@ -1,6 +1,6 @@
 // Asks before a screen with unsaved changes is left.
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { confirmDiscard } from '../../components/ui/confirm';
+import { confirmDiscard } from '../../services/confirm';
 
 export function useDiscardGuard(dirty: boolean): void {
   const navigation = useNavigation();

@@ -1,8 +1,9 @@
 // Signing out, which asks first if that would lose unsent messages or drafts.
-import { confirm } from '../../components/ui/confirm';
+
 import { t } from '../../locales';
+import { account, store } from '../../services/client';
+import { confirm } from '../../services/confirm';
 import { toast } from '../../services/toast';
-import { account, store } from '../../stores/client';
 
 export function useSignOut(): () => Promise<void> {
   return async () => {

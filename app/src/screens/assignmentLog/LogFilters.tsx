@@ -5,8 +5,8 @@ import ListFilter from 'lucide-react-native/icons/list-filter';
 import User from 'lucide-react-native/icons/user';
 import { type ReactNode, useState } from 'react';
 import { Avatar, Chip, ChipRow, type Glyph, PickerSheet, YStack } from '../../components/ui';
+import { useMember, useMembers, useMembersById } from '../../hooks/selectors';
 import { t } from '../../locales';
-import { useMember, useMembers, useMembersById } from '../../stores/selectors';
 import { type Days, DaysSheet, daysText } from './DaysSheet';
 
 export interface LogFilter {

@@ -4,13 +4,11 @@ import { api, type BotFlow, type FlowNode, type FlowTrigger } from '@team-inbox/
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useEffect, useState } from 'react';
 import { type FieldError, get, useController, useForm } from 'react-hook-form';
-import { call } from '../../api/call';
 import {
   Banner,
   Button,
   Card,
   ControlledField,
-  confirm,
   ErrorState,
   Field,
   IconButton,
@@ -24,7 +22,9 @@ import { useCall } from '../../hooks/data/useCall';
 import { useDiscardGuard } from '../../hooks/ui/useDiscardGuard';
 import { useSubmit } from '../../hooks/ui/useSubmit';
 import { t } from '../../locales';
-import { goBack, type ScreenProps } from '../../navigation/navigate';
+import { call } from '../../services/call';
+import { confirm } from '../../services/confirm';
+import { goBack, type ScreenProps } from '../../services/navigate';
 import { toast } from '../../services/toast';
 import { StepList } from './StepList';
 

@@ -4,11 +4,11 @@ import Bot from 'lucide-react-native/icons/bot';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
-import { call } from '../../api/call';
 import { flowSummary, useFlows } from '../../components/bots/flowSummary';
 import { EmptyState, IconButton, ListRow, PagedList, Screen, SwitchRow } from '../../components/ui';
 import { t } from '../../locales';
-import { navigate } from '../../navigation/navigate';
+import { call } from '../../services/call';
+import { navigate } from '../../services/navigate';
 import { toast } from '../../services/toast';
 import { CheckoutSheet } from './CheckoutSheet';
 

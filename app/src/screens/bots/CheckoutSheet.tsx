@@ -3,7 +3,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { api, type PaymentSettings, webhookSecretField } from '@team-inbox/contract';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { call } from '../../api/call';
 import { CopyField } from '../../components/CopyField';
 import {
   ControlledField,
@@ -17,6 +16,7 @@ import {
 import { useCall } from '../../hooks/data/useCall';
 import { useSubmit } from '../../hooks/ui/useSubmit';
 import { t } from '../../locales';
+import { call } from '../../services/call';
 import { toast } from '../../services/toast';
 import { emptyAsAbsent } from '../../utils/emptyAsAbsent';
 

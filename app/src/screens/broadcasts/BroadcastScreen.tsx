@@ -1,7 +1,6 @@
 // One broadcast: its results, its message, and what can still be done with it.
 import { api, type Broadcast, type BroadcastCounts, broadcastRates, isUnstarted } from '@team-inbox/contract';
 import type { ReactNode } from 'react';
-import { call } from '../../api/call';
 import {
   Banner,
   Button,
@@ -16,9 +15,10 @@ import {
   YStack,
 } from '../../components/ui';
 import { useCall } from '../../hooks/data/useCall';
+import { useChannel } from '../../hooks/selectors';
 import { t } from '../../locales';
-import { navigate, openSection, type ScreenProps } from '../../navigation/navigate';
-import { useChannel } from '../../stores/selectors';
+import { call } from '../../services/call';
+import { navigate, openSection, type ScreenProps } from '../../services/navigate';
 import { formatDateTime, formatNumber } from '../../utils/format';
 import { audienceText, MessagePreview, StatusBadge } from './facts';
 

@@ -6,7 +6,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { EmptyState, IconButton, ListRow, PagedList, Screen, Text } from '../../components/ui';
 import { usePagedCall } from '../../hooks/data/usePagedCall';
 import { t } from '../../locales';
-import { navigate } from '../../navigation/navigate';
+import { navigate } from '../../services/navigate';
 import { formatDateTime, formatNumber } from '../../utils/format';
 import { audienceText, StatusBadge } from './facts';
 

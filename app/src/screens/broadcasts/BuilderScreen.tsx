@@ -3,9 +3,9 @@ import { api, NAME_PLACEHOLDER } from '@team-inbox/contract';
 import type { ReactNode } from 'react';
 import { Button, ErrorState, Screen, Skeleton, Wizard, YStack } from '../../components/ui';
 import { useCall } from '../../hooks/data/useCall';
+import { useDirectoryLoaded } from '../../hooks/selectors';
 import { t } from '../../locales';
-import { goBack, type ScreenProps } from '../../navigation/navigate';
-import { useDirectoryLoaded } from '../../stores/selectors';
+import { goBack, type ScreenProps } from '../../services/navigate';
 import { AudienceStep, TemplateStep, TimeStep, VariablesStep } from './steps';
 import { type Builder, type Origin, STEPS, useBuilder } from './useBuilder';
 

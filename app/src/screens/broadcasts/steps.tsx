@@ -27,9 +27,9 @@ import {
   TextField,
 } from '../../components/ui';
 import { useCall } from '../../hooks/data/useCall';
+import { useChannels } from '../../hooks/selectors';
 import { t } from '../../locales';
-import { openSection } from '../../navigation/navigate';
-import { useChannels } from '../../stores/selectors';
+import { openSection } from '../../services/navigate';
 import { formatNumber } from '../../utils/format';
 import { MessagePreview } from './facts';
 import { type Builder, valueProblem } from './useBuilder';

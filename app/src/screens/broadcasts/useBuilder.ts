@@ -10,13 +10,13 @@ import {
   templateVariableNames,
 } from '@team-inbox/contract';
 import { useEffect, useRef, useState } from 'react';
-import { call } from '../../api/call';
 import { ApiError } from '../../api/errors';
 import { NO_TAGS, type TagFilter } from '../../components/contacts/tagFilter';
+import { useTemplates } from '../../hooks/selectors';
 import { useDiscardGuard } from '../../hooks/ui/useDiscardGuard';
 import { t } from '../../locales';
-import { goBack, replaceScreen } from '../../navigation/navigate';
-import { useTemplates } from '../../stores/selectors';
+import { call } from '../../services/call';
+import { goBack, replaceScreen } from '../../services/navigate';
 import { errorText } from '../../utils/errorText';
 
 export const STEPS = ['template', 'audience', 'variables', 'time'] as const;

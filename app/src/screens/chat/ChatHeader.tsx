@@ -25,9 +25,9 @@ import {
 } from '../../components/ui';
 import { useToastsBelowBar } from '../../components/ui/ToastHost';
 import { archiveWithUndo, setIncognito, unarchive } from '../../hooks/inbox/chatCommands';
+import { useChannel, useConnection, useMember, useMyId, usePreference } from '../../hooks/selectors';
 import { t } from '../../locales';
-import { closeChat, navigate } from '../../navigation/navigate';
-import { useChannel, useConnection, useMember, useMyId, usePreference } from '../../stores/selectors';
+import { closeChat, navigate } from '../../services/navigate';
 import { RADIUS, TARGET } from '../../theme';
 import { type HeaderSheet, HeaderSheets } from './HeaderSheets';
 

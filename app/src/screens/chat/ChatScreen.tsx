@@ -1,6 +1,6 @@
 // A chat as a screen of its own, where there is no room for it beside the list.
 import type { ReactNode } from 'react';
-import type { ScreenProps } from '../../navigation/navigate';
+import type { ScreenProps } from '../../services/navigate';
 import { ChatView } from './ChatView';
 
 export function ChatScreen({ route }: ScreenProps<'Chat'>): ReactNode {

@@ -11,9 +11,9 @@ import { RunWorkflowSheet } from '../../components/bots/RunWorkflowSheet';
 import { ActionSheet, Button, Sheet, TagInput } from '../../components/ui';
 import { useCall } from '../../hooks/data/useCall';
 import { t } from '../../locales';
-import { closeChat, navigate } from '../../navigation/navigate';
+import { chats } from '../../services/client';
+import { closeChat, navigate } from '../../services/navigate';
 import { toast } from '../../services/toast';
-import { chats } from '../../stores/client';
 
 export type HeaderSheet = 'assign' | 'tags' | 'workflow' | 'history' | 'more';
 

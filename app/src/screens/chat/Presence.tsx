@@ -3,8 +3,8 @@ import Eye from 'lucide-react-native/icons/eye';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import type { ReactNode } from 'react';
 import { Icon, Text, XStack } from '../../components/ui';
+import { useMembersById, useViewers } from '../../hooks/selectors';
 import { t } from '../../locales';
-import { useMembersById, useViewers } from '../../stores/selectors';
 
 const NAMED = 2;
 

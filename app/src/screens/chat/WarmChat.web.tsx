@@ -3,7 +3,7 @@
 // is fetched or marked read.
 import { Activity, type ReactNode, useEffect, useState } from 'react';
 import { createPortal } from 'react-dom';
-import { store } from '../../stores/client';
+import { store } from '../../services/client';
 import { afterPaint } from '../../utils/afterPaint';
 import { ChatView } from './ChatView';
 

@@ -2,7 +2,6 @@
 import { api, type Contact, type Conversation, type Page } from '@team-inbox/contract';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { type ReactNode, useState } from 'react';
-import { call } from '../../api/call';
 import {
   Badge,
   Button,
@@ -15,10 +14,11 @@ import {
   Text,
 } from '../../components/ui';
 import type { CallState } from '../../hooks/data/useCall';
+import { useChannel, useChannels } from '../../hooks/selectors';
 import { t } from '../../locales';
-import { openChat } from '../../navigation/navigate';
+import { call } from '../../services/call';
+import { openChat } from '../../services/navigate';
 import { toast } from '../../services/toast';
-import { useChannel, useChannels } from '../../stores/selectors';
 import { formatListTime } from '../../utils/format';
 
 function PastChat({ chat }: { chat: Conversation }): ReactNode {

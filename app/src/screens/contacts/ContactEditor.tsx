@@ -11,7 +11,6 @@ import {
 import { type ReactNode, useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { z } from 'zod';
-import { call } from '../../api/call';
 import { ApiError } from '../../api/errors';
 import { useTagSuggestions } from '../../components/contacts/tagFilter';
 import { useCustomFields } from '../../components/contacts/useCustomFields';
@@ -25,7 +24,8 @@ import {
 } from '../../components/ui';
 import { useSubmit } from '../../hooks/ui/useSubmit';
 import { t } from '../../locales';
-import { navigate } from '../../navigation/navigate';
+import { call } from '../../services/call';
+import { navigate } from '../../services/navigate';
 import { emptyAsAbsent } from '../../utils/emptyAsAbsent';
 import { CustomValueField } from './CustomValueField';
 

@@ -2,9 +2,9 @@
 import type { ListedContact } from '@team-inbox/contract';
 import type { ReactNode } from 'react';
 import { Avatar, Badge, CHANNEL_KINDS, Icon, ListRow, XStack } from '../../components/ui';
+import { useChannels } from '../../hooks/selectors';
 import { t } from '../../locales';
-import { navigate } from '../../navigation/navigate';
-import { useChannels } from '../../stores/selectors';
+import { navigate } from '../../services/navigate';
 
 const TAGS_SHOWN = 3;
 

@@ -5,7 +5,6 @@ import { parseISO } from 'date-fns/parseISO';
 import Pencil from 'lucide-react-native/icons/pencil';
 import UserX from 'lucide-react-native/icons/user-x';
 import { type ReactNode, useState } from 'react';
-import { call } from '../../api/call';
 import { ContactHistory } from '../../components/assignment/ContactHistory';
 import { UsualPersonSheet } from '../../components/assignment/UsualPersonSheet';
 import { useCustomFields } from '../../components/contacts/useCustomFields';
@@ -25,9 +24,10 @@ import {
   YStack,
 } from '../../components/ui';
 import { useCall } from '../../hooks/data/useCall';
+import { useContact, useIsAdmin, useIsDeleted, useMember } from '../../hooks/selectors';
 import { t } from '../../locales';
-import { openSection, type ScreenProps } from '../../navigation/navigate';
-import { useContact, useIsAdmin, useIsDeleted, useMember } from '../../stores/selectors';
+import { call } from '../../services/call';
+import { openSection, type ScreenProps } from '../../services/navigate';
 import { ContactChats, MessageButton } from './ContactChats';
 import { ContactEditor } from './ContactEditor';
 

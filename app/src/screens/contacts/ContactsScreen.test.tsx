@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { pickAddressBookContact } from '../../services/addressBook';
-import { store } from '../../stores/client';
+import { store } from '../../services/client';
 import { signedInAsAna } from '../../stores/testing/records';
 import { renderInApp } from '../../testing/render';
 import { ContactsScreen } from './ContactsScreen';

@@ -6,7 +6,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
-import { call } from '../../api/call';
 import { useCustomFields } from '../../components/contacts/useCustomFields';
 import {
   Badge,
@@ -23,6 +22,7 @@ import {
 } from '../../components/ui';
 import { useSubmit } from '../../hooks/ui/useSubmit';
 import { t } from '../../locales';
+import { call } from '../../services/call';
 
 const schema = z.object({
   label: nameField,

@@ -4,11 +4,11 @@ import { api, nameField, type Segment } from '@team-inbox/contract';
 import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
-import { call } from '../../api/call';
 import { isSameFilter, NO_TAGS, type TagFilter, TagFilterFields } from '../../components/contacts/tagFilter';
 import { ConfirmedButton, ControlledField, EditorSheet } from '../../components/ui';
 import { useSubmit } from '../../hooks/ui/useSubmit';
 import { t } from '../../locales';
+import { call } from '../../services/call';
 
 const schema = z.object({ name: nameField });
 

@@ -18,10 +18,10 @@ import { closeSwipedRow } from '../../components/inbox/SwipeRow';
 import { ActionSheet, IconButton, SearchField, XStack, YStack } from '../../components/ui';
 import { useActiveFilters, useInboxFilter } from '../../hooks/inbox/useInboxFilter';
 import { useSelection } from '../../hooks/inbox/useSelection';
+import { useChat, useSelector } from '../../hooks/selectors';
 import { t } from '../../locales';
-import { openChat } from '../../navigation/navigate';
-import { store } from '../../stores/client';
-import { useChat, useSelector } from '../../stores/selectors';
+import { store } from '../../services/client';
+import { openChat } from '../../services/navigate';
 
 type OpenSheet =
   { type: 'filter' } | { type: 'menu'; chatId: string } | { type: 'assign'; chatIds: readonly string[] };

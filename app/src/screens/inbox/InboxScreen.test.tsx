@@ -3,8 +3,8 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { ApiError } from '../../api/errors';
 import { hitSnippet } from '../../components/inbox/hitSnippet';
-import { navigate, openChat } from '../../navigation/navigate';
-import { client, store } from '../../stores/client';
+import { client, store } from '../../services/client';
+import { navigate, openChat } from '../../services/navigate';
 import { filterKey } from '../../stores/slices/inbox';
 import { initialState } from '../../stores/state';
 import { aChannel, aChat, aContact, at, byId, signedInAsAna } from '../../stores/testing/records';
@@ -12,8 +12,8 @@ import { renderInApp } from '../../testing/render';
 import { InboxScreen } from './InboxScreen';
 
 jest.mock('../chat/ChatView', () => ({ ChatView: () => null }));
-jest.mock('../../navigation/navigate', () => ({
-  ...jest.requireActual('../../navigation/navigate'),
+jest.mock('../../services/navigate', () => ({
+  ...jest.requireActual('../../services/navigate'),
   navigate: jest.fn(),
   openChat: jest.fn(),
 }));

@@ -3,7 +3,7 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { type ReactNode, useDeferredValue } from 'react';
 import { EmptyState, XStack, YStack } from '../../components/ui';
 import { t } from '../../locales';
-import { closeChat, type ScreenProps } from '../../navigation/navigate';
+import { closeChat, type ScreenProps } from '../../services/navigate';
 import { useIsSplit } from '../../theme';
 import { ChatView } from '../chat/ChatView';
 import { WarmChat } from '../chat/WarmChat';

@@ -1,7 +1,7 @@
 // The Inbox with a chat beside it.
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import * as ui from '../../components/ui/Text';
-import { client, store } from '../../stores/client';
+import { client, store } from '../../services/client';
 import { filterKey } from '../../stores/slices/inbox';
 import { initialState } from '../../stores/state';
 import { aChat, aContact, aMessage, byId, signedInAsAna } from '../../stores/testing/records';

@@ -24,11 +24,11 @@ import {
   YStack,
 } from '../../components/ui';
 import { useNow } from '../../hooks/inbox/useNow';
+import { useChat, useDirectoryLoaded, useNotifications } from '../../hooks/selectors';
 import { t } from '../../locales';
-import { openChat, openSection } from '../../navigation/navigate';
+import { chats, selectChannel, setInboxFilter } from '../../services/client';
+import { openChat, openSection } from '../../services/navigate';
 import { toast } from '../../services/toast';
-import { chats, selectChannel, setInboxFilter } from '../../stores/client';
-import { useChat, useDirectoryLoaded, useNotifications } from '../../stores/selectors';
 import { TONES, type Tone } from '../../theme';
 import { formatAgo } from '../../utils/format';
 

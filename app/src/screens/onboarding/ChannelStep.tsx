@@ -4,9 +4,10 @@ import { type ReactNode, useState } from 'react';
 import { ChannelRow } from '../../components/channels/ChannelRow';
 import { useConnectForm } from '../../components/channels/useConnectForm';
 import { WebhookCard } from '../../components/channels/WebhookCard';
-import { Button, Card, confirmDiscard, Wizard } from '../../components/ui';
+import { Button, Card, Wizard } from '../../components/ui';
 import { t } from '../../locales';
-import { goToStep } from './progress';
+import { confirmDiscard } from '../../services/confirm';
+import { goToStep } from '../../stores/onboardingProgress';
 
 const PROGRESS = { step: 2, steps: 3 };
 

@@ -1,10 +1,11 @@
 // Step 3, which may be skipped: invite colleagues one after another.
 import type { ReactNode } from 'react';
-import { Badge, Button, Card, confirmDiscard, ListRow, Wizard } from '../../components/ui';
+import { Badge, Button, Card, ListRow, Wizard } from '../../components/ui';
 import { useInviteForm } from '../../components/useInviteForm';
+import { useMembers } from '../../hooks/selectors';
 import { t } from '../../locales';
-import { useMembers } from '../../stores/selectors';
-import { goToStep } from './progress';
+import { confirmDiscard } from '../../services/confirm';
+import { goToStep } from '../../stores/onboardingProgress';
 
 export function InviteStep(): ReactNode {
   const invited = useMembers().filter((member) => member.role !== 'owner');

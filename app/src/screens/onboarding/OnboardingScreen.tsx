@@ -1,8 +1,8 @@
 // Onboarding: name the workspace, connect a channel, invite the team.
 import { type ReactNode, useEffect } from 'react';
+import { goToStep, type OnboardingStep } from '../../stores/onboardingProgress';
 import { ChannelStep } from './ChannelStep';
 import { InviteStep } from './InviteStep';
-import { goToStep, type OnboardingStep } from './progress';
 import { WorkspaceStep } from './WorkspaceStep';
 
 const STEPS = { workspace: WorkspaceStep, channel: ChannelStep, invite: InviteStep };

@@ -4,12 +4,12 @@ import { api } from '@team-inbox/contract';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { Button, ControlledField, Wizard } from '../../components/ui';
+import { useEmail } from '../../hooks/selectors';
 import { useSignOut } from '../../hooks/ui/useSignOut';
 import { useSubmit } from '../../hooks/ui/useSubmit';
 import { t } from '../../locales';
-import { account } from '../../stores/client';
-import { useEmail } from '../../stores/selectors';
-import { goToStep } from './progress';
+import { account } from '../../services/client';
+import { goToStep } from '../../stores/onboardingProgress';
 
 export function WorkspaceStep(): ReactNode {
   const email = useEmail();

@@ -2,10 +2,11 @@
 import type { Channel, Routing } from '@team-inbox/contract';
 import { type ReactNode, useMemo, useState } from 'react';
 import { MemberAvatar } from '../../components/assignment/MemberAvatar';
-import { Button, confirmDiscard, PickerSheet, toggled, XStack } from '../../components/ui';
+import { Button, PickerSheet, toggled, XStack } from '../../components/ui';
+import { useMembers } from '../../hooks/selectors';
 import { t } from '../../locales';
+import { confirmDiscard } from '../../services/confirm';
 import { toast } from '../../services/toast';
-import { useMembers } from '../../stores/selectors';
 import { formatNumber } from '../../utils/format';
 import { changeRouting } from './changeRouting';
 

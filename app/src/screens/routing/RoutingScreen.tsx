@@ -2,13 +2,14 @@
 import type { Routing, Workload } from '@team-inbox/contract';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactNode } from 'react';
-import { Card, confirm, Divider, ListRow, Screen, Skeleton, SwitchRow, YStack } from '../../components/ui';
+import { Card, Divider, ListRow, Screen, Skeleton, SwitchRow, YStack } from '../../components/ui';
 import { useWorkload } from '../../hooks/assignment/useWorkload';
 import { useNow } from '../../hooks/inbox/useNow';
+import { useRouting } from '../../hooks/selectors';
 import { t } from '../../locales';
-import { openSection } from '../../navigation/navigate';
+import { confirm } from '../../services/confirm';
+import { openSection } from '../../services/navigate';
 import { toast } from '../../services/toast';
-import { useRouting } from '../../stores/selectors';
 import { formatDuration, formatNumber } from '../../utils/format';
 import { changeRouting } from './changeRouting';
 import { PoolsCard } from './PoolsCard';

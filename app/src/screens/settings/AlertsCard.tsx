@@ -2,12 +2,12 @@
 import { type AlertPreferences, api, NotificationKind } from '@team-inbox/contract';
 import Bell from 'lucide-react-native/icons/bell';
 import { type ReactNode, useRef, useState } from 'react';
-import { call } from '../../api/call';
 import { Banner, Button, Card, SelectField, Sheet, SwitchRow, toggled, YStack } from '../../components/ui';
+import { usePushPermission } from '../../hooks/selectors';
 import { t } from '../../locales';
+import { call } from '../../services/call';
 import { canOpenPushSettings, openPushSettings, requestPushPermission } from '../../services/push';
 import { toast } from '../../services/toast';
-import { usePushPermission } from '../../stores/selectors';
 
 const KINDS = NotificationKind.exclude(['test']).options;
 

@@ -9,7 +9,6 @@ import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
-import { call } from '../../api/call';
 import { ChannelRow } from '../../components/channels/ChannelRow';
 import {
   ActionSheet,
@@ -17,7 +16,6 @@ import {
   Button,
   Card,
   ControlledField,
-  confirm,
   Divider,
   EditorSheet,
   IconButton,
@@ -28,10 +26,12 @@ import {
   YStack,
 } from '../../components/ui';
 import { useCall } from '../../hooks/data/useCall';
+import { useMe } from '../../hooks/selectors';
 import { useSubmit } from '../../hooks/ui/useSubmit';
 import { t } from '../../locales';
+import { call } from '../../services/call';
+import { confirm } from '../../services/confirm';
 import { toast } from '../../services/toast';
-import { useMe } from '../../stores/selectors';
 import { emptyAsAbsent } from '../../utils/emptyAsAbsent';
 import { errorText } from '../../utils/errorText';
 import { formatAgo } from '../../utils/format';

@@ -5,9 +5,9 @@ import { type ReactNode, useState } from 'react';
 import { useConnectForm } from '../../components/channels/useConnectForm';
 import { WebhookCard } from '../../components/channels/WebhookCard';
 import { EditorSheet, EmptyState, IconButton, Screen, Skeleton } from '../../components/ui';
+import { useChannels, useDirectoryLoaded } from '../../hooks/selectors';
 import { t } from '../../locales';
 import { toast } from '../../services/toast';
-import { useChannels, useDirectoryLoaded } from '../../stores/selectors';
 import { ChannelCard } from './ChannelCard';
 
 function ConnectSheet({ onClose }: { onClose: () => void }): ReactNode {

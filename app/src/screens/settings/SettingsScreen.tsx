@@ -7,10 +7,10 @@ import { type ReactNode, useState } from 'react';
 import { Platform } from 'react-native';
 import { NameSheet } from '../../components/NameSheet';
 import { Avatar, Button, Card, ListRow, Screen, Segmented, SwitchRow, Text } from '../../components/ui';
+import { useIsAdmin, useMe, usePreference, useServerUrl } from '../../hooks/selectors';
 import { useSignOut } from '../../hooks/ui/useSignOut';
 import { t } from '../../locales';
-import { setPreferences } from '../../stores/client';
-import { useIsAdmin, useMe, usePreference, useServerUrl } from '../../stores/selectors';
+import { setPreferences } from '../../services/client';
 import { AlertsCard } from './AlertsCard';
 import { WorkspaceCard } from './WorkspaceCard';
 

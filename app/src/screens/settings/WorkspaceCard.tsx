@@ -7,15 +7,15 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Plug from 'lucide-react-native/icons/plug';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useEffect, useState } from 'react';
-import { call } from '../../api/call';
 import { Badge, Banner, Card, ListRow, RenameSheet } from '../../components/ui';
+import { useChannels, useWorkspace } from '../../hooks/selectors';
+import { useOpenRoutes } from '../../hooks/ui/useOpenRoutes';
 import { t } from '../../locales';
-import { navigate } from '../../navigation/navigate';
-import { useOpenRoutes } from '../../navigation/useOpenRoutes';
 import { billing, type Plan } from '../../services/billing';
+import { call } from '../../services/call';
+import { account } from '../../services/client';
+import { navigate } from '../../services/navigate';
 import { toast } from '../../services/toast';
-import { account } from '../../stores/client';
-import { useChannels, useWorkspace } from '../../stores/selectors';
 
 function PlanRow(): ReactNode {
   const [plan, setPlan] = useState<Plan>();

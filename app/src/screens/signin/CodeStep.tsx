@@ -8,8 +8,8 @@ import { BrandMark } from '../../components/BrandMark';
 import { Button, ControlledField, Wizard } from '../../components/ui';
 import { useSubmit } from '../../hooks/ui/useSubmit';
 import { t } from '../../locales';
+import { account } from '../../services/client';
 import { toast } from '../../services/toast';
-import { account } from '../../stores/client';
 
 export function CodeStep({ email, onBack }: { email: string; onBack: () => void }): ReactNode {
   const [resending, setResending] = useState(false);

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { ApiError, noAnswer } from '../../api/errors';
-import { account, store } from '../../stores/client';
+import { account, store } from '../../services/client';
 import { renderInApp } from '../../testing/render';
 import { SignInScreen } from './SignInScreen';
 

@@ -5,13 +5,13 @@ import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { Platform } from 'react-native';
 import { z } from 'zod';
+import { cleanServerUrl } from '../../client/account';
 import { BrandMark } from '../../components/BrandMark';
 import { Banner, Button, ControlledField, EMAIL_INPUT, VERBATIM_INPUT, Wizard } from '../../components/ui';
+import { useServerUrl, useSignedOutReason } from '../../hooks/selectors';
 import { useSubmit } from '../../hooks/ui/useSubmit';
 import { t } from '../../locales';
-import { cleanServerUrl } from '../../realtime/account';
-import { account } from '../../stores/client';
-import { useServerUrl, useSignedOutReason } from '../../stores/selectors';
+import { account } from '../../services/client';
 import { CodeStep } from './CodeStep';
 
 const schema = z.object({

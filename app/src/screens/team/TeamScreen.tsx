@@ -17,8 +17,8 @@ import {
   Text,
   YStack,
 } from '../../components/ui';
+import { useDirectoryLoaded, useMembers, useMyId } from '../../hooks/selectors';
 import { t } from '../../locales';
-import { useDirectoryLoaded, useMembers, useMyId } from '../../stores/selectors';
 import { formatNumber } from '../../utils/format';
 import { filterByWords } from '../../utils/search';
 import { InviteSheet } from './InviteSheet';

@@ -3,10 +3,10 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { api, type QuickReply } from '@team-inbox/contract';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { call } from '../../api/call';
 import { ConfirmedButton, ControlledField, EditorSheet, VERBATIM_INPUT } from '../../components/ui';
 import { useSubmit } from '../../hooks/ui/useSubmit';
 import { t } from '../../locales';
+import { call } from '../../services/call';
 
 export function QuickReplyEditor({
   reply,

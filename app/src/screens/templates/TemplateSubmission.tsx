@@ -3,7 +3,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { api, type Channel, Template } from '@team-inbox/contract';
 import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { call } from '../../api/call';
 import {
   Banner,
   ConfirmedButton,
@@ -15,6 +14,7 @@ import {
 } from '../../components/ui';
 import { useSubmit } from '../../hooks/ui/useSubmit';
 import { t } from '../../locales';
+import { call } from '../../services/call';
 import { toast } from '../../services/toast';
 
 const CATEGORIES = Template.shape.category.options;

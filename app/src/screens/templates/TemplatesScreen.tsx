@@ -15,7 +15,6 @@ import {
   Text,
   YStack,
 } from '../../components/ui';
-import { t } from '../../locales';
 import {
   useChannel,
   useChannels,
@@ -23,7 +22,8 @@ import {
   useIsAdmin,
   useQuickReplies,
   useTemplates,
-} from '../../stores/selectors';
+} from '../../hooks/selectors';
+import { t } from '../../locales';
 import type { Tone } from '../../theme';
 import { QuickReplyEditor } from './QuickReplyEditor';
 import { TemplateSubmission } from './TemplateSubmission';

@@ -18,8 +18,8 @@ import {
 } from '../../components/ui';
 import type { Carried } from '../../hooks/assignment/useWorkload';
 import { useNow } from '../../hooks/inbox/useNow';
+import { useMyId } from '../../hooks/selectors';
 import { t } from '../../locales';
-import { useMyId } from '../../stores/selectors';
 import { formatDuration } from '../../utils/format';
 import { filterByWords } from '../../utils/search';
 import { useServing } from './useServing';

@@ -4,14 +4,14 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Timer from 'lucide-react-native/icons/timer';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { type ReactNode, useState } from 'react';
+import { chatUpdate } from '../../client/answers';
 import { AssignSheet } from '../../components/assignment/AssignSheet';
 import { Avatar, Badge, EmptyState, IconButton, ListRow, PagedList, Text, XStack } from '../../components/ui';
 import { useNow } from '../../hooks/inbox/useNow';
+import { useChannel, useMember } from '../../hooks/selectors';
 import { t } from '../../locales';
-import { openChat } from '../../navigation/navigate';
-import { chatUpdate } from '../../realtime/answers';
-import { client } from '../../stores/client';
-import { useChannel, useMember } from '../../stores/selectors';
+import { client } from '../../services/client';
+import { openChat } from '../../services/navigate';
 import { formatDuration, formatNumber } from '../../utils/format';
 
 function QueueRow({ chat, onAssign }: { chat: Conversation; onAssign: () => void }): ReactNode {

@@ -14,9 +14,9 @@ import {
 } from '../../components/ui';
 import { useWorkload } from '../../hooks/assignment/useWorkload';
 import { useNow } from '../../hooks/inbox/useNow';
+import { useIsAdmin, useRouting } from '../../hooks/selectors';
 import { t } from '../../locales';
-import { openSection } from '../../navigation/navigate';
-import { useIsAdmin, useRouting } from '../../stores/selectors';
+import { openSection } from '../../services/navigate';
 import { formatDuration, formatNumber } from '../../utils/format';
 import { PeopleList } from './PeopleList';
 import { QueueList } from './QueueList';

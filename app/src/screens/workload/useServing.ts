@@ -2,7 +2,7 @@
 import { type Member, servesChannel } from '@team-inbox/contract';
 import { useMemo } from 'react';
 import { assignable } from '../../components/assignment/memberFacts';
-import { useChannels, useMembers, useRouting } from '../../stores/selectors';
+import { useChannels, useMembers, useRouting } from '../../hooks/selectors';
 
 /** With routing off, anyone may take a chat, so everyone serves. */
 export function useServing(): { serving: Member[]; others: Member[] } {

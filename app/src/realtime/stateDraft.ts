@@ -6,7 +6,7 @@ type Collection = {
 }[keyof AppState];
 type Entry<Key extends Collection> = AppState[Key] extends ReadonlyMap<string, infer Value> ? Value : never;
 
-export class Revision {
+export class StateDraft {
   readonly state: AppState;
   private readonly copies = new Set<unknown>();
 

@@ -15,7 +15,7 @@ import {
   Template,
   Workspace,
 } from '@team-inbox/contract';
-import type { Update } from './reducer';
+import type { Update } from '../realtime/reducer';
 
 const EVENT_BY_RESPONSE = new Map<Call['response'], EventType>([
   [AlertPreferences, 'preferences.updated'],

@@ -1,7 +1,7 @@
 // Fetches the collections that the app holds whole.
 import { api, LIMITS, type Page } from '@team-inbox/contract';
+import type { Update } from '../realtime/reducer';
 import type { Context } from './context';
-import type { Update } from './reducer';
 
 const MAX_NOTIFICATIONS = 1000;
 

@@ -1,7 +1,7 @@
 // Lays a thread and its unsent entries out as rows, with day separators, the unread line and runs.
 import { type Assignment, type Message, MINUTE, type Note, type ThreadItem } from '@team-inbox/contract';
 import { isSameDay } from 'date-fns/isSameDay';
-import type { Outgoing } from '../../stores/slices/outbox';
+import type { Outgoing } from './slices/outbox';
 
 /** A message or a note. `unsent` is set while only this device has it. */
 export type Written =

@@ -1,9 +1,9 @@
 // The Offline strip, which says what is waiting to be sent.
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
+import { useConnection, useSelector } from '../../hooks/selectors';
 import { t } from '../../locales';
-import { useConnection, useSelector } from '../../stores/selectors';
-import { Banner } from '../ui/Banner';
+import { Banner } from './Banner';
 
 export function ConnectionBanner(): ReactNode {
   const count = useSelector((state) => state.outbox.filter((entry) => !entry.refusal).length);

@@ -16,15 +16,15 @@ import {
 } from '@team-inbox/contract';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
-import { store } from './client';
-import type { Connection } from './slices/connection';
-import type { Preferences, PushPermission } from './slices/device';
-import type { Outgoing } from './slices/outbox';
-import { quotedMessage } from './slices/threads';
-import type { AppState } from './state';
-import { derived, listedNotifications, shownChat } from './views';
+import { store } from '../services/client';
+import type { Connection } from '../stores/slices/connection';
+import type { Preferences, PushPermission } from '../stores/slices/device';
+import type { Outgoing } from '../stores/slices/outbox';
+import { quotedMessage } from '../stores/slices/threads';
+import type { AppState } from '../stores/state';
+import { derived, listedNotifications, shownChat } from '../stores/views';
 
-export { useCounts } from '../hooks/data/useCounts';
+export { useCounts } from './data/useCounts';
 
 type Id = string | null | undefined;
 

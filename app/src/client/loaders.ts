@@ -1,9 +1,9 @@
 // Fetches pages of lists and threads, and tab counts, into the store.
 import { api, type CallResult, type InboxFilter, LIMITS } from '@team-inbox/contract';
+import type { Update } from '../realtime/reducer';
 import { filterKey } from '../stores/slices/inbox';
 import type { Range } from '../stores/slices/threads';
 import type { Context } from './context';
-import type { Update } from './reducer';
 
 const THREAD_PAGE = 50;
 /** Further pages are larger: whoever scrolls that far keeps going. */

@@ -1,11 +1,11 @@
 // Sends what the member writes: saved first, then once and in order per chat, whatever the network does.
 import { ApiError, isPassing } from '../api/errors';
+import { backoffMs } from '../realtime/timing';
 import type { Attachment, MessageInput, NoteInput, Outgoing, OutgoingContent } from '../stores/slices/outbox';
 import type { Context } from './context';
 import { post, uploadAttachment } from './delivery';
 import { copyIdOf, isCopyHeld } from './fileCopies';
 import { parseEntry, readEntries, removeEntry, saveEntry } from './outboxRows';
-import { backoffMs } from './timing';
 
 /** A message that keeps crashing the server must not hold back its chat for ever. */
 const MAX_SERVER_FAULTS = 5;

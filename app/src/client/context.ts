@@ -4,12 +4,12 @@ import type { AxiosInstance } from 'axios';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { ApiError } from '../api/errors';
 import { type AnyInput, type Caller, createHttp, type Http, type Input, type Route } from '../api/http';
+import { reduce, type Update } from '../realtime/reducer';
+import type { OpenSocket } from '../realtime/socket';
+import { createSignal, type Signal } from '../realtime/timing';
 import type { DeviceStorage } from '../storage/types';
 import { type AppState, initialState } from '../stores/state';
 import { answerAsUpdates } from './answers';
-import { reduce, type Update } from './reducer';
-import type { OpenSocket } from './socket';
-import { createSignal, type Signal } from './timing';
 
 export interface Platform {
   storage: DeviceStorage;

@@ -1,11 +1,11 @@
 // Everything that one row says about its chat, also as a sentence for a screen reader.
 import { type Channel, type Conversation, HOUR, type Member, MINUTE } from '@team-inbox/contract';
-import { type PreviewLine, previewLine } from '../../components/inbox/previewLine';
+import { useNow } from '../../hooks/inbox/useNow';
+import { useChannel, useMember, useMyId, useSelector } from '../../hooks/selectors';
 import { t } from '../../locales';
-import { useChannel, useMember, useMyId, useSelector } from '../../stores/selectors';
 import type { Tone } from '../../theme';
 import { formatDuration, formatListTime } from '../../utils/format';
-import { useNow } from './useNow';
+import { type PreviewLine, previewLine } from './previewLine';
 
 const LONG_WAIT_MS = 15 * MINUTE;
 /** Close to the end of the 24 hours in which a free reply is allowed. */

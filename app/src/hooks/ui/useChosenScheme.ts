@@ -2,8 +2,8 @@
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect } from 'react';
 import { Appearance, Platform, useColorScheme } from 'react-native';
-import { usePreference } from '../stores/selectors';
-import { PALETTES, type Scheme } from './tokens';
+import { PALETTES, type Scheme } from '../../theme/tokens';
+import { usePreference } from '../selectors';
 
 export function useChosenScheme(): Scheme {
   const choice = usePreference('theme');

@@ -1,11 +1,11 @@
 // Keeps the store level with the server. Launch, foreground and reconnect all take this one path.
 import type { ChangesFrame, ClientFrame, ServerFrame, WorkspaceEvent } from '@team-inbox/contract';
+import type { Update } from '../realtime/reducer';
+import { keepSocket, type LiveSocket } from '../realtime/socket';
+import { backoffMs, createSignal, type Signal, throttle } from '../realtime/timing';
 import type { AppState } from '../stores/state';
 import type { Context } from './context';
 import { refreshDirectory, refreshNotifications } from './directory';
-import type { Update } from './reducer';
-import { keepSocket, type LiveSocket } from './socket';
-import { backoffMs, createSignal, type Signal, throttle } from './timing';
 import { trimChats } from './trim';
 
 /** A lone event shows at once; a stream of them redraws the screen only this often. */

@@ -1,6 +1,6 @@
 // The order of a scrolled list. What happens above the rows in view waits until the list is back at its top.
 import type { Conversation } from '@team-inbox/contract';
-import { newestFirst } from '../../stores/views';
+import { newestFirst } from './views';
 
 export interface InView {
   startIndex: number;

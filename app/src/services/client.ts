@@ -3,11 +3,11 @@ import type { InboxFilter } from '@team-inbox/contract';
 import axios from 'axios';
 import { AppState } from 'react-native';
 import { defaultServerUrl, newId, watchNetwork } from '../api/network';
-import { type Client, createClient } from '../realtime/createClient';
+import { type Client, createClient } from '../client/createClient';
 import { socketsOf } from '../realtime/socket';
-import { startPush } from '../services/push';
 import { deviceStorage } from '../storage/deviceStorage';
-import type { Preferences } from './slices/device';
+import type { Preferences } from '../stores/slices/device';
+import { startPush } from './push';
 
 export const client: Client = createClient({
   storage: deviceStorage,

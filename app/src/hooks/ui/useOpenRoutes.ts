@@ -1,7 +1,7 @@
 // The routes that the signed-in member's role may open.
 import { roleAllows } from '@team-inbox/contract';
-import { useMe } from '../stores/selectors';
-import { ROUTE_NAMES, ROUTES, type RouteName } from './routes';
+import { ROUTE_NAMES, ROUTES, type RouteName } from '../../services/routes';
+import { useMe } from '../selectors';
 
 export function useOpenRoutes(): RouteName[] {
   const role = useMe()?.role ?? 'agent';

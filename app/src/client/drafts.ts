@@ -1,9 +1,10 @@
 // A draft per chat, saved as it is typed, with copies of the files chosen for it.
+
+import { createSignal, type Signal, throttle } from '../realtime/timing';
 import type { DeviceStorage } from '../storage/types';
 import type { Draft, StagedFile } from '../stores/slices/outbox';
 import type { Context } from './context';
 import { copyIdsIn, isCopyHeld, keepCopy } from './fileCopies';
-import { createSignal, type Signal, throttle } from './timing';
 
 const SAVE_EVERY_MS = 400;
 

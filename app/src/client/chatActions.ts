@@ -1,12 +1,12 @@
 // What can be done to a chat. Each change shows at once, and rolls back and throws if refused.
 import { api, type CallResult, type Contact, type Conversation } from '@team-inbox/contract';
 import { ApiError, noAnswer } from '../api/errors';
+import type { Update } from '../realtime/reducer';
 import type { Guess } from '../stores/slices/inbox';
 import { listedNotifications, shownChat } from '../stores/views';
 import { chatUpdate } from './answers';
 import type { Attention } from './attention';
 import type { Context } from './context';
-import type { Update } from './reducer';
 
 export type BulkResult = CallResult<typeof api.assignMany>['results'][number];
 

@@ -3,9 +3,9 @@
 import Reply from 'lucide-react-native/icons/reply';
 import { type ReactNode, useRef, useState } from 'react';
 import { type GestureResponderEvent, View, type ViewProps, type ViewStyle } from 'react-native';
-import type { Written } from '../../components/thread/rows';
-import { Icon } from '../../components/ui';
 import { haptic } from '../../services/haptics';
+import type { Written } from '../../stores/threadRows';
+import { Icon } from '../ui';
 
 const STARTS_AT = 12;
 const QUOTES_AT = 56;

@@ -1,5 +1,5 @@
 // The app's door to the REST API.
-import { client } from '../stores/client';
+import { client } from './client';
 
 /** Makes a call. An answer that is one of the store's records is put there too. */
 export const call = client.call;

@@ -1,10 +1,11 @@
 // Keeps the pictures that the member has seen, for as long as a held thread shows them.
 // That one rule also clears them on unsending, erasure and signing out.
+
+import { throttle } from '../realtime/timing';
 import type { Thread } from '../stores/slices/threads';
 import type { AppState } from '../stores/state';
 import type { Context } from './context';
 import { copyIdOf, locateCopy } from './fileCopies';
-import { throttle } from './timing';
 
 export const MAX_PICTURE_BYTES = 100 * 1024 * 1024;
 const PRUNE_EVERY_MS = 1000;

@@ -1,9 +1,9 @@
 // The `team-inbox` command line. Each command is loaded only when it runs, so `serve` never loads a stand-in.
 import { resolve } from 'node:path';
 import { Command, InvalidArgumentError } from 'commander';
-import { description, version } from '../../package.json';
-import type { Manifest } from './backup/format';
-import { loadEnvironment, portNumber, readSettings, serveSettings, storageSettings } from './settings';
+import { description, version } from '../package.json';
+import type { Manifest } from './cli/backup/format';
+import { loadEnvironment, portNumber, readSettings, serveSettings, storageSettings } from './cli/settings';
 
 const STORAGE_HELP = `
   DATA_DIR            Files, and the embedded database (default: .data/server)
@@ -68,7 +68,7 @@ program
   .option('--web-root <folder>', 'serve this export of the web app instead of the built one')
   .option('--lan', 'open the server to the local network, for a phone')
   .action(async (options) => {
-    const { runDemo } = await import('../demo/runDemo');
+    const { runDemo } = await import('./demo/runDemo');
     await runDemo(options);
   });
 
@@ -78,7 +78,7 @@ program
   .addHelpText('after', SERVE_HELP)
   .action(async () => {
     const settings = readSettings(serveSettings, loadEnvironment());
-    const { serve } = await import('./serve');
+    const { serve } = await import('./cli/serve');
     await serve(settings);
   });
 
@@ -88,7 +88,7 @@ program
   .argument('<folder>')
   .addHelpText('after', BACKUP_HELP)
   .action(async (folder: string) => {
-    const { backUp } = await import('./backup/backup');
+    const { backUp } = await import('./cli/backup/backup');
     const manifest = await backUp(readSettings(storageSettings, loadEnvironment()), resolve(folder));
     console.log(`Saved ${contentsOf(manifest)} in ${resolve(folder)}.`);
   });
@@ -99,7 +99,7 @@ program
   .argument('<folder>')
   .addHelpText('after', RESTORE_HELP)
   .action(async (folder: string) => {
-    const { restore } = await import('./backup/restore');
+    const { restore } = await import('./cli/backup/restore');
     const manifest = await restore(readSettings(storageSettings, loadEnvironment()), resolve(folder));
     console.log(`Restored ${contentsOf(manifest)} from ${manifest.created_at}.`);
     console.log('Start the server with the SECRET_KEY that it had then.');
