@@ -1,4 +1,6 @@
 // Turns one entry of a Messenger or Instagram webhook into events.
+
+import querystring from 'node:querystring';
 import type { MessageMeta } from '@team-inbox/contract';
 import { type Fields, fieldsOf, idOf, itemsOf, labelOf, textOf, timeOf, webLinkOf } from '../graph/loose';
 import type { EventDetail, ProviderEvent, ReceivedContent, RemoteFile } from '../messaging';
@@ -13,7 +15,8 @@ const FILE_KINDS = new Map<unknown, RemoteFile['kind']>([
 
 /** The real type is known only once the file is downloaded. */
 function remoteFile(kind: RemoteFile['kind'], source: string): RemoteFile {
-  const filename = kind === 'document' && labelOf(URL.parse(source)?.pathname.split('/').at(-1), 255);
+  const path = querystring.unescape(URL.parse(source)?.pathname ?? '');
+  const filename = kind === 'document' && labelOf(path.split('/').at(-1), 255);
   return { kind, source, mime_type: 'application/octet-stream', ...(filename && { filename }) };
 }
 

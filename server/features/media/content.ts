@@ -3,6 +3,7 @@ import { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import { canonicalMediaType, type MediaKind } from '@team-inbox/contract';
 import { fileTypeFromBuffer } from 'file-type';
+import { isBinaryFile } from 'isbinaryfile';
 import type { FileStore } from '../../adapters/types';
 
 const OPENING_BYTES = 64 * 1024;
@@ -22,6 +23,8 @@ export async function realType(
   const found = await fileTypeFromBuffer(opening).catch(() => undefined);
   const detected = canonicalMediaType(found?.mime ?? '');
   const declared = canonicalMediaType(file.mime_type);
+  // Some signatures are ordinary words: BM opens a bitmap, and GIF a picture.
+  if (declared === 'text/plain' && !(await isBinaryFile(opening))) return declared;
   // Recorders write sound into the same MP4 container as video.
   if (file.kind === 'audio' && detected === 'video/mp4') return 'audio/mp4';
   const isShared = SHARED_CONTAINERS.some(

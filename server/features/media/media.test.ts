@@ -3,6 +3,7 @@ import { request } from 'node:http';
 import { api, DAY, LIMITS, MINUTE } from '@team-inbox/contract';
 import { afterAll, describe, expect, test, vi } from 'vitest';
 import { startSystem } from '../../../e2e/support/system';
+import { parseMetaWebhook } from '../../adapters/metaWebhook';
 import { crackedMugPng, pdfOf } from '../../demo/sampleTeamFiles';
 
 const system = await startSystem();
@@ -57,6 +58,10 @@ describe('uploading', () => {
     ['video', mp4, 'video/mp4', 'video/mp4'],
     ['document', pdfOf(['Hello']), 'application/octet-stream', 'application/pdf'],
     ['document', Buffer.from('Olá'), 'text/plain', 'text/plain'],
+    ['document', Buffer.from('BMW parts list'), 'text/plain', 'text/plain'],
+    ['document', Buffer.from('GIFT cards sold'), 'text/plain', 'text/plain'],
+    ['document', Buffer.from('The free samples'), 'text/plain', 'text/plain'],
+    ['document', Buffer.from('\ufeffStock list', 'utf16le'), 'text/plain', 'text/plain'],
   ])('%s is stored under its real type (%#)', async (kind, bytes, declared, mime_type) => {
     expect(await upload(kind, bytes, declared, 'Devis révisé')).toMatchObject({
       status: 200,
@@ -66,6 +71,19 @@ describe('uploading', () => {
       filename: 'Devis révisé',
       state: 'ready',
     });
+  });
+
+  test.each([
+    ['Re%C3%A7u.pdf', 'Reçu.pdf'],
+    ['Price%20list.pdf', 'Price list.pdf'],
+    ['50% off, 10%25.pdf', '50% off, 10%25.pdf'],
+    ['..%2Fa%00.pdf', '.._a.pdf'],
+  ])('the name %s, as a phone or a browser writes it, is %s', async (written, filename) => {
+    expect(await upload('document', pdfOf(['Hi']), 'application/pdf', written)).toMatchObject({ filename });
+  });
+
+  test('a picture renamed as text is refused', async () => {
+    expect(await upload('document', png, 'text/plain', 'notes.txt')).toMatchObject({ status: 422 });
   });
 
   test('what the provider would refuse is refused, and leaves nothing', async () => {
@@ -188,4 +206,12 @@ test('a sent upload reaches the customer and stays, while one never sent is swep
   await jobs.idle();
   expect(await storedIds()).toContain(sent.id);
   expect(await storedIds()).not.toContain(unsent.id);
+});
+
+test('a Messenger file is named as the customer named it', () => {
+  const url = 'https://cdn.example.com/v/Men%C3%BA%20del%20d%C3%ADa.pdf?x=1';
+  const message = { mid: 'm_1', attachments: [{ type: 'file', payload: { url } }] };
+  const entry = [{ id: '1', messaging: [{ sender: { id: '2' }, timestamp: Date.now(), message }] }];
+  const [{ content }] = parseMetaWebhook({ object: 'page', entry }, Date.now());
+  expect(content.files).toMatchObject([{ filename: 'Menú del día.pdf' }]);
 });

@@ -1,4 +1,6 @@
 // POST /media: a file streams to the store, and is kept only if the provider would take it.
+
+import querystring from 'node:querystring';
 import multipart, { type MultipartFile } from '@fastify/multipart';
 import { LIMITS, MediaFile, MediaKind, mediaProblem } from '@team-inbox/contract';
 import type { FastifyRequest } from 'fastify';
@@ -31,9 +33,17 @@ function tooLarge(kind: MediaKind): Refusal {
   );
 }
 
+/** React Native's FormData percent-encodes a name. A browser's does not, so `50% off.pdf` stays as it is. */
+function decodedFilename(name: string): string {
+  const decoded = querystring.unescape(name);
+  return encodeURIComponent(decoded.toWellFormed()) === name ? decoded.replace(/[/\\]/g, '_') : name;
+}
+
 /** Keeps the end, where the extension is. Direction marks could disguise it. */
 function cleanFilename(name: string | undefined): string {
-  const printable = (name ?? '').replace(/[\p{Cc}\p{Bidi_Control}]/gu, '').trim();
+  const printable = decodedFilename(name ?? '')
+    .replace(/[\p{Cc}\p{Bidi_Control}]/gu, '')
+    .trim();
   return printable.slice(-FILENAME_CHARS).toWellFormed() || 'file';
 }
 
