@@ -1,5 +1,5 @@
 // Builds the whole server from its database, clock and adapters.
-import { api } from '@team-inbox/contract';
+import { api, HOUR } from '@team-inbox/contract';
 import type { FastifyInstance } from 'fastify';
 import type { Adapters } from './adapters/types';
 import { Bus } from './core/bus';
@@ -19,6 +19,7 @@ import { JobLoop } from './core/jobs/jobLoop';
 import { Presence } from './core/presence';
 import { migrate } from './core/schema/migrate';
 import { Secrets } from './core/secrets';
+import { forgetOldCreations } from './core/writes/createOnce';
 import { WriteQueue } from './core/writes/writeQueue';
 import { FEATURES } from './features';
 
@@ -89,6 +90,7 @@ export async function buildServer({ config, database, clock, adapters }: ServerP
 
   chores.every(JOB_POLL_MS, 'due jobs', () => jobs.wake());
   chores.every(LOG_PRUNE_MS, 'prune the event log', () => pruneLog(db, clock.now()));
+  chores.every(HOUR, 'forget old creations', () => forgetOldCreations(db, clock.now()));
   await bus.start();
   chores.start();
 

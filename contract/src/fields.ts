@@ -8,7 +8,15 @@ export function textField(max: number): z.ZodString {
   return z.string().trim().min(1, 'This cannot be empty').max(max, `Use at most ${max} characters`);
 }
 
-export const nameField = textField(LIMITS.nameChars);
+/** For a create that is safe to repeat: the same `client_id` makes no second record. */
+export const repeatable = { client_id: idField.optional() };
+
+/** People pass blank characters off as a name: zero-width spaces, the Hangul filler, empty Braille. */
+export function hasVisibleText(text: string): boolean {
+  return /[^\s\p{Cc}\p{Default_Ignorable_Code_Point}\u2800]/u.test(text);
+}
+
+export const nameField = textField(LIMITS.nameChars).refine(hasVisibleText, 'This cannot be empty');
 
 export const emailField = z
   .string()
@@ -27,12 +35,12 @@ const tagField = z
   .normalize('NFC')
   .trim()
   .toLowerCase()
-  .min(1, 'A tag cannot be empty')
+  .refine(hasVisibleText, 'A tag cannot be empty')
   .max(LIMITS.tagChars, `A tag has at most ${LIMITS.tagChars} characters`);
 
 export const tagsField = z
   .array(tagField)
-  .max(LIMITS.tagsPerContact)
+  .max(LIMITS.tagsPerContact, `Use at most ${LIMITS.tagsPerContact} tags`)
   .transform((tags) => [...new Set(tags)]);
 
 export const phoneField = z

@@ -35,6 +35,7 @@ export * from './rules/customFields';
 export * from './rules/flows';
 export * from './rules/inbox';
 export * from './rules/money';
+export * from './rules/plainProblems';
 export * from './rules/roles';
 export * from './rules/sending';
 export * from './rules/templates';

@@ -1,6 +1,6 @@
 // Bot flows, and starting and stopping one in a chat.
 import { z } from 'zod';
-import { byId, idField, nameField, pageOf, pageQuery } from '../fields';
+import { byId, idField, nameField, pageOf, pageQuery, repeatable } from '../fields';
 import { BotFlow, FLOW_LIMITS, FlowNode, FlowTrigger } from '../records/bots';
 import { Conversation } from '../records/conversations';
 import { flowProblem } from '../rules/flows';
@@ -41,6 +41,7 @@ export const botCalls = {
     access: 'admin',
     summary: 'Create a flow. One that could loop forever or points nowhere is refused',
     body: flowFields.extend({
+      ...repeatable,
       trigger: FlowTrigger.default({ type: 'manual' }),
       active: z.boolean().default(true),
     }),

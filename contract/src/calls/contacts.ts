@@ -1,6 +1,16 @@
 // Contacts, their tags, and segments.
 import { z } from 'zod';
-import { byId, idField, nameField, pageOf, pageQuery, phoneField, queryTags, tagsField } from '../fields';
+import {
+  byId,
+  idField,
+  nameField,
+  pageOf,
+  pageQuery,
+  phoneField,
+  queryTags,
+  repeatable,
+  tagsField,
+} from '../fields';
 import { LIMITS } from '../limits';
 import { Contact, ListedContact, Segment } from '../records/contacts';
 import type { Call } from './call';
@@ -39,7 +49,7 @@ export const contactCalls = {
     path: '/contacts',
     access: 'member',
     summary: 'Add a contact. A number in use answers 409, with its holder in `details.contact_id`',
-    body: contactBody,
+    body: contactBody.extend(repeatable),
     response: Contact,
   },
   deleteContact: deleteCall('/contacts/:id', 'admin', 'Erase a contact with all their chats and files'),
@@ -88,7 +98,7 @@ export const contactCalls = {
     path: '/segments',
     access: 'member',
     summary: 'Save a tag filter under a name',
-    body: segmentBody.required({ name: true }),
+    body: segmentBody.required({ name: true }).extend(repeatable),
     response: Segment,
   },
   updateSegment: {

@@ -1,11 +1,17 @@
 // The extra facts that a workspace keeps about its contacts.
 import { z } from 'zod';
-import { byId, nameField, pageOf, slugOf, textField } from '../fields';
+import { byId, nameField, pageOf, repeatable, slugOf, textField } from '../fields';
 import { CustomField } from '../records/contacts';
 import type { Call } from './call';
 import { deleteCall, readCall } from './crud';
 
 export const CUSTOM_KEY_CHARS = 60;
+
+/** Options that differ only in case are one, spelled as it first appears. */
+function withoutRepeats(options: string[]): string[] {
+  const folded = options.map((option) => option.normalize('NFC').toLowerCase());
+  return options.filter((_, index) => folded.indexOf(folded[index] ?? '') === index);
+}
 
 const customFieldBody = z
   .object({
@@ -14,10 +20,7 @@ const customFieldBody = z
       .pipe(z.string().min(1, 'A key needs Latin letters or digits').max(CUSTOM_KEY_CHARS)),
     label: nameField,
     type: CustomField.shape.type,
-    options: z
-      .array(nameField)
-      .max(100, 'A field has at most 100 options')
-      .transform((options) => [...new Set(options)]),
+    options: z.array(nameField).max(100, 'A field has at most 100 options').transform(withoutRepeats),
   })
   .partial();
 
@@ -34,7 +37,7 @@ export const customFieldCalls = {
     path: '/custom-fields',
     access: 'admin',
     summary: 'Add a custom field. It needs a `label` or a `key`, and is `text` by default',
-    body: customFieldBody,
+    body: customFieldBody.extend(repeatable),
     response: CustomField,
   },
   getCustomField: readCall('/custom-fields/:id', 'member', 'One custom field', CustomField),

@@ -1,9 +1,9 @@
 // Templates and quick replies.
 import { z } from 'zod';
-import { byId, idField, pageOf, pageQuery, slugOf, textField } from '../fields';
+import { byId, idField, pageOf, pageQuery, repeatable, slugOf, textField } from '../fields';
 import { LIMITS } from '../limits';
 import { QuickReply, Template } from '../records/templates';
-import { templateVariableNames, tidyVariables } from '../rules/templates';
+import { hasStrayBraces, templateVariableNames, tidyVariables } from '../rules/templates';
 import type { Call } from './call';
 import { deleteCall, readCall } from './crud';
 
@@ -25,6 +25,10 @@ const templateFields = z.object({
   category: z.string().toLowerCase().pipe(Template.shape.category),
   body: textField(LIMITS.captionChars)
     .transform(tidyVariables)
+    .refine(
+      (body) => !hasStrayBraces(body),
+      'Write a variable in double braces, with only a to z, digits and _, like {{first_name}}',
+    )
     .refine(
       hasUsableVariables,
       'Number the variables from {{1}} without gaps, or name them all, like {{first_name}}',
@@ -61,6 +65,7 @@ export const templateCalls = {
     access: 'admin',
     summary: 'Submit a template for approval. With one WhatsApp number, `channel_id` can be left out',
     body: templateFields.extend({
+      ...repeatable,
       channel_id: idField.optional(),
       language: templateFields.shape.language.default('en'),
       category: templateFields.shape.category.default('marketing'),
@@ -91,7 +96,7 @@ export const templateCalls = {
     path: '/quick-replies',
     access: 'admin',
     summary: 'Add a quick reply',
-    body: quickReplyBody,
+    body: quickReplyBody.extend(repeatable),
     response: QuickReply,
   },
   getQuickReply: readCall('/quick-replies/:id', 'member', 'One quick reply', QuickReply),

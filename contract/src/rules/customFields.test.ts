@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { readCustomValue } from './customFields';
+import { customValueOf, readCustomValue, writeCustomValue } from './customFields';
 
 const read = (type, typed) => readCustomValue({ type, options: ['Café', 'Tea'] }, typed);
 
@@ -22,7 +22,11 @@ test.each([
 });
 
 test.each([
-  ['number', '1,000', /two ways/],
+  ['number', '1,000', /Write 1000 or 1$/],
+  ['number', '1.000', /Write 1000 or 1$/],
+  ['number', '-12.125', /Write -12125 or -12.1250$/],
+  ['date', '0085-11-30', /year in full/],
+  ['date', '11/31/1985', /real date/],
   ['number', '12 apples', /Enter a number/],
   ['number', '1234567890123456', /at most 15 digits/],
   ['date', '03/04/2030', /2030-04-03 or 2030-03-04/],
@@ -31,4 +35,16 @@ test.each([
   ['select', 'Milk', /Café, Tea/],
 ])('a %s typed as "%s" is refused', (type, typed, problem) => {
   expect(read(type, typed).problem).toMatch(problem);
+});
+
+test.each([1.125, -999.999, 0.125, 1125, 3.5])('the number %s is read back as it is written', (value) => {
+  expect(read('number', writeCustomValue(value))).toEqual({ value });
+});
+
+test('a value left by a field of another type is not set', () => {
+  const valueAs = (type, key = 'since') =>
+    customValueOf({ custom: { since: 'last spring' } }, { key, type, options: ['Tea'] });
+  expect(valueAs('text')).toBe('last spring');
+  for (const type of ['date', 'number', 'select']) expect(valueAs(type)).toBeUndefined();
+  expect(valueAs('text', 'constructor')).toBeUndefined();
 });

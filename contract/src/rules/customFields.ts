@@ -1,21 +1,27 @@
 // Reading what a person typed as a custom field's value.
 import { z } from 'zod';
-import type { CustomField } from '../records/contacts';
+import type { Contact, CustomField } from '../records/contacts';
 
 type CustomValue = { value: string | number } | { problem: string };
 
 const CUSTOM_TEXT_CHARS = 1000;
 const MAX_EXACT_DIGITS = 15;
+const THOUSANDS_OR_DECIMALS = /^[+-]?[1-9]\d{0,2}[.,]\d{3}$/;
+
+/** A stored value as it would be typed, so that reading it gives the same value. */
+export function writeCustomValue(value: string | number): string {
+  const text = String(value);
+  return typeof value === 'number' && THOUSANDS_OR_DECIMALS.test(text) ? `${text}0` : text;
+}
 
 function readNumber(typed: string): CustomValue {
   const text = typed
     .normalize('NFKC')
     .replace(/(?<=\d)[ '’](?=\d{3}\b)/g, '')
     .replace('−', '-');
-  if (/^[+-]?[1-9]\d{0,2},\d{3}$/.test(text)) {
-    return {
-      problem: `“${typed}” can be read two ways. Write ${text.replace(',', '')} or ${text.replace(',', '.')}`,
-    };
+  if (THOUSANDS_OR_DECIMALS.test(text)) {
+    const decimal = writeCustomValue(Number(text.replace(',', '.')));
+    return { problem: `“${typed}” can be read two ways. Write ${text.replace(/[.,]/, '')} or ${decimal}` };
   }
   let plain = text.replace(',', '.');
   if (/^[+-]?[1-9]\d{0,2}(,\d{3})+(\.\d+)?$/.test(text)) plain = text.replaceAll(',', '');
@@ -37,7 +43,8 @@ function readDate(typed: string): CustomValue {
     `${third}-${first}-${second}`,
   ];
   const [date, other] = new Set(readings.filter((reading) => z.iso.date().safeParse(reading).success));
-  if (!date) return { problem: 'Enter a date as year-month-day, such as 2030-01-31' };
+  if (!date) return { problem: 'Enter a real date as year-month-day, such as 2030-01-31' };
+  if (date.startsWith('0')) return { problem: 'Write the year in full, such as 1985' };
   return other ? { problem: `“${typed}” can be read two ways. Write ${date} or ${other}` } : { value: date };
 }
 
@@ -67,4 +74,15 @@ export function readCustomValue(
         ? { problem: `Use at most ${CUSTOM_TEXT_CHARS} characters` }
         : { value: typed };
   }
+}
+
+/** A cached contact may hold a value from an earlier field of the same key. One that does not fit is not set. */
+export function customValueOf(
+  { custom }: Pick<Contact, 'custom'>,
+  field: Pick<CustomField, 'key' | 'type' | 'options'>,
+): string | number | undefined {
+  const stored = Object.hasOwn(custom, field.key) ? custom[field.key] : undefined;
+  if (stored === undefined) return undefined;
+  const read = readCustomValue(field, stored);
+  return 'value' in read && read.value === stored ? stored : undefined;
 }

@@ -18,3 +18,8 @@ export function fillTemplate(body: string, values: readonly string[]): string {
 export function tidyVariables(body: string): string {
   return body.replace(VARIABLE, (_, name: string) => `{{${name.toLowerCase()}}}`);
 }
+
+/** Braces around anything else, such as {{first name}}, would reach the customer as they are. */
+export function hasStrayBraces(body: string): boolean {
+  return /\{\{|\}\}/.test(body.replace(VARIABLE, ' '));
+}

@@ -1,6 +1,6 @@
 // Readers for JSON from Meta, where any key may be missing or of another type. None throws.
 import { createHash } from 'node:crypto';
-import { LIMITS } from '@team-inbox/contract';
+import { hasVisibleText, LIMITS } from '@team-inbox/contract';
 
 export type Fields = Readonly<Record<string, unknown>>;
 
@@ -24,7 +24,8 @@ export function textOf(value: unknown): string {
 }
 
 export function labelOf(value: unknown, maxChars: number = LIMITS.nameChars): string | null {
-  return textOf(value).trim().slice(0, maxChars).toWellFormed() || null;
+  const label = textOf(value).trim().slice(0, maxChars).toWellFormed();
+  return hasVisibleText(label) ? label : null;
 }
 
 /** An id too long to index becomes its digest, which still matches itself. */

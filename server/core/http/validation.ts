@@ -1,5 +1,5 @@
 // Checks input against the contract's schemas, and lets out only the fields that a response declares.
-import { LIMITS } from '@team-inbox/contract';
+import { LIMITS, plainProblem } from '@team-inbox/contract';
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 import { invalid, notFound, type Refusal } from '../errors';
@@ -22,13 +22,7 @@ function unstorable(value: unknown, depth = 0): string | null {
 }
 
 function firstProblem({ issues: [issue] }: z.ZodError): Refusal {
-  const field = issue?.path.join('.') || undefined;
-  const message = issue?.message ?? 'That input is not valid.';
-  // Zod's stock messages do not say which field they mean; ours do not need to.
-  return invalid(
-    field && /^(Invalid|Too (big|small))/.test(message) ? `${field}: ${message}` : message,
-    field,
-  );
+  return invalid(issue?.message ?? 'That input is not valid.', issue?.path.join('.') || undefined);
 }
 
 export function validateWithSchemas(http: FastifyInstance): void {
@@ -42,7 +36,7 @@ export function validateWithSchemas(http: FastifyInstance): void {
   http.setValidatorCompiler<z.ZodType>(({ schema, httpPart }) => (input) => {
     const problem = unstorable(input);
     if (problem) return { error: invalid(problem) };
-    const checked = schema.safeParse(input ?? {});
+    const checked = schema.safeParse(input ?? {}, { error: plainProblem });
     if (checked.success) return { value: checked.data };
     return { error: httpPart === 'params' ? notFound('record') : firstProblem(checked.error) };
   });

@@ -5,9 +5,11 @@ import { botsSchema } from './bots.sql';
 import { conversationsSchema } from './conversations.sql';
 import { outreachSchema } from './outreach.sql';
 import { teamSchema } from './team.sql';
+import { creationsSchema } from './v2/creations.sql';
 
 const MIGRATIONS: readonly string[] = [
   [teamSchema, conversationsSchema, botsSchema, outreachSchema].join('\n'),
+  [creationsSchema].join('\n'),
 ];
 const MIGRATION_LOCK = 7_310_001;
 

@@ -1,5 +1,11 @@
 // Saving and deleting flows, so that no chat is left in one that cannot serve it.
-import { type BotFlow, FLOW_LIMITS, type FlowNode, readCustomValue } from '@team-inbox/contract';
+import {
+  type BotFlow,
+  FLOW_LIMITS,
+  type FlowNode,
+  readCustomValue,
+  writeCustomValue,
+} from '@team-inbox/contract';
 import { sql } from '../../core/database/reader';
 import { invalid } from '../../core/errors';
 import { newId } from '../../core/ids';
@@ -27,7 +33,7 @@ async function checkedAgainstFields(write: Write, nodes: FlowNode[]): Promise<Fl
     const read = readCustomValue(field, node.value);
     if ('problem' in read)
       throw invalid(`Step ${index + 1}, value for ${field.label}: ${read.problem}`, 'nodes');
-    return { ...node, value: String(read.value) };
+    return { ...node, value: writeCustomValue(read.value) };
   });
 }
 

@@ -7,6 +7,7 @@ import { conflict, found, invalid } from '../../core/errors';
 import { OK } from '../../core/http/routes';
 import { splitCursor, toPage } from '../../core/paging';
 import { readOwn } from '../../core/records';
+import { createOnce } from '../../core/writes/createOnce';
 import type { Write } from '../../core/writes/write';
 import type { ChatRow } from '../conversations/chatRow';
 import { NO_BOT } from '../conversations/chatState';
@@ -52,7 +53,12 @@ function addRoutes({ route, db, writes }: Context): void {
   });
   route(api.getBotFlow, (input) => readOwn(db, botFlows, input, 'flow'));
   route(api.createBotFlow, ({ workspaceId, body }) =>
-    writes.run(workspaceId, (write) => createFlow(write, body)),
+    writes.run(workspaceId, (write) =>
+      createOnce(write, botFlows, body, {
+        create: (fields) => createFlow(write, fields),
+        update: (flow, fields) => updateFlow(write, flow, fields),
+      }),
+    ),
   );
   route(api.updateBotFlow, ({ workspaceId, params, body }) =>
     writes.run(workspaceId, async (write) => updateFlow(write, await getFlow(write, params.id), body)),

@@ -1,5 +1,5 @@
 // Connecting, changing and removing messaging accounts.
-import { api } from '@team-inbox/contract';
+import { api, LIMITS } from '@team-inbox/contract';
 import { type MessagingProvider, ProviderError } from '../../adapters/messaging';
 import type { Context } from '../../core/context';
 import { sql } from '../../core/database/reader';
@@ -33,6 +33,17 @@ async function testCall({ adapters }: Context, account: Parameters<Connect>[0]):
       'test_call_failed',
     );
   }
+}
+
+/** A business's accounts often share its name, so a later one says which it is. */
+function unusedLabel(
+  write: Write,
+  { name, address }: Awaited<ReturnType<Connect>>,
+  externalId: string,
+): string {
+  if (![...write.channels.values()].some(({ label }) => label === name)) return name;
+  const suffix = ` (${address === name ? externalId : address})`;
+  return name.slice(0, LIMITS.nameChars - suffix.length).toWellFormed() + suffix;
 }
 
 function announceConnection(write: Write, channel: ChannelRow): ChannelRow {
@@ -78,7 +89,7 @@ export function channelsFeature(context: Context): void {
           seq: 0,
           workspace_id: workspaceId,
           kind,
-          label: label ?? account.name,
+          label: label ?? unusedLabel(write, account, external_id),
           external_id,
           owner_id: account.ownerId,
           address: account.address,

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { api } from '@team-inbox/contract';
 import { afterAll, expect, test } from 'vitest';
 import { startSystem } from '../../../e2e/support/system';
@@ -113,4 +114,43 @@ test('only an admin deletes a contact, and nothing they wrote is left', async ()
     [workspace.id],
   );
   expect(rows).toEqual([]);
+});
+
+test.each([
+  ['Contact', 'Contacts', { name: 'Ana', phone: '+447700900123' }, { name: 'Ana Lima' }],
+  ['BotFlow', 'BotFlows', { name: 'Hi', nodes: [{ type: 'handoff' }] }, { name: 'Welcome' }],
+  ['Template', 'Templates', { name: 'sale', body: 'Our sale is on.' }, {}],
+  ['QuickReply', 'QuickReplies', { shortcut: 'hours', body: '9 to 5' }, { body: '9 to 6' }],
+  ['Segment', 'Segments', { name: 'Best' }, { include_tags: ['vip'] }],
+  ['CustomField', 'CustomFields', { label: 'Size' }, { label: 'Shoe size' }],
+])(
+  'creating a %s again after a lost answer makes one, with any edit since',
+  async (one, many, first, edit) => {
+    const { admin } = await system.createTeam();
+    const client_id = randomUUID();
+    const create = (more) => admin.call(api[`create${one}`], { body: { ...first, ...more, client_id } });
+    const { id } = await create();
+    expect(await create()).toMatchObject({ id });
+    await create(edit);
+    expect((await admin.call(api[`list${many}`])).items).toMatchObject([{ id, ...edit }]);
+  },
+);
+
+test('options that differ in case are one, and a field may be named Constructor', async () => {
+  const { admin } = await system.createTeam();
+  const body = { label: 'Constructor', type: 'select', options: ['Gold', 'gold', 'Silver'] };
+  expect((await admin.call(api.createCustomField, { body })).options).toEqual(['Gold', 'Silver']);
+  const { custom } = await add(admin, { name: 'Ana', custom: { constructor: 'gold' } });
+  expect(Object.entries(custom)).toEqual([['constructor', 'Gold']]);
+});
+
+test('a blank name, a broken variable and input past a limit are refused in plain words', async () => {
+  const { admin } = await system.createTeam();
+  for (const name of ['\u200b', '\u3164', '\u2800 \u2800'])
+    await expect(add(admin, { name })).rejects.toThrow(/422 This cannot be empty$/);
+  await expect(add(admin, { name: 'Ana', phone: '1'.repeat(61) })).rejects.toThrow(
+    /422 Use at most 60 characters$/,
+  );
+  const body = { name: 'hello', body: 'Hello {{first name}}, welcome.' };
+  await expect(admin.call(api.createTemplate, { body })).rejects.toThrow(/422 .*like \{\{first_name\}\}/);
 });

@@ -1,6 +1,7 @@
 // Custom fields: their definitions, and the check on a contact's values.
 import {
   api,
+  type CheckedInput,
   type Contact,
   CUSTOM_KEY_CHARS,
   CustomField,
@@ -15,9 +16,12 @@ import { newId } from '../../core/ids';
 import { wholeList } from '../../core/paging';
 import { readOwn } from '../../core/records';
 import { defineTable } from '../../core/schema/table';
+import { createOnce } from '../../core/writes/createOnce';
 import type { Write } from '../../core/writes/write';
 
 const MAX_FIELDS = 100;
+
+type FieldInput = CheckedInput<typeof api.updateCustomField>['body'];
 
 const customFields = defineTable<CustomField>({
   name: 'custom_fields',
@@ -80,6 +84,28 @@ async function refuseToStrandValues(write: Write, field: CustomField, kept: stri
   if (used) throw invalid(`“${used.value}” is still chosen for ${used.name}. Change that first.`, 'options');
 }
 
+async function createField(write: Write, input: FieldInput): Promise<CustomField> {
+  const { type = 'text', options = [], label = input.key } = input;
+  if (!label) throw invalid('Give the field a name.', 'label');
+  const all = await loadCustomFields(write);
+  if (all.length >= MAX_FIELDS) throw invalid(`A workspace has at most ${MAX_FIELDS} custom fields.`);
+  const key = input.key ?? keyFor(label, new Set(all.map((field) => field.key)));
+  const field = { id: newId(), seq: 0, workspace_id: write.workspace.id, key, label, type, options };
+  return write.insert(customFields, checked(field, all));
+}
+
+async function updateField(write: Write, id: string, input: FieldInput): Promise<CustomField> {
+  const all = await loadCustomFields(write);
+  const field = found(write.peek(customFields, id), 'custom field');
+  const changed = checked({ ...field, ...input }, all);
+  for (const fixed of ['key', 'type'] as const) {
+    if (changed[fixed] !== field[fixed])
+      throw invalid(`A field’s ${fixed} cannot change. Add a new field.`, fixed);
+  }
+  await refuseToStrandValues(write, field, changed.options);
+  return write.update(customFields, field, changed);
+}
+
 export function addCustomFieldRoutes({ route, db, writes }: Context): void {
   route(api.listCustomFields, async ({ workspaceId }) =>
     wholeList(
@@ -91,29 +117,15 @@ export function addCustomFieldRoutes({ route, db, writes }: Context): void {
   route(api.getCustomField, (input) => readOwn(db, customFields, input, 'custom field'));
 
   route(api.createCustomField, ({ workspaceId, body }) =>
-    writes.run(workspaceId, async (write) => {
-      const { type = 'text', options = [], label = body.key } = body;
-      if (!label) throw invalid('Give the field a name.', 'label');
-      const all = await loadCustomFields(write);
-      if (all.length >= MAX_FIELDS) throw invalid(`A workspace has at most ${MAX_FIELDS} custom fields.`);
-      const key = body.key ?? keyFor(label, new Set(all.map((field) => field.key)));
-      const field = { id: newId(), seq: 0, workspace_id: workspaceId, key, label, type, options };
-      return write.insert(customFields, checked(field, all));
-    }),
+    writes.run(workspaceId, (write) =>
+      createOnce(write, customFields, body, {
+        create: (input) => createField(write, input),
+        update: ({ id }, input) => updateField(write, id, input),
+      }),
+    ),
   );
-
   route(api.updateCustomField, ({ workspaceId, params, body }) =>
-    writes.run(workspaceId, async (write) => {
-      const all = await loadCustomFields(write);
-      const field = found(write.peek(customFields, params.id), 'custom field');
-      const changed = checked({ ...field, ...body }, all);
-      for (const fixed of ['key', 'type'] as const) {
-        if (changed[fixed] !== field[fixed])
-          throw invalid(`A field’s ${fixed} cannot change. Add a new field.`, fixed);
-      }
-      await refuseToStrandValues(write, field, changed.options);
-      return write.update(customFields, field, changed);
-    }),
+    writes.run(workspaceId, (write) => updateField(write, params.id, body)),
   );
 
   route(api.deleteCustomField, ({ workspaceId, params }) =>

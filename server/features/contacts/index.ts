@@ -6,6 +6,7 @@ import { OK } from '../../core/http/routes';
 import { readOwn } from '../../core/records';
 import type { ContactRow } from '../../core/schema/rows';
 import { contacts } from '../../core/schema/tables';
+import { createOnce } from '../../core/writes/createOnce';
 import type { Write } from '../../core/writes/write';
 import { copyTagsToChats, updateCensus } from './census';
 import { changeTags, createContact, eraseContact, updateContact } from './changes';
@@ -29,7 +30,12 @@ export function contactsFeature(context: Context): void {
   route(api.getContact, (input) => readOwn(db, contacts, input, 'contact'));
 
   route(api.createContact, ({ workspaceId, member, body }) =>
-    writes.run(workspaceId, (write) => createContact(write, body, member.id)),
+    writes.run(workspaceId, (write) =>
+      createOnce(write, contacts, body, {
+        create: (fields) => createContact(write, fields, member.id),
+        update: (contact, fields) => updateContact(write, contact, fields, member.id),
+      }),
+    ),
   );
   route(api.updateContact, ({ workspaceId, member, params, body }) =>
     writes.run(workspaceId, async (write) =>

@@ -7,6 +7,7 @@ import { OK } from '../../core/http/routes';
 import { newId } from '../../core/ids';
 import { wholeList } from '../../core/paging';
 import { defineTable } from '../../core/schema/table';
+import { createOnce } from '../../core/writes/createOnce';
 import type { Write } from '../../core/writes/write';
 
 const MAX_SEGMENTS = 200;
@@ -30,6 +31,10 @@ async function checked(write: Write, segment: Segment): Promise<Segment> {
   return segment;
 }
 
+async function updateSegment(write: Write, segment: Segment, fields: Partial<Segment>): Promise<Segment> {
+  return write.update(segments, segment, await checked(write, { ...segment, ...fields }));
+}
+
 export function addSegmentRoutes({ route, db, writes }: Context): void {
   route(api.listSegments, async ({ workspaceId }) =>
     wholeList(
@@ -40,16 +45,19 @@ export function addSegmentRoutes({ route, db, writes }: Context): void {
   );
 
   route(api.createSegment, ({ workspaceId, body }) =>
-    writes.run(workspaceId, async (write) => {
+    writes.run(workspaceId, (write) => {
       const blank = { id: newId(), seq: 0, workspace_id: workspaceId, include_tags: [], exclude_tags: [] };
-      return write.insert(segments, await checked(write, { ...blank, ...body }));
+      return createOnce(write, segments, body, {
+        create: async (fields) => write.insert(segments, await checked(write, { ...blank, ...fields })),
+        update: (segment, fields) => updateSegment(write, segment, fields),
+      });
     }),
   );
 
   route(api.updateSegment, ({ workspaceId, params, body }) =>
     writes.run(workspaceId, async (write) => {
       const segment = found(await write.get(segments, params.id), 'segment');
-      return write.update(segments, segment, await checked(write, { ...segment, ...body }));
+      return updateSegment(write, segment, body);
     }),
   );
 

@@ -1,5 +1,5 @@
 // Routes for templates. The provider holds the originals, so it is asked first and our copies follow.
-import { api } from '@team-inbox/contract';
+import { api, type CheckedInput } from '@team-inbox/contract';
 import { type ProviderAccount, ProviderError } from '../../adapters/messaging';
 import type { Context } from '../../core/context';
 import { empty, sql } from '../../core/database/reader';
@@ -9,6 +9,7 @@ import { splitCursor, toPage } from '../../core/paging';
 import { readOwn } from '../../core/records';
 import type { ChannelRow, TemplateRow } from '../../core/schema/rows';
 import { channels, templates } from '../../core/schema/tables';
+import { earlierCreation, rememberCreation } from '../../core/writes/createOnce';
 import { providerAccount, readChannel } from '../providers/account';
 import { addCopies, copiesOf, mirrorList, storedFields } from './copies';
 import { addQuickReplyRoutes } from './quickReplies';
@@ -55,6 +56,39 @@ async function syncTemplates(context: Context, workspaceId: string, channelId: s
   });
 }
 
+async function editTemplate(
+  context: Context,
+  template: TemplateRow,
+  body: CheckedInput<typeof api.updateTemplate>['body'],
+): Promise<TemplateRow> {
+  const { writes, adapters } = context;
+  const workspaceId = template.workspace_id;
+  const { name, language, category, body: text } = { ...template, ...body };
+  const draft = { name, language, category, body: text };
+  for (const fixed of ['name', 'language'] as const) {
+    if (draft[fixed] !== template[fixed])
+      throw invalid(`A template’s ${fixed} cannot change. Add a new one.`, fixed);
+  }
+  if (category !== template.category && template.approval === 'approved')
+    throw invalid('An approved template’s category cannot change. Add a new one.', 'category');
+  if (text === template.body && category === template.category) return template;
+  const channel = await whatsAppChannel(context, workspaceId, template.channel_id);
+  const externalId = template.external_id;
+  await askProvider(context, channel, (account) => adapters.templates.edit(account, externalId, draft));
+  return writes.run(workspaceId, async (write) => {
+    for (const copy of await copiesOf(write, channel, externalId)) {
+      write.update(
+        templates,
+        copy,
+        storedFields({ ...draft, externalId, approval: 'pending', rejection_reason: null }),
+      );
+      // The review may have overtaken the provider's answer.
+      write.enqueue(syncTemplatesJob, { channelId: copy.channel_id });
+    }
+    return found(write.peek(templates, template.id), 'template');
+  });
+}
+
 export function templatesFeature(context: Context): void {
   const { route, db, writes, jobs, adapters } = context;
   addQuickReplyRoutes(context);
@@ -71,7 +105,11 @@ export function templatesFeature(context: Context): void {
   });
   route(api.getTemplate, (input) => readOwn(db, templates, input, 'template'));
 
-  route(api.createTemplate, async ({ workspaceId, body: { channel_id, ...draft } }) => {
+  route(api.createTemplate, async ({ workspaceId, body }) => {
+    const { channel_id, client_id: _, ...draft } = body;
+    // The provider is asked between two writes, so `createOnce` is taken in its halves.
+    const earlier = await writes.run(workspaceId, (write) => earlierCreation(write, templates, body));
+    if (earlier) return earlier.differs ? editTemplate(context, earlier.record, draft) : earlier.record;
     const channel = await whatsAppChannel(context, workspaceId, channel_id);
     const taken = await db.row(sql`select 1 from templates
       where workspace_id = ${workspaceId} and name = ${draft.name} and language = ${draft.language} and channel_id = ${channel.id}`);
@@ -79,39 +117,16 @@ export function templatesFeature(context: Context): void {
     const created = await askProvider(context, channel, (account) =>
       adapters.templates.create(account, draft),
     );
-    const copies = await writes.run(workspaceId, (write) => addCopies(write, channel, created));
-    return found(
-      copies.find((copy) => copy.channel_id === channel.id),
-      'channel',
-    );
-  });
-
-  route(api.updateTemplate, async (input) => {
-    const { workspaceId, body } = input;
-    const template = await readOwn(db, templates, input, 'template');
-    const { name, language, category, body: text } = { ...template, ...body };
-    const draft = { name, language, category, body: text };
-    for (const fixed of ['name', 'language'] as const) {
-      if (draft[fixed] !== template[fixed])
-        throw invalid(`A template’s ${fixed} cannot change. Add a new one.`, fixed);
-    }
-    if (text === template.body && category === template.category) return template;
-    const channel = await whatsAppChannel(context, workspaceId, template.channel_id);
-    const externalId = template.external_id;
-    await askProvider(context, channel, (account) => adapters.templates.edit(account, externalId, draft));
     return writes.run(workspaceId, async (write) => {
-      for (const copy of await copiesOf(write, channel, externalId)) {
-        write.update(
-          templates,
-          copy,
-          storedFields({ ...draft, externalId, approval: 'pending', rejection_reason: null }),
-        );
-        // The review may have overtaken the provider's answer.
-        write.enqueue(syncTemplatesJob, { channelId: copy.channel_id });
-      }
-      return found(write.peek(templates, template.id), 'template');
+      found(write.channels.get(channel.id), 'channel');
+      const own = (await addCopies(write, channel, created)).find((copy) => copy.channel_id === channel.id);
+      return rememberCreation(write, templates, body, found(own, 'template'));
     });
   });
+
+  route(api.updateTemplate, async (input) =>
+    editTemplate(context, await readOwn(db, templates, input, 'template'), input.body),
+  );
 
   route(api.deleteTemplate, async (input) => {
     const { external_id, name, channel_id } = await readOwn(db, templates, input, 'template');

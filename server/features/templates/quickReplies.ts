@@ -8,6 +8,7 @@ import { newId } from '../../core/ids';
 import { toPage } from '../../core/paging';
 import { readOwn } from '../../core/records';
 import { defineTable } from '../../core/schema/table';
+import { createOnce } from '../../core/writes/createOnce';
 import type { Write } from '../../core/writes/write';
 
 const MAX_QUICK_REPLIES = 2000;
@@ -30,6 +31,14 @@ async function checked(write: Write, reply: QuickReply): Promise<QuickReply> {
   return reply;
 }
 
+async function updateReply(
+  write: Write,
+  reply: QuickReply,
+  fields: Partial<QuickReply>,
+): Promise<QuickReply> {
+  return write.update(quickReplies, reply, await checked(write, { ...reply, ...fields }));
+}
+
 export function addQuickReplyRoutes({ route, db, writes }: Context): void {
   route(api.listQuickReplies, async ({ workspaceId, query: { cursor, limit } }) => {
     const rows = await db.rows<QuickReply>(sql`select ${quickReplies.all} from quick_replies
@@ -40,18 +49,19 @@ export function addQuickReplyRoutes({ route, db, writes }: Context): void {
   route(api.getQuickReply, (input) => readOwn(db, quickReplies, input, 'quick reply'));
 
   route(api.createQuickReply, ({ workspaceId, body }) =>
-    writes.run(workspaceId, async (write) =>
-      write.insert(
-        quickReplies,
-        await checked(write, { id: newId(), seq: 0, workspace_id: workspaceId, ...body }),
-      ),
-    ),
+    writes.run(workspaceId, (write) => {
+      const blank = { id: newId(), seq: 0, workspace_id: workspaceId };
+      return createOnce(write, quickReplies, body, {
+        create: async (fields) => write.insert(quickReplies, await checked(write, { ...blank, ...fields })),
+        update: (reply, fields) => updateReply(write, reply, fields),
+      });
+    }),
   );
 
   route(api.updateQuickReply, ({ workspaceId, params, body }) =>
     writes.run(workspaceId, async (write) => {
       const reply = found(await write.get(quickReplies, params.id), 'quick reply');
-      return write.update(quickReplies, reply, await checked(write, { ...reply, ...body }));
+      return updateReply(write, reply, body);
     }),
   );
 

@@ -24,6 +24,9 @@ test('a template is reviewed, rejected after an edit with the reason, and delete
   await expect(admin.call(api.createTemplate, { body })).rejects.toMatchObject({ code: 'duplicate' });
 
   const params = { id: created.id };
+  await expect(admin.call(api.updateTemplate, { params, body: { category: 'utility' } })).rejects.toThrow(
+    /422 An approved template’s category/,
+  );
   await admin.call(api.updateTemplate, { params, body: { body: 'Please reject me' } });
   await eventually(async () =>
     expect(await listed(agent)).toMatchObject([
@@ -62,6 +65,15 @@ test('existing templates are fetched, and numbers of one account share them', as
   await owner.call(api.createTemplate, { body: { channel_id: channel.id, name: 'next', body: 'Hi' } });
   await owner.call(api.deleteTemplate, { params: { id: created.id } });
   expect((await listed(owner)).map(({ name }) => name)).toEqual(['next', 'next']);
+});
+
+test('two numbers of one business, connected without names, get different ones', async () => {
+  const { owner } = await system.createTeam();
+  const connect = ({ id, credential }) =>
+    owner.call(api.connectChannel, { body: { external_id: id, credential } });
+  const first = await connect(meta.addWhatsAppNumber());
+  const second = await connect(meta.addWhatsAppNumber());
+  expect(second.label).toBe(`${first.label} (${second.address})`);
 });
 
 test('admins keep quick replies, and agents read them', async () => {

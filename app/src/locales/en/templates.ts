@@ -14,6 +14,7 @@ export const templates = {
   language: 'Language',
   languageHint: 'A code such as en, de or pt_BR',
   category: 'Category',
+  categoryFixed: 'An approved template keeps its category.',
   categories: { marketing: 'Marketing', utility: 'Utility', authentication: 'Authentication' },
   body: 'Text',
   bodyHint: 'Write {{examples}} for what changes each time, but not at the very start or end.',

@@ -95,10 +95,10 @@ function FlowEditor({ flow, onSaved }: { flow?: BotFlow; onSaved: () => Promise<
   const activeField = useController({ control, name: 'active' }).field;
   const [finished, setFinished] = useState(false);
 
-  const { onSave, saving, dirty, error } = useSubmit(form, async (body) => {
+  const { onSave, saving, dirty, error } = useSubmit(form, async (body, once) => {
     await (flow
       ? call(api.updateBotFlow, { params: { id: flow.id }, body })
-      : call(api.createBotFlow, { body }));
+      : call(api.createBotFlow, { body: { ...body, ...once } }));
     await onSaved();
     toast.success(t('common.saved'));
     setFinished(true);

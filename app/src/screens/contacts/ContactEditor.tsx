@@ -103,10 +103,10 @@ export function ContactEditor({ contact, start, onClose }: ContactEditorProps): 
     navigate('Contact', { contactId });
   }
 
-  const submit = useSubmit(form, async (values) => {
+  const submit = useSubmit(form, async (values, once) => {
     try {
       if (opened) return await saveChanges(opened, values, fields).then(onClose);
-      const body = { ...changedFields({}, values, fields), tags: values.tags };
+      const body = { ...changedFields({}, values, fields), tags: values.tags, ...once };
       show((await call(api.createContact, { body })).id);
     } catch (error) {
       if (error instanceof ApiError && error.code === 'duplicate_contact')

@@ -40,10 +40,10 @@ function FieldEditor({ field, onClose }: { field: CustomField | undefined; onClo
     },
   });
   const type = form.watch('type');
-  const submit = useSubmit(form, async (body) => {
+  const submit = useSubmit(form, async (body, once) => {
     await (field
       ? call(api.updateCustomField, { params: { id: field.id }, body })
-      : call(api.createCustomField, { body }));
+      : call(api.createCustomField, { body: { ...body, ...once } }));
     onClose();
   });
   return (

@@ -23,11 +23,11 @@ interface SegmentEditorProps {
 export function SegmentEditor({ segment, filter, onDone, onClose }: SegmentEditorProps): ReactNode {
   const [tags, setTags] = useState(filter);
   const form = useForm({ resolver: zodResolver(schema), defaultValues: { name: segment?.name ?? '' } });
-  const submit = useSubmit(form, async ({ name }) => {
+  const submit = useSubmit(form, async ({ name }, once) => {
     const body = { name, ...tags };
     await (segment
       ? call(api.updateSegment, { params: { id: segment.id }, body })
-      : call(api.createSegment, { body }));
+      : call(api.createSegment, { body: { ...body, ...once } }));
     onDone(tags);
   });
   return (

@@ -19,10 +19,10 @@ export function QuickReplyEditor({
     resolver: zodResolver(api.createQuickReply.body),
     defaultValues: { shortcut: reply?.shortcut ?? '', body: reply?.body ?? '' },
   });
-  const submit = useSubmit(form, async (body) => {
+  const submit = useSubmit(form, async (body, once) => {
     await (reply
       ? call(api.updateQuickReply, { params: { id: reply.id }, body })
-      : call(api.createQuickReply, { body }));
+      : call(api.createQuickReply, { body: { ...body, ...once } }));
     onClose();
   });
   return (

@@ -29,24 +29,26 @@ export function TemplateSubmission({ template, numbers, onClose }: TemplateSubmi
   const [picking, setPicking] = useState<'number' | 'category' | null>(null);
   const form = useForm({
     resolver: zodResolver(api.createTemplate.body),
-    defaultValues: template ?? {
+    defaultValues: {
       channel_id: numbers[0]?.id,
       name: '',
       language: 'en',
       category: 'marketing',
       body: '',
+      ...template,
     },
   });
   const { control } = form;
+  const isApproved = template?.approval === 'approved';
   const [channelId, category] = form.watch(['channel_id', 'category']);
   const categories = CATEGORIES.map((value) => ({ value, label: t(`templates.categories.${value}`) }));
-  const submit = useSubmit(form, async (body) => {
+  const submit = useSubmit(form, async (body, once) => {
     const saved = await (template
       ? call(api.updateTemplate, {
           params: { id: template.id },
           body: { body: body.body, category: body.category },
         })
-      : call(api.createTemplate, { body }));
+      : call(api.createTemplate, { body: { ...body, ...once } }));
     onClose();
     if (saved.approval === 'pending') toast.success(t('templates.submitted'));
   });
@@ -59,7 +61,7 @@ export function TemplateSubmission({ template, numbers, onClose }: TemplateSubmi
       {...submit}
     >
       {template?.rejection_reason && <Banner tone="danger" message={template.rejection_reason} />}
-      {template?.approval === 'approved' && <Banner message={t('templates.editHint')} />}
+      {isApproved && <Banner message={t('templates.editHint')} />}
       {!template && numbers.length > 1 && (
         <SelectField
           label={t('templates.number')}
@@ -89,6 +91,8 @@ export function TemplateSubmission({ template, numbers, onClose }: TemplateSubmi
       <SelectField
         label={t('templates.category')}
         value={categories.find(({ value }) => value === category)?.label}
+        hint={isApproved ? t('templates.categoryFixed') : undefined}
+        disabled={isApproved}
         onPress={() => setPicking('category')}
       />
       <ControlledField

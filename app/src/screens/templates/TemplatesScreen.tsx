@@ -12,6 +12,7 @@ import {
   PagedList,
   Screen,
   Segmented,
+  Sheet,
   Text,
   YStack,
 } from '../../components/ui';
@@ -109,10 +110,10 @@ export function TemplatesScreen(): ReactNode {
             <ListRow
               card
               testID="quick-reply-row"
-              chevron={isAdmin}
+              chevron
               title={`/${reply.shortcut}`}
               subtitle={reply.body}
-              onPress={isAdmin ? () => setEditing({ reply }) : undefined}
+              onPress={() => setEditing({ reply })}
             />
           )}
           empty={
@@ -128,7 +129,12 @@ export function TemplatesScreen(): ReactNode {
       {editing && tab === 'templates' && (
         <TemplateSubmission template={editing.template} numbers={numbers} onClose={close} />
       )}
-      {editing && tab === 'quick' && <QuickReplyEditor reply={editing.reply} onClose={close} />}
+      {editing && tab === 'quick' && isAdmin && <QuickReplyEditor reply={editing.reply} onClose={close} />}
+      {editing?.reply && !isAdmin && (
+        <Sheet title={`/${editing.reply.shortcut}`} onClose={close}>
+          <Text selectable>{editing.reply.body}</Text>
+        </Sheet>
+      )}
     </Screen>
   );
 }
