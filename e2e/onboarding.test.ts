@@ -31,6 +31,7 @@ test('acceptance check 1: onboarding', async () => {
   await fill(page, 'Access token', number.credential);
   await press(page, 'Test and connect');
   await page.getByText('Connected', { exact: true }).waitFor();
+  await page.reload();
   await page.getByText(/\/webhooks\/meta$/).waitFor();
   await press(page, 'Continue');
 
@@ -78,6 +79,36 @@ test('an invited person lands in Inbox and is asked their name', async () => {
   expect((await owner.call(api.listMembers)).items.map((member) => member.display_name)).toContain(
     'Kai Berg',
   );
+});
+
+test('a newcomer with two invitations chooses between them', async () => {
+  const [first, second] = [await system.createTeam(), await system.createTeam()];
+  await second.owner.call(api.renameWorkspace, { body: { name: 'Other Shop' } });
+  for (const { admin } of [first, second])
+    await admin.call(api.inviteMember, { body: { email: 'lea@twice.example', display_name: 'Lea' } });
+  const { page } = await system.open(null);
+  await system.signInOnScreen(page, 'lea@twice.example');
+  await page.getByText('Choose a workspace').waitFor();
+  expect(await accessibilityFaults(page)).toEqual([]);
+  await press(page, /Corner Shop/);
+  await page.getByText('No conversations yet').waitFor();
+  const statusIn = async ({ owner }) => (await owner.call(api.listMembers)).items.at(-1).status;
+  expect([await statusIn(first), await statusIn(second)]).toEqual(['active', 'invited']);
+});
+
+test('a lost answer to the first step makes one workspace, under the name typed last', async () => {
+  const person = await system.signIn('max@lost.example');
+  const { page } = await system.open(person);
+  await page.getByText('Name your workspace').waitFor();
+  await page.route('**/workspaces', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await nameWorkspace(page);
+  await page.getByRole('alert').waitFor();
+  await fill(page, 'Workspace name', 'Corner Café');
+  await press(page, 'Continue');
+  await page.getByLabel('Phone number ID').waitFor();
+  await expect
+    .poll(async () => (await person.call(api.listWorkspaces)).items)
+    .toMatchObject([{ name: 'Corner Café' }]);
 });
 
 test('a wrong code is refused beside the field, and the right one still works', async () => {

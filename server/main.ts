@@ -19,8 +19,9 @@ Required:
 
 Optional:
   HOST, PORT          Where to listen (default: 127.0.0.1, 3000)${STORAGE_HELP}
-  TRUST_PROXY         Your reverse proxies' addresses, such as loopback
-  WORKSPACE_CREATORS  Addresses or @domains that may create a workspace (default: anyone)
+  TRUST_PROXY         Your reverse proxies' addresses, or none (default: loopback)
+  WORKSPACE_CREATORS  Addresses or @domains that may create a workspace, or anyone (default: those who own one).
+                      A public server needs it until it has a workspace
   MAIL_FROM           The sender of mail (default: no-reply at PUBLIC_URL's host)
   META_APP_SECRET     Checks Meta's webhooks (default: asked for each channel)
   META_VERIFY_TOKEN   For Meta's webhook setup (default: generated, and shown in the app)

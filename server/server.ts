@@ -72,6 +72,7 @@ export async function buildServer({ config, database, clock, adapters }: ServerP
     secrets: new Secrets(config.secretKey),
     log,
     db,
+    pool: database.pool,
     writes,
     jobs,
     chores,

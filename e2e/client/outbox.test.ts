@@ -1,6 +1,7 @@
 // Nothing written is lost or sent twice, whatever happens to the network or the app.
 import { api } from '@team-inbox/contract';
 import { afterAll, beforeAll, expect, test, vi } from 'vitest';
+import { callerFor } from '../support/person';
 import { diskText } from './device';
 import { startOffice } from './office';
 
@@ -151,4 +152,27 @@ test.each([
   await expect.poll(device.state).toMatchObject({ accountStatus: 'signed_out', signedOutReason: reason });
   await expect.poll(() => diskText(device.disk)).not.toMatch(/Hello|secret (caption|draft)/);
   expect(device.disk.files.size).toBe(0);
+});
+
+test('signing out offline wipes the drafts of every workspace, and completes on reconnect', async () => {
+  const { team, id, device } = await chatting();
+  const home = device.state().workspace;
+  await device.account.createWorkspace({ name: 'Side project' });
+  device.drafts.set(id, { text: 'secret draft' });
+  await device.drafts.addFile(id, { kind: 'document', file: terms });
+  await device.account.switchWorkspace(home.id);
+  const { token } = device.auth;
+  expect(await device.account.countUnsent()).toBe(1);
+
+  device.setNetwork(false);
+  await device.account.signOut();
+  expect(diskText(device.disk)).not.toMatch(/secret draft|@team/);
+  expect(device.disk.files.size).toBe(0);
+
+  // The server comes back with no word from the network.
+  device.network.up = true;
+  await expect.poll(() => diskText(device.disk), { timeout: 30_000 }).not.toContain(token);
+  await expect(callerFor(office.url, token)(api.me)).rejects.toMatchObject({ status: 401 });
+  const { items } = await team.owner.call(api.listMembers);
+  expect(items.find((member) => member.id === team.ana.id).availability).toBe('off');
 });

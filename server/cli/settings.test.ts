@@ -12,6 +12,7 @@ test('three settings are enough, and the server then answers only on this machin
   expect(read({})).toMatchObject({
     HOST: '127.0.0.1',
     PORT: 3000,
+    TRUST_PROXY: ['loopback'],
     META_GRAPH_URL: 'https://graph.facebook.com',
   });
 });
@@ -50,6 +51,13 @@ test('what people really type works like the clean form', () => {
     LOG_LEVEL: 'warn',
     TRUST_PROXY: ['loopback', '10.0.0.0/8', '::1'],
     WORKSPACE_CREATORS: ['ana@example.com', '@example.org'],
+  });
+});
+
+test('a server can be opened to anyone, and told to trust no proxy', () => {
+  expect(read({ WORKSPACE_CREATORS: 'Anyone', TRUST_PROXY: 'None' })).toMatchObject({
+    WORKSPACE_CREATORS: 'anyone',
+    TRUST_PROXY: [],
   });
 });
 

@@ -4,14 +4,19 @@ import { isIP } from 'node:net';
 import { resolve } from 'node:path';
 import { parseEnv } from 'node:util';
 import { z } from 'zod';
+import { isOnLoopback } from '../core/config';
 
 type Environment = Record<string, string | undefined>;
 
-const LOOPBACK_HOST = /^(localhost|127(\.\d+){3}|\[::1\])$/;
 const PROXY_RANGES = ['loopback', 'linklocal', 'uniquelocal'];
 
 const text = (example: string) => z.string(`is missing. Set it to ${example}.`);
-const list = z.string().transform((value) => value.split(/[\s,;]+/).filter(Boolean));
+const list = z.string().transform((value) =>
+  value
+    .toLowerCase()
+    .split(/[\s,;]+/)
+    .filter(Boolean),
+);
 
 function address(protocols: string[], example: string) {
   return text(`an address such as ${example}`).refine(
@@ -25,10 +30,10 @@ const withoutEndSlash = (value: string) => value.replace(/\/+$/, '');
 
 /** For addresses that tokens or credentials travel to. */
 function secureAddress(example: string) {
-  return webAddress(example).refine((value) => {
-    const { protocol, hostname } = new URL(value);
-    return protocol === 'https:' || LOOPBACK_HOST.test(hostname);
-  }, 'must use https, unless it is on this machine (localhost or 127.0.0.1).');
+  return webAddress(example).refine(
+    (value) => new URL(value).protocol === 'https:' || isOnLoopback(value),
+    'must use https, unless it is on this machine (localhost or 127.0.0.1).',
+  );
 }
 
 function isProxyAddress(entry: string): boolean {
@@ -80,18 +85,18 @@ export const serveSettings = storageSettings.extend({
   AI_MODEL: z.string().optional(),
   AI_API_KEY: z.string().optional(),
   TRUST_PROXY: list
+    .transform((entries) => (entries.join() === 'none' ? [] : entries))
     .refine(
       (entries) => entries.every(isProxyAddress),
-      "must list your proxies' addresses, such as loopback or 10.0.0.0/8.",
+      "must list your proxies' addresses, such as loopback or 10.0.0.0/8, or be none.",
     )
-    .optional(),
-  WORKSPACE_CREATORS: z
-    .string()
-    .toLowerCase()
-    .pipe(list)
+    .default(['loopback']),
+  WORKSPACE_CREATORS: list
+    .transform((entries) => (entries.join() === 'anyone' ? ('anyone' as const) : entries))
     .refine(
-      (entries) => entries.length > 0 && entries.every((entry) => /^[^@]*@[^@]+$/.test(entry)),
-      'must list e-mail addresses or domains, such as ana@example.com, @example.org.',
+      (entries) =>
+        entries === 'anyone' || (entries.length > 0 && entries.every((entry) => /^[^@]*@[^@]+$/.test(entry))),
+      'must list e-mail addresses or domains, such as ana@example.com, @example.org, or be anyone.',
     )
     .optional(),
   LOG_LEVEL: z

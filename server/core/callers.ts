@@ -22,7 +22,7 @@ export interface Caller {
 
 export const SESSION_IDLE_MS = 90 * DAY;
 
-/** Tokens are random, so a plain hash protects them, and they outlive a change of SECRET_KEY. */
+/** Tokens are random, so a plain hash protects them. */
 export function hashToken(token: string): string {
   return hash('sha256', token, 'base64url');
 }

@@ -1,5 +1,6 @@
 // What a feature is handed when it is installed.
 import type { FastifyBaseLogger, FastifyInstance } from 'fastify';
+import type { Pool } from 'pg';
 import type { Adapters } from '../adapters/types';
 import type { Bus } from './bus';
 import type { Callers } from './callers';
@@ -21,6 +22,8 @@ export interface Context {
   log: FastifyBaseLogger;
   /** Reads outside a write. Inside one it would deadlock the embedded database. */
   db: Reader;
+  /** For a transaction that belongs to no workspace. */
+  pool: Pool;
   writes: WriteQueue;
   jobs: JobLoop;
   chores: Chores;

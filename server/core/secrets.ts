@@ -1,13 +1,16 @@
-// Everything keyed by SECRET_KEY: encryption of credentials, and keyed hashes of codes, tokens and links.
+// Everything keyed by SECRET_KEY: encryption of credentials, and keyed hashes for codes and links.
 import { createCipheriv, createDecipheriv, createHmac, randomBytes, timingSafeEqual } from 'node:crypto';
 
 const NONCE_BYTES = 12;
 const TAG_BYTES = 16;
 
 export class Secrets {
+  /** Tells one key from another, and gives neither away. */
+  readonly keyId: string;
   private readonly encryptionKey: Buffer;
 
   constructor(private readonly secretKey: string) {
+    this.keyId = this.sign('key id', '');
     this.encryptionKey = Buffer.from(this.sign('encryption', ''), 'base64url');
   }
 

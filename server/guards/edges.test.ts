@@ -3,7 +3,7 @@ import { api, MINUTE } from '@team-inbox/contract';
 import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
 import { eventually } from '../../e2e/support/outreach';
 import { startSystem } from '../../e2e/support/system';
-import { furnish, send } from './testing/furnish';
+import { furnish, send, uploadForm } from './testing/furnish';
 import { connect } from './testing/socket';
 
 const system = await startSystem();
@@ -177,4 +177,43 @@ test('WORKSPACE_CREATORS names who may create a workspace, and anyone can still 
   const guest = await closed.invite(await closed.signIn('ana@example.com'), 'Gus Guest', 'agent');
   expect((await guest.call(api.me)).workspace.name).toBe('Shop');
   expect(await create(guest.email)).toBe(403);
+});
+
+test('with no WORKSPACE_CREATORS, the first workspace is open on loopback, and then only owners add more', async () => {
+  const fresh = await systemWith({ workspaceCreators: null });
+  const { config } = fresh.server().context;
+  const create = async ({ token }) =>
+    (await send(fresh, token, api.createWorkspace, { body: { name: 'Shop' } })).status;
+  async function restartAt(publicUrl) {
+    config.publicUrl = publicUrl;
+    await fresh.stopServer();
+    await fresh.startServer();
+  }
+  await expect(restartAt('https://inbox.example.com')).rejects.toThrow('Set WORKSPACE_CREATORS');
+  await restartAt(fresh.url);
+
+  const rivals = [await fresh.signIn('ana@example.com'), await fresh.signIn('ben@example.com')];
+  const statuses = await Promise.all(rivals.map(create));
+  expect(statuses.toSorted()).toEqual([200, 403]);
+  const [owner, stranger] = statuses[0] === 200 ? rivals : rivals.toReversed();
+  await restartAt('https://inbox.example.com');
+  const admin = await fresh.invite(owner, 'Gus Guest', 'admin');
+  expect(await Promise.all([owner, admin, stranger].map(create))).toEqual([200, 403, 403]);
+  expect((await owner.call(api.listWorkspaces)).may_create).toBe(true);
+  expect((await admin.call(api.listWorkspaces)).may_create).toBe(false);
+});
+
+test('a server that is open to anyone limits a person’s workspaces, and each one’s files', async () => {
+  const [{ owner, ids }, other] = [await furnish(system), await system.createTeam()];
+  const create = () => owner.call(api.createWorkspace, { body: { name: 'Another' } });
+  for (let owned = 1; owned < 10; owned++) await create();
+  await expect(create()).rejects.toThrow('403 On this server one person can own at most 10');
+
+  await system.database.pool.query('update media_files set size = $1 where id = $2', [1024 ** 3, ids.upload]);
+  async function upload({ token }) {
+    const headers = { authorization: `Bearer ${token}` };
+    return (await fetch(`${system.url}/media`, { method: 'POST', headers, body: uploadForm() })).json();
+  }
+  expect(await upload(owner)).toMatchObject({ error: { code: 'storage_full' } });
+  expect(await upload(other.owner)).toMatchObject({ state: 'ready' });
 });

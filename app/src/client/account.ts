@@ -1,15 +1,14 @@
 // Signing in and out, and what a refused token does.
 import { api, type CallInput, type Workspace } from '@team-inbox/contract';
 import { ApiError } from '../api/errors';
-import type { Credentials } from '../api/http';
 import { type Profile, signedOutAccount } from '../stores/slices/account';
 import type { Context } from './context';
 import type { Session } from './session';
 import { forgetProfile, keepSettings, readProfile, readSettings } from './settings';
+import type { TokenEnding } from './tokenEnding';
+import { countUnsent, noteMemberships, readMemberships, wipeMembership, wipePerson } from './unsent';
 
 const TOKEN = 'token';
-/** A token that was signed out with no connection, and that the server has yet to end. */
-const TOKEN_TO_END = 'token_to_end';
 
 export interface Account {
   restore(): Promise<void>;
@@ -18,7 +17,11 @@ export interface Account {
   verifyCode(email: string, code: string): Promise<void>;
   createWorkspace(body: CallInput<typeof api.createWorkspace>['body']): Promise<Workspace>;
   switchWorkspace(workspaceId: string): Promise<void>;
-  /** Wipes the cache, and this membership's outbox and drafts. Works offline too. */
+  /** Leaves what is unsent in the person's other workspaces. */
+  deleteWorkspace(name: string): Promise<void>;
+  /** How many drafts and unsent messages signing out would lose. */
+  countUnsent(): Promise<number>;
+  /** Wipes the cache, and the outbox and drafts of all this person's workspaces. Works offline too. */
   signOut(): Promise<void>;
   refresh(): Promise<void>;
 }
@@ -30,10 +33,10 @@ export function cleanServerUrl(typed: string): string {
   return address && `${scheme.toLowerCase()}://${address}`;
 }
 
-export function createAccount(context: Context, session: Session): Account {
-  const { store, call, http, auth, platform, faults } = context;
+export function createAccount(context: Context, session: Session, ending: TokenEnding): Account {
+  const { store, call, auth, platform, faults } = context;
   const { secrets, cache } = platform.storage;
-  /** While a token is exchanged on purpose, its refusal means nothing. */
+  /** While a token is given up on purpose, its refusal means nothing. */
   let exchanging = false;
 
   async function fetchProfile(): Promise<Profile> {
@@ -51,7 +54,7 @@ export function createAccount(context: Context, session: Session): Account {
   async function changeTo(token: string): Promise<void> {
     const old = auth.token;
     auth.token = null;
-    session.close({ accountStatus: 'loading' });
+    session.close({ accountStatus: 'loading', onboardingStep: null });
     try {
       if (old) await forgetProfile(context, old);
       await adopt(token);
@@ -67,18 +70,16 @@ export function createAccount(context: Context, session: Session): Account {
     session.close({ ...signedOutAccount, signedOutReason: reason });
     if ((await secrets.read(TOKEN)) === token) await secrets.write(TOKEN, null);
     if (token) await forgetProfile(context, token);
-    if (me && reason !== 'expired') await session.wipeUnsent(me.id);
+    if (me && reason !== 'expired') await wipeMembership(context, me.id);
     await cache.wipe().catch(faults.emit);
   }
 
-  async function endToken(credentials: Credentials): Promise<void> {
-    await secrets.write(TOKEN_TO_END, JSON.stringify(credentials));
-    try {
-      await http.send(api.signOut, {}, credentials);
-    } catch (error) {
-      if (!(error instanceof ApiError && error.status === 401)) return;
-    }
-    await secrets.write(TOKEN_TO_END, null);
+  async function endSession(): Promise<void> {
+    await Promise.all([
+      ending.add({ serverUrl: store.getState().serverUrl, token: auth.token }),
+      leave(null),
+    ]);
+    store.setState(({ preferences }) => ({ preferences: { ...preferences, incognito: false } }));
   }
 
   async function onUnauthorized(code: string): Promise<void> {
@@ -101,28 +102,36 @@ export function createAccount(context: Context, session: Session): Account {
     else await session.open(profile);
   }
 
+  async function noteAllMemberships(email: string): Promise<void> {
+    const { items } = await call(api.listWorkspaces);
+    await noteMemberships(
+      context,
+      email,
+      items.map(({ member_id }) => member_id),
+    );
+  }
+
   async function restore(): Promise<void> {
-    const [settings, token, toEnd] = await Promise.all([
-      readSettings(context),
-      secrets.read(TOKEN),
-      secrets.read(TOKEN_TO_END),
-    ]);
+    const [settings, token] = await Promise.all([readSettings(context), secrets.read(TOKEN)]);
     store.setState((state) => ({
       serverUrl: settings.serverUrl || state.serverUrl,
       preferences: { ...state.preferences, ...settings.preferences },
     }));
     keepSettings(context);
-    if (toEnd) endToken(JSON.parse(toEnd)).catch(faults.emit);
+    void ending.resume();
     if (!token) {
       store.setState(signedOutAccount);
       cache.wipe().catch(faults.emit);
       return;
     }
+    const { email = '', me, workspace, onboardingStep = null } = await readProfile(context, token);
+    store.setState({ onboardingStep });
     auth.token = token;
-    const { email = '', me = null, workspace = null } = await readProfile(context, token);
-    if (me && workspace) return session.open({ email, me, workspace });
-    // A newcomer may have been invited since.
-    await session.open(await fetchProfile());
+    // A newcomer may have a workspace by now.
+    if (!me || !workspace) return session.open(await fetchProfile());
+    // 0.1.0 did not note which memberships have drafts here. Offline, only this one becomes known.
+    if ((await readMemberships(context, email)).length === 0) noteAllMemberships(email).catch(() => {});
+    await session.open({ email, me, workspace });
   }
 
   async function switchWorkspace(workspace_id: string): Promise<void> {
@@ -172,14 +181,32 @@ export function createAccount(context: Context, session: Session): Account {
       const workspace = await call(api.createWorkspace, { body });
       // A token binds once, so someone who already has a workspace gets another token for this one.
       await (store.getState().me ? switchWorkspace(workspace.id) : refresh());
-      return workspace;
+      // After a lost answer, the name may have been changed before the second try.
+      const { name } = body;
+      return workspace.name === name ? workspace : call(api.renameWorkspace, { body: { name } });
+    },
+
+    async deleteWorkspace(name) {
+      exchanging = true;
+      try {
+        await call(api.deleteWorkspace, { body: { name } });
+        await endSession();
+      } finally {
+        exchanging = false;
+      }
+      await ending.resume();
+    },
+
+    async countUnsent() {
+      await session.flush();
+      return countUnsent(context, store.getState().email);
     },
 
     async signOut() {
-      const credentials = { serverUrl: store.getState().serverUrl, token: auth.token };
-      await leave(null);
-      store.setState(({ preferences }) => ({ preferences: { ...preferences, incognito: false } }));
-      await endToken(credentials);
+      const { email } = store.getState();
+      await endSession();
+      await wipePerson(context, email);
+      await ending.resume();
     },
   };
 }

@@ -9,6 +9,7 @@ import { createOutbox, type Outbox } from './outbox';
 import { createPictures, type Pictures } from './pictures';
 import { createSession, type Session } from './session';
 import { createSync, type Sync } from './sync';
+import { createTokenEnding } from './tokenEnding';
 
 export interface Client extends Context {
   account: Account;
@@ -32,6 +33,7 @@ export function createClient(platform: Platform): Client {
   const drafts = createDrafts(context);
   const attention = createAttention(context, sync);
   const session = createSession(context, { sync, outbox, drafts });
+  const tokenEnding = createTokenEnding(context);
 
   store.subscribe((state, previous) => {
     if (state.syncCount > previous.syncCount) outbox.resume().catch(faults.emit);
@@ -39,7 +41,7 @@ export function createClient(platform: Platform): Client {
 
   return {
     ...context,
-    account: createAccount(context, session),
+    account: createAccount(context, session, tokenEnding),
     session,
     sync,
     loaders: createLoaders(context),
@@ -54,6 +56,10 @@ export function createClient(platform: Platform): Client {
       if (inFront) sync.check();
       else void session.flush();
     },
-    setHasNetwork: (hasNetwork) => (hasNetwork ? sync.check() : sync.drop()),
+    setHasNetwork(hasNetwork) {
+      if (!hasNetwork) return sync.drop();
+      sync.check();
+      void tokenEnding.resume();
+    },
   };
 }

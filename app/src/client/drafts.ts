@@ -24,7 +24,7 @@ export interface Drafts {
   close(): void;
 }
 
-async function readDrafts({ own }: DeviceStorage, scope: string): Promise<Map<string, Draft>> {
+export async function readDrafts({ own }: DeviceStorage, scope: string): Promise<Map<string, Draft>> {
   return new Map([...(await own.read(scope))].map(([id, row]) => [id, JSON.parse(row)]));
 }
 

@@ -3,10 +3,10 @@ import type { AccountSlice, Profile } from '../stores/slices/account';
 import { emptyWorkspaceState } from '../stores/state';
 import { type Cache, openCache } from './cache';
 import type { Context } from './context';
-import { type Drafts, wipeDrafts } from './drafts';
+import type { Drafts } from './drafts';
 import type { Outbox } from './outbox';
-import { wipeEntries } from './outboxRows';
 import type { Sync } from './sync';
+import { noteMemberships, scopeOf } from './unsent';
 
 export interface Session {
   open(profile: Profile): Promise<void>;
@@ -14,18 +14,15 @@ export interface Session {
   close(account: Partial<AccountSlice>): void;
   /** Saves now, as the app may be about to be killed. */
   flush(): Promise<void>;
-  wipeUnsent(memberId: string): Promise<void>;
 }
 
 export function createSession(
   context: Context,
   parts: { sync: Sync; outbox: Outbox; drafts: Drafts },
 ): Session {
-  const { store, platform } = context;
+  const { store, faults } = context;
   const { sync, outbox, drafts } = parts;
   let cache: Cache | null = null;
-
-  const scopeOf = (kind: string, memberId: string) => `${kind} ${store.getState().serverUrl} ${memberId}`;
 
   function close(account: Partial<AccountSlice>): void {
     sync.stop();
@@ -42,11 +39,12 @@ export function createSession(
     async open(profile) {
       if (!profile.me) return close({ ...profile, accountStatus: 'newcomer', signedOutReason: null });
       const memberId = profile.me.id;
-      const opened = await openCache(context, scopeOf('cache', memberId));
+      noteMemberships(context, profile.email, [memberId]).catch(faults.emit);
+      const opened = await openCache(context, scopeOf(context, 'cache', memberId));
       close({ ...opened.restored, ...profile });
       cache = opened;
-      await drafts.open(scopeOf('drafts', memberId));
-      await outbox.open(scopeOf('outbox', memberId));
+      await drafts.open(scopeOf(context, 'drafts', memberId));
+      await outbox.open(scopeOf(context, 'outbox', memberId));
       if (cache !== opened) return;
       cache.follow();
       sync.start();
@@ -56,11 +54,6 @@ export function createSession(
     async flush() {
       drafts.flush();
       await cache?.flush();
-    },
-
-    async wipeUnsent(memberId) {
-      await wipeEntries(platform.storage, scopeOf('outbox', memberId));
-      await wipeDrafts(platform.storage, scopeOf('drafts', memberId));
     },
   };
 }

@@ -1,11 +1,10 @@
 // Remembers the server's address, the preferences and the profile, so that a launch needs no network.
-import type { Profile } from '../stores/slices/account';
 import type { AppState } from '../stores/state';
 import type { Context } from './context';
 
 const DEVICE = 'device';
 const DEVICE_KEYS = ['serverUrl', 'preferences'] as const;
-const PROFILE_KEYS = ['email', 'me', 'workspace'] as const;
+const PROFILE_KEYS = ['email', 'me', 'workspace', 'onboardingStep'] as const;
 
 /** By the token's tail, since two browser tabs can hold tokens of different people. */
 const profileScope = (token: string) => `profile ${token.slice(-6)}`;
@@ -21,7 +20,10 @@ export function readSettings(
   return read(context, DEVICE);
 }
 
-export function readProfile(context: Context, token: string): Promise<Partial<Profile>> {
+export function readProfile(
+  context: Context,
+  token: string,
+): Promise<Partial<Pick<AppState, (typeof PROFILE_KEYS)[number]>>> {
   return read(context, profileScope(token));
 }
 

@@ -2,10 +2,9 @@
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { NameSheet } from '../components/NameSheet';
-import { useAccountStatus, useMe } from '../hooks/selectors';
+import { useAccountStatus, useMe, useSelector } from '../hooks/selectors';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
 import { SignInScreen } from '../screens/signin/SignInScreen';
-import { useOnboardingStep } from '../stores/onboardingProgress';
 import { MainNavigator } from './MainNavigator';
 
 function AskNameOnce(): ReactNode {
@@ -16,13 +15,17 @@ function AskNameOnce(): ReactNode {
 
 export function AccountGate(): ReactNode {
   const status = useAccountStatus();
-  const step = useOnboardingStep();
+  const step = useSelector((state) => state.onboardingStep);
   const memberId = useMe()?.id;
   if (status === 'loading') return null;
   if (status !== 'member' || step) {
     return (
       <View role="main" style={{ flex: 1 }}>
-        {status === 'signed_out' ? <SignInScreen /> : <OnboardingScreen step={step ?? 'workspace'} />}
+        {status === 'signed_out' ? (
+          <SignInScreen />
+        ) : (
+          <OnboardingScreen step={(status === 'member' && step) || 'welcome'} />
+        )}
       </View>
     );
   }

@@ -6,6 +6,7 @@ import { defaultServerUrl, newId, watchNetwork } from '../api/network';
 import { type Client, createClient } from '../client/createClient';
 import { socketsOf } from '../realtime/socket';
 import { deviceStorage } from '../storage/deviceStorage';
+import type { OnboardingStep } from '../stores/slices/account';
 import type { Preferences } from '../stores/slices/device';
 import { startPush } from './push';
 
@@ -34,6 +35,10 @@ export function startClient(): Promise<void> {
 
 export function setPreferences(change: Partial<Preferences>): void {
   store.setState(({ preferences }) => ({ preferences: { ...preferences, ...change } }));
+}
+
+export function goToStep(onboardingStep: OnboardingStep | null): void {
+  store.setState({ onboardingStep });
 }
 
 export function selectChannel(selectedChannelId: string | null): void {

@@ -1,7 +1,7 @@
 // Signing in, and the caller's own workspace, devices and preferences.
 import { z } from 'zod';
 import { done, emailField, idField, nameField, pageOf, textField } from '../fields';
-import { OwnMember, Role, Workspace } from '../records/team';
+import { OwnMember, OwnWorkspace, Workspace } from '../records/team';
 import type { Call } from './call';
 
 export const codeField = z
@@ -32,7 +32,7 @@ export const accountCalls = {
     method: 'POST',
     path: '/auth/verify',
     access: 'public',
-    summary: 'Exchange the code for a token',
+    summary: 'Exchange the code for a token. `member` is null for a newcomer with no invitation, or several',
     body: z.object({ email: emailField, code: codeField }),
     response: signedIn,
   },
@@ -62,15 +62,16 @@ export const accountCalls = {
     method: 'GET',
     path: '/workspaces',
     access: 'user',
-    summary: 'The workspaces the caller belongs or is invited to',
-    response: pageOf(Workspace.extend({ role: Role })),
+    summary: 'The workspaces the caller belongs or is invited to, and whether they may create one',
+    response: pageOf(OwnWorkspace).extend({ may_create: z.boolean() }),
   },
   createWorkspace: {
     method: 'POST',
     path: '/workspaces',
     access: 'user',
     summary: 'Create a workspace. A newcomer’s token then acts in it; anyone else switches to it',
-    body: z.object({ name: nameField, display_name: nameField.optional() }),
+    /** Repeating a `client_id` returns the workspace that it made. */
+    body: z.object({ name: nameField, display_name: nameField.optional(), client_id: idField.optional() }),
     response: Workspace,
   },
   renameWorkspace: {

@@ -14,6 +14,15 @@ export type Workspace = z.infer<typeof Workspace>;
 export const Role = z.enum(['owner', 'admin', 'agent']);
 export type Role = z.infer<typeof Role>;
 
+/** A workspace as one of its people sees it, perhaps before they have joined. */
+export const OwnWorkspace = Workspace.extend({
+  member_id: z.string(),
+  role: Role,
+  status: z.enum(['invited', 'active']),
+  invited_by: z.object({ display_name: z.string(), email: z.string() }).nullable(),
+});
+export type OwnWorkspace = z.infer<typeof OwnWorkspace>;
+
 export const Availability = z.enum(['available', 'break', 'off']);
 export type Availability = z.infer<typeof Availability>;
 

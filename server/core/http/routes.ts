@@ -1,4 +1,5 @@
 // Turns a contract call into a route, and closes every route to those whom it does not name.
+import { normalizeIP } from '@fastify/rate-limit';
 import { type Access, type Call, type CallResult, type CheckedInput, roleAllows } from '@team-inbox/contract';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { Caller, Callers, Membership } from '../callers';
@@ -18,7 +19,7 @@ declare module 'fastify' {
 }
 
 type Identified<Level extends Access> = Level extends 'public'
-  ? object
+  ? { client: string }
   : Level extends 'user'
     ? { caller: Caller }
     : { caller: Caller; member: Membership; workspaceId: string };
@@ -60,12 +61,17 @@ export function guardRoutes(http: FastifyInstance, callers: Callers): void {
   });
 }
 
+/** The network address. One IPv6 client holds a whole /64, so that counts as one. */
+function clientOf(request: FastifyRequest): string {
+  return normalizeIP(request.ip);
+}
+
 export function routeAdder(http: FastifyInstance): AddRoute {
   return (call, handler, limits) => {
     const rateLimit = limits && {
       max: limits.perMinute,
       timeWindow: 60_000,
-      keyGenerator: (request: FastifyRequest) => request.caller?.member?.workspace_id ?? request.ip,
+      keyGenerator: (request: FastifyRequest) => request.caller?.member?.workspace_id ?? clientOf(request),
     };
     http.route({
       method: call.method,
@@ -80,7 +86,9 @@ export function routeAdder(http: FastifyInstance): AddRoute {
         ...(call.body && { body: call.body }),
         response: { 200: call.response },
       },
-      handler: ({ params, query, body, caller }) => {
+      handler: (request) => {
+        const { params, query, body, caller } = request;
+        if (!caller) return handler({ params, query, body, client: clientOf(request) } as never);
         const member = caller?.member;
         return handler({ params, query, body, caller, member, workspaceId: member?.workspace_id } as never);
       },

@@ -5,11 +5,12 @@ import { botsSchema } from './bots.sql';
 import { conversationsSchema } from './conversations.sql';
 import { outreachSchema } from './outreach.sql';
 import { teamSchema } from './team.sql';
+import { accessSchema } from './v2/access.sql';
 import { creationsSchema } from './v2/creations.sql';
 
 const MIGRATIONS: readonly string[] = [
   [teamSchema, conversationsSchema, botsSchema, outreachSchema].join('\n'),
-  [creationsSchema].join('\n'),
+  [accessSchema, creationsSchema].join('\n'),
 ];
 const MIGRATION_LOCK = 7_310_001;
 

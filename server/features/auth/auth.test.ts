@@ -1,5 +1,6 @@
-import { api, MINUTE } from '@team-inbox/contract';
-import { afterAll, expect, test } from 'vitest';
+import { randomUUID } from 'node:crypto';
+import { api, HOUR, MINUTE } from '@team-inbox/contract';
+import { afterAll, expect, test, vi } from 'vitest';
 import { callerFor } from '../../../e2e/support/person';
 import { startSystem } from '../../../e2e/support/system';
 import { times } from '../../testing/shop';
@@ -51,6 +52,57 @@ test('known and unknown addresses get the same answers, up to the same limit', a
   expect(known[10]).toContain('429');
 });
 
+/** The status that the client at this address gets. */
+async function statusFor(remoteAddress, { method, path }, payload) {
+  return (await system.server().http.inject({ method, url: path, remoteAddress, payload })).statusCode;
+}
+const countOf = (status, statuses) => statuses.filter((one) => one === status).length;
+
+test('another client’s requests and guesses neither block a person nor void their code', async () => {
+  const email = 'cleo@example.com';
+  const code = await codeFor(email);
+  const [mails, guesses] = [[], []];
+  // One IPv6 client has all of these addresses.
+  for (const address of times(12, (index) => `2001:db8::${index + 1}`)) {
+    mails.push(await statusFor(address, api.requestCode, { email }));
+    guesses.push(await statusFor(address, api.verifyCode, { email, code: otherThan(code) }));
+  }
+  expect([countOf(200, mails), countOf(422, guesses)]).toEqual([10, 10]);
+  expect(await statusFor('2001:db8::1', api.verifyCode, { email, code })).toBe(429);
+
+  await stranger(api.requestCode, { body: { email } });
+  // A phone may be on another network by the time it sends the code.
+  expect(await statusFor('192.0.2.7', api.verifyCode, { email, code })).toBe(200);
+});
+
+test('all clients together get 50 mails and 50 guesses an hour, at one code', async () => {
+  const email = 'dina@example.com';
+  const fromMany = (call, body) =>
+    Promise.all(times(60, (index) => statusFor(`192.0.2.${index}`, call, body)));
+  expect(countOf(200, await fromMany(api.requestCode, { email }))).toBe(50);
+  const [code, ...others] = new Set(mailbox.mails.filter(({ to }) => to === email).map((mail) => mail.code));
+  expect(others).toEqual([]);
+  expect(countOf(422, await fromMany(api.verifyCode, { email, code: otherThan(code) }))).toBe(50);
+  await expect(verify(email, code)).rejects.toMatchObject({ status: 429 });
+  system.advanceClock(HOUR);
+  expect((await system.signIn(email)).token).toBeTruthy();
+});
+
+test('a code that was not mailed does not count, and leaves the last one valid', async () => {
+  const email = 'emil@example.com';
+  const code = await codeFor(email);
+  const { adapters, log } = system.server().context;
+  const spies = [
+    vi.spyOn(adapters.mail, 'send').mockRejectedValue(new Error('Down')),
+    vi.spyOn(log, 'error').mockReturnValue(),
+  ];
+  for (let count = 0; count < 12; count++)
+    await expect(codeFor(email)).rejects.toMatchObject({ code: 'mail_failed' });
+  for (const spy of spies) spy.mockRestore();
+  expect((await verify(email, code)).token).toBeTruthy();
+  expect((await system.signIn(email)).token).toBeTruthy();
+});
+
 test('200 colleagues behind one address can all sign in', async () => {
   const people = await Promise.all(times(200, (index) => system.signIn(`person${index}@office.example`)));
   expect(new Set(people.map(({ token }) => token)).size).toBe(200);
@@ -66,6 +118,28 @@ test('an invitation carries the server’s address, and signing in accepts it', 
     member: { status: 'active', role: 'agent', has_name: false },
     workspace,
   });
+});
+
+test('a newcomer with two invitations chooses, and a later one does not pull them away', async () => {
+  const email = 'finn@example.com';
+  const [first, second] = [await system.createTeam(), await system.createTeam()];
+  for (const { admin } of [first, second]) await admin.call(api.inviteMember, { body: { email } });
+  const finn = await system.signIn(email);
+  expect((await finn.call(api.me)).member).toBeNull();
+  expect((await finn.call(api.listWorkspaces)).items).toMatchObject(
+    [first, second].map(({ workspace }) => ({ id: workspace.id, status: 'invited' })),
+  );
+  await finn.call(api.switchWorkspace, { body: { workspace_id: first.workspace.id } });
+  expect((await (await system.signIn(email)).call(api.me)).workspace).toEqual(first.workspace);
+});
+
+test('repeating a request for a workspace makes one, and only for its sender', async () => {
+  const [gia, hal] = [await system.signIn('gia@example.com'), await system.signIn('hal@example.com')];
+  const body = { name: 'Bakery', client_id: randomUUID() };
+  const [made, repeated] = await Promise.all(times(2, () => gia.call(api.createWorkspace, { body })));
+  expect(repeated).toEqual(made);
+  expect((await gia.call(api.listWorkspaces)).items).toHaveLength(1);
+  expect((await hal.call(api.createWorkspace, { body })).id).not.toBe(made.id);
 });
 
 test('a token binds once, and switching exchanges it', async () => {
@@ -106,3 +180,30 @@ test('a number belongs to one workspace, until that is deleted', async () => {
   await expect(first.agent.call(api.me)).rejects.toMatchObject({ code: 'member_removed' });
   expect(await connect()).toMatchObject({ status: 'connected' });
 });
+
+async function restartWith(secretKey) {
+  system.server().context.config.secretKey = secretKey;
+  await system.stopServer();
+  await system.startServer();
+}
+
+test.each([
+  ['this version', 'select 1', 'a'],
+  ['0.1.0', 'update sessions set key_id = null', 'b'],
+])(
+  'tokens of %s outlive a restart, and end with their pushes when the key changes',
+  async (_, age, letter) => {
+    const { agent } = await system.createTeam();
+    const { pool } = system.database;
+    await agent.call(api.registerDevice, { body: { push_token: randomUUID(), platform: 'android' } });
+    await pool.query(age);
+    await restartWith(system.server().context.config.secretKey);
+    expect((await agent.call(api.me)).member.id).toBe(agent.id);
+
+    await pool.query(age);
+    await restartWith(letter.repeat(32));
+    await expect(agent.call(api.me)).rejects.toMatchObject({ status: 401, code: 'unauthorized' });
+    expect((await pool.query('select from devices')).rowCount).toBe(0);
+    expect((await system.signIn(agent.email)).id).toBe(agent.id);
+  },
+);

@@ -1,5 +1,5 @@
 // Signing in and out, switching workspace, and a member's devices.
-import { api, HOUR, type Role, type Workspace } from '@team-inbox/contract';
+import { api, HOUR, type Workspace } from '@team-inbox/contract';
 import { hashToken, type Membership, SESSION_IDLE_MS } from '../../core/callers';
 import { iso } from '../../core/clock';
 import type { Context } from '../../core/context';
@@ -7,30 +7,34 @@ import { sql } from '../../core/database/reader';
 import { found } from '../../core/errors';
 import { OK } from '../../core/http/routes';
 import { wholeList } from '../../core/paging';
+import { checkSomeoneCanBegin, whyNotCreator } from '../team/creators';
 import { upsertUser } from '../team/users';
 import { forgetOldCodes, mailCode, redeemCode } from './codes';
+import { endSessionsOfOtherKeys } from './keyChange';
+import { membershipToOpen, readOwnWorkspaces } from './memberships';
 import { endSession, readOwnMember, startSession } from './sessions';
 
 /** By client address. A whole office signs in from one, and the tight limits are on the e-mail address. */
 const SIGN_INS = { perMinute: 1200 };
 const MAX_DEVICES = 20;
 
-export function authFeature(context: Context): void {
-  const { route, db, clock, chores } = context;
+export async function authFeature(context: Context): Promise<void> {
+  const { route, db, clock, chores, config } = context;
+  await checkSomeoneCanBegin(context);
+  await endSessionsOfOtherKeys(context);
 
-  route(api.requestCode, ({ body }) => mailCode(context, body.email).then(() => OK), SIGN_INS);
+  route(
+    api.requestCode,
+    ({ body: { email }, client }) => mailCode(context, { email, client }).then(() => OK),
+    SIGN_INS,
+  );
 
   route(
     api.verifyCode,
-    async ({ body: { email, code } }) => {
-      await redeemCode(context, email, code);
+    async ({ body: { email, code }, client }) => {
+      await redeemCode(context, { email, client }, code);
       const user = found(await db.row<{ id: string }>(upsertUser(email)), 'user');
-      // Someone who already works in a workspace is not pulled out of it by a stranger's invitation.
-      const membership = await db.row<Membership>(sql`
-        select members.id, workspace_id from members join users on users.id = user_id
-        where user_id = ${user.id} and status <> 'removed'
-        order by workspace_id is not distinct from last_workspace_id desc, status = 'active' desc, members.id desc limit 1`);
-      return startSession(context, user.id, membership);
+      return startSession(context, user.id, await membershipToOpen(db, user.id));
     },
     SIGN_INS,
   );
@@ -58,13 +62,10 @@ export function authFeature(context: Context): void {
       ),
   }));
 
-  route(api.listWorkspaces, async ({ caller }) =>
-    wholeList(
-      await db.rows<Workspace & { role: Role }>(sql`
-        select workspaces.id, name, owner_id, created_at, role from workspaces join members on workspace_id = workspaces.id
-        where user_id = ${caller.userId} and status <> 'removed' order by workspaces.id`),
-    ),
-  );
+  route(api.listWorkspaces, async ({ caller }) => ({
+    ...wholeList(await readOwnWorkspaces(db, caller.userId)),
+    may_create: (await whyNotCreator(db, config, caller)) === null,
+  }));
 
   route(api.registerDevice, async ({ caller, member, body: { push_token, platform } }) => {
     await db.rows(sql`

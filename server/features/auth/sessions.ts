@@ -19,7 +19,7 @@ export async function readOwnMember(db: Reader, memberId: string): Promise<OwnMe
 
 /** Entering a workspace accepts its invitation. */
 export async function startSession(
-  { db, writes, clock }: Context,
+  { db, writes, clock, secrets }: Context,
   userId: string,
   membership: { id: string; workspace_id: string } | undefined,
 ): Promise<{ token: string; member: OwnMember | null }> {
@@ -32,8 +32,8 @@ export async function startSession(
   const token = randomBytes(32).toString('base64url');
   await db.rows(sql`
     with remembered as (update users set last_workspace_id = ${membership?.workspace_id ?? null} where id = ${userId})
-    insert into sessions (id, token_hash, user_id, member_id, used_at)
-    values (${newId()}, ${hashToken(token)}, ${userId}, ${membership?.id ?? null}, ${iso(clock.now())})`);
+    insert into sessions (id, token_hash, user_id, member_id, used_at, key_id)
+    values (${newId()}, ${hashToken(token)}, ${userId}, ${membership?.id ?? null}, ${iso(clock.now())}, ${secrets.keyId})`);
   return { token, member: membership ? await readOwnMember(db, membership.id) : null };
 }
 

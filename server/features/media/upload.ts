@@ -11,6 +11,7 @@ import { sql } from '../../core/database/reader';
 import { invalid, Refusal } from '../../core/errors';
 import { newId } from '../../core/ids';
 import { mediaFiles } from '../../core/schema/tables';
+import { checkRoomForFiles } from './allowance';
 import { limited, realType } from './content';
 
 const MB = 1024 * 1024;
@@ -86,6 +87,8 @@ async function store(
     await db.rows(
       sql`update media_files set state = 'ready', mime_type = ${mime_type}, size = ${size} where id = ${file.id}`,
     );
+    // Again, now that it counts: uploads that began together all found room.
+    await checkRoomForFiles(context, workspace_id);
     return MediaFile.parse({ ...file, mime_type, size, state: 'ready' });
   } catch (error) {
     await files.remove(workspace_id, file.id);
@@ -111,7 +114,9 @@ export async function addUpload(context: Context): Promise<void> {
       try {
         const { part, kind } = await firstFile(request);
         if (declaredBytes > LIMITS.mediaBytes[kind] + MB) throw tooLarge(kind);
-        return await store(context, request.caller?.member as Membership, part, kind);
+        const member = request.caller?.member as Membership;
+        await checkRoomForFiles(context, member.workspace_id, declaredBytes || 0);
+        return await store(context, member, part, kind);
       } finally {
         // A client reads a refusal only once it has sent everything, so the rest is taken, within reason, and dropped.
         request.raw.unpipe().resume();

@@ -1,12 +1,15 @@
 // Creating, renaming and deleting a workspace.
-import { api, type Routing, Workspace } from '@team-inbox/contract';
+import { api, type CheckedInput, type Routing, Workspace } from '@team-inbox/contract';
+import type { Caller } from '../../core/callers';
 import { iso } from '../../core/clock';
 import type { Context } from '../../core/context';
-import { sql } from '../../core/database/reader';
-import { forbidden, invalid } from '../../core/errors';
+import { Reader, sql } from '../../core/database/reader';
+import { onOneConnection } from '../../core/database/transaction';
+import { forbidden, invalid, Refusal } from '../../core/errors';
 import { OK } from '../../core/http/routes';
 import { newId } from '../../core/ids';
 import { members } from '../../core/schema/tables';
+import { whyNotCreator } from './creators';
 import { newMember } from './membership';
 
 const ROUTING_OFF: Routing = {
@@ -18,39 +21,54 @@ const ROUTING_OFF: Routing = {
   serving_admin_ids: [],
 };
 
-function mayCreate(creators: string[] | null, email: string): boolean {
-  return (
-    creators === null ||
-    creators.some((entry) => (entry.startsWith('@') ? email.endsWith(entry) : email === entry))
-  );
+const CREATION_LOCK = 7_310_002;
+
+type Creation = CheckedInput<typeof api.createWorkspace> & { caller: Caller };
+
+async function createOnce(
+  db: Reader,
+  { config, clock }: Context,
+  { caller, body }: Creation,
+): Promise<Workspace | Refusal> {
+  const { userId, sessionId, email } = caller;
+  const { name, display_name, client_id = null } = body;
+  const repeated = await db.row<Workspace>(sql`
+    select id, name, owner_id, created_at from workspaces where client_id = ${client_id} and id in (
+      select workspace_id from members where user_id = ${userId} and role = 'owner' and status <> 'removed')`);
+  if (repeated) return repeated;
+  const reason = await whyNotCreator(db, config, caller);
+  if (reason) return forbidden(reason);
+
+  const id = newId();
+  const owner = newMember(id, userId, { email, role: 'owner', display_name });
+  const workspace = { id, name, owner_id: owner.id, created_at: iso(clock.now()) };
+  const [opening, closing] = members.upsert;
+  await db.rows(sql`
+    with workspace as (
+      insert into workspaces (id, name, owner_id, routing, created_at, client_id)
+      values (${id}, ${name}, ${owner.id}, ${JSON.stringify(ROUTING_OFF)}, ${workspace.created_at}, ${client_id})),
+    owner as (${opening}${JSON.stringify([owner])}${closing}),
+    remembered as (update users set last_workspace_id = ${id} where id = ${userId})
+    update sessions set member_id = ${owner.id} where id = ${sessionId} and member_id is null`);
+  return workspace;
 }
 
-export function addWorkspaceRoutes({ route, db, writes, bus, clock, config, adapters }: Context): void {
-  route(
-    api.createWorkspace,
-    async ({ caller: { userId, sessionId, email }, body: { name, display_name } }) => {
-      if (!mayCreate(config.workspaceCreators, email)) {
-        throw forbidden(
-          'This server does not let your address create a workspace. Ask an admin to invite you.',
-        );
-      }
-      const id = newId();
-      const owner = newMember(id, userId, { email, role: 'owner', display_name });
-      const workspace = { id, name, owner_id: owner.id, created_at: iso(clock.now()) };
-      const [opening, closing] = members.upsert;
-      // There is no row to lock yet, so this one statement stands in for a write.
-      await db.rows(sql`
-        with workspace as (
-          insert into workspaces (id, name, owner_id, routing, created_at)
-          values (${id}, ${name}, ${owner.id}, ${JSON.stringify(ROUTING_OFF)}, ${workspace.created_at})),
-        owner as (${opening}${JSON.stringify([owner])}${closing}),
-        remembered as (update users set last_workspace_id = ${id} where id = ${userId})
-        update sessions set member_id = ${owner.id} where id = ${sessionId} and member_id is null`);
-      await bus.publish({ topic: 'callers', sessionId });
-      return workspace;
-    },
-    { perMinute: 120 },
-  );
+async function createWorkspace(context: Context, creation: Creation): Promise<Workspace> {
+  const outcome = await onOneConnection(context.pool, async (connection) => {
+    // There is no row to lock yet, and only one of two requests can be the first, or the original of a repeat.
+    await connection.query(`begin; select pg_advisory_xact_lock(${CREATION_LOCK})`);
+    const created = await createOnce(new Reader(connection), context, creation);
+    await connection.query('commit');
+    return created;
+  });
+  if (outcome instanceof Refusal) throw outcome;
+  await context.bus.publish({ topic: 'callers', sessionId: creation.caller.sessionId });
+  return outcome;
+}
+
+export function addWorkspaceRoutes(context: Context): void {
+  const { route, db, writes, bus, adapters } = context;
+  route(api.createWorkspace, (creation) => createWorkspace(context, creation), { perMinute: 120 });
 
   route(api.renameWorkspace, ({ workspaceId, body }) =>
     writes.run(workspaceId, (write) => {

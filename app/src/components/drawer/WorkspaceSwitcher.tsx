@@ -4,13 +4,14 @@ import Check from 'lucide-react-native/icons/check';
 import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
+import { newId } from '../../api/network';
 import { useCall } from '../../hooks/data/useCall';
 import { useMe, useWorkspace } from '../../hooks/selectors';
 import { t } from '../../locales';
-import { account } from '../../services/client';
+import { account, goToStep } from '../../services/client';
 import { toast } from '../../services/toast';
-import { goToStep } from '../../stores/onboardingProgress';
 import { RADIUS, TARGET } from '../../theme';
+import { membershipLine } from '../membershipLine';
 import {
   Avatar,
   ErrorState,
@@ -24,7 +25,13 @@ import {
   Text,
 } from '../ui';
 
-function WorkspaceList({ currentId, onClose }: { currentId: string; onClose: () => void }): ReactNode {
+interface WorkspaceListProps {
+  currentId: string;
+  onNew: () => void;
+  onClose: () => void;
+}
+
+function WorkspaceList({ currentId, onNew, onClose }: WorkspaceListProps): ReactNode {
   const { data, error, refetch } = useCall(api.listWorkspaces, {});
   const [openingId, setOpeningId] = useState<string | null>(null);
 
@@ -37,32 +44,57 @@ function WorkspaceList({ currentId, onClose }: { currentId: string; onClose: () 
   }
 
   if (!data) return error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton rows={1} />;
-  return data.items.map(({ id, name, role }) => (
-    <ListRow
-      key={id}
-      role="radio"
-      aria-checked={id === currentId}
-      leading={<Avatar id={id} name={name} size={36} />}
-      title={name}
-      subtitle={t(`common.role.${role}`)}
-      trailing={id === openingId ? <Spinner /> : id === currentId && <Icon icon={Check} color="accent" />}
-      disabled={openingId !== null}
-      onPress={() => open(id)}
+  return (
+    <>
+      {data.items.map((one) => (
+        <ListRow
+          key={one.id}
+          role="radio"
+          aria-checked={one.id === currentId}
+          leading={<Avatar id={one.id} name={one.name} size={36} />}
+          title={one.name}
+          subtitle={membershipLine(one)}
+          trailing={
+            one.id === openingId ? <Spinner /> : one.id === currentId && <Icon icon={Check} color="accent" />
+          }
+          disabled={openingId !== null}
+          onPress={() => open(one.id)}
+        />
+      ))}
+      {data.may_create && <ListRow icon={Plus} title={t('account.drawer.newWorkspace')} onPress={onNew} />}
+    </>
+  );
+}
+
+function NewWorkspaceSheet({ onClose }: { onClose: () => void }): ReactNode {
+  const me = useMe();
+  const [client_id] = useState(() => newId());
+
+  async function create(name: string): Promise<void> {
+    await account.createWorkspace({
+      name,
+      display_name: me?.has_name ? me.display_name : undefined,
+      client_id,
+    });
+    goToStep('channel');
+  }
+
+  return (
+    <RenameSheet
+      title={t('account.drawer.newWorkspace')}
+      label={t('account.onboarding.workspaceName')}
+      saveLabel={t('account.drawer.create')}
+      onSave={create}
+      onClose={onClose}
     />
-  ));
+  );
 }
 
 export function WorkspaceSwitcher(): ReactNode {
   const workspace = useWorkspace();
-  const me = useMe();
   const [sheet, setSheet] = useState<'list' | 'new' | null>(null);
   const close = (): void => setSheet(null);
   if (!workspace) return null;
-
-  async function create(name: string): Promise<void> {
-    await account.createWorkspace({ name, display_name: me?.has_name ? me.display_name : undefined });
-    goToStep('channel');
-  }
 
   return (
     <>
@@ -87,18 +119,9 @@ export function WorkspaceSwitcher(): ReactNode {
         <Icon icon={ChevronsUpDown} size={16} color="muted" />
       </Tappable>
       <Sheet open={sheet === 'list'} title={t('account.drawer.workspaces')} body="rows" onClose={close}>
-        <WorkspaceList currentId={workspace.id} onClose={close} />
-        <ListRow icon={Plus} title={t('account.drawer.newWorkspace')} onPress={() => setSheet('new')} />
+        <WorkspaceList currentId={workspace.id} onNew={() => setSheet('new')} onClose={close} />
       </Sheet>
-      {sheet === 'new' && (
-        <RenameSheet
-          title={t('account.drawer.newWorkspace')}
-          label={t('account.onboarding.workspaceName')}
-          saveLabel={t('account.drawer.create')}
-          onSave={create}
-          onClose={close}
-        />
-      )}
+      {sheet === 'new' && <NewWorkspaceSheet onClose={close} />}
     </>
   );
 }

@@ -1,15 +1,13 @@
 // Signing out, which asks first if that would lose unsent messages or drafts.
 
 import { t } from '../../locales';
-import { account, store } from '../../services/client';
+import { account } from '../../services/client';
 import { confirm } from '../../services/confirm';
 import { toast } from '../../services/toast';
 
 export function useSignOut(): () => Promise<void> {
   return async () => {
-    const { outbox, drafts } = store.getState();
-    const count =
-      outbox.length + [...drafts.values()].filter(({ text, files }) => text.trim() || files).length;
+    const count = await account.countUnsent();
     const question = {
       title: t('account.signOut.title', { count }),
       message: t('account.signOut.message'),

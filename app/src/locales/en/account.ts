@@ -21,13 +21,25 @@ export const account = {
     label: 'Sign out',
     title_one: 'Sign out with {{count}} unsent message?',
     title_other: 'Sign out with {{count}} unsent messages?',
-    message: 'Drafts, and what has not reached the server, are deleted from this device and never sent.',
+    message:
+      'Drafts, and what has not reached the server, are deleted from this device and never sent. That goes for all your workspaces.',
   },
   name: {
     ask: 'What is your name?',
     change: 'Change your name',
     label: 'Your name',
     hint: 'Colleagues see it on your chats and notes.',
+  },
+  welcome: {
+    title: 'Welcome to Team Inbox',
+    chooseTitle: 'Choose a workspace',
+    chooseHint: 'Join only one whose sender you know. The others stay in the menu for later.',
+    invited: 'Invited as {{role}}',
+    invitedBy: 'Invited by {{email}} ({{name}}) as {{role}}',
+    create: 'Create my own workspace',
+    uninvitedTitle: 'You need an invitation',
+    uninvitedHint: 'Ask an admin of your team to invite {{email}}.',
+    check: 'Check again',
   },
   onboarding: {
     workspaceTitle: 'Name your workspace',

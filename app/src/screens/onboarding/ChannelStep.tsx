@@ -5,15 +5,18 @@ import { ChannelRow } from '../../components/channels/ChannelRow';
 import { useConnectForm } from '../../components/channels/useConnectForm';
 import { WebhookCard } from '../../components/channels/WebhookCard';
 import { Button, Card, Wizard } from '../../components/ui';
+import { useChannels } from '../../hooks/selectors';
 import { t } from '../../locales';
+import { goToStep } from '../../services/client';
 import { confirmDiscard } from '../../services/confirm';
-import { goToStep } from '../../stores/onboardingProgress';
 
 const PROGRESS = { step: 2, steps: 3 };
 
 export function ChannelStep(): ReactNode {
-  const [channel, setChannel] = useState<Channel | null>(null);
-  const { fields, submit } = useConnectForm(setChannel);
+  const [connected, setConnected] = useState<Channel>();
+  const { fields, submit } = useConnectForm(setConnected);
+  // The store has it also after a reload, or a lost answer.
+  const [channel = connected] = useChannels();
 
   // Inbox then shows only "Connect a channel".
   async function leave(): Promise<void> {

@@ -4,8 +4,8 @@ import { Badge, Button, Card, ListRow, Wizard } from '../../components/ui';
 import { useInviteForm } from '../../components/useInviteForm';
 import { useMembers } from '../../hooks/selectors';
 import { t } from '../../locales';
+import { goToStep } from '../../services/client';
 import { confirmDiscard } from '../../services/confirm';
-import { goToStep } from '../../stores/onboardingProgress';
 
 export function InviteStep(): ReactNode {
   const invited = useMembers().filter((member) => member.role !== 'owner');

@@ -1,15 +1,13 @@
-// Onboarding: name the workspace, connect a channel, invite the team.
-import { type ReactNode, useEffect } from 'react';
-import { goToStep, type OnboardingStep } from '../../stores/onboardingProgress';
+// Onboarding: join a workspace, or name one, connect a channel and invite the team.
+import type { ReactNode } from 'react';
+import type { OnboardingStep } from '../../stores/slices/account';
 import { ChannelStep } from './ChannelStep';
 import { InviteStep } from './InviteStep';
-import { WorkspaceStep } from './WorkspaceStep';
+import { WelcomeStep } from './WelcomeStep';
 
-const STEPS = { workspace: WorkspaceStep, channel: ChannelStep, invite: InviteStep };
+const STEPS = { welcome: WelcomeStep, channel: ChannelStep, invite: InviteStep };
 
-export function OnboardingScreen({ step }: { step: OnboardingStep }): ReactNode {
-  // Signing out midway must not leave a step open for whoever signs in next.
-  useEffect(() => () => goToStep(null), []);
+export function OnboardingScreen({ step }: { step: OnboardingStep | 'welcome' }): ReactNode {
   const Step = STEPS[step];
   return <Step />;
 }

@@ -1,35 +1,34 @@
 // Step 1: the workspace's name, and the newcomer's own.
 import { zodResolver } from '@hookform/resolvers/zod';
 import { api } from '@team-inbox/contract';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { newId } from '../../api/network';
 import { Button, ControlledField, Wizard } from '../../components/ui';
 import { useEmail } from '../../hooks/selectors';
-import { useSignOut } from '../../hooks/ui/useSignOut';
 import { useSubmit } from '../../hooks/ui/useSubmit';
 import { t } from '../../locales';
-import { account } from '../../services/client';
-import { goToStep } from '../../stores/onboardingProgress';
+import { account, goToStep } from '../../services/client';
 
-export function WorkspaceStep(): ReactNode {
+export function WorkspaceStep({ corner, onBack }: { corner: ReactNode; onBack?: () => void }): ReactNode {
   const email = useEmail();
-  const signOut = useSignOut();
+  const [client_id] = useState(() => newId());
   const form = useForm({
     resolver: zodResolver(api.createWorkspace.body),
     defaultValues: { name: '', display_name: '' },
   });
   const submit = useSubmit(form, async (body) => {
-    // Holds Onboarding open while the account turns from newcomer to member.
-    goToStep('workspace');
-    await account.createWorkspace(body);
+    // Set first, so that it follows even if the answer is lost and the app is reloaded.
     goToStep('channel');
+    await account.createWorkspace({ ...body, client_id });
   });
   return (
     <Wizard
       progress={{ step: 1, steps: 3 }}
       title={t('account.onboarding.workspaceTitle')}
-      hint={t('account.onboarding.workspaceHint', { email })}
-      corner={<Button kind="quiet" label={t('account.signOut.label')} onPress={signOut} />}
+      hint={onBack ? undefined : t('account.onboarding.workspaceHint', { email })}
+      corner={corner}
+      onBack={onBack}
       error={submit.error}
       footer={<Button large label={t('common.continue')} loading={submit.saving} onPress={submit.onSave} />}
     >

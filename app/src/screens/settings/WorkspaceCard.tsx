@@ -34,8 +34,7 @@ function PlanRow(): ReactNode {
 }
 
 async function deleteWorkspace(name: string): Promise<void> {
-  await call(api.deleteWorkspace, { body: { name } });
-  await account.signOut();
+  await account.deleteWorkspace(name);
   toast.success(t('settings.workspace.deleted'));
 }
 

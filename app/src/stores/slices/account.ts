@@ -7,7 +7,11 @@ export interface Profile {
   workspace: Workspace | null;
 }
 
+export type OnboardingStep = 'channel' | 'invite';
+
 export interface AccountSlice extends Profile {
+  /** What is left of Onboarding once there is a workspace. It is saved with the profile. */
+  onboardingStep: OnboardingStep | null;
   accountStatus: 'loading' | 'signed_out' | 'newcomer' | 'member';
   signedOutReason: 'expired' | 'removed' | null;
   serverUrl: string;
@@ -18,6 +22,7 @@ export interface AccountSlice extends Profile {
 export const signedOutAccount: Omit<AccountSlice, 'serverUrl' | 'epoch'> = {
   accountStatus: 'signed_out',
   signedOutReason: null,
+  onboardingStep: null,
   email: '',
   me: null,
   workspace: null,
