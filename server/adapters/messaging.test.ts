@@ -47,9 +47,11 @@ describe.each(Object.keys(ADD))('%s', (kind) => {
     await expect(outside.connect({ ...added, id: '42' })).rejects.toThrow(/does not (know|belong)/);
     const account = await outside.connect(added);
     expect(account.ownerId).toBe(added.ownerId);
-    expect(await outside.adapters.messaging[kind].isSubscribed(account)).toBe(true);
+    const subscriptions = outside.meta.callsOf('subscribe').length;
+    expect(await outside.adapters.messaging[kind].renewSubscription(account)).toBe(false);
+    expect(outside.meta.callsOf('subscribe')).toHaveLength(subscriptions);
     outside.meta.unsubscribe(added);
-    expect(await outside.adapters.messaging[kind].isSubscribed(account)).toBe(false);
+    expect(await outside.adapters.messaging[kind].renewSubscription(account)).toBe(true);
   });
 
   test('a reply arrives, is reported with our reference, and is read', async () => {
@@ -146,6 +148,7 @@ describe('failures', () => {
     ['whatsapp', { code: 0 }, 'credential'],
     ['whatsapp', { code: 250 }, 'credential'],
     ['whatsapp', { code: 131042 }, 'blocked'],
+    ['facebook', { code: 1 }, 'uncertain'],
     ['facebook', { code: 613 }, 'retry'],
     ['facebook', { code: 10 }, 'credential'],
     ['facebook', { code: 10, subcode: 2018108 }, 'rejected'],

@@ -1,6 +1,7 @@
 // What the server needs from a messaging provider, in the product's own terms.
 import type { Readable } from 'node:stream';
 import type {
+  Channel,
   ChannelKind,
   ContactCard,
   MediaFile,
@@ -49,6 +50,30 @@ export class ProviderError extends Error {
   }
 }
 
+export interface AccountProblem {
+  code: string;
+  /** The cause and what to do about it, for admins. */
+  message: string;
+  stops: 'everything' | 'new_chats' | 'replies' | 'nothing';
+  /** When it lapses by itself, in milliseconds. */
+  until?: number;
+}
+
+/** Our own check, a failed send, or one kind of notice from the provider. */
+export type HealthTopic =
+  'check' | 'send' | 'subscription' | 'ban' | 'connection' | 'restriction' | 'violation' | 'quality';
+
+/** It replaces any older report on its topic, so one with no problems is the all-clear. */
+export interface HealthReport {
+  at: number;
+  problems: AccountProblem[];
+}
+
+/** A limit is left out when the provider did not tell it. */
+export interface AccountState extends Partial<Pick<Channel, 'daily_limit' | 'messages_per_second'>> {
+  problems: AccountProblem[];
+}
+
 /** Where to copy an inbound file from: a WhatsApp media id, or a Messenger URL. */
 export type RemoteFile = Omit<MediaFile, 'id' | 'state'> & { source: string };
 
@@ -62,7 +87,7 @@ export interface ReceivedContent {
 
 interface ProviderEventBase {
   channelKind: ChannelKind;
-  /** The channel's external id; for a template event, the business account's id. */
+  /** The channel's external id; for a template or account event, its owner's. */
   accountId: string;
   /** The provider's time, in milliseconds. */
   at: number;
@@ -110,6 +135,13 @@ export type ProviderEvent = ProviderEventBase &
         /** Null when the event only says that the template should be read again. */
         review: Pick<Template, 'approval' | 'rejection_reason'> | null;
       }
+    | {
+        type: 'account';
+        /** Null when the event only says that the account should be checked again. */
+        notice: { topic: HealthTopic; problems: AccountProblem[] } | null;
+        /** Set when it is about only one of a business account's numbers. */
+        phone: string | null;
+      }
   );
 
 type Detail<Event> = Event extends unknown ? Omit<Event, keyof ProviderEventBase> : never;
@@ -148,7 +180,9 @@ export interface MessagingProvider {
   connect(
     account: Omit<ProviderAccount, 'ownerId'>,
   ): Promise<{ ownerId: string; name: string; address: string }>;
-  isSubscribed(account: ProviderAccount): Promise<boolean>;
+  inspect(account: ProviderAccount): Promise<AccountState>;
+  /** Subscribes again unless our own app is subscribed in full. Resolves to whether it had been dropped. */
+  renewSubscription(account: ProviderAccount): Promise<boolean>;
   /** Resolves to the provider's id for the message. */
   send(account: ProviderAccount, message: OutgoingMessage): Promise<string>;
   markRead(account: ProviderAccount, customer: CustomerAddress, externalId: string): Promise<void>;

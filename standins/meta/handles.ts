@@ -20,7 +20,7 @@ import type {
   StoredMedia,
   StoredTemplate,
 } from './types';
-import type { World } from './world';
+import { announceAccountChange, announceEnforcement, type World } from './world';
 import { type WriteOptions, type Written, writeAsCustomer, writeFromBusinessApp } from './writing';
 
 type AccountOptions = Partial<Omit<Account, 'kind'>>;
@@ -164,6 +164,21 @@ export class MetaStandin {
     for (const one of store.accounts.values()) if (one.credential === revoked) one.credential = credential;
     store.changed();
     return credential;
+  }
+
+  /** Changes what Meta says of a number when asked. No webhook tells of it. */
+  changeAccount(account: AccountRef, changes: Pick<Account, 'standing' | 'health'>): void {
+    Object.assign(this.world.store.account(account), changes);
+    this.world.store.changed();
+  }
+
+  /** A webhook about a WhatsApp business account, under a field such as `account_update`. */
+  announce(account: AccountRef, field: string, value: object): Promise<number> {
+    return announceAccountChange(this.world, this.world.store.account(account), field, value);
+  }
+
+  enforcePolicy(page: AccountRef, action: string, reason?: string): Promise<number> {
+    return announceEnforcement(this.world, this.world.store.account(page), { action, reason });
   }
 
   unsubscribe(account: AccountRef): void {

@@ -21,10 +21,17 @@ export interface Traffic {
   faults: PlannedFault[];
 }
 
-function actionOf(method: string, path: string, body: Record<string, unknown>): RecordedCall['action'] {
+function actionOf(
+  world: World,
+  method: string,
+  path: string,
+  body: Record<string, unknown>,
+): RecordedCall['action'] {
   if (path.startsWith('/cdn/')) return 'download';
   if (path.endsWith('/message_templates') || body.components) return 'template';
-  if (method === 'GET') return 'lookup';
+  const isAboutAccount =
+    /^\/(me|app|.+\/subscribed_apps)$/.test(path) || world.store.accounts.has(path.slice(1));
+  if (method === 'GET') return isAboutAccount ? 'check' : 'lookup';
   if (path.endsWith('/media')) return 'upload';
   if (path.endsWith('/subscribed_apps')) return 'subscribe';
   return body.status === 'read' || body.sender_action ? 'read' : 'send';
@@ -72,7 +79,7 @@ export function serveMeta(app: FastifyInstance, world: World, traffic: Traffic):
     const path = decodeURIComponent(url.pathname).replace(/^\/v[\d.]+/, '');
     const { body, upload } = await readBody(world, request);
     const call = {
-      action: actionOf(request.method, path, body),
+      action: actionOf(world, request.method, path, body),
       method: request.method,
       path,
       query: Object.fromEntries(url.searchParams),
@@ -86,8 +93,10 @@ export function serveMeta(app: FastifyInstance, world: World, traffic: Traffic):
     if (typeof fault === 'object' && !('code' in fault))
       return reply.code(fault.status).send('Failed on request');
     try {
-      if (typeof fault === 'object')
+      if (typeof fault === 'object') {
+        if (fault.acts) await act(call, upload);
         throw new Refusal(fault.code, 'Failed on request', fault.subcode, fault.status);
+      }
       const answer = await act(call, upload);
       if (fault !== 'drop') return answer;
       request.socket.destroy();

@@ -59,6 +59,7 @@ export class Store {
   readonly accounts = new Map<string, Account>();
   /** The owners whose events go to the webhook. */
   readonly subscribed = new Set<string>();
+  readonly subscribedFields = new Map<string, string[]>();
   readonly chats = new Set<Chat>();
   readonly templates = new Map<string, StoredTemplate>();
   readonly media = new Map<string, StoredMedia>();

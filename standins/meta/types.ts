@@ -16,6 +16,10 @@ export interface Account {
   address: string;
   /** Signs this account's webhooks in place of the stand-in's own secret. */
   appSecret?: string;
+  /** Meta's own fields of a WhatsApp number, such as `quality_rating`, in place of a healthy one's. */
+  standing?: Record<string, unknown>;
+  /** What `health_status` says of its business account, such as `can_send_message` and `errors`. */
+  health?: Record<string, unknown>;
 }
 
 export type AccountRef = Pick<Account, 'id'>;
@@ -96,8 +100,8 @@ export interface StoredTemplate {
 }
 
 export interface RecordedCall {
-  /** What the call was for. `send` is a message to a customer, and `read` a read mark. */
-  action: 'send' | 'read' | 'upload' | 'download' | 'subscribe' | 'template' | 'lookup';
+  /** What the call was for. `send` is a message, `read` a read mark, and `check` reads the account. */
+  action: 'send' | 'read' | 'upload' | 'download' | 'subscribe' | 'template' | 'check' | 'lookup';
   method: string;
   /** Without the version, such as `/100000000000001/messages`. */
   path: string;
@@ -106,9 +110,9 @@ export interface RecordedCall {
   credential: string | null;
 }
 
-/** `drop` acts and then cuts the connection; `hang` neither acts nor answers. */
+/** `drop` acts and then cuts the connection; `hang` neither acts nor answers. With `acts`, the error is a lie. */
 export type Fault =
-  { code: number; subcode?: number; status?: number } | { status: number } | 'hang' | 'drop';
+  { code: number; subcode?: number; status?: number; acts?: boolean } | { status: number } | 'hang' | 'drop';
 
 export interface MetaSettings {
   /** Report sent and delivered by itself, and read once the customer's page shows the chat. */

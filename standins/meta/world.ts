@@ -57,6 +57,17 @@ export function announceOnNumber(
   return announceAccountChange(world, account, field, { messaging_product: 'whatsapp', metadata, ...value });
 }
 
+/** `action` is `warning`, `block` or `unblock`. Only an app that asked for such events gets them. */
+export async function announceEnforcement(
+  world: World,
+  page: Account,
+  enforcement: { action: string; reason?: string },
+): Promise<number> {
+  if (!world.store.subscribedFields.get(page.ownerId)?.includes('messaging_policy_enforcement')) return 0;
+  const event = { recipient: { id: page.id }, timestamp: world.now(), policy_enforcement: enforcement };
+  return announce(world, page, 'page', { id: page.id, time: world.now(), messaging: [event] });
+}
+
 export function announceOnPage(
   world: World,
   chat: Chat,

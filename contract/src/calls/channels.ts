@@ -65,12 +65,14 @@ export const channelCalls = {
     method: 'GET',
     path: '/channels/:id/health',
     access: 'admin',
-    summary: 'When it last received an event, and why it may be receiving nothing',
+    summary: 'Check it with the provider now: its problems, and when it last received an event',
     params: byId,
     response: z.object({
       last_event_at: z.string().nullable(),
       last_bad_signature_at: z.string().nullable(),
-      problems: z.array(z.object({ code: z.string(), message: z.string() })),
+      problems: z.array(
+        z.object({ code: z.string(), message: z.string(), severity: z.enum(['error', 'warning']) }),
+      ),
     }),
   },
   removeChannel: {

@@ -28,6 +28,7 @@ export interface Graph {
 
 function refusal(caller: Caller, status: number, error: Fields, once: boolean): ProviderError {
   const known = knownFailure(caller.kind, error);
+  if (known?.failure === 'uncertain') return unanswered(once);
   if (known) return new ProviderError(known.failure, known.message);
   // A gateway that gave up on Meta's own servers does not know what they did.
   if (status >= 500 || status === 429) return unanswered(once && (status === 502 || status === 504));

@@ -2,6 +2,7 @@
 import type { ChannelKind } from '@team-inbox/contract';
 import type { FailureClass } from '../messaging';
 import { type Fields, fieldsOf, labelOf, numberOf } from './loose';
+import { SEE_SUPPORT } from './notices';
 
 interface Failure {
   failure: FailureClass;
@@ -16,7 +17,7 @@ const THROTTLED = 'Meta asked us to slow down.';
 const EXPIRED = 'Meta refused the credential: it is wrong, expired or revoked.';
 const NO_PERMISSION = 'The credential lacks a permission that messaging needs.';
 const WINDOW = 'More than 24 hours have passed since the customer last wrote.';
-const RESTRICTED = 'Meta has restricted this account for breaking its policies.';
+const RESTRICTED = `Meta has restricted this account for breaking its policies. ${SEE_SUPPORT}`;
 const BAD_FILE = 'Meta could not use this file. Try another format or a smaller file.';
 const UNKNOWN_ID = 'Meta does not know this id, or the credential has no access to it.';
 const PERMISSION_CODES = Array.from({ length: 100 }, (_, offset) => 200 + offset);
@@ -53,15 +54,33 @@ const WHATSAPP: Row[] = [
   [[3, 10, 131005, ...PERMISSION_CODES], 'credential', NO_PERMISSION],
   [[33, 133010, 131045], 'credential', 'This number is deleted or not registered with WhatsApp.'],
   [[368, 131031], 'blocked', RESTRICTED],
-  [[131042], 'blocked', 'The payment method of this WhatsApp account needs attention.'],
-  [[131048], 'blocked', 'Meta is limiting this number because people reported its messages as spam.'],
-  [[131064], 'blocked', 'Meta is limiting this account because of how its templates were categorised.'],
-  [[131037], 'blocked', 'Meta must approve this number’s display name first.'],
+  [
+    [131042],
+    'blocked',
+    'The payment method of this WhatsApp account needs attention. Correct it in WhatsApp Manager.',
+  ],
+  [
+    [131048],
+    'blocked',
+    'Meta is limiting this number because people reported its messages as spam. Send fewer marketing messages.',
+  ],
+  [
+    [131064],
+    'blocked',
+    'Meta is limiting this account because of how its templates were categorised. Review them in WhatsApp Manager.',
+  ],
+  [
+    [131037],
+    'blocked',
+    'Meta must approve this number’s display name first. Submit one in WhatsApp Manager.',
+  ],
   [[131047], 'window_closed', `${WINDOW} Send a template instead.`],
 ];
 
 const MESSENGER: Row[] = [
-  [[1, 2], 'retry', OUTAGE],
+  // Messenger can give this code for a message that it has sent.
+  [[1], 'uncertain', OUTAGE],
+  [[2], 'retry', OUTAGE],
   [[4, 17, 32, 613, 80006], 'retry', THROTTLED],
   [['100/33'], 'rejected', UNKNOWN_ID],
   [['100/2018001'], 'rejected', 'Meta does not know this customer.'],

@@ -4,6 +4,7 @@ import querystring from 'node:querystring';
 import type { MessageMeta } from '@team-inbox/contract';
 import { type Fields, fieldsOf, idOf, itemsOf, labelOf, textOf, timeOf, webLinkOf } from '../graph/loose';
 import type { EventDetail, ProviderEvent, ReceivedContent, RemoteFile } from '../messaging';
+import { enforcementDetails } from './enforcement';
 
 const FILE_KINDS = new Map<unknown, RemoteFile['kind']>([
   ['image', 'image'],
@@ -69,6 +70,8 @@ function receipts(userId: string, status: 'delivered' | 'read', receipt: Fields)
 }
 
 function detailsOf(event: Fields, standby: boolean): EventDetail[] {
+  const enforcement = event.policy_enforcement ?? event['policy-enforcement'];
+  if (enforcement) return enforcementDetails(fieldsOf(enforcement));
   const isEcho = fieldsOf(event.message).is_echo === true;
   const userId = idOf(fieldsOf(isEcho ? event.recipient : event.sender).id);
   if (!userId) return [];

@@ -2,7 +2,9 @@
 import { type Caller, type Graph, ignoreRefusal } from '../graph/client';
 import { formPayload, jsonPayload, unanswered } from '../graph/exchange';
 import { fieldsOf, idOf, itemsOf, labelOf, mimeTypeOf, textOf } from '../graph/loose';
+import { renewSubscription, subscribe } from '../graph/subscription';
 import { type MessagingProvider, type OutgoingFile, type ProviderAccount, ProviderError } from '../messaging';
+import { inspectNumber } from './health';
 import { whatsappMessageBody } from './outgoing';
 
 async function findBusinessAccount(graph: Graph, caller: Caller, phoneId: string): Promise<string> {
@@ -41,19 +43,18 @@ export function createWhatsApp(graph: Graph): MessagingProvider {
     async connect(account) {
       const number = await graph.call(account, {
         path: [account.externalId],
-        query: { fields: 'display_phone_number,verified_name,quality_rating' },
+        query: { fields: 'display_phone_number,verified_name' },
       });
       const address = labelOf(number.display_phone_number);
       if (!address) throw new ProviderError('rejected', 'This is not the id of a WhatsApp phone number.');
       const ownerId = await findBusinessAccount(graph, account, account.externalId);
-      await graph.call(account, { method: 'POST', path: [ownerId, 'subscribed_apps'] });
+      await subscribe(graph, { ...account, ownerId });
       return { ownerId, name: labelOf(number.verified_name) ?? address, address };
     },
 
-    async isSubscribed(account) {
-      const apps = await graph.call(account, { path: [account.ownerId, 'subscribed_apps'] });
-      return itemsOf(apps.data).length > 0;
-    },
+    inspect: (account) => inspectNumber(graph, account),
+
+    renewSubscription: (account) => renewSubscription(graph, account),
 
     async send(account, message) {
       const mediaId = 'file' in message.content ? await upload(graph, account, message.content.file) : null;

@@ -1,5 +1,6 @@
 // Meta's many template states, reduced to the product's three and a reason.
 import type { Template } from '@team-inbox/contract';
+import { wordsOf } from '../graph/notices';
 
 export type Review = Pick<Template, 'approval' | 'rejection_reason'>;
 
@@ -19,7 +20,6 @@ export function reviewOf(state: string, explanation: string, reasonCode: string)
   if (state === 'PENDING' || state === 'IN_APPEAL') return { approval: 'pending', rejection_reason: null };
   const summary = UNUSABLE.get(state);
   if (!summary) return null;
-  const coded =
-    reasonCode && reasonCode !== 'NONE' && `Reason: ${reasonCode.toLowerCase().replaceAll('_', ' ')}.`;
+  const coded = reasonCode && reasonCode !== 'NONE' && `Reason: ${wordsOf(reasonCode)}.`;
   return { approval: 'rejected', rejection_reason: `${summary} ${explanation || coded || ''}`.trim() };
 }

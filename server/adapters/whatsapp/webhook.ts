@@ -3,6 +3,7 @@ import type { ReportedStatus } from '@team-inbox/contract';
 import { knownFailure, unlistedFailure } from '../graph/failures';
 import { type Fields, fieldsOf, idOf, itemsOf, labelOf, phoneOf, textOf, timeOf } from '../graph/loose';
 import type { Customer, CustomerAddress, EventDetail, ProviderEvent } from '../messaging';
+import { accountDetail } from './accountEvents';
 import { whatsappContent } from './incoming';
 import { reviewOf } from './review';
 
@@ -156,8 +157,14 @@ export function whatsappEvents(entry: Fields, receivedAt: number): ProviderEvent
           add(phoneId, item.timestamp, marketingDetail(item));
         break;
       case 'message_template_status_update':
+      case 'message_template_components_update':
       case 'template_category_update':
         add(idOf(entry.id), entry.time, templateDetail(value));
+        break;
+      case 'account_update':
+      case 'business_capability_update':
+      case 'phone_number_quality_update':
+        add(idOf(entry.id), entry.time, accountDetail(value));
         break;
     }
   }

@@ -1,6 +1,6 @@
 // Rows as the server holds them: the public record, plus what only the server needs.
 import type * as Records from '@team-inbox/contract';
-import type { ProviderEvent } from '../../adapters/messaging';
+import type { HealthReport, HealthTopic, ProviderEvent } from '../../adapters/messaging';
 
 export interface InWorkspace {
   workspace_id: string;
@@ -25,6 +25,8 @@ export interface ChannelRow extends Records.Channel {
   app_secret_ref: string | null;
   last_event_at: string | null;
   last_bad_signature_at: string | null;
+  /** The newest report on each topic. `status`, `error` and `warning` follow from these. */
+  health: Partial<Record<HealthTopic, HealthReport>>;
 }
 
 export interface ContactRow extends Records.Contact {

@@ -41,6 +41,7 @@ export const channels = defineTable<Rows.ChannelRow>({
     'app_secret_ref',
     'last_event_at',
     'last_bad_signature_at',
+    'health',
   ],
   announce: (row) => ({ type: 'channel.updated', data: Channel.parse(row) }),
   announceDeletion: ({ id }) => ({ type: 'channel.deleted', data: { id } }),

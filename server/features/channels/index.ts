@@ -1,6 +1,6 @@
 // Connecting, changing and removing messaging accounts.
 import { api, LIMITS } from '@team-inbox/contract';
-import { type MessagingProvider, ProviderError } from '../../adapters/messaging';
+import { type AccountState, type MessagingProvider, ProviderError } from '../../adapters/messaging';
 import type { Context } from '../../core/context';
 import { sql } from '../../core/database/reader';
 import { conflict, found, invalid, Refusal } from '../../core/errors';
@@ -11,8 +11,10 @@ import type { ChannelRow } from '../../core/schema/rows';
 import { channels } from '../../core/schema/tables';
 import type { Write } from '../../core/writes/write';
 import { eraseChats } from '../erasure/erase';
-import { readChannel } from '../providers/account';
+import { noteChannelWorks, readChannel } from '../providers/account';
+import { reportCheck, UNCHECKED } from '../providers/health';
 import { syncTemplatesJob } from '../templates/review';
+import { checkChannelsRegularly } from './check';
 import { diagnose } from './diagnose';
 import { verifyToken, WEBHOOK_PATH } from './webhookSetup';
 
@@ -20,9 +22,14 @@ type Connect = MessagingProvider['connect'];
 
 const TEST_CALLS = { perMinute: 120 };
 
-async function testCall({ adapters }: Context, account: Parameters<Connect>[0]): ReturnType<Connect> {
+async function testCall(
+  { adapters }: Context,
+  account: Parameters<Connect>[0],
+): Promise<Awaited<ReturnType<Connect>> & { state: AccountState }> {
   try {
-    return await adapters.messaging[account.kind].connect(account);
+    const provider = adapters.messaging[account.kind];
+    const connected = await provider.connect(account);
+    return { ...connected, state: await provider.inspect({ ...account, ownerId: connected.ownerId }) };
   } catch (error) {
     if (!(error instanceof ProviderError)) throw error;
     if (error.failure === 'retry' || error.failure === 'uncertain')
@@ -52,8 +59,9 @@ function announceConnection(write: Write, channel: ChannelRow): ChannelRow {
   return channel;
 }
 
-export function channelsFeature(context: Context): void {
+export async function channelsFeature(context: Context): Promise<void> {
   const { route, db, writes, config, secrets } = context;
+  await checkChannelsRegularly(context);
 
   route(api.listChannels, async ({ workspaceId }) =>
     wholeList(
@@ -95,12 +103,12 @@ export function channelsFeature(context: Context): void {
           address: account.address,
           credential_ref: secrets.encrypt(credential),
           app_secret_ref: app_secret ? secrets.encrypt(app_secret) : null,
-          status: 'connected',
-          error: null,
+          ...UNCHECKED,
           last_event_at: null,
           last_bad_signature_at: null,
           created_at: write.nowIso,
         });
+        reportCheck(write, channel, account.state, write.now);
         return announceConnection(write, channel);
       });
     },
@@ -120,9 +128,9 @@ export function channelsFeature(context: Context): void {
             credential_ref: secrets.encrypt(credential),
             owner_id: account.ownerId,
             address: account.address,
-            status: 'connected',
-            error: null,
           });
+          reportCheck(write, channel, account.state, write.now);
+          noteChannelWorks(write, channel.id);
         }
         return announceConnection(write, channel);
       });
@@ -132,8 +140,7 @@ export function channelsFeature(context: Context): void {
 
   route(
     api.diagnoseChannel,
-    async ({ workspaceId, params }) =>
-      diagnose(context, found(await readChannel(db, workspaceId, params.id), 'channel')),
+    ({ workspaceId, params }) => diagnose(context, workspaceId, params.id),
     TEST_CALLS,
   );
 

@@ -9,6 +9,7 @@ import type { Batch } from '../../core/writes/writeQueue';
 import type { ChatRow } from '../conversations/chatRow';
 import { heldChat } from '../conversations/chats';
 import { insertMessage, updateMessage } from '../conversations/messageRows';
+import { applyAccountEvent } from '../providers/health';
 import { reportDelivery } from '../sending/delivery';
 import { applyTemplateReview } from '../templates/review';
 import { amend, applyWatermark } from './amend';
@@ -144,6 +145,8 @@ async function apply(ingest: Ingest, event: ProviderEvent): Promise<void> {
       return applyIdentity(ingest, event);
     case 'template':
       return applyTemplateReview(write, channel.id, event);
+    case 'account':
+      return applyAccountEvent(write, channel, event);
     case 'watermark': {
       const chat = customers.chat(channel, event.customer);
       return chat && applyWatermark(write, chat, event);

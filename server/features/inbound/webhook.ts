@@ -68,7 +68,7 @@ function recipientFinder({ db, bus, secrets, config }: Context): (ids: string[])
 function isFor(channel: ChannelRow, event: ProviderEvent): boolean {
   return (
     channel.kind === event.channelKind &&
-    event.accountId === (event.type === 'template' ? channel.owner_id : channel.external_id)
+    (event.accountId === channel.external_id || event.accountId === channel.owner_id)
   );
 }
 

@@ -1,10 +1,17 @@
 // A channel as its provider knows it, and what a provider's refusal says about the channel.
-import { type FailureClass, type ProviderAccount, ProviderError } from '../../adapters/messaging';
+import { HOUR } from '@team-inbox/contract';
+import {
+  type AccountProblem,
+  type FailureClass,
+  type ProviderAccount,
+  ProviderError,
+} from '../../adapters/messaging';
 import { type Reader, sql } from '../../core/database/reader';
 import type { ChannelRow } from '../../core/schema/rows';
 import { channels } from '../../core/schema/tables';
 import type { Secrets } from '../../core/secrets';
 import type { Write } from '../../core/writes/write';
+import { checkChannelJob, reportHealth } from './health';
 
 export function providerAccount(secrets: Secrets, channel: ChannelRow): ProviderAccount {
   const credential = secrets.decrypt(channel.credential_ref);
@@ -27,14 +34,22 @@ export function readChannel(db: Reader, workspaceId: string, id: string): Promis
 export function noteChannelFailure(
   write: Write,
   channelId: string,
-  error: { failure: FailureClass; message: string },
+  { failure, message }: { failure: FailureClass; message: string },
 ): void {
   const channel = write.channels.get(channelId);
-  if (!channel || (error.failure !== 'credential' && error.failure !== 'blocked')) return;
-  write.update(channels, channel, { status: 'error', error: error.message });
+  if (!channel || (failure !== 'credential' && failure !== 'blocked')) return;
+  if (channel.status !== 'error') write.enqueue(checkChannelJob, { channelId });
+  // Nothing tells us when a block is lifted, so after an hour only a check can keep it up.
+  const lapse = failure === 'blocked' && { until: write.now + HOUR };
+  const problems: AccountProblem[] = [{ code: failure, message, stops: 'everything', ...lapse }];
+  reportHealth(write, channel, 'send', { at: write.now, problems });
 }
 
+/** The credential has just worked. A block may hold for other sends, so it stays as a warning. */
 export function noteChannelWorks(write: Write, channelId: string): void {
   const channel = write.channels.get(channelId);
-  if (channel) write.update(channels, channel, { status: 'connected', error: null });
+  const [failed] = channel?.health.send?.problems ?? [];
+  if (!channel || failed?.stops !== 'everything') return;
+  const problems: AccountProblem[] = failed.code === 'credential' ? [] : [{ ...failed, stops: 'nothing' }];
+  reportHealth(write, channel, 'send', { at: write.now, problems });
 }

@@ -1,8 +1,7 @@
 // A channel's name, address and status.
 import type { Channel } from '@team-inbox/contract';
 import type { ReactNode } from 'react';
-import { t } from '../../locales';
-import { Badge, CHANNEL_KINDS, CHANNEL_TONES, ListRow, XStack } from '../ui';
+import { Badge, CHANNEL_KINDS, channelMark, ListRow, XStack } from '../ui';
 
 export function ChannelRow({ channel, actions }: { channel: Channel; actions?: ReactNode }): ReactNode {
   const { icon, label } = CHANNEL_KINDS[channel.kind];
@@ -14,7 +13,7 @@ export function ChannelRow({ channel, actions }: { channel: Channel; actions?: R
       actions={actions}
     >
       <XStack marginTop={4}>
-        <Badge tone={CHANNEL_TONES[channel.status]} label={t(`common.channelStatus.${channel.status}`)} />
+        <Badge {...channelMark(channel)} />
       </XStack>
     </ListRow>
   );

@@ -5,7 +5,7 @@ import { useChannels, useSelectedChannelId } from '../../hooks/selectors';
 import { t } from '../../locales';
 import { selectChannel } from '../../services/client';
 import { openSection } from '../../services/navigate';
-import { CHANNEL_KINDS, CHANNEL_TONES, GroupLabel, StatusDot, YStack } from '../ui';
+import { CHANNEL_KINDS, channelMark, GroupLabel, StatusDot, YStack } from '../ui';
 import { DrawerRow } from './DrawerRow';
 
 function showChannel(id: string | null): void {
@@ -30,15 +30,15 @@ export function DrawerChannels(): ReactNode {
           active={selectedId === null}
           onPress={() => showChannel(null)}
         />
-        {channels.map(({ id, kind, label, status }) => (
+        {channels.map((channel) => (
           <DrawerRow
-            key={id}
+            key={channel.id}
             kind="radio"
-            icon={CHANNEL_KINDS[kind].icon}
-            label={label}
-            trailing={<StatusDot tone={CHANNEL_TONES[status]} label={t(`common.channelStatus.${status}`)} />}
-            active={id === selectedId}
-            onPress={() => showChannel(id)}
+            icon={CHANNEL_KINDS[channel.kind].icon}
+            label={channel.label}
+            trailing={<StatusDot {...channelMark(channel)} />}
+            active={channel.id === selectedId}
+            onPress={() => showChannel(channel.id)}
           />
         ))}
       </YStack>

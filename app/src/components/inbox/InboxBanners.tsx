@@ -6,37 +6,17 @@ import Coffee from 'lucide-react-native/icons/coffee';
 import Moon from 'lucide-react-native/icons/moon';
 import { memo, type ReactNode } from 'react';
 import { useShallow } from 'zustand/react/shallow';
-import {
-  useChannels,
-  useIsAdmin,
-  useMe,
-  usePreference,
-  usePushPermission,
-  useSelector,
-} from '../../hooks/selectors';
+import { useChannels, useMe, usePreference, usePushPermission, useSelector } from '../../hooks/selectors';
 import { t } from '../../locales';
 import { call } from '../../services/call';
 import { setPreferences } from '../../services/client';
-import { navigate, openChat, openSection } from '../../services/navigate';
+import { openChat, openSection } from '../../services/navigate';
 import { canOpenPushSettings, openPushSettings, requestPushPermission } from '../../services/push';
 import { toast } from '../../services/toast';
 import { formatTime } from '../../utils/format';
+import { ChannelBanner } from '../channels/ChannelBanner';
 import { Banner } from '../ui';
 import { ConnectionBanner } from '../ui/ConnectionBanner';
-
-function ChannelErrorBanner(): ReactNode {
-  const failing = useChannels().filter(({ status }) => status === 'error');
-  if (!useIsAdmin() || failing.length === 0) return null;
-  const names = failing.map(({ label }) => label).join(', ');
-  return (
-    <Banner
-      strip
-      tone="danger"
-      message={t('inbox.banner.channelError', { count: failing.length, names })}
-      action={{ label: t('inbox.banner.fix'), onPress: () => navigate('Channels') }}
-    />
-  );
-}
 
 /** A refused message must not go unseen because its chat is under another tab. */
 function RefusedBanner(): ReactNode {
@@ -112,7 +92,7 @@ export const InboxBanners = memo(function InboxBanners(): ReactNode {
   return (
     <>
       <ConnectionBanner />
-      <ChannelErrorBanner />
+      <ChannelBanner />
       <RefusedBanner />
       <AwayBanner />
       <PushBanner />

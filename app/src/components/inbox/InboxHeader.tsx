@@ -26,7 +26,7 @@ import {
   Avatar,
   Badge,
   CHANNEL_KINDS,
-  CHANNEL_TONES,
+  channelMark,
   Header,
   Icon,
   IconButton,
@@ -71,14 +71,12 @@ function ChannelSwitcher(): ReactNode {
         onPick={(id) => selectChannel(id === ALL ? null : id)}
         options={[
           { value: ALL, label: t('inbox.allChannels'), icon: Layers },
-          ...channels.map(({ id, label, kind, address, status }) => ({
-            value: id,
-            label,
-            hint: `${CHANNEL_KINDS[kind].label} · ${address}`,
-            icon: CHANNEL_KINDS[kind].icon,
-            trailing: status !== 'connected' && (
-              <Badge tone={CHANNEL_TONES[status]} label={t(`common.channelStatus.${status}`)} />
-            ),
+          ...channels.map((channel) => ({
+            value: channel.id,
+            label: channel.label,
+            hint: `${CHANNEL_KINDS[channel.kind].label} · ${channel.address}`,
+            icon: CHANNEL_KINDS[channel.kind].icon,
+            trailing: channel.status !== 'connected' && <Badge {...channelMark(channel)} />,
           })),
         ]}
       />

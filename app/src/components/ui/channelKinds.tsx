@@ -38,11 +38,19 @@ export const CHANNEL_KINDS: Record<ChannelKind, { label: string; icon: Glyph }> 
   },
 };
 
-export const CHANNEL_TONES: Record<Channel['status'], Tone> = {
+const CHANNEL_TONES = {
   connected: 'accent',
   pending: 'warning',
+  warned: 'warning',
   error: 'danger',
-};
+} as const;
+
+/** For a badge or a dot. */
+export function channelMark({ status, warning }: Channel): { tone: Tone; label: string } {
+  const standing = status === 'connected' && warning ? 'warned' : status;
+  return { tone: CHANNEL_TONES[standing], label: t(`common.channelStatus.${standing}`) };
+}
+
 export const AVAILABILITY_TONES: Record<Member['availability'], Tone> = {
   available: 'accent',
   break: 'warning',

@@ -65,7 +65,12 @@ export const common = {
   role: { owner: 'Owner', admin: 'Admin', agent: 'Agent' },
   availability: { available: 'Available', break: 'On a break', off: 'Off' },
   channelKind: { whatsapp: 'WhatsApp', instagram: 'Instagram', facebook: 'Messenger' },
-  channelStatus: { connected: 'Connected', pending: 'Pending', error: 'Needs attention' },
+  channelStatus: {
+    connected: 'Connected',
+    pending: 'Pending',
+    warned: 'Has a warning',
+    error: 'Needs attention',
+  },
   screens: {
     Inbox: 'Inbox',
     Chat: 'Chat',

@@ -1,10 +1,9 @@
-// One channel: its status, when it last heard from Meta, why it may hear nothing, and what can be changed.
+// One channel: its status, its health, and what can be changed.
 import { zodResolver } from '@hookform/resolvers/zod';
 import { api, type Channel, connectChannelBody } from '@team-inbox/contract';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Pencil from 'lucide-react-native/icons/pencil';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
@@ -12,8 +11,6 @@ import { z } from 'zod';
 import { ChannelRow } from '../../components/channels/ChannelRow';
 import {
   ActionSheet,
-  Banner,
-  Button,
   Card,
   ControlledField,
   Divider,
@@ -21,11 +18,7 @@ import {
   IconButton,
   RenameSheet,
   SECRET_INPUT,
-  Text,
-  XStack,
-  YStack,
 } from '../../components/ui';
-import { useCall } from '../../hooks/data/useCall';
 import { useMe } from '../../hooks/selectors';
 import { useSubmit } from '../../hooks/ui/useSubmit';
 import { t } from '../../locales';
@@ -33,8 +26,7 @@ import { call } from '../../services/call';
 import { confirm } from '../../services/confirm';
 import { toast } from '../../services/toast';
 import { emptyAsAbsent } from '../../utils/emptyAsAbsent';
-import { errorText } from '../../utils/errorText';
-import { formatAgo } from '../../utils/format';
+import { ChannelHealth } from './ChannelHealth';
 
 const { credential, app_secret } = connectChannelBody.shape;
 const credentialSchema = z.object({ credential, app_secret: emptyAsAbsent(app_secret) });
@@ -69,39 +61,6 @@ function CredentialSheet({ id, onClose }: { id: string; onClose: () => void }): 
   );
 }
 
-function Health({ channel }: { channel: Channel }): ReactNode {
-  const { data, error, loading, refetch } = useCall(
-    api.diagnoseChannel,
-    { params: { id: channel.id } },
-    { refetchOn: ['channel.updated'] },
-  );
-  const problems = data?.problems.map(({ message }) => message) ?? (channel.error ? [channel.error] : []);
-  const lastEvent = data?.last_event_at
-    ? t('settings.channels.lastEvent', { ago: formatAgo(data.last_event_at) })
-    : t('settings.channels.noEvent');
-  return (
-    <>
-      <XStack paddingLeft={16} paddingRight={8}>
-        <Text variant="small" color="muted" grow>
-          {error ? errorText(error) : data ? lastEvent : t('common.loading')}
-        </Text>
-        <IconButton
-          icon={RefreshCw}
-          color="muted"
-          label={t('settings.channels.recheck', { name: channel.label })}
-          loading={loading}
-          onPress={refetch}
-        />
-      </XStack>
-      {problems.map((message) => (
-        <YStack key={message} paddingHorizontal={12} paddingBottom={12}>
-          <Banner tone={channel.status === 'error' ? 'danger' : 'warning'} message={message} />
-        </YStack>
-      ))}
-    </>
-  );
-}
-
 async function removeChannel({ id, label }: Channel): Promise<void> {
   const sure = await confirm({
     title: t('settings.channels.removeTitle', { name: label }),
@@ -130,16 +89,7 @@ export function ChannelCard({ channel }: { channel: Channel }): ReactNode {
         }
       />
       <Divider />
-      <Health channel={channel} />
-      {channel.status === 'error' && (
-        <YStack paddingHorizontal={12} paddingBottom={12}>
-          <Button
-            icon={KeyRound}
-            label={t('settings.channels.replace')}
-            onPress={() => setSheet('credential')}
-          />
-        </YStack>
-      )}
+      <ChannelHealth channel={channel} onReplaceCredential={() => setSheet('credential')} />
       <ActionSheet
         open={sheet === 'actions'}
         title={label}
