@@ -2,7 +2,7 @@
 import { z } from 'zod';
 import { byId, idField, pageOf, pageQuery, queryTags, tagsField, timeField } from '../fields';
 import { LIMITS } from '../limits';
-import { Broadcast, BroadcastAudience } from '../records/broadcasts';
+import { Broadcast, BroadcastAudience, BroadcastFailure } from '../records/broadcasts';
 import type { Call } from './call';
 import { deleteCall, readCall } from './crud';
 
@@ -23,6 +23,11 @@ export const broadcastBody = z
     include_tags: tagsField,
     exclude_tags: tagsField,
     vars: varsField,
+    name_fallback: z
+      .string()
+      .trim()
+      .max(LIMITS.nameChars, `Use at most ${LIMITS.nameChars} characters`)
+      .regex(/^[^{}]+$/, 'Give a word to stand for the name, without braces'),
     send_at: timeField.nullable(),
   })
   .partial();
@@ -58,11 +63,20 @@ export const broadcastCalls = {
     response: Broadcast,
   },
   getBroadcast: readCall('/broadcasts/:id', 'admin', 'One broadcast, with its counts', Broadcast),
+  listBroadcastFailures: {
+    method: 'GET',
+    path: '/broadcasts/:id/failures',
+    access: 'admin',
+    summary: 'The recipients whose message failed, and why',
+    params: byId,
+    query: pageQuery,
+    response: pageOf(BroadcastFailure),
+  },
   updateBroadcast: {
     method: 'PATCH',
     path: '/broadcasts/:id',
     access: 'admin',
-    summary: 'Change a draft or a scheduled broadcast',
+    summary: 'Change a broadcast that has not started',
     params: byId,
     body: broadcastBody,
     response: Broadcast,
@@ -76,9 +90,19 @@ export const broadcastCalls = {
     method: 'POST',
     path: '/broadcasts/:id/send',
     access: 'admin',
-    summary: 'Start a broadcast, or schedule it if it has a `send_at`. Repeating this sends nothing twice',
+    summary:
+      'Start a broadcast with any last changes, or schedule it if it has a `send_at`. Repeating this sends nothing twice',
     params: byId,
-    body: broadcastBody.pick({ send_at: true }),
+    body: broadcastBody,
+    response: Broadcast,
+  },
+  resumeBroadcast: {
+    method: 'POST',
+    path: '/broadcasts/:id/resume',
+    access: 'admin',
+    summary: 'Let a paused broadcast go to those who have not had it, with the template’s text as it is now',
+    params: byId,
+    body: broadcastBody,
     response: Broadcast,
   },
   cancelBroadcast: {

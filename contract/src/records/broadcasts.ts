@@ -16,6 +16,7 @@ export type BroadcastCounts = z.infer<typeof BroadcastCounts>;
 export const Broadcast = recordBase.extend({
   workspace_id: z.string(),
   channel_id: z.string(),
+  author_id: z.string().nullable(),
   template_id: z.string(),
   /** Copies, which outlive the template. */
   template_name: z.string(),
@@ -23,16 +24,28 @@ export const Broadcast = recordBase.extend({
   include_tags: z.array(z.string()),
   exclude_tags: z.array(z.string()),
   vars: z.record(z.string(), z.string()),
+  /** What stands for the name of a contact who has none. */
+  name_fallback: z.string(),
   send_at: z.string().nullable(),
-  status: z.enum(['draft', 'scheduled', 'sending', 'done', 'cancelled']),
-  /** Why it stopped, when no person cancelled it. */
+  status: z.enum(['draft', 'scheduled', 'sending', 'paused', 'done', 'cancelled']),
+  /** Why it is paused, is waiting for the provider, or ended with no person cancelling it. */
   error: z.string().nullable(),
   parent_id: z.string().nullable(),
   counts: BroadcastCounts,
   created_at: z.string(),
   started_at: z.string().nullable(),
+  /** While the daily limit holds the rest back: when there will be room again. */
+  waits_until: z.string().nullable(),
 });
 export type Broadcast = z.infer<typeof Broadcast>;
+
+export const BroadcastFailure = z.object({
+  contact_id: z.string(),
+  name: z.string(),
+  conversation_id: z.string(),
+  error: z.string(),
+});
+export type BroadcastFailure = z.infer<typeof BroadcastFailure>;
 
 /** Each matching contact is counted once, under the first reason that applies. */
 export const BroadcastAudience = z.object({

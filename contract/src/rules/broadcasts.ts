@@ -6,6 +6,13 @@ import { templateVariableNames } from './templates';
 export const NAME_PLACEHOLDER = '{{name}}';
 const NAME_AS_TYPED = /\{\{\s*name\s*\}\}/gi;
 
+export const DEFAULT_NAME_FALLBACK = 'customer';
+
+/** Whether someone can be greeted by it: it has a letter, and holds no phone number. */
+export function isPersonalName(name: string): boolean {
+  return /\p{L}/u.test(name) && !/(\p{Nd}[\s().-]*){7}/u.test(name);
+}
+
 /** In the template's order, with '' for a missing one. A variable goes by its name or its place from 1. */
 export function broadcastValues(body: string, vars: Broadcast['vars'], contactName?: string): string[] {
   const given = new Map(Object.entries(vars));
@@ -31,6 +38,6 @@ export function broadcastRates({
   return { delivered: Math.round((100 * delivered) / sent), read: Math.round((100 * read) / sent) };
 }
 
-export function isUnstarted({ status }: Pick<Broadcast, 'status'>): boolean {
-  return status === 'draft' || status === 'scheduled';
+export function isUnstarted({ status, started_at }: Pick<Broadcast, 'status' | 'started_at'>): boolean {
+  return started_at === null && status !== 'cancelled';
 }

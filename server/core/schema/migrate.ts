@@ -6,12 +6,13 @@ import { conversationsSchema } from './conversations.sql';
 import { outreachSchema } from './outreach.sql';
 import { teamSchema } from './team.sql';
 import { accessSchema } from './v2/access.sql';
+import { broadcastPacingSchema } from './v2/broadcasts.sql';
 import { channelHealthSchema } from './v2/channels.sql';
 import { creationsSchema } from './v2/creations.sql';
 
 const MIGRATIONS: readonly string[] = [
   [teamSchema, conversationsSchema, botsSchema, outreachSchema].join('\n'),
-  [accessSchema, channelHealthSchema, creationsSchema].join('\n'),
+  [accessSchema, channelHealthSchema, creationsSchema, broadcastPacingSchema].join('\n'),
 ];
 const MIGRATION_LOCK = 7_310_001;
 

@@ -1,95 +1,79 @@
 // Hands recipients to the sender a few at a time. All progress is in rows, so a restart carries on where it was.
-import { broadcastValues, fillTemplate } from '@team-inbox/contract';
+import { DAY, HOUR } from '@team-inbox/contract';
+import { iso } from '../../core/clock';
 import { sql } from '../../core/database/reader';
-import type { ContactRow, MessageRow, TemplateRow } from '../../core/schema/rows';
-import { contacts, templates } from '../../core/schema/tables';
+import type { TemplateRow } from '../../core/schema/rows';
+import { templates } from '../../core/schema/tables';
 import type { Write } from '../../core/writes/write';
-import type { ChatRow } from '../conversations/chatRow';
-import { insertChat, selectChats } from '../conversations/chats';
-import { queueMessage } from '../sending/queue';
 import { listMoreRecipients } from './audience';
-import { obstacle, stop } from './lifecycle';
-import { addToCount, type BroadcastRow, broadcasts, QUIET } from './table';
+import { finish, pause } from './lifecycle';
+import { obstacle } from './obstacles';
+import { mayTryOne, waitOut } from './outage';
+import { roomInPace } from './pace';
+import { BEFORE_EVERY_ID, type BroadcastRow, broadcasts, QUIET } from './table';
+import { nextTurns, takeTurns } from './turns';
 
-/** 40 a second: half of what WhatsApp allows a number, which leaves the rest to customers and agents. */
-export const FEED_EVERY_MS = 250;
-const BATCH = 10;
-/** A timer can fire a little early. */
-const MIN_GAP_MS = FEED_EVERY_MS - 25;
-/** When the provider is slow or refusing, no more than this many wait for it. */
-const MAX_LEAVING = 40;
-
-function consents(contact: ContactRow): boolean {
-  return contact.opted_in && !contact.marketing_stopped;
-}
-
-function queueFor(write: Write, broadcast: BroadcastRow, template: TemplateRow, chat: ChatRow): MessageRow {
-  const { id, name, language, body } = template;
-  const variables = broadcastValues(body, broadcast.vars, chat.contact.name);
-  return queueMessage(write, chat, {
-    kind: 'template',
-    body: fillTemplate(body, variables),
-    meta: { source: 'broadcast', broadcast_id: broadcast.id, template: { id, name, language, variables } },
-  });
-}
-
-async function queueBatch(
-  write: Write,
-  broadcast: BroadcastRow,
-  template: TemplateRow,
-  contactIds: string[],
-): Promise<void> {
-  const chats = await selectChats(
-    write,
-    sql`contact_id = any(${contactIds}) and channel_id = ${broadcast.channel_id}`,
-  );
-  const people = await write.load(contacts, contactIds);
-  const turns = contactIds.map((contact_id) => {
-    const contact = people.get(contact_id);
-    const known = chats.find((chat) => chat.contact_id === contact_id);
-    if (!contact || !consents(contact) || !(contact.phone || known?.customer_user_id)) {
-      addToCount(write, broadcast, 'recipients', -1);
-      return { contact_id, status: 'cancelled' };
-    }
-    const chat = known ?? insertChat(write, contact, broadcast.channel_id, QUIET);
-    const message = queueFor(write, broadcast, template, chat);
-    return { contact_id, status: message.status, conversation_id: chat.id, message_id: message.id };
-  });
-  write.update(broadcasts, broadcast, { fed_up_to: contactIds.at(-1), fed_at: write.nowIso }, QUIET);
-  await write.execute(sql`
-    insert into broadcast_recipients (broadcast_id, contact_id, conversation_id, message_id, status, queued_at)
-    select ${broadcast.id}, contact_id, conversation_id, message_id, status, ${write.nowIso}
-    from json_populate_recordset(null::broadcast_recipients, ${JSON.stringify(turns)})
-    on conflict (broadcast_id, contact_id) do update set conversation_id = excluded.conversation_id,
-      message_id = excluded.message_id, status = excluded.status, queued_at = excluded.queued_at`);
-}
+const CONFIRMATION_POLL_MS = 1000;
 
 interface Outlook {
-  next: string[];
   leaving: number;
-  /** Broadcasts on one number share its pace. */
-  channel_fed_at: string | null;
+  has_pending: boolean;
+  has_unconfirmed: boolean;
 }
 
-/** One step of a broadcast that is sending: list more recipients, queue the next few, or finish. */
-export async function advance(write: Write, broadcast: BroadcastRow): Promise<void> {
-  await listMoreRecipients(write, broadcast);
+async function outlookOf(write: Write, { id }: BroadcastRow): Promise<Outlook> {
+  const own = sql`from broadcast_recipients where broadcast_id = ${id}`;
   const [outlook] = await write.query<Outlook>(sql`select
-    array(select contact_id::text from broadcast_recipients
-      where broadcast_id = ${broadcast.id} and contact_id > ${broadcast.fed_up_to}
-      order by broadcast_recipients.contact_id limit ${BATCH}) as next,
-    (select count(*) from broadcast_recipients where broadcast_id = ${broadcast.id} and status = 'queued') as leaving,
-    (select max(fed_at) from broadcasts where channel_id = ${broadcast.channel_id} and status = 'sending') as channel_fed_at`);
-  const { next, leaving, channel_fed_at } = outlook as Outlook;
-  if (next.length === 0) {
-    if (leaving === 0 && broadcast.listed_up_to === null)
-      write.update(broadcasts, broadcast, { status: 'done' });
-    return;
-  }
+    (select count(*) ${own} and status = 'queued') as leaving,
+    (select contact_id ${own} and status = 'pending' order by contact_id desc limit 1) is not null as has_pending,
+    (select contact_id ${own} and status = 'unconfirmed' order by contact_id limit 1) is not null as has_unconfirmed`);
+  return outlook as Outlook;
+}
+
+async function feed(write: Write, broadcast: BroadcastRow, count: number): Promise<void> {
+  if (count === 0) return;
   const template = await write.get(templates, broadcast.template_id);
   const problem = obstacle(write, broadcast, template);
-  if (problem || !template) return stop(write, broadcast, problem?.message ?? null);
-  write.update(broadcasts, broadcast, { template_body: template.body }, QUIET);
-  const tooSoon = channel_fed_at !== null && write.now - Date.parse(channel_fed_at) < MIN_GAP_MS;
-  if (!tooSoon && leaving + next.length <= MAX_LEAVING) await queueBatch(write, broadcast, template, next);
+  if (problem) return pause(write, broadcast, problem.message);
+  const turns = await nextTurns(write, broadcast, count);
+  if (turns.length === 0 && broadcast.fed_up_to !== BEFORE_EVERY_ID) {
+    // Those who were put back come last, so that one whom the provider keeps refusing holds up nobody.
+    write.update(broadcasts, broadcast, { fed_up_to: BEFORE_EVERY_ID }, QUIET);
+    return feed(write, broadcast, count);
+  }
+  await takeTurns(write, broadcast, template as TemplateRow, turns);
+}
+
+/** One that the daily limit spreads over days is not tied to an hour. */
+function isLate({ step_at, waits_until }: BroadcastRow, now: number): boolean {
+  if (waits_until) return now - Date.parse(waits_until) > DAY;
+  return step_at !== null && now - Date.parse(step_at) > HOUR;
+}
+
+/** One step of a broadcast that is sending: list more recipients, queue the next few, wait, or finish. */
+export async function advance(write: Write, broadcast: BroadcastRow): Promise<void> {
+  if (broadcast.status !== 'sending' || (broadcast.step_at ?? '') > write.nowIso) return;
+  await listMoreRecipients(write, broadcast);
+  const { leaving, has_pending, has_unconfirmed } = await outlookOf(write, broadcast);
+  if (!has_pending && leaving === 0 && broadcast.listed_up_to === null) {
+    if (!has_unconfirmed) return finish(write, broadcast);
+    write.update(broadcasts, broadcast, { step_at: iso(write.now + CONFIRMATION_POLL_MS) }, QUIET);
+    return;
+  }
+  if (broadcast.outage) return waitOut(write, broadcast, broadcast.outage);
+  if (isLate(broadcast, write.now))
+    return pause(
+      write,
+      broadcast,
+      'The rest would have gone over an hour late, because the server was not running.',
+    );
+  write.update(broadcasts, broadcast, { step_at: write.nowIso }, QUIET);
+  if (has_pending) await feed(write, broadcast, await roomInPace(write, broadcast, leaving));
+}
+
+/** In an outage, once the provider has answered a question. */
+export async function tryOne(write: Write, broadcast: BroadcastRow): Promise<void> {
+  if (broadcast.status !== 'sending' || !broadcast.outage || !mayTryOne(broadcast, write.now)) return;
+  const { leaving } = await outlookOf(write, broadcast);
+  if (leaving === 0) await feed(write, broadcast, 1);
 }

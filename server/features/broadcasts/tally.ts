@@ -1,27 +1,30 @@
 // The last step of every write: keeps broadcasts in step with their messages and the replies to them.
-import { HOUR, hasReached, type MessageMeta } from '@team-inbox/contract';
+import { HOUR, hasReached } from '@team-inbox/contract';
 import { iso } from '../../core/clock';
 import { sql } from '../../core/database/reader';
 import type { MessageRow } from '../../core/schema/rows';
-import { messages } from '../../core/schema/tables';
+import { messages, templates } from '../../core/schema/tables';
 import type { RowChange } from '../../core/writes/heldRows';
 import type { Write } from '../../core/writes/write';
 import { allNews } from '../conversations/news';
-import { stop, withdrawMessages } from './lifecycle';
+import { setbacks } from '../sending/setbacks';
+import { pause } from './lifecycle';
+import { templateProblem } from './obstacles';
+import { noteAnswered, noteSetback } from './outage';
+import { SHARED_FAILURES } from './recipients';
 import { addToCount, type BroadcastRow, broadcasts } from './table';
 
 const REPLY_WINDOW_MS = 72 * HOUR;
 /** The provider's times are whole seconds. */
 const TIME_GRAIN_MS = 1000;
-/** Every later recipient would meet the same failure. */
-const STOPPING_FAILURES: MessageMeta['failure'][] = ['template', 'credential', 'blocked'];
 
 function statusChanges(write: Write): RowChange<MessageRow>[] {
   return write
     .changes(messages)
     .filter(
       ({ row, before }) =>
-        row.meta.broadcast_id && (row.status !== before?.status || row.reached !== before.reached),
+        row.meta.broadcast_id &&
+        (row.status !== before?.status || row.reached !== before.reached || setbacks(write).has(row)),
     );
 }
 
@@ -29,14 +32,31 @@ function broadcastOf(write: Write, message: MessageRow): BroadcastRow | undefine
   return write.peek(broadcasts, message.meta.broadcast_id ?? '');
 }
 
-/** A message that was on its way when its broadcast stopped, and was turned away for now, gets no second try. */
-async function dropRetriesOfStopped(write: Write): Promise<void> {
-  for (const { row, before } of write.changes(messages)) {
-    const willRetry = before?.status === 'queued' && row.status === 'queued' && row.started_at === null;
-    if (!willRetry || !row.meta.broadcast_id || row.resends > 0) continue;
-    const broadcast = await write.get(broadcasts, row.meta.broadcast_id);
-    if (broadcast?.status === 'cancelled') await withdrawMessages(write, broadcast);
+/** Its author hears at once, not when the broadcast's time has come. */
+async function followTemplates(write: Write): Promise<void> {
+  const changed = write.changes(templates).flatMap(({ row, before }) => (before ? row.id : []));
+  if (changed.length === 0) return;
+  const affected = await write.select(
+    broadcasts,
+    sql`workspace_id = ${write.workspace.id} and status in ('scheduled', 'sending') and template_id = any(${changed})`,
+  );
+  for (const broadcast of affected) {
+    const problem = templateProblem(broadcast, write.peek(templates, broadcast.template_id));
+    if (problem) await pause(write, broadcast, problem.message);
   }
+}
+
+async function followSetbacks(write: Write): Promise<void> {
+  for (const [{ meta }, setback] of [...setbacks(write)]) {
+    const broadcast = meta.broadcast_id && (await write.get(broadcasts, meta.broadcast_id));
+    if (broadcast) await noteSetback(write, broadcast, setback);
+  }
+}
+
+function recipientStatus(write: Write, message: MessageRow): string {
+  const setback = setbacks(write).get(message)?.kind;
+  if (setback === 'put_back' && message.status === 'cancelled') return 'pending';
+  return setback === 'unconfirmed' && message.status === 'queued' ? setback : message.status;
 }
 
 function countChange(write: Write, broadcast: BroadcastRow, { row, before }: RowChange<MessageRow>): void {
@@ -56,9 +76,7 @@ function countChange(write: Write, broadcast: BroadcastRow, { row, before }: Row
     'failed',
     gained((message) => message.status === 'failed'),
   );
-  if (broadcast.status !== 'cancelled') {
-    addToCount(write, broadcast, 'recipients', -gained((message) => message.status === 'cancelled'));
-  }
+  if (recipientStatus(write, row) === 'cancelled') addToCount(write, broadcast, 'recipients', -1);
 }
 
 async function followStatuses(write: Write): Promise<void> {
@@ -67,11 +85,13 @@ async function followStatuses(write: Write): Promise<void> {
   await write.load(broadcasts, new Set(reported.flatMap(({ row }) => row.meta.broadcast_id ?? [])));
   for (const { row } of reported) {
     const broadcast = broadcastOf(write, row);
-    const isFatal = row.status === 'failed' && STOPPING_FAILURES.includes(row.meta.failure);
-    if (isFatal && broadcast?.status === 'sending') await stop(write, broadcast, row.error);
+    // The provider can report a failure after it has taken the last message.
+    if (broadcast?.status !== 'sending' && broadcast?.status !== 'done') continue;
+    if (row.error && SHARED_FAILURES.includes(row.meta.failure)) await pause(write, broadcast, row.error);
+    else if (row.external_id || row.meta.failure === 'rejected') noteAnswered(write, broadcast, row);
   }
 
-  // Read again, since stopping a broadcast cancels more messages.
+  // Read again, since pausing a broadcast puts back more messages.
   const changes = statusChanges(write);
   for (const change of changes) {
     const broadcast = broadcastOf(write, change.row);
@@ -81,7 +101,7 @@ async function followStatuses(write: Write): Promise<void> {
   if (rows.length === 0) return;
   const ids = rows.map((row) => row.id);
   await write.stored.rows(sql`update broadcast_recipients
-    set status = (${rows.map((row) => row.status)}::text[])[array_position(${ids}::uuid[], message_id)]
+    set status = (${rows.map((row) => recipientStatus(write, row))}::text[])[array_position(${ids}::uuid[], message_id)]
     where message_id = any(${ids}::uuid[])`);
 }
 
@@ -110,7 +130,8 @@ async function countReplies(write: Write, broadcastIds: string[]): Promise<void>
 }
 
 export async function tallyBroadcasts(write: Write): Promise<void> {
-  await dropRetriesOfStopped(write);
+  await followTemplates(write);
+  await followSetbacks(write);
   await followStatuses(write);
   write.beforeSeal(markReplies(write), (broadcastIds) => countReplies(write, broadcastIds));
 }

@@ -1,7 +1,8 @@
 // Hands one queued message to the provider, at most once. It is marked started first, and if the outcome is
 // then unknown it waits for the provider's status and is never sent again by itself.
-import { isWindowOpen, MINUTE } from '@team-inbox/contract';
+import { fillTemplate, HOUR, isWindowOpen, MINUTE } from '@team-inbox/contract';
 import { type CustomerAddress, ProviderError } from '../../adapters/messaging';
+import { later } from '../../core/clock';
 import type { Context } from '../../core/context';
 import { sql } from '../../core/database/reader';
 import { defineJob, type Job } from '../../core/jobs/job';
@@ -16,8 +17,19 @@ import { noteChannelWorks, providerAccount } from '../providers/account';
 import { failMessage, MAY_HAVE_BEEN_SENT, referenceOf, reportDelivery, WINDOW_CLOSED } from './delivery';
 import { outgoingContent } from './outgoingContent';
 import { MAX_PROVIDER_CALLS, type SendOrder } from './queue';
+import { putBack, setbacks } from './setbacks';
 
 const STATUS_WAIT_MS = 2 * MINUTE;
+
+const TOO_LATE = {
+  failure: 'rejected',
+  message: 'This was not sent, because it would have gone over an hour late. Retry if it still holds.',
+} as const;
+
+const TEMPLATE_CHANGED = {
+  failure: 'template',
+  message: 'The template’s text has changed since this was written. Send the template anew.',
+} as const;
 
 export const giveUpJob = defineJob<SendOrder>('give_up_on_send', { maxAttempts: 300 });
 
@@ -52,8 +64,19 @@ async function loadOrdered(write: Write, orders: SendOrder[]): Promise<(MessageR
   return ordered;
 }
 
-function awaitStatus(write: Write, { id, resends }: MessageRow): void {
-  write.enqueue(giveUpJob, { messageId: id, resends }, { at: write.now + STATUS_WAIT_MS });
+function awaitStatus(write: Write, message: MessageRow, trouble?: string): void {
+  const order = { messageId: message.id, resends: message.resends };
+  write.enqueue(giveUpJob, order, { at: write.now + STATUS_WAIT_MS });
+  setbacks(write).set(message, { kind: 'unconfirmed', trouble });
+}
+
+/** A retry renews `created_at`, so it counts from then. */
+function isLate({ send_at, created_at }: MessageRow, now: number): boolean {
+  return now - Date.parse(later(send_at, created_at)) > HOUR;
+}
+
+function isReworded({ body, meta }: MessageRow, template: TemplateRow | undefined): boolean {
+  return template !== undefined && fillTemplate(template.body, meta.template?.variables ?? []) !== body;
 }
 
 function start(write: Write, message: MessageRow | undefined): StartedSend | null {
@@ -72,8 +95,17 @@ function start(write: Write, message: MessageRow | undefined): StartedSend | nul
     updateMessage(write, chat, message, { status: 'cancelled' });
     return null;
   }
-  write.update(messages, message, { started_at: write.nowIso }, { quiet: true });
+  if (isLate(message, write.now)) {
+    if (message.meta.source === 'broadcast') putBack(write, chat, message);
+    else failMessage(write, chat, message, TOO_LATE);
+    return null;
+  }
   const template = write.peek(templates, message.meta.template?.id ?? '');
+  if (isReworded(message, template)) {
+    failMessage(write, chat, message, TEMPLATE_CHANGED);
+    return null;
+  }
+  write.update(messages, message, { started_at: write.nowIso }, { quiet: true });
   const quotedExternalId = write.peek(messages, message.meta.reply_to_id ?? '')?.external_id ?? null;
   return { message, chat, channel: { ...channel }, template, quotedExternalId };
 }
@@ -119,9 +151,13 @@ const finishSends: Batch<Outcome, boolean> = async (write, outcomes) => {
     }
     // A status has overtaken the call's answer, and it knows better.
     if (message.status !== 'queued') return false;
+    if (result.failure === 'retry' && message.meta.source === 'broadcast') {
+      putBack(write, chat, message, result.message);
+      return false;
+    }
     const retries = result.failure === 'retry' && mayRetry;
     if (retries) write.update(messages, message, { started_at: null }, { quiet: true });
-    else if (result.failure === 'uncertain') awaitStatus(write, message);
+    else if (result.failure === 'uncertain') awaitStatus(write, message, result.message);
     else failMessage(write, chat, message, result);
     return retries;
   });

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { api, DAY, HOUR, MINUTE } from '@team-inbox/contract';
 import { afterAll, afterEach, expect, test } from 'vitest';
+import { approvedTemplate } from '../../../e2e/support/outreach';
 import { startSystem } from '../../../e2e/support/system';
 import { customer, openShop } from '../../testing/shop';
 
@@ -124,6 +125,36 @@ test('scheduling keeps to its limits and order, can be cancelled, and does not a
   await expect(shop.do(agent, api.cancelMessage, scheduled[0])).rejects.toMatchObject({
     code: 'already_sent',
   });
+});
+
+test('a queued or scheduled message that is over an hour late fails, and a person can send it', async () => {
+  const chat = await newChat();
+  meta.failNext({ status: 503 }, { times: 100 });
+  const queued = await shop.reply(agent, chat, 'Queued');
+  const scheduled = await shop.reply(agent, chat, 'Scheduled', { send_at: inFuture(HOUR) });
+  await shop.reply(agent, chat, 'A little late', { send_at: inFuture(2.5 * HOUR) });
+  await system.stopServer();
+  meta.clearFaults();
+  system.advanceClock(3 * HOUR);
+  await system.startServer();
+  await shop.settle();
+  expect(received(chat)).toEqual(['A little late']);
+  const failed = (await shop.messages(chat)).filter(({ error }) => error?.includes('over an hour late'));
+  expect(failed).toMatchObject([queued, scheduled].map(({ id }) => ({ id, status: 'failed' })));
+  for (const message of failed) await shop.do(agent, api.retryMessage, message);
+  await shop.settle();
+  expect(received(chat)).toEqual(['A little late', 'Queued', 'Scheduled']);
+});
+
+test('a scheduled template does not go once its text has changed', async () => {
+  const chat = await newChat();
+  const template = await approvedTemplate(system, shop, 'Get 10% off today.');
+  await shop.reply(agent, chat, '', { kind: 'template', template_id: template.id, send_at: inFuture(HOUR) });
+  await shop.do(admin, api.updateTemplate, template, { body: 'Get 50% off today.' });
+  await meta.reviewTemplate(template.providerId, 'APPROVED');
+  await shop.settle(HOUR);
+  expect(await last(chat)).toMatchObject({ status: 'failed', error: expect.stringContaining('has changed') });
+  expect(received(chat)).toEqual([]);
 });
 
 test('opening a chat sends one read mark, for the newest message', async () => {

@@ -146,7 +146,9 @@ function inputs(ids, { spare, number, checkout }) {
     createBroadcast: { body: { ...broadcast, parent_id: ids.sentBroadcast, send_at: null } },
     getBroadcast: at('broadcast'),
     updateBroadcast: at('broadcast', { body: { ...broadcast, send_at: null } }),
-    sendBroadcast: at('broadcast', { body: { send_at: inAnHour() } }),
+    sendBroadcast: at('broadcast', { body: { ...broadcast, send_at: inAnHour() } }),
+    resumeBroadcast: at('broadcast', { body: { ...broadcast, name_fallback: 'friend' } }),
+    listBroadcastFailures: at('sentBroadcast', { query: page }),
     cancelBroadcast: at('broadcast'),
 
     listTemplates: { query: { ...page, channel_id: ids.channel } },

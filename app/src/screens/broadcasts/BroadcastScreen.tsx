@@ -1,6 +1,6 @@
 // One broadcast: its results, its message, and what can still be done with it.
 import { api, type Broadcast, type BroadcastCounts, broadcastRates, isUnstarted } from '@team-inbox/contract';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import {
   Banner,
   Button,
@@ -15,11 +15,13 @@ import {
   YStack,
 } from '../../components/ui';
 import { useCall } from '../../hooks/data/useCall';
-import { useChannel } from '../../hooks/selectors';
+import { useChannel, useTemplates } from '../../hooks/selectors';
 import { t } from '../../locales';
 import { call } from '../../services/call';
 import { navigate, openSection, type ScreenProps } from '../../services/navigate';
+import { toast } from '../../services/toast';
 import { formatDateTime, formatNumber } from '../../utils/format';
+import { Failures } from './Failures';
 import { audienceText, MessagePreview, StatusBadge } from './facts';
 
 function Results({ counts }: { counts: BroadcastCounts }): ReactNode {
@@ -48,13 +50,55 @@ function Results({ counts }: { counts: BroadcastCounts }): ReactNode {
   );
 }
 
-function Actions({ broadcast, refetch }: { broadcast: Broadcast; refetch: () => Promise<void> }): ReactNode {
+function HoldUp({ broadcast: { status, error, waits_until } }: { broadcast: Broadcast }): ReactNode {
+  if (status === 'sending' && waits_until)
+    return (
+      <Banner tone="warning" message={t('broadcasts.waitsForLimit', { when: formatDateTime(waits_until) })} />
+    );
+  if (!error) return null;
+  if (status === 'sending')
+    return <Banner tone="warning" message={t('broadcasts.waitsForMeta', { reason: error })} />;
+  const because = status === 'paused' ? 'broadcasts.pausedBecause' : 'broadcasts.stoppedBecause';
+  return <Banner tone="danger" message={t(because, { reason: error })} />;
+}
+
+interface ActionProps {
+  broadcast: Broadcast;
+  refetch: () => Promise<void>;
+}
+
+/** Unless the text on this screen is what would go, the way leads through the builder. */
+function ResumeButton({ broadcast, refetch }: ActionProps): ReactNode {
+  const { id, template_id, template_body, started_at, send_at } = broadcast;
+  const [busy, setBusy] = useState(false);
+  const template = useTemplates().find((one) => one.id === template_id);
+  const review = (): void => navigate('BroadcastBuilder', { broadcastId: id });
+  if (template?.approval !== 'approved' || template.body !== template_body)
+    return <Button label={t('broadcasts.review')} onPress={review} />;
+
+  async function resume(): Promise<void> {
+    setBusy(true);
+    await call(api.resumeBroadcast, { params: { id }, body: {} }).then(refetch, toast.failure);
+    setBusy(false);
+  }
+  const isAhead = send_at !== null && Date.parse(send_at) > Date.now();
+  const unstarted = isAhead ? 'broadcasts.keepSchedule' : 'broadcasts.builder.send';
+  return (
+    <>
+      <Button label={t(started_at ? 'broadcasts.sendToRest' : unstarted)} loading={busy} onPress={resume} />
+      <Button kind="plain" label={t('common.edit')} onPress={review} />
+    </>
+  );
+}
+
+function Actions({ broadcast, refetch }: ActionProps): ReactNode {
   const { id, status, counts } = broadcast;
   const params = { id };
-  const isActive = status === 'scheduled' || status === 'sending';
+  const isActive = status === 'scheduled' || status === 'sending' || status === 'paused';
   return (
     <YStack gap={8}>
-      {isUnstarted(broadcast) && (
+      {status === 'paused' && <ResumeButton broadcast={broadcast} refetch={refetch} />}
+      {status !== 'paused' && isUnstarted(broadcast) && (
         <Button label={t('common.edit')} onPress={() => navigate('BroadcastBuilder', { broadcastId: id })} />
       )}
       {!isActive && counts.sent + counts.failed > counts.replied && (
@@ -97,9 +141,7 @@ export function BroadcastScreen({ route: { params } }: ScreenProps<'Broadcast'>)
       {!broadcast && (error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton />)}
       {broadcast && (
         <>
-          {broadcast.error && (
-            <Banner tone="danger" message={t('broadcasts.stoppedBecause', { reason: broadcast.error })} />
-          )}
+          <HoldUp broadcast={broadcast} />
           {broadcast.started_at && <Results counts={broadcast.counts} />}
           <Card
             flush
@@ -120,6 +162,7 @@ export function BroadcastScreen({ route: { params } }: ScreenProps<'Broadcast'>)
             {when && <ListRow title={t('broadcasts.when')} subtitle={formatDateTime(when)} />}
           </Card>
           <Actions broadcast={broadcast} refetch={refetch} />
+          {broadcast.counts.failed > 0 && <Failures broadcast={broadcast} />}
         </>
       )}
     </Screen>

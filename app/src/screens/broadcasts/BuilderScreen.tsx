@@ -1,4 +1,4 @@
-// The wizard that makes a broadcast, edits one that has not started, or re-targets one that has.
+// The wizard that makes a broadcast, edits one that is unstarted or paused, or re-targets one that has ended.
 import { api, NAME_PLACEHOLDER } from '@team-inbox/contract';
 import type { ReactNode } from 'react';
 import { Button, ErrorState, Screen, Skeleton, Wizard, YStack } from '../../components/ui';
@@ -7,7 +7,7 @@ import { useDirectoryLoaded } from '../../hooks/selectors';
 import { t } from '../../locales';
 import { goBack, type ScreenProps } from '../../services/navigate';
 import { AudienceStep, TemplateStep, TimeStep, VariablesStep } from './steps';
-import { type Builder, type Origin, STEPS, useBuilder } from './useBuilder';
+import { type Builder, type Origin, useBuilder } from './useBuilder';
 
 function hintFor({ step, parentId, template }: Builder): string | undefined {
   if (step === 'audience')
@@ -18,13 +18,18 @@ function hintFor({ step, parentId, template }: Builder): string | undefined {
     : t('broadcasts.builder.noVariables');
 }
 
+function nextLabel({ step, steps, isForRest, choices }: Builder): string {
+  if (step !== steps.at(-1)) return t('common.continue');
+  if (isForRest) return t('broadcasts.sendToRest');
+  return t(choices.later ? 'broadcasts.builder.schedule' : 'broadcasts.builder.send');
+}
+
 function BuilderWizard(origin: Origin): ReactNode {
   const builder = useBuilder(origin);
-  const { step, template, choices, busy } = builder;
-  const sendLabel = t(choices.later ? 'broadcasts.builder.schedule' : 'broadcasts.builder.send');
+  const { step, steps, template, busy } = builder;
   return (
     <Wizard
-      progress={{ step: STEPS.indexOf(step) + 1, steps: STEPS.length }}
+      progress={{ step: steps.indexOf(step) + 1, steps: steps.length }}
       title={t(`broadcasts.builder.${step}`)}
       hint={hintFor(builder)}
       error={builder.error}
@@ -35,15 +40,10 @@ function BuilderWizard(origin: Origin): ReactNode {
         <>
           {builder.approved.length > 0 && (
             <YStack flexGrow={1}>
-              <Button
-                large
-                label={step === 'time' ? sendLabel : t('common.continue')}
-                loading={busy === 'send'}
-                onPress={builder.next}
-              />
+              <Button large label={nextLabel(builder)} loading={busy === 'send'} onPress={builder.next} />
             </YStack>
           )}
-          {step !== 'template' && (
+          {step !== 'template' && !builder.isForRest && (
             <Button
               kind="quiet"
               label={t('broadcasts.builder.saveDraft')}

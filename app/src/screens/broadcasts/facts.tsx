@@ -9,16 +9,29 @@ const STATUS_TONES: Record<Broadcast['status'], Tone> = {
   draft: 'neutral',
   scheduled: 'warning',
   sending: 'warning',
+  paused: 'danger',
   done: 'accent',
   cancelled: 'neutral',
 };
 
-export function StatusBadge({ broadcast: { status, error } }: { broadcast: Broadcast }): ReactNode {
-  if (error) return <Badge label={t('broadcasts.stopped')} tone="danger" />;
+export function StatusBadge({
+  broadcast: { status, error, waits_until, counts },
+}: {
+  broadcast: Broadcast;
+}): ReactNode {
+  if (status === 'cancelled' && error) return <Badge label={t('broadcasts.stopped')} tone="danger" />;
+  if (status === 'sending' && (error || waits_until))
+    return <Badge label={t('broadcasts.waiting')} tone="warning" />;
+  if (status === 'done' && counts.failed >= counts.recipients)
+    return <Badge label={t('broadcasts.reachedNobody')} tone="danger" />;
   return <Badge label={t(`broadcasts.status.${status}`)} tone={STATUS_TONES[status]} />;
 }
 
-export function audienceText({ parent_id, include_tags, exclude_tags }: Broadcast): string {
+export function audienceText({
+  parent_id,
+  include_tags,
+  exclude_tags,
+}: Pick<Broadcast, 'parent_id' | 'include_tags' | 'exclude_tags'>): string {
   const tagged = include_tags.length > 0 && t('broadcasts.tagged', { tags: include_tags.join(', ') });
   return [
     parent_id ? t('broadcasts.nonRepliers') : !tagged && t('broadcasts.everyone'),

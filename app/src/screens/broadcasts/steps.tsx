@@ -31,8 +31,8 @@ import { useChannels } from '../../hooks/selectors';
 import { t } from '../../locales';
 import { openSection } from '../../services/navigate';
 import { formatNumber } from '../../utils/format';
-import { MessagePreview } from './facts';
-import { type Builder, valueProblem } from './useBuilder';
+import { audienceText, MessagePreview } from './facts';
+import { type Builder, fallbackProblem, greetsByName, valueProblem } from './useBuilder';
 
 type StepProps = Builder & { template: Template };
 
@@ -79,7 +79,7 @@ export function TemplateStep({ approved, template, choose, blocked }: Builder): 
   );
 }
 
-function AudienceCount({ template, choices, parentId }: StepProps): ReactNode {
+function AudienceCount({ template, choices, parentId, step }: StepProps): ReactNode {
   const query = { channel_id: template.channel_id, ...choices.filter, parent_id: parentId };
   const { data, error, refetch } = useCall(api.countAudience, { query });
   if (error) return <ErrorState error={error} onRetry={refetch} />;
@@ -92,6 +92,7 @@ function AudienceCount({ template, choices, parentId }: StepProps): ReactNode {
       ) : (
         <Spinner />
       )}
+      {step === 'time' && <Text>{audienceText({ ...choices.filter, parent_id: parentId ?? null })}</Text>}
       {REASONS.filter((reason) => data?.left_out[reason]).map((reason) => (
         <Text key={reason} variant="small" color="muted">
           {t(`broadcasts.builder.leftOut.${reason}`, { number: formatNumber(data?.left_out[reason] ?? 0) })}
@@ -145,6 +146,15 @@ export function VariablesStep(props: StepProps): ReactNode {
           onChangeText={(value) => choose({ vars: { ...choices.vars, [name]: value } })}
         />
       ))}
+      {greetsByName(template, choices.vars) && (
+        <TextField
+          label={t('broadcasts.builder.nameFallback')}
+          maxLength={LIMITS.nameChars}
+          error={blocked ? fallbackProblem(choices.nameFallback) : undefined}
+          value={choices.nameFallback}
+          onChangeText={(nameFallback) => choose({ nameFallback })}
+        />
+      )}
       <Preview {...props} />
     </>
   );

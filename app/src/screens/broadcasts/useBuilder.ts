@@ -2,7 +2,9 @@
 import {
   api,
   type Broadcast,
+  broadcastBody,
   broadcastValues,
+  DEFAULT_NAME_FALLBACK,
   hasUnknownPlaceholder,
   NAME_PLACEHOLDER,
   scheduleProblem,
@@ -19,13 +21,16 @@ import { call } from '../../services/call';
 import { goBack, replaceScreen } from '../../services/navigate';
 import { errorText } from '../../utils/errorText';
 
-export const STEPS = ['template', 'audience', 'variables', 'time'] as const;
+const STEPS = ['template', 'audience', 'variables', 'time'] as const;
 export type Step = (typeof STEPS)[number];
+/** Who gets a broadcast, and when, is settled once it has started. */
+const STEPS_FOR_THE_REST: readonly Step[] = ['template', 'variables'];
 
 export interface Choices {
   templateId: string | undefined;
   filter: TagFilter;
   vars: Broadcast['vars'];
+  nameFallback: string;
   later: boolean;
   sendAt: Date | null;
 }
@@ -42,6 +47,9 @@ export interface Builder {
   approved: Template[];
   template: Template | undefined;
   parentId: string | undefined;
+  /** It is a paused broadcast that some have had already. */
+  isForRest: boolean;
+  steps: readonly Step[];
   step: Step;
   /** The person tried to go on while the step was incomplete. */
   blocked: boolean;
@@ -54,12 +62,14 @@ export interface Builder {
 
 function firstChoices({ existing, parent }: Origin): Choices {
   const source = existing ?? parent;
+  const sendAt = existing?.send_at ? new Date(existing.send_at) : null;
   return {
     templateId: source?.template_id,
     filter: existing ? { include_tags: existing.include_tags, exclude_tags: existing.exclude_tags } : NO_TAGS,
     vars: source?.vars ?? {},
-    later: Boolean(existing?.send_at),
-    sendAt: existing?.send_at ? new Date(existing.send_at) : null,
+    nameFallback: source?.name_fallback ?? DEFAULT_NAME_FALLBACK,
+    later: sendAt !== null,
+    sendAt,
   };
 }
 
@@ -70,9 +80,24 @@ export function valueProblem(value: string | undefined): string | undefined {
     : undefined;
 }
 
-function isComplete(step: Step, { vars, later, sendAt }: Choices, template: Template | undefined): boolean {
+export function fallbackProblem(nameFallback: string): string | undefined {
+  return broadcastBody.shape.name_fallback.safeParse(nameFallback).error?.issues[0]?.message;
+}
+
+export function greetsByName({ body }: Template, vars: Choices['vars']): boolean {
+  return broadcastValues(body, vars, NAME_PLACEHOLDER).some((value) => value.includes(NAME_PLACEHOLDER));
+}
+
+function isComplete(
+  step: Step,
+  { vars, nameFallback, later, sendAt }: Choices,
+  template: Template | undefined,
+): boolean {
   if (!template) return false;
-  if (step === 'variables') return !broadcastValues(template.body, vars).some(valueProblem);
+  if (step === 'variables') {
+    const lacksFallback = greetsByName(template, vars) && fallbackProblem(nameFallback);
+    return !lacksFallback && !broadcastValues(template.body, vars).some(valueProblem);
+  }
   return step !== 'time' || !later || (sendAt !== null && !scheduleProblem(sendAt.getTime(), Date.now()));
 }
 
@@ -87,10 +112,15 @@ export function useBuilder(origin: Origin): Builder {
   // A second try, or a second press, acts on the broadcast that the first one saved.
   const savedId = useRef(origin.existing?.id);
   const running = useRef(false);
-  const approved = useTemplates().filter((template) => template.approval === 'approved');
+  const isForRest = Boolean(origin.existing?.started_at);
+  const steps = isForRest ? STEPS_FOR_THE_REST : STEPS;
+  const approved = useTemplates().filter(
+    ({ approval, channel_id }) =>
+      approval === 'approved' && (!isForRest || channel_id === origin.existing?.channel_id),
+  );
   const template = approved.find(({ id }) => id === choices.templateId);
   const parentId = origin.parent?.id ?? origin.existing?.parent_id ?? undefined;
-  const step = (template && STEPS[index]) ?? 'template';
+  const step = (template && steps[index]) ?? 'template';
   const wasOpenedFromDetail = Boolean(origin.existing);
 
   useDiscardGuard(choices !== first && !finishedId);
@@ -100,17 +130,24 @@ export function useBuilder(origin: Origin): Builder {
     else replaceScreen('Broadcast', { broadcastId: finishedId });
   }, [finishedId, wasOpenedFromDetail]);
 
-  async function save({ id: template_id, body: text }: Template, send_at: string | null): Promise<string> {
-    const values = broadcastValues(text, choices.vars);
+  /** Changes travel with the call that sends, so that a refusal leaves the saved broadcast as it was. */
+  async function submit(chosen: Template, how: 'draft' | 'send'): Promise<void> {
+    const values = broadcastValues(chosen.body, choices.vars);
     const vars = Object.fromEntries(
-      templateVariableNames(text).map((name, place) => [name, values[place] ?? '']),
+      templateVariableNames(chosen.body).map((name, place) => [name, values[place] ?? '']),
     );
-    const body = { template_id, ...choices.filter, vars, send_at };
-    const saved = await (savedId.current
-      ? call(api.updateBroadcast, { params: { id: savedId.current }, body })
-      : call(api.createBroadcast, { body: { ...body, parent_id: parentId } }));
-    savedId.current = saved.id;
-    return saved.id;
+    const name_fallback = greetsByName(chosen, vars) ? choices.nameFallback : undefined;
+    const message = { template_id: chosen.id, vars, name_fallback };
+    const status = origin.existing?.status ?? 'draft';
+    // Losing its time is what turns a scheduled broadcast back into a draft.
+    const keepsTime = choices.later && (how === 'send' || status === 'draft');
+    const send_at = (keepsTime && choices.sendAt?.toISOString()) || null;
+    const body = isForRest ? message : { ...message, ...choices.filter, send_at };
+    const isNew = !savedId.current;
+    savedId.current ??= (await call(api.createBroadcast, { body: { ...body, parent_id: parentId } })).id;
+    const input = { params: { id: savedId.current }, body };
+    if (how === 'send') await call(status === 'paused' ? api.resumeBroadcast : api.sendBroadcast, input);
+    else if (!isNew) await call(api.updateBroadcast, input);
   }
 
   async function finish(how: 'draft' | 'send'): Promise<void> {
@@ -118,12 +155,8 @@ export function useBuilder(origin: Origin): Builder {
     running.current = true;
     setBusy(how);
     try {
-      const send_at = (choices.later && choices.sendAt?.toISOString()) || null;
-      // Losing its time is what turns a scheduled broadcast back into a draft.
-      const unschedules = how === 'draft' && origin.existing?.status === 'scheduled';
-      const id = await save(template, unschedules ? null : send_at);
-      if (how === 'send') await call(api.sendBroadcast, { params: { id }, body: {} });
-      setFinishedId(id);
+      await submit(template, how);
+      setFinishedId(savedId.current);
     } catch (failure) {
       // An earlier press did start it, and only its answer was lost.
       if (failure instanceof ApiError && failure.code === 'already_started') setFinishedId(savedId.current);
@@ -133,10 +166,10 @@ export function useBuilder(origin: Origin): Builder {
     setBusy(null);
   }
 
-  function moveBy(steps: number): void {
+  function moveBy(count: number): void {
     setBlocked(false);
     setError(undefined);
-    setIndex(STEPS.indexOf(step) + steps);
+    setIndex(steps.indexOf(step) + count);
   }
 
   return {
@@ -145,6 +178,8 @@ export function useBuilder(origin: Origin): Builder {
     approved,
     template,
     parentId,
+    isForRest,
+    steps,
     step,
     blocked: blocked && !isComplete(step, choices, template),
     error,
@@ -152,7 +187,7 @@ export function useBuilder(origin: Origin): Builder {
     back: step === 'template' ? undefined : () => moveBy(-1),
     next() {
       if (!isComplete(step, choices, template)) setBlocked(true);
-      else if (step === 'time') void finish('send');
+      else if (step === steps.at(-1)) void finish('send');
       else moveBy(1);
     },
     saveDraft: () => void finish('draft'),
