@@ -9,6 +9,7 @@ import type { Contact, CustomField, Segment } from './records/contacts';
 import type { Conversation } from './records/conversations';
 import type { Message, Note } from './records/messages';
 import type { Notification } from './records/notifications';
+import type { Removal } from './records/removals';
 import type { Routing } from './records/routing';
 import type { AlertPreferences, Member, Workspace } from './records/team';
 import type { QuickReply, Template } from './records/templates';
@@ -50,6 +51,8 @@ interface EventData {
   'broadcast.deleted': Gone;
   'bot_flow.updated': BotFlow;
   'bot_flow.deleted': Gone;
+  'removal.updated': Removal;
+  'removal.finished': Gone;
 }
 
 export type EventType = keyof EventData;

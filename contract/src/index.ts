@@ -26,6 +26,7 @@ export * from './records/conversations';
 export * from './records/messages';
 export * from './records/notifications';
 export * from './records/payments';
+export * from './records/removals';
 export * from './records/routing';
 export * from './records/team';
 export * from './records/templates';

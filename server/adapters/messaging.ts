@@ -59,9 +59,17 @@ export interface AccountProblem {
   until?: number;
 }
 
-/** Our own check, a failed send, or one kind of notice from the provider. */
+/** Our own checks, a failed send, or one kind of notice from the provider. */
 export type HealthTopic =
-  'check' | 'send' | 'subscription' | 'ban' | 'connection' | 'restriction' | 'violation' | 'quality';
+  | 'check'
+  | 'secrets'
+  | 'send'
+  | 'subscription'
+  | 'ban'
+  | 'connection'
+  | 'restriction'
+  | 'violation'
+  | 'quality';
 
 /** It replaces any older report on its topic, so one with no problems is the all-clear. */
 export interface HealthReport {

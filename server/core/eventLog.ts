@@ -21,11 +21,13 @@ export interface Commit {
 
 export interface LogTail {
   cursor: number;
-  /** Null when the log no longer reaches back that far, or never issued that cursor. */
+  /** Null when the log no longer reaches back that far, holds too much since, or never issued that cursor. */
   events: LoggedEvent[] | null;
 }
 
 const KEPT_EVENTS = 5000;
+/** A client that is further behind than this reloads, which costs it less. */
+const TAIL_BYTES = 12 * 1024 * 1024;
 const KEPT_MS = 7 * DAY;
 
 export function loggedEvent(seq: number, { to, type, data }: Announcement): LoggedEvent {
@@ -43,6 +45,8 @@ export async function readLog(db: Reader, workspaceId: string, since: number | n
     select w.seq, log.first_seq, log.events from workspaces w
     left join event_log log
       on log.workspace_id = w.id and log.last_seq > ${since}::bigint and w.seq - ${since}::bigint <= ${KEPT_EVENTS}
+      and (select sum(octet_length(events)) from event_log
+        where workspace_id = ${workspaceId} and last_seq > ${since}::bigint) <= ${TAIL_BYTES}
     where w.id = ${workspaceId} order by log.last_seq`);
   const cursor = rows[0]?.seq ?? 0;
   if (since === null || since === cursor) return { cursor, events: [] };

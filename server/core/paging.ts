@@ -2,10 +2,30 @@
 import { idField, type Page, timeField } from '@team-inbox/contract';
 import { invalid, type Refusal } from './errors';
 
-export function toPage<Row>(rows: Row[], limit: number, cursorOf: (row: Row) => string): Page<Row> {
-  const items = rows.slice(0, limit);
+/** Two of these, as a thread and the messages that it quotes, stay within the 16 MB that an answer may have. */
+const PAGE_BYTES = 6 * 1024 * 1024;
+
+const jsonBytes = (row: unknown): number => Buffer.byteLength(JSON.stringify(row));
+
+/** The first rows that fit in a page, and always one. */
+export function fitting<Row>(rows: Row[], bytesOf: (row: Row) => number = jsonBytes): Row[] {
+  let bytes = 0;
+  const firstOver = rows.findIndex((row) => {
+    bytes += bytesOf(row);
+    return bytes > PAGE_BYTES;
+  });
+  return firstOver < 0 ? rows : rows.slice(0, Math.max(firstOver, 1));
+}
+
+export function toPage<Row>(
+  rows: Row[],
+  limit: number,
+  cursorOf: (row: Row) => string,
+  bytesOf?: (row: Row) => number,
+): Page<Row> {
+  const items = fitting(rows.slice(0, limit), bytesOf);
   const last = items.at(-1);
-  return { items, next_cursor: last && rows.length > limit ? cursorOf(last) : null };
+  return { items, next_cursor: last && rows.length > items.length ? cursorOf(last) : null };
 }
 
 export function wholeList<Row>(items: Row[]): Page<Row> {

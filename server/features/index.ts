@@ -7,6 +7,7 @@ import { broadcastsFeature } from './broadcasts';
 import { channelsFeature } from './channels';
 import { contactsFeature } from './contacts';
 import { conversationsFeature } from './conversations';
+import { erasureFeature } from './erasure';
 import { inboundFeature } from './inbound';
 import { mediaFeature } from './media';
 import { notificationsFeature } from './notifications';
@@ -21,6 +22,7 @@ export const FEATURES: readonly Feature[] = [
   authFeature,
   teamFeature,
   channelsFeature,
+  erasureFeature,
   templatesFeature,
   conversationsFeature,
   assignmentFeature,

@@ -1,6 +1,7 @@
 // Signing in, and the caller's own workspace, devices and preferences.
 import { z } from 'zod';
 import { done, emailField, idField, nameField, pageOf, textField } from '../fields';
+import { Removal } from '../records/removals';
 import { OwnMember, OwnWorkspace, Workspace } from '../records/team';
 import type { Call } from './call';
 
@@ -89,6 +90,13 @@ export const accountCalls = {
     summary: 'Delete the workspace and all its data, confirmed by its name',
     body: z.object({ name: nameField }),
     response: done,
+  },
+  listRemovals: {
+    method: 'GET',
+    path: '/removals',
+    access: 'member',
+    summary: 'Large removals that are still under way, with their progress',
+    response: pageOf(Removal),
   },
   registerDevice: {
     method: 'POST',

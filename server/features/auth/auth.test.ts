@@ -207,3 +207,18 @@ test.each([
     expect((await system.signIn(agent.email)).id).toBe(agent.id);
   },
 );
+
+test('after a change of key, a channel is in error until all that it lost is entered again', async () => {
+  const { owner, channel, number } = await system.createTeam();
+  const update = (body) => owner.call(api.updateChannel, { params: { id: channel.id }, body });
+  await update({ app_secret: 'test-app-secret' });
+  await restartWith('c'.repeat(32));
+  owner.call = (await system.signIn(owner.email)).call;
+  const asking = (lost) => ({ status: 'error', error: expect.stringContaining(`channel’s ${lost} again`) });
+
+  expect((await owner.call(api.listChannels)).items).toMatchObject([asking('credential and app secret')]);
+  expect(await update({ credential: number.credential })).toMatchObject(asking('app secret'));
+  expect(await update({ app_secret: 'test-app-secret' })).toMatchObject({ status: 'connected' });
+  await system.standins.meta.write(number, { name: 'Maya', phone: '+15555550101' }, 'Hi');
+  expect((await owner.call(api.listConversations)).items).toHaveLength(1);
+});

@@ -5,7 +5,7 @@ import type { Context } from '../../core/context';
 import { sql } from '../../core/database/reader';
 import { conflict, found, invalid } from '../../core/errors';
 import { OK } from '../../core/http/routes';
-import { splitCursor, toPage } from '../../core/paging';
+import { fitting, splitCursor, toPage } from '../../core/paging';
 import { readOwn } from '../../core/records';
 import { createOnce } from '../../core/writes/createOnce';
 import type { Write } from '../../core/writes/write';
@@ -46,10 +46,12 @@ async function startFlow(write: Write, chat: ChatRow, flow: BotFlow): Promise<Ch
 function addRoutes({ route, db, writes }: Context): void {
   route(api.listBotFlows, async ({ workspaceId, query: { cursor, limit } }) => {
     const newer = cursor ? sql`and id > ${splitCursor(cursor).id}` : sql``;
-    const rows = await db.rows<BotFlow>(
-      sql`select ${botFlows.all} from bot_flows where workspace_id = ${workspaceId} ${newer} order by id limit ${limit + 1}`,
-    );
-    return toPage(rows, limit, (flow) => flow.id);
+    const inOrder = sql`from bot_flows where workspace_id = ${workspaceId} ${newer} order by id`;
+    // Sizes first, so that no more is read than a page can hold.
+    const sizes = await db.rows<{ node_bytes: number }>(sql`select node_bytes ${inOrder} limit ${limit}`);
+    const count = fitting(sizes, (flow) => flow.node_bytes).length;
+    const rows = await db.rows<BotFlow>(sql`select ${botFlows.all} ${inOrder} limit ${count + 1}`);
+    return toPage(rows, count, (flow) => flow.id);
   });
   route(api.getBotFlow, (input) => readOwn(db, botFlows, input, 'flow'));
   route(api.createBotFlow, ({ workspaceId, body }) =>

@@ -6,16 +6,19 @@ import { sql } from '../../core/database/reader';
 import { conflict, found, invalid, Refusal } from '../../core/errors';
 import { OK } from '../../core/http/routes';
 import { newId } from '../../core/ids';
+import { remover } from '../../core/jobs/removals';
 import { wholeList } from '../../core/paging';
+import { isNotHidden } from '../../core/records';
 import type { ChannelRow } from '../../core/schema/rows';
 import { channels } from '../../core/schema/tables';
 import type { Write } from '../../core/writes/write';
-import { eraseChats } from '../erasure/erase';
+import { channelRemoval } from '../erasure/channelRemoval';
 import { noteChannelWorks, readChannel } from '../providers/account';
 import { reportCheck, UNCHECKED } from '../providers/health';
 import { syncTemplatesJob } from '../templates/review';
 import { checkChannelsRegularly } from './check';
 import { diagnose } from './diagnose';
+import { findLostSecrets, reportLostSecrets } from './lostSecrets';
 import { verifyToken, WEBHOOK_PATH } from './webhookSetup';
 
 type Connect = MessagingProvider['connect'];
@@ -61,12 +64,13 @@ function announceConnection(write: Write, channel: ChannelRow): ChannelRow {
 
 export async function channelsFeature(context: Context): Promise<void> {
   const { route, db, writes, config, secrets } = context;
+  await findLostSecrets(context);
   await checkChannelsRegularly(context);
 
   route(api.listChannels, async ({ workspaceId }) =>
     wholeList(
       await db.rows<ChannelRow>(
-        sql`select ${channels.all} from channels where workspace_id = ${workspaceId} order by id`,
+        sql`select ${channels.all} from channels where workspace_id = ${workspaceId} and ${isNotHidden('id')} order by id`,
       ),
     ),
   );
@@ -132,6 +136,7 @@ export async function channelsFeature(context: Context): Promise<void> {
           reportCheck(write, channel, account.state, write.now);
           noteChannelWorks(write, channel.id);
         }
+        reportLostSecrets(write, secrets, channel);
         return announceConnection(write, channel);
       });
     },
@@ -144,19 +149,14 @@ export async function channelsFeature(context: Context): Promise<void> {
     TEST_CALLS,
   );
 
-  route(api.removeChannel, ({ workspaceId, params }) =>
-    writes.run(
-      workspaceId,
-      async (write) => {
-        const channel = found(write.channels.get(params.id), 'channel');
-        await eraseChats(write, sql`channel_id = ${channel.id}`, { keepProviderIds: false });
-        write.delete(channels, channel);
-        write.notify({ topic: 'channels' });
-        const { [channel.id]: pool, ...pools } = write.workspace.routing.pools;
-        if (pool) write.updateRouting({ pools });
-        return OK;
-      },
-      { alone: true },
-    ),
-  );
+  const removeChannel = remover(context, channelRemoval);
+  route(api.removeChannel, async ({ workspaceId, params }) => {
+    await removeChannel(workspaceId, async (write) => {
+      const { id, label } = found(await readChannel(write.stored, workspaceId, params.id), 'channel');
+      const { [id]: pool, ...pools } = write.workspace.routing.pools;
+      if (pool) write.updateRouting({ pools });
+      return { label, state: { id } };
+    });
+    return OK;
+  });
 }

@@ -9,7 +9,6 @@ import type { Write } from '../../core/writes/write';
 import { checkAssignable, setUsualPerson } from '../assignment/move';
 import { selectChats } from '../conversations/chats';
 import { conversations } from '../conversations/chatTable';
-import { eraseChats } from '../erasure/erase';
 import { withCustomValues } from './customFields';
 import { insertContact } from './insertContact';
 
@@ -83,10 +82,4 @@ export function changeTags(
   if (tags.length > LIMITS.tagsPerContact)
     throw invalid(`A contact has at most ${LIMITS.tagsPerContact} tags.`, 'add');
   return write.update(contacts, contact, { tags });
-}
-
-/** Needs a write made `alone`. */
-export async function eraseContact(write: Write, contact: ContactRow): Promise<void> {
-  await eraseChats(write, sql`contact_id = ${contact.id}`);
-  write.delete(contacts, contact);
 }

@@ -8,16 +8,19 @@ import {
   readCustomValue,
   slugOf,
 } from '@team-inbox/contract';
+import { NIL } from 'uuid';
 import type { Context } from '../../core/context';
 import { sql } from '../../core/database/reader';
 import { found, invalid } from '../../core/errors';
 import { OK } from '../../core/http/routes';
 import { newId } from '../../core/ids';
+import { remover } from '../../core/jobs/removals';
 import { wholeList } from '../../core/paging';
 import { readOwn } from '../../core/records';
 import { defineTable } from '../../core/schema/table';
 import { createOnce } from '../../core/writes/createOnce';
 import type { Write } from '../../core/writes/write';
+import { fieldRemoval, keysBeingCleared } from '../erasure/fieldRemoval';
 
 const MAX_FIELDS = 100;
 
@@ -89,7 +92,10 @@ async function createField(write: Write, input: FieldInput): Promise<CustomField
   if (!label) throw invalid('Give the field a name.', 'label');
   const all = await loadCustomFields(write);
   if (all.length >= MAX_FIELDS) throw invalid(`A workspace has at most ${MAX_FIELDS} custom fields.`);
-  const key = input.key ?? keyFor(label, new Set(all.map((field) => field.key)));
+  const clearing = await keysBeingCleared(write);
+  const key = input.key ?? keyFor(label, new Set([...clearing, ...all.map((field) => field.key)]));
+  if (clearing.includes(key))
+    throw invalid('A deleted field with this key is still being cleared. Try again in a minute.', 'key');
   const field = { id: newId(), seq: 0, workspace_id: write.workspace.id, key, label, type, options };
   return write.insert(customFields, checked(field, all));
 }
@@ -106,7 +112,8 @@ async function updateField(write: Write, id: string, input: FieldInput): Promise
   return write.update(customFields, field, changed);
 }
 
-export function addCustomFieldRoutes({ route, db, writes }: Context): void {
+export function addCustomFieldRoutes(context: Context): void {
+  const { route, db, writes } = context;
   route(api.listCustomFields, async ({ workspaceId }) =>
     wholeList(
       await db.rows<CustomField>(
@@ -128,17 +135,13 @@ export function addCustomFieldRoutes({ route, db, writes }: Context): void {
     writes.run(workspaceId, (write) => updateField(write, params.id, body)),
   );
 
-  route(api.deleteCustomField, ({ workspaceId, params }) =>
-    writes.run(
-      workspaceId,
-      async (write) => {
-        const field = found(await write.get(customFields, params.id), 'custom field');
-        await write.execute(sql`update contacts set custom = custom - ${field.key}::text
-          where workspace_id = ${workspaceId} and custom ? ${field.key}::text`);
-        write.delete(customFields, field);
-        return OK;
-      },
-      { alone: true },
-    ),
-  );
+  const removeField = remover(context, fieldRemoval);
+  route(api.deleteCustomField, async ({ workspaceId, params }) => {
+    await removeField(workspaceId, async (write) => {
+      const field = found(await write.get(customFields, params.id), 'custom field');
+      write.delete(customFields, field);
+      return { label: field.label, state: { key: field.key, after: NIL } };
+    });
+    return OK;
+  });
 }

@@ -3,13 +3,15 @@ import { api } from '@team-inbox/contract';
 import type { Context } from '../../core/context';
 import { found } from '../../core/errors';
 import { OK } from '../../core/http/routes';
+import { remover } from '../../core/jobs/removals';
 import { readOwn } from '../../core/records';
 import type { ContactRow } from '../../core/schema/rows';
 import { contacts } from '../../core/schema/tables';
 import { createOnce } from '../../core/writes/createOnce';
 import type { Write } from '../../core/writes/write';
+import { contactRemoval } from '../erasure/contactRemoval';
 import { copyTagsToChats, updateCensus } from './census';
-import { changeTags, createContact, eraseContact, updateContact } from './changes';
+import { changeTags, createContact, updateContact } from './changes';
 import { addCustomFieldRoutes } from './customFields';
 import { readContactPage, readTags } from './queries';
 import { addSegmentRoutes } from './segments';
@@ -45,9 +47,11 @@ export function contactsFeature(context: Context): void {
   route(api.changeTags, ({ workspaceId, params, body }) =>
     writes.run(workspaceId, async (write) => changeTags(write, await getContact(write, params.id), body)),
   );
+  const removeContact = remover(context, contactRemoval);
   route(api.deleteContact, async ({ workspaceId, params }) => {
-    await writes.run(workspaceId, async (write) => eraseContact(write, await getContact(write, params.id)), {
-      alone: true,
+    await removeContact(workspaceId, async (write) => {
+      const { id } = await getContact(write, params.id);
+      return { label: '', state: { id } };
     });
     return OK;
   });

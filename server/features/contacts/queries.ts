@@ -2,6 +2,7 @@
 import type { api, CallResult, CheckedInput, Page } from '@team-inbox/contract';
 import { join, type Reader, type Sql, sql } from '../../core/database/reader';
 import { splitCursor, toPage, wholeList } from '../../core/paging';
+import { isNotHidden } from '../../core/records';
 import type { ContactRow } from '../../core/schema/rows';
 import { contacts } from '../../core/schema/tables';
 import { contactQuery } from '../../core/searchText';
@@ -40,7 +41,7 @@ export async function readContactPage(
   workspaceId: string,
   { q, tags, exclude_tags, cursor, limit }: CheckedInput<typeof api.listContacts>['query'],
 ): Promise<Page<ListedContact>> {
-  const conditions = [sql`workspace_id = ${workspaceId}`];
+  const conditions = [sql`workspace_id = ${workspaceId}`, isNotHidden('id')];
   const words = q ? contactQuery(q) : undefined;
   if (words === null) return wholeList([]);
   if (tags?.length) conditions.push(sql`tags && ${tags}::text[]`);

@@ -2,6 +2,7 @@
 import { type Reader, type Sql, sql } from '../../core/database/reader';
 import { found, orRefusal } from '../../core/errors';
 import { newId } from '../../core/ids';
+import { isNotHidden } from '../../core/records';
 import type { ContactRow } from '../../core/schema/rows';
 import { contacts } from '../../core/schema/tables';
 import type { ChangeOptions, Write } from '../../core/writes/write';
@@ -25,7 +26,7 @@ export async function readChats(db: Reader, condition: Sql): Promise<ChatRow[]> 
 }
 
 export async function readChat(db: Reader, workspaceId: string, id: string): Promise<ChatRow> {
-  const [chat] = await readChats(db, sql`id = ${id}`);
+  const [chat] = await readChats(db, sql`id = ${id} and ${isNotHidden('channel_id', 'contact_id')}`);
   return found(chat?.workspace_id === workspaceId ? chat : null, 'chat');
 }
 

@@ -55,7 +55,7 @@ export async function readInboxPage(
     pages.length > 1
       ? pages.flat().sort((a, b) => (inboxSortKey(a) < inboxSortKey(b) ? 1 : -1))
       : pages.flat();
-  const { items, next_cursor } = toPage(chats, limit, inboxSortKey);
+  const { items, next_cursor } = toPage(chats, limit, inboxSortKey, ({ json }) => Buffer.byteLength(json));
   return new WrittenJson(
     `{"items":[${items.map((chat) => chat.json)}],"next_cursor":${JSON.stringify(next_cursor)}}`,
   );

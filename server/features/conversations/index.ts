@@ -4,6 +4,7 @@ import type { Context } from '../../core/context';
 import { sql } from '../../core/database/reader';
 import { found, invalid } from '../../core/errors';
 import { toPage, wholeList } from '../../core/paging';
+import { isNotHidden, readOwn } from '../../core/records';
 import type { MessageRow } from '../../core/schema/rows';
 import { contacts, messages, notes } from '../../core/schema/tables';
 import type { Write } from '../../core/writes/write';
@@ -35,22 +36,22 @@ export function conversationsFeature({ route, db, writes }: Context): void {
   route(api.getThread, ({ workspaceId, params, query }) => readThread(db, workspaceId, params.id, query));
 
   route(api.listContactConversations, async ({ workspaceId, params }) => {
-    found(
-      await db.row(sql`select 1 from contacts where id = ${params.id} and workspace_id = ${workspaceId}`),
-      'contact',
-    );
+    await readOwn(db, contacts, { workspaceId, params }, 'contact');
     return wholeList(
-      await readChats(db, sql`contact_id = ${params.id} order by last_message_at desc nulls last`),
+      await readChats(
+        db,
+        sql`contact_id = ${params.id} and ${isNotHidden('channel_id')} order by last_message_at desc nulls last`,
+      ),
     );
   });
 
   route(
     api.listMessages,
     async ({ workspaceId, params, query: { cursor = AFTER_EVERY_POSITION, limit } }) => {
+      await readChat(db, workspaceId, params.id);
       const rows = await db.rows<MessageRow>(sql`select ${messages.all} from messages
       where conversation_id = ${params.id} and workspace_id = ${workspaceId} and position < ${cursor}
       order by position desc limit ${limit + 1}`);
-      if (rows.length === 0) await readChat(db, workspaceId, params.id);
       return toPage(rows, limit, (message) => message.position);
     },
   );

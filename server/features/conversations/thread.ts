@@ -2,7 +2,8 @@
 import type { Message, Page, ThreadItem } from '@team-inbox/contract';
 import { join, type Reader, raw, sql } from '../../core/database/reader';
 import { notFound } from '../../core/errors';
-import { toPage } from '../../core/paging';
+import { fitting, toPage } from '../../core/paging';
+import { isNotHidden } from '../../core/records';
 import { assignments, messages, notes } from '../../core/schema/tables';
 
 export const AFTER_EVERY_POSITION = '~';
@@ -36,16 +37,20 @@ export async function readThread(
   const rows = await db.rows<ThreadItem | { type: null }>(sql`
     select item.type, item.data from conversations chat
     left join lateral (${join(parts, ' union all ')} ${order}) item on true
-    where chat.id = ${chatId} and chat.workspace_id = ${workspaceId}`);
+    where chat.id = ${chatId} and chat.workspace_id = ${workspaceId} and ${isNotHidden('chat.channel_id', 'chat.contact_id')}`);
   if (rows.length === 0) throw notFound('chat');
 
   const all = rows.filter((row) => row.type !== null).map(withPlainTimes);
-  const page = toPage(all, limit, (last) => (from === undefined ? last : (all[limit] ?? last)).data.position);
+  const page = toPage(
+    all,
+    limit,
+    (last) => (from === undefined ? last : (all[all.indexOf(last) + 1] ?? last)).data.position,
+  );
   const quotedIds = page.items.flatMap(
     (item) => (item.type === 'message' && item.data.meta.reply_to_id) || [],
   );
   const quoted = quotedIds.length
     ? await db.rows<Message>(sql`select ${messages.all} from messages where id = any(${quotedIds})`)
     : [];
-  return { ...page, quoted };
+  return { ...page, quoted: fitting(quoted) };
 }

@@ -25,7 +25,8 @@ export async function paymentsFeature(context: Context): Promise<void> {
       const secretRef = webhook_secret
         ? secrets.encrypt(webhook_secret)
         : (await readCheckout(write.stored, workspaceId))?.secret_ref;
-      if (!secretRef) throw invalid('Paste the signing secret from your checkout.', 'webhook_secret');
+      if (!secretRef || secrets.decrypt(secretRef) === null)
+        throw invalid('Paste the signing secret from your checkout.', 'webhook_secret');
       await write.execute(sql`insert into checkouts values (${workspaceId}, ${checkout_url}, ${secretRef})
         on conflict (workspace_id) do update set url = excluded.url, secret_ref = excluded.secret_ref`);
       return settings(workspaceId, checkout_url);

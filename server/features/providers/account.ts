@@ -7,26 +7,35 @@ import {
   ProviderError,
 } from '../../adapters/messaging';
 import { type Reader, sql } from '../../core/database/reader';
+import { isNotHidden } from '../../core/records';
 import type { ChannelRow } from '../../core/schema/rows';
 import { channels } from '../../core/schema/tables';
 import type { Secrets } from '../../core/secrets';
 import type { Write } from '../../core/writes/write';
 import { checkChannelJob, reportHealth } from './health';
 
+/** Asks for what was encrypted under another key. Empty when nothing was. */
+export function lostSecretsMessage(secrets: Secrets, channel: ChannelRow): string {
+  const lost = Object.entries({ credential: channel.credential_ref, 'app secret': channel.app_secret_ref })
+    .filter(([, encrypted]) => encrypted && secrets.decrypt(encrypted) === null)
+    .map(([name]) => name)
+    .join(' and ');
+  return lost && `The server’s secret key has changed. Enter this channel’s ${lost} again.`;
+}
+
 export function providerAccount(secrets: Secrets, channel: ChannelRow): ProviderAccount {
   const credential = secrets.decrypt(channel.credential_ref);
-  if (credential === null) {
+  if (credential === null)
     throw new ProviderError(
       'credential',
-      'The server’s secret key has changed. Enter this channel’s credential again.',
+      lostSecretsMessage(secrets, channel) || 'This channel has been removed.',
     );
-  }
   return { kind: channel.kind, externalId: channel.external_id, ownerId: channel.owner_id, credential };
 }
 
 export function readChannel(db: Reader, workspaceId: string, id: string): Promise<ChannelRow | undefined> {
   return db.row<ChannelRow>(
-    sql`select ${channels.all} from channels where id = ${id} and workspace_id = ${workspaceId}`,
+    sql`select ${channels.all} from channels where id = ${id} and workspace_id = ${workspaceId} and ${isNotHidden('id')}`,
   );
 }
 

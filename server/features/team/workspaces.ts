@@ -9,6 +9,7 @@ import { forbidden, invalid, Refusal } from '../../core/errors';
 import { OK } from '../../core/http/routes';
 import { newId } from '../../core/ids';
 import { members } from '../../core/schema/tables';
+import { workspaceRemover } from '../erasure/workspaceRemoval';
 import { whyNotCreator } from './creators';
 import { newMember } from './membership';
 
@@ -67,7 +68,7 @@ async function createWorkspace(context: Context, creation: Creation): Promise<Wo
 }
 
 export function addWorkspaceRoutes(context: Context): void {
-  const { route, db, writes, bus, adapters } = context;
+  const { route, writes } = context;
   route(api.createWorkspace, (creation) => createWorkspace(context, creation), { perMinute: 120 });
 
   route(api.renameWorkspace, ({ workspaceId, body }) =>
@@ -78,16 +79,12 @@ export function addWorkspaceRoutes(context: Context): void {
     }),
   );
 
+  const removeWorkspace = workspaceRemover(context);
   route(api.deleteWorkspace, async ({ workspaceId, body }) => {
-    const workspace = await db.row<{ name: string }>(
-      sql`select name from workspaces where id = ${workspaceId}`,
-    );
-    if (workspace?.name.localeCompare(body.name, 'en', { sensitivity: 'base' }) !== 0) {
-      throw invalid('Type the workspace’s name to confirm.', 'name');
-    }
-    await db.rows(sql`delete from workspaces where id = ${workspaceId}`);
-    await Promise.all([bus.publish({ topic: 'callers' }), bus.publish({ topic: 'channels' })]);
-    await adapters.files.removeWorkspace(workspaceId);
+    await removeWorkspace(workspaceId, ({ workspace }) => {
+      if (workspace.name.localeCompare(body.name, 'en', { sensitivity: 'base' }) !== 0)
+        throw invalid('Type the workspace’s name to confirm.', 'name');
+    });
     return OK;
   });
 }

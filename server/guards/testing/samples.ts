@@ -33,6 +33,7 @@ function inputs(ids, { spare, number, checkout }) {
     listWorkspaces: {},
     createWorkspace: { body: { name: 'Second shop', display_name: 'Olivia' } },
     renameWorkspace: { body: { name: 'Corner Shop' } },
+    listRemovals: {},
     registerDevice: { body: { push_token: randomUUID(), platform: 'android' } },
     changes: { query: { since: 0 } },
 

@@ -9,6 +9,7 @@ import { common } from './common';
 import { contacts } from './contacts';
 import { inbox } from './inbox';
 import { notifications } from './notifications';
+import { removals } from './removals';
 import { routing } from './routing';
 import { settings } from './settings';
 import { team } from './team';
@@ -20,6 +21,7 @@ export const en = {
   assignment,
   assignmentLog,
   notifications,
+  removals,
   routing,
   team,
   workload,

@@ -6,6 +6,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import Users from 'lucide-react-native/icons/users';
 import { type ReactNode, useDeferredValue, useState } from 'react';
 import { isSameFilter, NO_TAGS } from '../../components/contacts/tagFilter';
+import { RemovalProgress } from '../../components/RemovalProgress';
 import { EmptyState, IconButton, PagedList, Screen, SearchField, YStack } from '../../components/ui';
 import { usePagedCall } from '../../hooks/data/usePagedCall';
 import { t } from '../../locales';
@@ -53,6 +54,7 @@ export function ContactsScreen(): ReactNode {
         </>
       }
     >
+      <RemovalProgress strip kind="contact" />
       <YStack paddingHorizontal={16} paddingTop={8}>
         <SearchField
           label={t('contacts.search')}

@@ -7,6 +7,7 @@ import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { useCustomFields } from '../../components/contacts/useCustomFields';
+import { RemovalProgress } from '../../components/RemovalProgress';
 import {
   Badge,
   ConfirmedButton,
@@ -103,6 +104,7 @@ export function CustomFieldsScreen(): ReactNode {
   }
   return (
     <Screen title={t('common.screens.CustomFields')} actions={<IconButton icon={Plus} {...add} />}>
+      <RemovalProgress strip kind="custom_field" />
       <PagedList
         source={{ ...state, items: data?.items ?? [] }}
         contentContainerStyle={{ paddingTop: 12 }}

@@ -1,9 +1,8 @@
 // Step 1: the workspace's name, and the newcomer's own.
 import { zodResolver } from '@hookform/resolvers/zod';
 import { api } from '@team-inbox/contract';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { newId } from '../../api/network';
 import { Button, ControlledField, Wizard } from '../../components/ui';
 import { useEmail } from '../../hooks/selectors';
 import { useSubmit } from '../../hooks/ui/useSubmit';
@@ -12,15 +11,14 @@ import { account, goToStep } from '../../services/client';
 
 export function WorkspaceStep({ corner, onBack }: { corner: ReactNode; onBack?: () => void }): ReactNode {
   const email = useEmail();
-  const [client_id] = useState(() => newId());
   const form = useForm({
     resolver: zodResolver(api.createWorkspace.body),
     defaultValues: { name: '', display_name: '' },
   });
-  const submit = useSubmit(form, async (body) => {
+  const submit = useSubmit(form, async (body, once) => {
     // Set first, so that it follows even if the answer is lost and the app is reloaded.
     goToStep('channel');
-    await account.createWorkspace({ ...body, client_id });
+    await account.createWorkspace({ ...body, ...once });
   });
   return (
     <Wizard

@@ -4,6 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 import { useConnectForm } from '../../components/channels/useConnectForm';
 import { WebhookCard } from '../../components/channels/WebhookCard';
+import { RemovalProgress } from '../../components/RemovalProgress';
 import { EditorSheet, EmptyState, IconButton, Screen, Skeleton } from '../../components/ui';
 import { useChannels, useDirectoryLoaded } from '../../hooks/selectors';
 import { t } from '../../locales';
@@ -34,6 +35,7 @@ export function ChannelsScreen(): ReactNode {
   const add = { label: t('settings.channels.add'), onPress: () => setAdding(true) };
   return (
     <Screen scroll title={t('common.screens.Channels')} actions={<IconButton icon={Plus} {...add} />}>
+      <RemovalProgress kind="channel" />
       {!loaded && <Skeleton rows={2} />}
       {loaded && channels.length === 0 && (
         <EmptyState
