@@ -1,9 +1,11 @@
 // Writing in a chat, in the browser: notes, ticks, the window, scheduling, incognito and colleagues.
 import { api, HOUR, MINUTE } from '@team-inbox/contract';
-import { afterAll, afterEach, beforeAll, expect, test } from 'vitest';
+import { afterAll, afterEach, beforeAll, expect, onTestFinished, test } from 'vitest';
+import { SAMPLES, stage } from './support/attaching';
 import { accessibilityFaults, screenshot } from './support/browser';
 import { bubble, maya, reply, teamWithChat, ticks } from './support/chatting';
 import { fill, press } from './support/controls';
+import { cacheText } from './support/cutOff';
 import { type System, startSystem } from './support/system';
 
 let system: System;
@@ -16,7 +18,7 @@ afterEach(() => system.closePages());
 afterAll(() => system.close());
 
 test('acceptance check 4: internal note', async () => {
-  const { agent, admin, path, received } = await teamWithChat(system);
+  const { agent, admin, owner, path, received } = await teamWithChat(system);
   const sends = meta.callsOf('send').length;
   const { page } = await system.open(agent, { path });
   await page.getByRole('switch', { name: 'Internal note' }).click();
@@ -28,9 +30,18 @@ test('acceptance check 4: internal note', async () => {
 
   const note = page.getByTestId('note').filter({ hasText: 'Refund agreed @Adam Adler' });
   await note.getByText('Internal', { exact: true }).waitFor();
-  const alerts = async () => (await admin.call(api.listNotifications, { query: {} })).items;
-  await expect.poll(async () => (await alerts()).map(({ kind }) => kind)).toContain('mention');
+  const alertKinds = async (of) =>
+    (await of.call(api.listNotifications, { query: {} })).items.map(({ kind }) => kind);
+  await expect.poll(() => alertKinds(admin)).toContain('mention');
   expect(await accessibilityFaults(page)).toEqual([]);
+
+  await press(page, 'Back');
+  await page.getByTestId('chat-row').click();
+  await page.reload();
+  await fill(page, 'Note', 'Does @olivia owens agree?');
+  await page.keyboard.press('Enter');
+  await page.getByTestId('note').getByText('@Olivia Owens').waitFor();
+  await expect.poll(() => alertKinds(owner)).toContain('mention');
 
   // Sends leave in order, so once this reply is out, a leaked note would have been too.
   await page.getByRole('switch', { name: 'Internal note' }).click();
@@ -143,7 +154,9 @@ test('on a desktop: quick replies, Enter, quoting, a kept draft, tags and a fail
   const field = page.getByLabel('Message', { exact: true });
   await bubble(page, 'Where is my parcel?').click({ button: 'right' });
   await press(page, 'Reply');
-  await field.pressSequentially('/ho');
+  await page.keyboard.type('/huors\n');
+  await press(page, 'Keep editing');
+  await field.fill('/ho');
   await page.getByRole('menuitem', { name: /hours/ }).waitFor();
   await screenshot(page, 'chat-desktop-slash');
   await field.press('Enter');
@@ -153,8 +166,14 @@ test('on a desktop: quick replies, Enter, quoting, a kept draft, tags and a fail
   await field.press('Enter');
   await ticks(page, 'Come by!', 'Failed').waitFor();
   await screenshot(page, 'chat-desktop-failed');
-  await press(page, 'Retry');
+  await field.fill('Sorry');
+  await press(page, 'Close chat');
+  await page.getByRole('button', { name: /Maya Lind.*Not sent/ }).click();
+  const refused = page.waitForResponse((response) => response.status() === 409);
+  await page.getByRole('button', { name: 'Retry' }).evaluate((button) => [button.click(), button.click()]);
+  await refused;
   await ticks(page, 'Come by!', 'Sent').waitFor();
+  expect(await page.getByTestId('toast').count()).toBe(0);
   expect(received()).toMatchObject([{ body: 'We are open 9 to 5.\nCome by!', quotedId: expect.any(String) }]);
 
   await page.getByRole('switch', { name: 'Internal note' }).click();
@@ -176,8 +195,7 @@ test('the unread line shows when a link opens the chat, with no cache and with a
   const { page } = await system.open(agent, { path });
   await page.getByText('1 unread message').waitFor();
   await expect.poll(() => agent.call(api.getConversation, { params })).toMatchObject({ unread_count: 0 });
-  // The cache is saved once a second.
-  await page.waitForTimeout(1500);
+  await expect.poll(() => cacheText(page), { timeout: 30_000 }).toContain('"unread_count":0');
 
   await page.goto('/health');
   for (const text of ['Hello?', 'Anyone?']) await system.standins.meta.write(number, maya, text);
@@ -201,6 +219,41 @@ test('a chat whose contact is deleted says so, also after a reload', async () =>
   await page.getByText('This chat was deleted').waitFor();
   await page.reload();
   await page.getByText('This chat was deleted').waitFor();
+});
+
+test('on a small phone, banners and files leave room for the thread', async () => {
+  const { agent, admin, path, params } = await teamWithChat(system, { ago: 23.5 * HOUR });
+  await admin.call(api.assign, { params, body: { member_id: admin.id } });
+  await admin.call(api.archive, { params });
+  const { page } = await system.open(agent, { path });
+  await bubble(page, 'Where is my parcel?').click({ button: 'right' });
+  await press(page, 'Reply');
+  await stage(page, 'Photo', SAMPLES.photo);
+  await press(page, 'Send later');
+  await press(page, 'In an hour');
+  await page.setViewportSize({ width: 320, height: 568 });
+  await screenshot(page, 'chat-small-phone');
+  expect((await page.getByTestId('thread').boundingBox()).height).toBeGreaterThan(100);
+  const { y, height } = await page.getByLabel('Message', { exact: true }).boundingBox();
+  expect(y + height).toBeLessThanOrEqual(568);
+});
+
+test('a message scheduled offline that reaches the server too late offers Send now', async () => {
+  const { agent, path, received } = await teamWithChat(system);
+  const { page } = await system.open(agent, { path });
+  await bubble(page, 'Where is my parcel?').waitFor();
+  await page.context().setOffline(true);
+  await press(page, 'Send later');
+  await press(page, 'In an hour');
+  await fill(page, 'Message', 'It is on the van');
+  await press(page, 'Schedule');
+  system.advanceClock(HOUR - 20_000);
+  onTestFinished(() => system.advanceClock(20_000 - HOUR));
+  await page.context().setOffline(false);
+  await page.getByText(/too late to schedule/).waitFor();
+  await screenshot(page, 'chat-missed-time');
+  await press(page, 'Send now');
+  await expect.poll(() => received().map(({ body }) => body)).toEqual(['It is on the van']);
 });
 
 // Last, because it leaves the server's clock ahead of the browser's.

@@ -51,6 +51,18 @@ test('a draft follows the member to the other tab, and leaves both when it is se
   await expect.poll(() => typed(first, 'Note')).toBe('');
 });
 
+test('incognito holds in both tabs, and says that its Mark read is private', async () => {
+  const { agent } = await teamWithChat(system);
+  const { page: first } = await system.open(agent);
+  const second = await first.context().newPage();
+  await second.goto('/');
+  await second.getByTestId('chat-row').waitFor();
+  await first.getByRole('switch', { name: 'Incognito' }).click();
+  await second.getByRole('switch', { name: 'Incognito', checked: true }).waitFor();
+  await second.getByTestId('chat-row').click({ button: 'right' });
+  expect(await second.getByRole('dialog').innerText()).toContain('Mark read only for me');
+});
+
 test('signing out with no connection signs out the other tab too, and leaves nothing', async () => {
   const { first, second } = await inTwoTabs();
   await expect.poll(() => cacheText(first), { timeout: 30_000 }).toContain('thread/');

@@ -12,7 +12,7 @@ export interface Drafts {
   /** Restores a membership's drafts, and saves changes from then on. */
   open(scope: string): Promise<void>;
   get(chatId: string): Draft | undefined;
-  /** Replaces all but the files. A draft that holds nothing is dropped. */
+  /** Replaces all but the files. An empty reply is dropped, and an empty note is kept as the mode. */
   set(chatId: string, draft: Omit<Draft, 'files'>): void;
   /** Copies the file first, since a picker's own may be gone by the next launch. */
   addFile(chatId: string, staged: StagedFile): Promise<void>;
@@ -22,6 +22,10 @@ export interface Drafts {
   changedElsewhere: Signal<[chatId: string]>;
   flush(): void;
   close(): void;
+}
+
+function isBlank({ text, other_text, note, files, send_at, reply_to_id }: Draft): boolean {
+  return !(text || other_text || note || files || send_at || reply_to_id);
 }
 
 export async function readDrafts({ own }: DeviceStorage, scope: string): Promise<Map<string, Draft>> {
@@ -56,7 +60,7 @@ export function createDrafts(context: Context): Drafts {
   function draftsWith(chatId: string, draft: Draft | null): ReadonlyMap<string, Draft> {
     const held = store.getState().drafts;
     const drafts = new Map(held);
-    if (draft?.text || draft?.files || draft?.send_at || draft?.reply_to_id) return drafts.set(chatId, draft);
+    if (draft && !isBlank(draft)) return drafts.set(chatId, draft);
     return drafts.delete(chatId) ? drafts : held;
   }
 

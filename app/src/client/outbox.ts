@@ -16,8 +16,8 @@ export interface Outbox {
   /** Shows at once, and resolves when saved. If it rejects, nothing was queued: keep the text. */
   sendMessage(chatId: string, input: MessageInput, file?: Attachment): Promise<void>;
   sendNote(chatId: string, input: NoteInput): Promise<void>;
-  /** Puts a refused entry at the end of the line. */
-  retry(clientId: string): Promise<void>;
+  /** Puts a refused entry at the end of the line. With `now`, a message drops its send time. */
+  retry(clientId: string, options?: { now: boolean }): Promise<void>;
   /** False if it is on its way to the server at this moment. */
   discard(clientId: string): boolean;
   open(scope: string): Promise<void>;
@@ -85,11 +85,11 @@ export function createOutbox(context: Context): Outbox {
       else if (!(await otherTabs.takeTurn(`${scope} ${chatId}`, work))) return OTHER_TAB_MS;
     } catch (error) {
       if (lanes.get(chatId) !== lane || !find(head.client_id)) return 0;
-      const known =
-        error instanceof ApiError ? error : { status: 0, code: 'not_sent', message: String(error) };
-      lane.serverFaults = known.status === 500 ? lane.serverFaults + 1 : 0;
+      const { status, code, message, field } =
+        error instanceof ApiError ? error : new ApiError(0, { code: 'not_sent', message: String(error) });
+      lane.serverFaults = status === 500 ? lane.serverFaults + 1 : 0;
       if (isPassing(error) && lane.serverFaults <= MAX_SERVER_FAULTS) return backoffMs(++lane.failures);
-      await replace({ ...head, refusal: { code: known.code, message: known.message } });
+      await replace({ ...head, refusal: { code, message, field } });
     }
     lane.failures = 0;
     lane.serverFaults = 0;
@@ -180,12 +180,13 @@ export function createOutbox(context: Context): Outbox {
     resume,
     sendMessage: (chatId, input, file) => enqueue(chatId, { type: 'message', input, file }),
     sendNote: (chatId, input) => enqueue(chatId, { type: 'note', input }),
-    async retry(clientId) {
+    async retry(clientId, options) {
       const entry = find(clientId);
       if (!entry?.refusal) return;
       const again: Outgoing = { ...entry, refusal: null, order: nextOrder() };
       // The refusal may have been that the upload had expired.
       if (again.type === 'message' && again.file) again.input = { ...again.input, media_id: undefined };
+      if (again.type === 'message' && options?.now) again.input = { ...again.input, send_at: undefined };
       await replace(again);
       void advance(entry.conversation_id);
     },

@@ -36,8 +36,15 @@ export function keepSettings({ store, auth, platform, faults }: Context): void {
     const rows = new Map(keys.map((key) => [key, JSON.stringify(state[key])]));
     platform.storage.own.write(scope, rows).catch(faults.emit);
   }
+  // Or a member who is incognito in one browser tab would send read receipts from another.
+  let fromOtherTab: AppState['preferences'] | undefined;
+  platform.storage.otherTabs?.onWrite((scope, key, row) => {
+    if (scope !== DEVICE || key !== 'preferences' || row === null) return;
+    fromOtherTab = JSON.parse(row);
+    store.setState({ preferences: fromOtherTab });
+  });
   store.subscribe((state, previous) => {
-    const changed = (key: keyof AppState) => state[key] !== previous[key];
+    const changed = (key: keyof AppState) => state[key] !== previous[key] && state[key] !== fromOtherTab;
     if (DEVICE_KEYS.some(changed)) save(DEVICE, DEVICE_KEYS.filter(changed), state);
     if (auth.token && PROFILE_KEYS.some(changed)) save(profileScope(auth.token), PROFILE_KEYS, state);
   });

@@ -1,5 +1,6 @@
 // Bounds what is held, in memory and in the cache, without leaving a gap in any list or thread.
 import { type Conversation, inboxSortKey, matchesInboxFilter } from '@team-inbox/contract';
+import { holdsContent } from '../stores/draftEdits';
 import type { InboxSlice, LoadedList } from '../stores/slices/inbox';
 import { itemsInRange, quotedMessage, type Thread } from '../stores/slices/threads';
 import type { AppState } from '../stores/state';
@@ -29,7 +30,8 @@ export function trimChats(
   }
 
   const unsent = state.outbox.map((entry) => entry.conversation_id);
-  for (const id of [...state.threads.keys(), ...state.drafts.keys(), ...unsent]) {
+  const drafted = [...state.drafts].flatMap(([id, draft]) => (holdsContent(draft) ? id : []));
+  for (const id of [...state.threads.keys(), ...drafted, ...unsent]) {
     const chat = state.chats.get(id);
     if (chat) chats.set(id, chat);
   }

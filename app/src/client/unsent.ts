@@ -1,5 +1,5 @@
 // Where each membership's drafts and outbox are kept, and which memberships on this device are one person's.
-import type { Draft } from '../stores/slices/outbox';
+import { holdsContent } from '../stores/draftEdits';
 import type { Context } from './context';
 import { readDrafts, wipeDrafts } from './drafts';
 import { readEntries, wipeEntries } from './outboxRows';
@@ -17,8 +17,6 @@ export async function readMemberships(context: Context, email: string): Promise<
   return [...(await context.platform.storage.own.read(scopeOf(context, 'memberships', email))).keys()];
 }
 
-const isWritten = ({ text, files }: Draft): boolean => Boolean(text.trim() || files);
-
 /** In all of the person's workspaces. */
 export async function countUnsent(context: Context, email: string): Promise<number> {
   const { storage } = context.platform;
@@ -26,7 +24,7 @@ export async function countUnsent(context: Context, email: string): Promise<numb
   for (const id of await readMemberships(context, email)) {
     const drafts = await readDrafts(storage, scopeOf(context, 'drafts', id));
     const entries = await readEntries(storage, scopeOf(context, 'outbox', id));
-    count += entries.length + [...drafts.values()].filter(isWritten).length;
+    count += entries.length + [...drafts.values()].filter(holdsContent).length;
   }
   return count;
 }

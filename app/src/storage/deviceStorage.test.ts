@@ -1,4 +1,5 @@
 // A phone's storage against stand-ins for its native modules. The SQL itself runs in the browser tests.
+import { openDatabaseAsync } from 'expo-sqlite';
 import { deviceStorage } from './deviceStorage';
 
 const mockFiles = new Set(['file:///picker/photo.jpg']);
@@ -6,7 +7,7 @@ const mockKeychain = new Map();
 const mockStatements = [];
 
 jest.mock('expo-file-system', () => ({
-  Paths: { document: 'file:///documents', cache: 'file:///cache' },
+  Paths: { document: 'file:///documents', cache: { uri: 'file:///cache' } },
   Directory: class {
     exists = true;
     create() {}
@@ -27,7 +28,7 @@ jest.mock('expo-file-system', () => ({
       this.uri = to.uri;
     }
     constructor(...parts) {
-      this.uri = parts.join('/');
+      this.uri = parts.map((part) => part.uri ?? part).join('/');
     }
     get exists() {
       return mockFiles.has(this.uri);
@@ -47,7 +48,7 @@ jest.mock('expo-secure-store', () => ({
   deleteItemAsync: async (key) => mockKeychain.delete(key),
 }));
 jest.mock('expo-sqlite', () => ({
-  openDatabaseAsync: async () => ({
+  openDatabaseAsync: jest.fn(async () => ({
     async execAsync() {},
     async runAsync(sql, values) {
       if (values.includes('too much')) throw new Error('database or disk is full');
@@ -58,7 +59,7 @@ jest.mock('expo-sqlite', () => ({
       await work();
       mockStatements.push('COMMIT');
     },
-  }),
+  })),
 }));
 
 test("a queued file outlives the picker's copy, is uploaded from disk and is then removed", async () => {
@@ -101,4 +102,11 @@ test('writes take turns, each as one transaction, and a failed one throws withou
   ]);
   expect(results.map(({ status }) => status)).toEqual(['fulfilled', 'rejected', 'fulfilled']);
   expect(mockStatements.join(' ')).toBe('BEGIN DELETE INSERT COMMIT BEGIN BEGIN INSERT COMMIT');
+});
+
+test('the cache moves out of the folder that is backed up', async () => {
+  mockFiles.add('file:///documents/SQLite/cache.db');
+  await deviceStorage.cache.wipe('scope');
+  expect([...mockFiles].filter((uri) => uri.endsWith('.db'))).toEqual(['file:///cache/cache.db']);
+  expect(openDatabaseAsync).toHaveBeenLastCalledWith('cache.db', {}, 'file:///cache');
 });

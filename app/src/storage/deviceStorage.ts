@@ -6,6 +6,7 @@ import {
   getItemAsync,
   setItemAsync,
 } from 'expo-secure-store';
+import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 import { sqliteRows } from './sqliteRows';
 import type { DeviceStorage, FileStore, PictureStore, SecretStore } from './types';
 
@@ -68,9 +69,21 @@ const pictures: PictureStore = {
   remove: async (id) => deleteIfThere(pictureOf(id)),
 };
 
+const CACHE_FILE = 'cache.db';
+
+/** Customers' messages stay out of iCloud, which backs up the documents folder where 0.1.0 kept them. */
+async function openCache(): Promise<SQLiteDatabase> {
+  // The journal first: a database that is opened without it keeps half a write.
+  for (const name of [`${CACHE_FILE}-journal`, CACHE_FILE]) {
+    const old = new File(Paths.document, 'SQLite', name);
+    if (old.exists) await old.move(new File(Paths.cache, name), { overwrite: true });
+  }
+  return openDatabaseAsync(CACHE_FILE, {}, Paths.cache.uri);
+}
+
 export const deviceStorage: DeviceStorage = {
-  cache: sqliteRows('cache.db'),
-  own: sqliteRows('own.db'),
+  cache: sqliteRows(openCache),
+  own: sqliteRows(() => openDatabaseAsync('own.db')),
   secrets,
   files,
   pictures,

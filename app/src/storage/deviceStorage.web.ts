@@ -1,4 +1,6 @@
 // A browser's storage. Only one tab can open SQLite, so what must never be lost is kept where all can.
+
+import { openDatabaseAsync } from 'expo-sqlite';
 import { createStore, del, entries, get, set, type UseStore } from 'idb-keyval';
 import { sqliteRows } from './sqliteRows';
 import type { DeviceStorage, FileStore, OtherTabs, PictureStore, RowStore, SecretStore } from './types';
@@ -28,7 +30,7 @@ async function openTabCache(): Promise<RowStore> {
     if (tries === LOCK_TRIES) return noCache;
     await new Promise((resolve) => setTimeout(resolve, LOCK_RETRY_MS));
   }
-  return sqliteRows('cache.db');
+  return sqliteRows(() => openDatabaseAsync('cache.db'));
 }
 
 const tabCache = openTabCache();

@@ -1,5 +1,5 @@
 // Rows in a SQLite database.
-import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+import type { SQLiteDatabase } from 'expo-sqlite';
 import type { RowStore } from './types';
 
 const ROWS_PER_STATEMENT = 200;
@@ -17,7 +17,7 @@ function inChunks<Item>(items: Item[]): Item[][] {
   );
 }
 
-export function sqliteRows(name: string): RowStore {
+export function sqliteRows(open: () => Promise<SQLiteDatabase>): RowStore {
   let database: SQLiteDatabase | undefined;
   let queue: Promise<unknown> = Promise.resolve();
 
@@ -25,7 +25,7 @@ export function sqliteRows(name: string): RowStore {
   function inTurn<Result>(work: (database: SQLiteDatabase) => Promise<Result>): Promise<Result> {
     const result = queue.then(async () => {
       if (!database) {
-        const opened = await openDatabaseAsync(name);
+        const opened = await open();
         await opened.execAsync(SCHEMA);
         database = opened;
       }

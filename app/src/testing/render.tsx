@@ -13,6 +13,7 @@ function Wrapper({ children }) {
       <NavigationContainer ref={navigationRef}>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           <Stack.Screen name="Inbox">{() => children}</Stack.Screen>
+          <Stack.Screen name="Chat">{() => null}</Stack.Screen>
         </Stack.Navigator>
       </NavigationContainer>
     </Providers>

@@ -10,9 +10,15 @@ const templateValue = z
   .max(LIMITS.captionChars)
   .transform((value) => value.replace(/\s+/g, ' ').trim())
   .pipe(z.string().min(1, 'Fill in every variable'));
+/** A card is for dialling, so a local or short number and an extension are all fine. */
+const DIALLED = /^[\p{Nd}\p{Pd}\p{Cf}\s+()./*#]+((x|ext\.?) ?\p{Nd}+)?$/iu;
+const cardPhone = textField(60).refine(
+  (typed) => DIALLED.test(typed.normalize('NFKC')) && /(\p{Nd}\P{Nd}*){3}/u.test(typed),
+  'Enter a phone number in digits, such as +44 20 7946 0958',
+);
 const cardField = z.object({
   name: nameField,
-  phones: z.array(textField(60)).max(10).default([]),
+  phones: z.array(cardPhone).max(10).default([]),
   emails: z.array(textField(254)).max(10).default([]),
 });
 

@@ -48,7 +48,7 @@ export function CardSheet({
   return (
     <EditorSheet
       title={t('chat.attach.contact')}
-      saveLabel={t('chat.composer.send')}
+      saveLabel={t(composer.sendAt ? 'chat.composer.sendLater' : 'chat.composer.send')}
       onClose={onClose}
       {...submit}
     >

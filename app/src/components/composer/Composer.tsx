@@ -2,8 +2,8 @@
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Plus from 'lucide-react-native/icons/plus';
-import { memo, type ReactNode, useState } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { memo, type ReactNode, useRef, useState } from 'react';
+import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useBrowserInput } from '../../hooks/chat/useBrowserInput';
 import { type ComposerOptions, type ComposerState, useComposer } from '../../hooks/chat/useComposer';
 import { useSuggestions } from '../../hooks/chat/useSuggestions';
@@ -51,6 +51,24 @@ function SendButton({
   );
 }
 
+/** Scrolls where it would leave the thread no room, and then shows its end: what goes with the message. */
+function Tray({ children }: { children: ReactNode }): ReactNode {
+  const tray = useRef<ScrollView>(null);
+  const showEnd = () => tray.current?.scrollToEnd({ animated: false });
+  return (
+    <ScrollView
+      ref={tray}
+      onLayout={showEnd}
+      onContentSizeChange={showEnd}
+      keyboardShouldPersistTaps="handled"
+      style={{ flexGrow: 0 }}
+      contentContainerStyle={{ gap: 4 }}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
 export const Composer = memo(function Composer(options: ComposerOptions): ReactNode {
   const palette = usePalette();
   const composer = useComposer(options);
@@ -59,14 +77,18 @@ export const Composer = memo(function Composer(options: ComposerOptions): ReactN
   const [focused, setFocused] = useState(false);
   useBrowserInput(composer, suggestions);
   const { mode, draft } = composer;
+  // A draft from before the window closed can still be copied, changed or cleared.
+  const locked = mode === 'closed' && draft.text === '';
   const fill = ({ note: 'note', closed: 'bubble', reply: 'card' } as const)[mode];
   const border =
     mode === 'closed' ? 'divider' : mode === 'note' ? 'noteLabel' : focused ? 'accent' : 'inputBorder';
   return (
     <View testID="composer" style={styles.composer}>
       <SuggestionList suggestions={suggestions} />
-      <Notices composer={composer} onTemplates={() => setSheet('templates')} />
-      {mode !== 'note' && <StagedChips staged={composer.staged} />}
+      <Tray>
+        <Notices composer={composer} onTemplates={() => setSheet('templates')} />
+        {mode !== 'note' && <StagedChips staged={composer.staged} />}
+      </Tray>
       <ErrorText>{composer.problem}</ErrorText>
       <Toolbar composer={composer} onOpen={setSheet} />
       <View style={[styles.pill, { backgroundColor: palette[fill], borderColor: palette[border] }]}>
@@ -82,11 +104,11 @@ export const Composer = memo(function Composer(options: ComposerOptions): ReactN
         <BareInput
           ref={composer.input}
           multiline
-          {...(Platform.OS === 'web' && { rows: 1, disabled: mode === 'closed' })}
+          {...(Platform.OS === 'web' && { rows: 1, disabled: locked })}
           aria-label={t(mode === 'note' ? 'chat.composer.note' : 'chat.composer.message')}
           aria-invalid={Boolean(composer.problem)}
           placeholder={placeholderOf(composer)}
-          editable={mode !== 'closed'}
+          editable={!locked}
           value={draft.text}
           onChangeText={composer.type}
           onFocus={() => setFocused(true)}
@@ -101,7 +123,7 @@ export const Composer = memo(function Composer(options: ComposerOptions): ReactN
 });
 
 const styles = StyleSheet.create({
-  composer: { gap: 4, paddingHorizontal: 12, paddingTop: 4, paddingBottom: 8 },
+  composer: { flexShrink: 1, gap: 4, paddingHorizontal: 12, paddingTop: 4, paddingBottom: 8 },
   pill: { flexDirection: 'row', alignItems: 'flex-end', padding: 1, borderRadius: 24, borderWidth: 1 },
   input: {
     minHeight: TARGET,

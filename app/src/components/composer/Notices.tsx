@@ -50,7 +50,10 @@ function ColleaguesChat({
   );
 }
 
-function ClosedWindow({ composer: { chat, channel }, onTemplates }: NoticeProps): ReactNode {
+function ClosedWindow({
+  composer: { chat, channel, draft, moveToNote },
+  onTemplates,
+}: NoticeProps): ReactNode {
   const withTemplates = t(chat.last_inbound_at ? 'chat.composer.closed' : 'chat.composer.notOpened');
   const without = t('chat.composer.closedNoTemplates', { channel: CHANNEL_KINDS[channel].label });
   return (
@@ -68,6 +71,9 @@ function ClosedWindow({ composer: { chat, channel }, onTemplates }: NoticeProps)
         </Text>
       </XStack>
       {channel === 'whatsapp' && <Button label={t('chat.composer.chooseTemplate')} onPress={onTemplates} />}
+      {draft.text.trim() !== '' && (
+        <Button kind="secondary" label={t('chat.composer.moveToNote')} onPress={moveToNote} />
+      )}
     </YStack>
   );
 }
@@ -95,9 +101,12 @@ function SendTime({ composer, at, onTemplates }: NoticeProps & { at: Date }): Re
 }
 
 export function Notices(props: NoticeProps): ReactNode {
-  const { chat, mode, draft, holderId, sendAt, change } = props.composer;
+  const { chat, mode, draft, holderId, sendAt, change, setNoteMode } = props.composer;
   const quoted = useQuotedMessage(chat.id, draft.reply_to_id);
-  if (mode === 'note') return null;
+  if (mode === 'note') {
+    const action = { label: t('chat.composer.toReply'), onPress: () => setNoteMode(false) };
+    return draft.reply_to_id ? <Banner message={t('chat.composer.stillNote')} action={action} /> : null;
+  }
   return (
     <>
       {holderId && <ColleaguesChat composer={props.composer} />}

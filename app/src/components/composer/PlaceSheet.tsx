@@ -48,7 +48,7 @@ export function PlaceSheet({ composer, onClose }: ComposerSheetProps): ReactNode
   return (
     <EditorSheet
       title={t('chat.attach.location')}
-      saveLabel={t('chat.composer.send')}
+      saveLabel={t(composer.sendAt ? 'chat.composer.sendLater' : 'chat.composer.send')}
       onClose={onClose}
       {...submit}
     >

@@ -38,9 +38,7 @@ export function Toolbar({
   const hasTemplates = channel === 'whatsapp';
   function toggleNote(): void {
     haptic('light');
-    composer.change({ note: mode !== 'note' });
-    // After the field has been enabled, if the window is closed.
-    requestAnimationFrame(() => composer.input.current?.focus());
+    composer.setNoteMode(mode !== 'note');
   }
   return (
     <XStack paddingLeft={2}>

@@ -8,6 +8,7 @@ import Mic from 'lucide-react-native/icons/mic';
 import User from 'lucide-react-native/icons/user';
 import Video from 'lucide-react-native/icons/video';
 import { t } from '../../locales';
+import { holdsContent, inMode } from '../../stores/draftEdits';
 import type { Draft, Outgoing } from '../../stores/slices/outbox';
 import type { ColorName } from '../../theme';
 import { spansOf } from '../thread/spans';
@@ -42,6 +43,15 @@ function words(kind: MessageKind, body: string | undefined): string {
   return oneLine(spans.map((span) => span.text).join('')) || t(`inbox.kind.${kind}`);
 }
 
+function draftLine(draft: Draft): PreviewLine {
+  const { text, files } = inMode(draft, false);
+  const isReply = text.trim() !== '' || files !== undefined;
+  return {
+    lead: { text: t(isReply ? 'inbox.row.draft' : 'inbox.row.noteDraft'), color: 'accent' },
+    text: words(files?.[0]?.kind ?? 'text', inMode(draft, !isReply).text),
+  };
+}
+
 export function previewLine(
   { preview }: Conversation,
   own: { unsent: Outgoing | undefined; draft: Draft | undefined; authorName: string | undefined },
@@ -55,10 +65,7 @@ export function previewLine(
       ? { mark: STATUS_MARKS.failed, lead: notSent, text }
       : { mark: STATUS_MARKS.queued, text };
   }
-  if (draft?.text.trim() || draft?.files) {
-    const text = words(draft.files?.[0]?.kind ?? 'text', draft.text);
-    return { lead: { text: t('inbox.row.draft'), color: 'accent' }, text };
-  }
+  if (draft && holdsContent(draft) && preview?.status !== 'failed') return draftLine(draft);
   if (!preview) return { text: '' };
   if (preview.deleted) return { mark: STATUS_MARKS.cancelled, text: t('inbox.row.deleted') };
   const text = words(preview.kind, preview.body);

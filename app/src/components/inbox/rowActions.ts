@@ -10,7 +10,7 @@ import MailOpen from 'lucide-react-native/icons/mail-open';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { archiveWithUndo, unarchive } from '../../hooks/inbox/chatCommands';
 import { t } from '../../locales';
-import { attention, chats } from '../../services/client';
+import { attention, chats, store } from '../../services/client';
 import { toast } from '../../services/toast';
 import type { Glyph } from '../ui';
 
@@ -36,6 +36,7 @@ const ACTIONS = {
   assign: { icon: UserPlus, swipe: true },
   noReplyNeeded: { icon: CircleCheck },
   markRead: { icon: MailOpen },
+  markReadPrivately: { icon: MailOpen },
   markUnread: { icon: Mail },
   archive: { icon: Archive, swipe: true },
   unarchive: { icon: ArchiveRestore, swipe: true },
@@ -58,7 +59,7 @@ export function rowActions(chat: Conversation, handlers: RowHandlers): RowAction
     chat.waiting_since !== null &&
       action('noReplyNeeded', (id) => chats.noReplyNeeded(id).catch(toast.failure)),
     chat.unread_count > 0
-      ? action('markRead', attention.markRead)
+      ? action(store.getState().preferences.incognito ? 'markReadPrivately' : 'markRead', attention.markRead)
       : action('markUnread', (id) => chats.markUnread(id).catch(toast.failure)),
     chat.status === 'open' ? action('archive', archiveWithUndo) : action('unarchive', unarchive),
     action('select', handlers.select),

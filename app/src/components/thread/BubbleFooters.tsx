@@ -1,6 +1,6 @@
 // What hangs under a bubble: reactions, and why it has not gone out with what to do about that.
 import type { ReactNode } from 'react';
-import { cancelSending, failureOf, retrySending } from '../../hooks/chat/messageCommands';
+import { cancelSending, failureOf, retryLabel, retrySending } from '../../hooks/chat/messageCommands';
 import { t } from '../../locales';
 import type { Written } from '../../stores/threadRows';
 import { RADIUS } from '../../theme';
@@ -55,7 +55,7 @@ export function Outcome({ entry }: { entry: Written }): ReactNode {
   if (failure !== null) {
     return (
       <Line failed text={failure}>
-        <Button kind="dangerPlain" label={t('chat.menu.retry')} onPress={() => retrySending(entry)} />
+        <Button kind="dangerPlain" label={retryLabel(entry)} onPress={() => retrySending(entry)} />
       </Line>
     );
   }

@@ -9,10 +9,17 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { copyIdOf } from '../../client/fileCopies';
 import { saveFile } from '../../hooks/chat/fileLinks';
-import { cancelSending, copyText, failureOf, retrySending } from '../../hooks/chat/messageCommands';
+import {
+  cancelSending,
+  copyText,
+  failureOf,
+  retryLabel,
+  retrySending,
+} from '../../hooks/chat/messageCommands';
 import type { ComposerHandle } from '../../hooks/chat/useComposer';
 import { t } from '../../locales';
 import { outbox } from '../../services/client';
+import type { Returned } from '../../stores/draftEdits';
 import type { Outgoing, StagedFile } from '../../stores/slices/outbox';
 import type { Written } from '../../stores/threadRows';
 import { formatDateTime } from '../../utils/format';
@@ -22,6 +29,11 @@ import { isQuotable } from './useSwipeToQuote';
 function filesOf(unsent: Outgoing): StagedFile[] {
   if (unsent.type === 'note' || !unsent.file) return [];
   return [{ kind: MediaKind.parse(unsent.input.kind), file: { ...unsent.file, copy_id: copyIdOf(unsent) } }];
+}
+
+function returnedFrom({ type, data }: Written): Returned {
+  if (type === 'note') return { text: data.body, note: true, mention_ids: data.mention_ids };
+  return { text: data.body, send_at: data.send_at ?? undefined, reply_to_id: data.meta.reply_to_id };
 }
 
 export function menuActions(entry: Written, composer: ComposerHandle | null): SheetAction[] {
@@ -36,7 +48,7 @@ export function menuActions(entry: Written, composer: ComposerHandle | null): Sh
 
   function edit(): void {
     // The draft takes a file before the outbox lets go, or its copy would be removed.
-    composer?.restore(body, entry.type === 'note', files);
+    composer?.restore({ ...returnedFrom(entry), files });
     if (composer && unsent) outbox.discard(unsent.client_id);
   }
   return [
@@ -47,7 +59,7 @@ export function menuActions(entry: Written, composer: ComposerHandle | null): Sh
     },
     body && { label: t('chat.menu.copy'), icon: Copy, onPress: () => copyText(body) },
     file && { label: t('chat.file.save'), icon: Download, onPress: () => saveFile(file) },
-    failureOf(entry) && { label: t('chat.menu.retry'), icon: RotateCw, onPress: () => retrySending(entry) },
+    failureOf(entry) && { label: retryLabel(entry), icon: RotateCw, onPress: () => retrySending(entry) },
     editable && { label: t('chat.menu.edit'), icon: Pencil, onPress: edit },
     (unsent || waits) && {
       label: t(unsent ? 'chat.menu.discard' : 'chat.menu.cancel'),

@@ -111,7 +111,11 @@ export function Thread({
           action={{ label: t('common.retry'), onPress: thread.retry }}
         />
       )}
-      <View style={{ flex: 1, overflow: 'hidden' }} role="region" aria-label={t('chat.thread.label')}>
+      <View
+        style={{ flex: 1, minHeight: '20%', overflow: 'hidden' }}
+        role="region"
+        aria-label={t('chat.thread.label')}
+      >
         {body()}
       </View>
       {menuFor && (

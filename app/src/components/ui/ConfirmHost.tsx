@@ -1,14 +1,28 @@
 // Shows the question that `confirm` is waiting on.
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { t } from '../../locales';
 import { answer, useAsked } from '../../services/confirm';
+import { navigationRef } from '../../services/navigate';
 import { Button } from './Button';
 import { Sheet } from './Sheet';
 import { XStack } from './Stack';
 import { Text } from './Text';
 
+function currentPlace(): string {
+  const route = navigationRef.isReady() ? navigationRef.getCurrentRoute() : undefined;
+  return JSON.stringify([route?.key, route?.params]);
+}
+
 export function ConfirmHost(): ReactNode {
   const { asked } = useAsked();
+  // A notification can open another chat under the question, which would then seem to be about that one.
+  useEffect(() => {
+    if (!asked) return;
+    const askedAt = currentPlace();
+    return navigationRef.addListener('state', () => {
+      if (currentPlace() !== askedAt) answer(false);
+    });
+  }, [asked]);
   if (!asked) return null;
   return (
     <Sheet title={asked.title} onClose={() => answer(false)}>

@@ -1,10 +1,12 @@
 // A layer over the whole window, which Escape and Android's back button close.
-import { type ReactNode, useEffect, useId } from 'react';
+import { NavigationContext, useIsFocused } from '@react-navigation/native';
+import { type ReactNode, use, useEffect, useId, useLayoutEffect } from 'react';
 import { Modal, Platform } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { FullWindowOverlay } from 'react-native-screens';
 import { create } from 'zustand';
 import { AppTheme } from '../../theme';
+import { dismissKeyboard } from './keyboard';
 import { ToastHost } from './ToastHost';
 
 /** The open overlays, lowest first. */
@@ -19,16 +21,25 @@ function useIsCovered(): boolean {
   return useLayers((ids) => ids.slice(0, -1).includes(id));
 }
 
-export function Overlay({
-  label,
-  onClose,
-  children,
-}: {
+interface OverlayProps {
   label: string;
   onClose: () => void;
   children: ReactNode;
-}): ReactNode {
+}
+
+export function Overlay(props: OverlayProps): ReactNode {
+  return use(NavigationContext) ? <ScreenLayer {...props} /> : <Layer {...props} />;
+}
+
+/** It waits beneath any screen that covers its own, or it would seem to belong to that one. */
+function ScreenLayer(props: OverlayProps): ReactNode {
+  return useIsFocused() ? <Layer {...props} /> : null;
+}
+
+function Layer({ label, onClose, children }: OverlayProps): ReactNode {
   const covered = useIsCovered();
+  // Before a field of the layer's own can have taken the focus.
+  useLayoutEffect(dismissKeyboard, []);
   const layer = (
     <GestureHandlerRootView style={{ flex: 1 }} onAccessibilityEscape={onClose}>
       <AppTheme>

@@ -27,7 +27,11 @@ export function lengthProblem(channel: ChannelKind, { text, note }: Draft): stri
   return limit ? t(`chat.composer.tooLong_${limit.unit}`, { max: formatNumber(limit.max) }) : undefined;
 }
 
-export function timeProblem(sendAt: Date | null): string | undefined {
-  const problem = sendAt && scheduleProblem(sendAt.getTime(), Date.now());
+export function timeProblem(sendAt: Date): string | undefined {
+  const problem = scheduleProblem(sendAt.getTime(), Date.now());
   return problem ? t(`chat.schedule.${problem}`) : undefined;
+}
+
+export function isTooSoon(sendAt: string): boolean {
+  return scheduleProblem(Date.parse(sendAt), Date.now()) === 'too_soon';
 }

@@ -7,7 +7,7 @@ import type { ComposerState } from './useComposer';
 
 const SHOWN = 5;
 const SLASH = /^\/(\S*)$/;
-const MENTION = /(?<=^|\s)@((?:[^\s@]+ ?){0,2})$/;
+const MENTION = /(?<=^|[\s(])@((?:[^\s@]+ ?){0,2})$/;
 
 export interface Suggestion {
   id: string;
@@ -26,20 +26,30 @@ export interface Suggestions {
   handleKey(key: string): boolean;
 }
 
-export function useSuggestions({ draft, mode, change, input }: ComposerState): Suggestions {
+/** Where the caret is after an edit: at the start of what both texts end with. */
+function endOfEdit(before: string, after: string): number {
+  let shared = 0;
+  while (shared < Math.min(before.length, after.length) && before.at(-1 - shared) === after.at(-1 - shared))
+    shared++;
+  return after.length - shared;
+}
+
+export function useSuggestions({ draft, mode, change, focus }: ComposerState): Suggestions {
   const quickReplies = useQuickReplies();
   const members = useMembers();
   const myId = useMyId();
   const { text, mention_ids = [] } = draft;
-  const [cursor, setCursor] = useState({ text, index: 0, dismissed: false });
-  const { index, dismissed } = cursor.text === text ? cursor : { index: 0, dismissed: false };
+  const [cursor, setCursor] = useState({ text, caret: text.length, index: 0, dismissed: false });
+  if (cursor.text !== text)
+    setCursor({ text, caret: endOfEdit(cursor.text, text), index: 0, dismissed: false });
+  const { caret, index, dismissed } = cursor;
   const slash = mode === 'closed' || dismissed ? null : SLASH.exec(text);
-  const mention = mode === 'note' && !dismissed ? MENTION.exec(text) : null;
+  const mention = mode === 'note' && !dismissed ? MENTION.exec(text.slice(0, caret)) : null;
 
   function accept(patch: Parameters<typeof change>[0]): void {
     change(patch);
-    setCursor({ text: patch.text ?? '', index: 0, dismissed: true });
-    input.current?.focus();
+    setCursor({ ...cursor, text: patch.text ?? '', dismissed: true });
+    focus();
   }
 
   function replies(typed: string): Suggestion[] {
@@ -64,7 +74,7 @@ export function useSuggestions({ draft, mode, change, input }: ComposerState): S
         title: display_name,
         pick: () =>
           accept({
-            text: `${text.slice(0, at)}@${display_name} `,
+            text: `${text.slice(0, at)}@${display_name} ${text.slice(caret).replace(/^ /, '')}`,
             mention_ids: [...new Set([...mention_ids, id])],
           }),
       }));
@@ -79,9 +89,9 @@ export function useSuggestions({ draft, mode, change, input }: ComposerState): S
     handleKey(key) {
       if (items.length === 0) return false;
       if (key === 'Enter' || key === 'Tab') items[index]?.pick();
-      else if (key === 'Escape') setCursor({ text, index, dismissed: true });
-      else if (key === 'ArrowDown') setCursor({ text, index: (index + 1) % items.length, dismissed });
-      else if (key === 'ArrowUp') setCursor({ text, index: (index || items.length) - 1, dismissed });
+      else if (key === 'Escape') setCursor({ ...cursor, dismissed: true });
+      else if (key === 'ArrowDown') setCursor({ ...cursor, index: (index + 1) % items.length });
+      else if (key === 'ArrowUp') setCursor({ ...cursor, index: (index || items.length) - 1 });
       else return false;
       return true;
     },

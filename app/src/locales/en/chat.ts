@@ -126,6 +126,13 @@ export const chat = {
     chooseTemplate: 'Choose a template',
     theirs: '{{name}} has this chat',
     theirsMessage: 'Your reply goes to the customer, and the chat stays with {{name}}.',
+    moveToNote: 'Keep your draft as a note',
+    stillNote: 'This is still a note. The quote is kept for your reply.',
+    toReply: 'Write reply',
+    asTyped: 'Send it as typed?',
+    leftShortcut: 'No quick reply took the place of {{shortcut}}, so the customer would see it.',
+    leftVariable: 'The variable {{variable}} is not filled in, so the customer would see its braces.',
+    sendAnyway: 'Send anyway',
     takeOver: 'Take over',
     replyAnyway: 'Reply anyway',
     tooLong_characters: 'Too long: use at most {{max}} characters.',
@@ -140,6 +147,9 @@ export const chat = {
     missing: 'Choose a date and a time.',
     pastWindow:
       'The window closes before then ({{when}}), so this will fail unless the customer writes again.',
+    missed: 'It is too late to schedule it for {{when}}.',
+    nowTitle: 'Send it now?',
+    now: 'Send now',
     useTemplate: 'Use a template',
   },
   template: {

@@ -1,10 +1,11 @@
 // Chat under the phone presets, on a seeded store with the server and the outbox stood in for.
 import { HOUR } from '@team-inbox/contract';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Linking, Platform } from 'react-native';
+import { Keyboard, Linking, Platform } from 'react-native';
 import * as ui from '../../components/ui/Text';
 import { client, outbox, store } from '../../services/client';
 import { pickFiles, takePhoto } from '../../services/filePicker';
+import { goBack, navigate } from '../../services/navigate';
 import { requireGranted } from '../../services/permissions';
 import { initialState } from '../../stores/state';
 import { aChannel, aChat, aContact, aMessage, byId, signedInAsAna } from '../../stores/testing/records';
@@ -20,6 +21,7 @@ jest.mock('../../components/ui/Text', () => {
 const send = jest.spyOn(client.http, 'send');
 const sendMessage = jest.spyOn(outbox, 'sendMessage');
 const sendNote = jest.spyOn(outbox, 'sendNote');
+const sent = () => sendMessage.mock.calls.map(([, input]) => input);
 const press = (name, role = 'button') =>
   act(async () => void fireEvent.press(screen.getByRole(role, { name })));
 const type = (text, label = 'Message') => fireEvent.changeText(screen.getByLabelText(label), text);
@@ -49,6 +51,7 @@ beforeEach(() => {
   send.mockImplementation(() => new Promise(() => {}));
   sendMessage.mockResolvedValue();
   sendNote.mockResolvedValue();
+  jest.spyOn(client.platform.storage.files, 'keep').mockResolvedValue();
 });
 
 test.each([
@@ -135,8 +138,95 @@ test('text that could not be saved comes back, and a note comes back as a note',
 
   sendNote.mockRejectedValue(new Error('Disk full'));
   await press('Internal note', 'switch');
+  type('Careful', 'Note');
   await press('Add note');
-  expect(store.getState().drafts.get('a')).toMatchObject({ text: 'Hello', note: true });
+  expect(store.getState().drafts.get('a')).toMatchObject({
+    text: 'Careful',
+    note: true,
+    other_text: 'Hello',
+  });
+});
+
+test('a note never becomes a caption, and Reply leaves it a note', async () => {
+  await showChat([{ external_id: 'wamid.1' }]);
+  await press('Internal note', 'switch');
+  fireEvent(screen.getByText('message 0'), 'longPress');
+  await press('Reply');
+  type('Looks like fraud', 'Note');
+  await press('Write reply');
+  pickFiles.mockResolvedValue([{ uri: 'file:///a', name: 'a.pdf', mime_type: 'application/pdf', size: 9 }]);
+  await press('Attach');
+  await press(/^Document/);
+  await press('Send');
+  expect(sent()).toEqual([{ kind: 'document', body: '', reply_to_id: 'm0' }]);
+  await press('Internal note', 'switch');
+  expect(screen.getByLabelText('Note').props.value).toBe('Looks like fraud');
+});
+
+test('the send time comes back with a cancelled message, and stays after a card', async () => {
+  const send_at = hoursAgo(-2);
+  await showChat([out({ status: 'cancelled', send_at })]);
+  fireEvent(screen.getByText('message 0'), 'longPress');
+  await press('Edit and send again');
+  await press('Attach');
+  await press(/^Contact card/);
+  await act(async () => [type('Desk', 'Name'), type('abc', 'Phone')]);
+  const schedule = () => act(async () => fireEvent.press(screen.getByText('Schedule')));
+  await schedule();
+  expect(screen.getByText(/Enter a phone number in digits/)).toBeTruthy();
+  await act(async () => type('(020) 7946-0958 ext. 12', 'Phone'));
+  await schedule();
+  await press('Schedule');
+  expect(sent()).toMatchObject([
+    { kind: 'contact', send_at },
+    { body: 'message 0', send_at },
+  ]);
+  expect(store.getState().drafts.size).toBe(0);
+});
+
+test.each([
+  [{ text: '/huors' }, 'Send anyway'],
+  [{ text: 'Your code is {{code}}' }, 'Send anyway'],
+  [{ text: 'Good morning', send_at: hoursAgo(1) }, 'Send now'],
+])('%j is sent only after a question', async (draft, yes) => {
+  await showChat([{}], {}, { drafts: new Map([['a', draft]]) });
+  await press(/^(Send|Schedule)$/);
+  await press('Keep editing');
+  expect(sent()).toEqual([]);
+  await press(/^(Send|Schedule)$/);
+  await press(yes);
+  expect(sent()).toEqual([{ kind: 'text', body: draft.text }]);
+});
+
+test('a draft that the window has closed on can be changed, or kept as a note', async () => {
+  await showChat([{}], { last_inbound_at: hoursAgo(25) }, { drafts: new Map([['a', { text: 'Too late' }]]) });
+  expect(screen.getByLabelText('Message').props.editable).toBe(true);
+  await press('Send');
+  await press('Keep your draft as a note');
+  type('Too @b late', 'Note');
+  await press('Ben', 'menuitem');
+  await press('Add note');
+  expect([sent(), sendNote.mock.calls]).toEqual([
+    [],
+    [['a', { body: 'Too @Ben late', mention_ids: ['Ben'] }]],
+  ]);
+});
+
+test('a sheet puts the keyboard away, and neither it nor a question shows over another screen', async () => {
+  const dismiss = jest.spyOn(Keyboard, 'dismiss');
+  await showChat([{}], { assignee_id: 'Ben' });
+  await press('Attach');
+  expect(dismiss).toHaveBeenCalledTimes(1);
+  await press(/^Location/);
+  await act(async () => type('52.5, 13.4', 'Coordinates'));
+  await act(async () => void fireEvent.press(screen.getByText('Send')));
+  expect(screen.getByText(/the chat stays with Ben/)).toBeTruthy();
+
+  await act(async () => navigate('Chat', { conversationId: 'b' }));
+  expect(screen.queryByText(/^Coordinates$|stays with Ben/, { includeHiddenElements: true })).toBeNull();
+  await act(async () => goBack());
+  expect(screen.getByDisplayValue('52.5, 13.4')).toBeTruthy();
+  expect(sent()).toEqual([]);
 });
 
 test('on Instagram a closed window offers no template, and a note still works', async () => {
@@ -156,7 +246,6 @@ test('text follows audio, which has no caption, and too long a text is held back
   await showChat();
   const memo = { uri: 'file:///memo', name: 'memo.m4a', mime_type: 'audio/x-m4a', size: 9 };
   pickFiles.mockResolvedValue([memo]);
-  jest.spyOn(client.platform.storage.files, 'keep').mockResolvedValue();
   await press('Attach');
   await press(/^Audio/);
   type('x'.repeat(4097));

@@ -3,7 +3,7 @@ import { useIsFocused } from '@react-navigation/native';
 import Archive from 'lucide-react-native/icons/archive';
 import MessageCircleOff from 'lucide-react-native/icons/message-circle-off';
 import { type ReactNode, useReducer, useRef } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { WaitReasonStrip } from '../../components/assignment/WaitReasonStrip';
 import { RunningFlowStrip } from '../../components/bots/RunningFlowStrip';
@@ -67,10 +67,15 @@ export function ChatView({ conversationId, position, onClose }: ChatViewProps): 
       style={{ flex: 1, backgroundColor: palette.page }}
     >
       <ChatHeader chat={chat} onClose={onClose} />
-      {!onClose && <ConnectionBanner />}
-      {chat.status === 'archived' && <Banner strip icon={Archive} message={t('chat.header.archived')} />}
-      <RunningFlowStrip conversationId={conversationId} />
-      <WaitReasonStrip conversationId={conversationId} />
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        style={{ flexGrow: 0, flexShrink: 0, maxHeight: '20%' }}
+      >
+        {!onClose && <ConnectionBanner />}
+        {chat.status === 'archived' && <Banner strip icon={Archive} message={t('chat.header.archived')} />}
+        <RunningFlowStrip conversationId={conversationId} />
+        <WaitReasonStrip conversationId={conversationId} />
+      </ScrollView>
       <Thread
         key={position}
         chatId={conversationId}
@@ -81,7 +86,7 @@ export function ChatView({ conversationId, position, onClose }: ChatViewProps): 
         composer={composer}
         sentCount={sentCount}
       />
-      <View style={{ paddingBottom: bottom }}>
+      <View style={{ flexShrink: 1, paddingBottom: bottom }}>
         <Presence chatId={conversationId} />
         <Composer ref={composer} chat={chat} channel={channel.kind} onSent={countSent} />
       </View>

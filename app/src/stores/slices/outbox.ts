@@ -34,13 +34,16 @@ export type Outgoing = OutgoingContent & {
   /** Its place in line, which holds even if the clock is set back. */
   order: number;
   /** Set once the server has refused it. It then waits to be retried or discarded. */
-  refusal: { code: string; message: string } | null;
+  refusal: { code: string; message: string; field?: string } | null;
 };
 
 export interface Draft {
+  /** What the field shows. */
   text: string;
-  /** The text is an internal note, and must never come back as a reply. */
+  /** The composer writes a note, until the member switches that off. */
   note?: boolean;
+  /** The reply's words while a note is shown, and the note's while the reply is. */
+  other_text?: string;
   reply_to_id?: string;
   mention_ids?: string[];
   send_at?: string;
