@@ -3,7 +3,6 @@ import type { ChannelKind } from '@team-inbox/contract';
 import { attention, drafts, outbox, store } from '../../services/client';
 import { haptic } from '../../services/haptics';
 import { toast } from '../../services/toast';
-import type { MessageInput } from '../../stores/slices/outbox';
 import { withMentions } from './mentions';
 import { type Part, partsOf } from './outgoing';
 import type { DraftEditor } from './useDraft';
@@ -73,8 +72,8 @@ export async function sendReply(sender: Sender): Promise<void> {
 }
 
 /** A template, place or card. The send time stays for the words that go with it. */
-export async function sendBeside(sender: Sender, input: MessageInput): Promise<boolean> {
+export async function sendBeside(sender: Sender, part: Part): Promise<boolean> {
   const hasMore = sender.editor.latest().text !== '' || stagedIn(sender.chatId).length > 0;
-  const lost = await queue(sender, [{ input }], { keepsTime: hasMore || input.kind !== 'template' });
+  const lost = await queue(sender, [part], { keepsTime: hasMore || part.input.kind !== 'template' });
   return lost.length === 0;
 }

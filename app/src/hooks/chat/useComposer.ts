@@ -12,7 +12,7 @@ import {
 import type { TextInput } from 'react-native';
 import { attention } from '../../services/client';
 import { inMode, type Returned } from '../../stores/draftEdits';
-import type { Draft, MessageInput } from '../../stores/slices/outbox';
+import type { Attachment, Draft, MessageInput } from '../../stores/slices/outbox';
 import { useNow } from '../inbox/useNow';
 import { useMyId } from '../selectors';
 import { lengthProblem } from './outgoing';
@@ -56,7 +56,7 @@ export interface ComposerState {
   canSend: boolean;
   send(): Promise<void>;
   /** Sends a template, place or card, and leaves the draft's text. False if nothing was queued. */
-  sendOther(input: MessageInput): Promise<boolean>;
+  sendOther(input: MessageInput, file?: Attachment): Promise<boolean>;
 }
 
 export function useComposer({ chat, channel, ref, onSent }: ComposerOptions): ComposerState {
@@ -138,6 +138,6 @@ export function useComposer({ chat, channel, ref, onSent }: ComposerOptions): Co
       if (mode === 'note') await sendNote(sender);
       else if (await mayReply(editor.latest().text)) await sendReply(sender);
     },
-    sendOther: async (other) => (await mayReply()) && sendBeside(sender, other),
+    sendOther: async (other, file) => (await mayReply()) && sendBeside(sender, { input: other, file }),
   };
 }
