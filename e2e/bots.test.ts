@@ -147,3 +147,19 @@ test('acceptance check 12: bot handoff', async () => {
   expect(await maya.chat()).toMatchObject({ bot_flow_id: null, bot_node_id: null, assignee_id: null });
   expect(maya.heard()).toEqual([]);
 });
+
+test('the second of two admins who edit one flow is warned', async () => {
+  const team = await botTeam(system);
+  const params = { id: (await team.addFlow([{ type: 'message', text: 'Hello' }])).id };
+  const name = async () => (await team.owner.call(api.getBotFlow, { params })).name;
+  const { page } = await system.open(team.admin, { path: `/app/bot-flow/${params.id}` });
+  await fill(page, 'Name', 'Second');
+  await team.owner.call(api.updateBotFlow, { params, body: { name: 'First' } });
+  await press(page, 'Save');
+  await press(page, 'Keep editing');
+  await sheetsClosed(page);
+  expect(await name()).toBe('First');
+  await press(page, 'Save');
+  await press(page, 'Replace their version');
+  await expect.poll(name).toBe('Second');
+});

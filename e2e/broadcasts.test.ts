@@ -1,4 +1,4 @@
-import { api } from '@team-inbox/contract';
+import { api, DAY } from '@team-inbox/contract';
 import { afterAll, afterEach, expect, test } from 'vitest';
 import { accessibilityFaults, SIZES } from './support/browser';
 import { fill, press } from './support/controls';
@@ -84,4 +84,56 @@ test('a draft is kept, then scheduled and cancelled', async () => {
   expect((await team.admin.call(api.listBroadcasts)).items).toMatchObject([
     { status: 'cancelled', send_at: expect.any(String) },
   ]);
+});
+
+async function openSaved(team, template, sendBody) {
+  const body = { template_id: template.id, include_tags: ['vip'], vars: ['{{name}}'] };
+  const params = { id: (await team.admin.call(api.createBroadcast, { body })).id };
+  await team.admin.call(api.sendBroadcast, { params, body: sendBody });
+  const { page } = await system.open(team.admin, { path: `/app/broadcasts/${params.id}` });
+  return { page, read: () => team.admin.call(api.getBroadcast, { params }) };
+}
+
+test('a scheduled broadcast stays as it was after a refused Send now and Discard', async () => {
+  const team = await system.createTeam();
+  const template = await approvedTemplate(system, team);
+  const send_at = new Date(system.clock.now() + DAY).toISOString();
+  const { page, read } = await openSaved(team, template, { send_at });
+  const before = await read();
+  await press(page, 'Edit');
+  for (const next of ['Choose who gets it', 'Set the variables', 'Send now or later']) {
+    await press(page, 'Continue');
+    await page.getByText(next).waitFor();
+  }
+  await page.getByTestId('audience').getByText('Tagged vip').waitFor();
+  await page.getByRole('radio', { name: 'Now' }).click();
+  await press(page, 'Send now');
+  await page.getByText('Nobody would receive this').waitFor();
+  await press(page, 'Cancel');
+  await press(page, 'Discard');
+  await page.getByRole('button', { name: 'Cancel broadcast' }).waitFor();
+  expect(await read()).toEqual(before);
+});
+
+test('a paused broadcast lists who failed, and goes to the rest once its new text is confirmed', async () => {
+  const team = await system.createTeam();
+  const template = await approvedTemplate(system, team);
+  const people = await addContacts(team, [{}, {}]);
+  const received = () => people.flatMap((person) => meta.received(team.number, person));
+  const { page, read } = await openSaved(team, template, {});
+  await expect.poll(read).toMatchObject({ status: 'done' });
+  await meta.sendStatus(received()[1].id, 'failed', 132015);
+  await page.getByText('This broadcast is paused. Meta has paused this template').waitFor();
+  await page.getByTestId('broadcast-failures').getByText('Customer 1').waitFor();
+
+  const body = 'Hello {{1}}, our sale is on.';
+  await team.admin.call(api.updateTemplate, { params: { id: template.id }, body: { body } });
+  await meta.reviewTemplate(template.providerId, 'APPROVED');
+  await system.server().context.jobs.idle();
+  await press(page, 'Review and send');
+  await page.getByText(body).waitFor();
+  await press(page, 'Continue');
+  await press(page, 'Send to the rest');
+  await expect.poll(read).toMatchObject({ status: 'done', counts: { sent: 2, failed: 0 } });
+  expect(received().slice(2)).toMatchObject([{ body: 'Hello Customer 1, our sale is on.' }]);
 });

@@ -4,11 +4,21 @@ import { byId, idField, nameField, pageOf, pageQuery, repeatable } from '../fiel
 import { BotFlow, FLOW_LIMITS, FlowNode, FlowTrigger } from '../records/bots';
 import { Conversation } from '../records/conversations';
 import { flowProblem } from '../rules/flows';
+import { isCurrency } from '../rules/money';
 import type { Call } from './call';
 import { deleteCall, readCall } from './crud';
 
+/** A step as it may be saved. One that is stored already stays readable whatever its currency. */
+export const flowNodeField = FlowNode.refine(
+  (node) => node.type !== 'payment_link' || isCurrency(node.currency),
+  {
+    path: ['currency'],
+    error: 'No currency has this code. Use one such as EUR, USD or JPY',
+  },
+);
+
 const nodesField = z
-  .array(FlowNode)
+  .array(flowNodeField)
   .min(1, 'Add at least one step')
   .max(FLOW_LIMITS.nodes, `A flow has at most ${FLOW_LIMITS.nodes} steps`)
   .transform((given, context) => {
@@ -51,9 +61,10 @@ export const botCalls = {
     method: 'PATCH',
     path: '/bot-flows/:id',
     access: 'admin',
-    summary: 'Change a flow. Chats that it can no longer serve go to the team',
+    summary:
+      'Change a flow, unless its `seq` is no longer `expected_seq`. Chats that it can no longer serve go to the team',
     params: byId,
-    body: flowFields.partial(),
+    body: flowFields.extend({ expected_seq: z.number() }).partial(),
     response: BotFlow,
   },
   deleteBotFlow: deleteCall(

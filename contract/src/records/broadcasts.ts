@@ -56,5 +56,7 @@ export const BroadcastAudience = z.object({
     not_opted_in: z.number(),
     unreachable: z.number(),
   }),
+  /** Given when the daily limit would hold some back: how many can have it today, and how many days it takes. */
+  spread: z.object({ daily_limit: z.number(), today: z.number(), days: z.number() }).optional(),
 });
 export type BroadcastAudience = z.infer<typeof BroadcastAudience>;

@@ -63,20 +63,22 @@ export async function inspectNumber(graph: Graph, account: ProviderAccount): Pro
   const read = (fields: string): Promise<Fields> =>
     graph.call(account, { path: [account.externalId], query: { fields } });
   // One field that the credential may not read fails its whole call.
-  const [number, { health_status }, limit, sharing] = await Promise.all([
+  const [number, { health_status }, limit, sharing, { throughput }] = await Promise.all([
     read('quality_rating'),
     read('health_status').catch(ignoreRefusal),
     read('whatsapp_business_manager_messaging_limit').catch(ignoreRefusal),
     read('is_on_biz_app').catch(ignoreRefusal),
+    read('throughput').catch(ignoreRefusal),
   ]);
   const health = fieldsOf(health_status);
   const ofEntities = itemsOf(health.entities).flatMap(problemsOf);
+  const unshared = fieldsOf(throughput).level === 'HIGH' ? 1000 : 80;
   return {
     problems: [
       ...(ofEntities.length > 0 ? ofEntities : problemsOf(health)),
       ...(number.quality_rating === 'RED' ? [LOW_QUALITY] : []),
     ],
     daily_limit: dailyLimitOf(textOf(limit.whatsapp_business_manager_messaging_limit)),
-    messages_per_second: sharing.is_on_biz_app === true ? 20 : 80,
+    messages_per_second: sharing.is_on_biz_app === true ? 20 : unshared,
   };
 }

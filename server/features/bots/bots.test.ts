@@ -230,6 +230,17 @@ test.each([
   expect(await team.customer('Noor').say('menu')).toEqual(body?.nodes ? ['Closed today.'] : []);
 });
 
+test('a flow is not saved over a newer version, or with a currency that does not exist', async () => {
+  const team = await botTeam(system);
+  const { id, seq } = await team.addFlow(MENU);
+  const rename = (name) =>
+    team.admin.call(api.updateBotFlow, { params: { id }, body: { name, expected_seq: seq } });
+  await rename('First');
+  await expect(rename('Second')).rejects.toMatchObject({ status: 409, code: 'flow_changed' });
+  const charge = { type: 'payment_link', text: 'Pay:', amount_cents: 1500, currency: 'yen' };
+  await expect(team.addFlow([charge])).rejects.toThrow('422 No currency has this code');
+});
+
 test('a customer whose step survives an edit carries on in the new flow', async () => {
   const team = await botTeam(system);
   const { id, nodes } = await team.addFlow(MENU);

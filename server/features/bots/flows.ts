@@ -7,7 +7,7 @@ import {
   writeCustomValue,
 } from '@team-inbox/contract';
 import { sql } from '../../core/database/reader';
-import { invalid } from '../../core/errors';
+import { conflict, invalid } from '../../core/errors';
 import { newId } from '../../core/ids';
 import type { Write } from '../../core/writes/write';
 import { loadCustomFields } from '../contacts/customFields';
@@ -61,7 +61,13 @@ export async function createFlow(write: Write, fields: FlowFields): Promise<BotF
   return flow;
 }
 
-export async function updateFlow(write: Write, flow: BotFlow, patch: Partial<FlowFields>): Promise<BotFlow> {
+export async function updateFlow(
+  write: Write,
+  flow: BotFlow,
+  { expected_seq = flow.seq, ...patch }: Partial<FlowFields> & { expected_seq?: number },
+): Promise<BotFlow> {
+  if (expected_seq !== flow.seq)
+    throw conflict('flow_changed', 'Someone has changed this flow since you opened it.');
   const nodes = patch.nodes && (await checkedAgainstFields(write, patch.nodes));
   write.update(botFlows, flow, { ...patch, nodes });
   rememberTrigger(write, flow, flow.active);

@@ -2,6 +2,7 @@ import { api, DAY, HOUR, MINUTE } from '@team-inbox/contract';
 import { afterAll, afterEach, expect, test } from 'vitest';
 import { addContacts, approvedTemplate, eventually } from '../../../e2e/support/outreach';
 import { startSystem } from '../../../e2e/support/system';
+import { customer, textWebhook, times } from '../../testing/shop';
 
 const system = await startSystem({ standins: { autoStatuses: false } });
 const { meta } = system.standins;
@@ -47,6 +48,12 @@ async function prepare(contactFields, draft = {}) {
     async sendFirstFew() {
       await call(api.sendBroadcast, { params, body: {} });
       system.advanceClock(-10 * MINUTE);
+      await system.server().context.jobs.idle();
+    },
+    /** Changes what Meta says of the number. */
+    async setStanding(standing) {
+      meta.changeAccount(team.number, { standing });
+      await meta.announce(team.number, 'business_capability_update', {});
       await system.server().context.jobs.idle();
     },
     resume: (changes = {}) => call(api.resumeBroadcast, { params, body: changes }),
@@ -325,6 +332,57 @@ test('a phone or a stand-in is never sent as a name', async () => {
   await becomes({ status: 'done', counts: { sent: 5 } });
   const names = meta.callsOf('send').map(({ body }) => body.template?.components?.[0].parameters[0].text);
   expect(names.slice(-5).sort()).toEqual([...Array(4).fill('friend'), '李']);
+});
+
+test('the daily limit counts people across broadcasts, and the rest wait for room', async () => {
+  const prepared = await prepare([...many(13), { tags: ['early'] }]);
+  const { call, channel, number, people, template, setStanding, send, becomes, received } = prepared;
+  const tier = (name) => setStanding({ whatsapp_business_manager_messaging_limit: name });
+  await tier('TIER_5');
+  // The first two cost the second broadcast nothing: one is counted already, and the other's window is open.
+  const [counted, chatting] = people.slice(0, 13).toSorted((a, b) => a.id.localeCompare(b.id));
+  await call(api.updateContact, { params: { id: counted.id }, body: { tags: ['early', 'vip'] } });
+  await meta.write(number, chatting, 'Hello');
+  const { id } = await call(api.createBroadcast, {
+    body: { template_id: template.id, include_tags: ['early'], vars: ['you'] },
+  });
+  await call(api.sendBroadcast, { params: { id } });
+  await becomes({ status: 'done', counts: { sent: 2 } }, id);
+  const query = { channel_id: channel.id, include_tags: ['vip'] };
+  expect((await call(api.countAudience, { query })).spread).toEqual({ daily_limit: 5, today: 3, days: 3 });
+
+  const reached = () => received().filter((messages) => messages.length > 0).length;
+  async function waitsAfter(count) {
+    await eventually(() => expect(reached()).toBeGreaterThanOrEqual(count));
+    await becomes({ status: 'sending', waits_until: expect.any(String) });
+    await letPass(10 * MINUTE);
+    expect(reached()).toBe(count);
+  }
+  await send();
+  await waitsAfter(6);
+  await stayDown(DAY);
+  await waitsAfter(11);
+  await tier('TIER_250');
+  await becomes({ status: 'done', waits_until: null, counts: { sent: 13 } });
+});
+
+test('a shared number gets at most 20 a second, its other traffic included', async () => {
+  const { call, channel, number, setStanding, send, becomes } = await prepare(many(45));
+  const rate = async () => (await call(api.listChannels)).items[0].messages_per_second;
+  await setStanding({ throughput: { level: 'HIGH' } });
+  expect(await rate()).toBe(1000);
+  await setStanding({ is_on_biz_app: true });
+  const writers = times(10, (index) => ({ from: customer(index) }));
+  await meta.postWebhook(textWebhook(number, writers, system.clock.now()));
+  await send();
+  await becomes({ status: 'done', counts: { sent: 45 } });
+
+  const { rows } = await system.database.pool.query(
+    'select id from messages where channel_id = $1 order by id',
+    [channel.id],
+  );
+  const madeAt = rows.map(({ id }) => Number.parseInt(id.replace('-', '').slice(0, 12), 16));
+  expect(madeAt.filter((at, index) => at - madeAt[index - 20] < 1000)).toEqual([]);
 });
 
 test('it needs an approved template, every value and somebody to send to', async () => {

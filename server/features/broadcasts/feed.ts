@@ -6,6 +6,7 @@ import type { TemplateRow } from '../../core/schema/rows';
 import { templates } from '../../core/schema/tables';
 import type { Write } from '../../core/writes/write';
 import { listMoreRecipients } from './audience';
+import { withinDailyLimit } from './dailyLimit';
 import { finish, pause } from './lifecycle';
 import { obstacle } from './obstacles';
 import { mayTryOne, waitOut } from './outage';
@@ -41,7 +42,7 @@ async function feed(write: Write, broadcast: BroadcastRow, count: number): Promi
     write.update(broadcasts, broadcast, { fed_up_to: BEFORE_EVERY_ID }, QUIET);
     return feed(write, broadcast, count);
   }
-  await takeTurns(write, broadcast, template as TemplateRow, turns);
+  await takeTurns(write, broadcast, template as TemplateRow, await withinDailyLimit(write, broadcast, turns));
 }
 
 /** One that the daily limit spreads over days is not tied to an hour. */

@@ -6,7 +6,9 @@ import { found } from '../../core/errors';
 import { OK } from '../../core/http/routes';
 import { splitCursor, toPage } from '../../core/paging';
 import { readOwn } from '../../core/records';
+import { readChannel } from '../providers/account';
 import { countAudience } from './audience';
+import { spreadOverDays } from './dailyLimit';
 import { advance } from './feed';
 import { listFailures } from './recipients';
 import {
@@ -47,9 +49,14 @@ export function broadcastsFeature(context: Context): void {
   route(api.listBroadcastFailures, async (input) =>
     listFailures(db, await readOwn(db, broadcasts, input, 'broadcast'), input.query),
   );
-  route(api.countAudience, ({ workspaceId, query }) =>
-    countAudience(db, { ...query, workspace_id: workspaceId, parent_id: query.parent_id ?? null }),
-  );
+  route(api.countAudience, async ({ workspaceId, query }) => {
+    const [audience, channel] = await Promise.all([
+      countAudience(db, { ...query, workspace_id: workspaceId, parent_id: query.parent_id ?? null }),
+      readChannel(db, workspaceId, query.channel_id),
+    ]);
+    const spread = channel && (await spreadOverDays(db, channel, audience.recipients, context.clock.now()));
+    return { ...audience, spread };
+  });
 
   route(api.createBroadcast, ({ workspaceId, member, body }) =>
     writes.run(workspaceId, (write) => createDraft(write, member.id, body)),

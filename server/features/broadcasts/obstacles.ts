@@ -8,6 +8,7 @@ import {
 import { invalid, type Refusal } from '../../core/errors';
 import type { TemplateRow } from '../../core/schema/rows';
 import type { Write } from '../../core/writes/write';
+import { newChatsBarredBy } from '../providers/health';
 import type { BroadcastRow } from './table';
 
 export const NOBODY = 'Nobody would receive this: no contact who has opted in matches.';
@@ -48,7 +49,7 @@ export function obstacle(
   template: TemplateRow | undefined,
 ): Refusal | null {
   const channel = write.channels.get(broadcast.channel_id);
-  if (channel?.status === 'error')
-    return invalid(`${channel.label} needs attention. ${channel.error ?? ''}`.trim());
+  const barred = channel && newChatsBarredBy(channel, write.now);
+  if (barred) return invalid(`${channel.label} needs attention. ${barred.message}`);
   return templateProblem(broadcast, template) ?? valueProblem(broadcast);
 }

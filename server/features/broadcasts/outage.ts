@@ -13,7 +13,6 @@ import { halt, pause } from './lifecycle';
 import { type BroadcastRow, broadcasts, type Outage, QUIET } from './table';
 
 const FIRST_GAP_MS = 1000;
-/** Well inside the 200 such calls an hour that Meta allows any account. */
 const LONGEST_GAP_MS = 30_000;
 const LONGEST_DOUBTFUL_GAP_MS = 5 * MINUTE;
 

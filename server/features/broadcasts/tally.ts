@@ -8,6 +8,7 @@ import type { RowChange } from '../../core/writes/heldRows';
 import type { Write } from '../../core/writes/write';
 import { allNews } from '../conversations/news';
 import { setbacks } from '../sending/setbacks';
+import { followLimits } from './dailyLimit';
 import { pause } from './lifecycle';
 import { templateProblem } from './obstacles';
 import { noteAnswered, noteSetback } from './outage';
@@ -131,6 +132,7 @@ async function countReplies(write: Write, broadcastIds: string[]): Promise<void>
 
 export async function tallyBroadcasts(write: Write): Promise<void> {
   await followTemplates(write);
+  await followLimits(write);
   await followSetbacks(write);
   await followStatuses(write);
   write.beforeSeal(markReplies(write), (broadcastIds) => countReplies(write, broadcastIds));

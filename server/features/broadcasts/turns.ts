@@ -78,6 +78,7 @@ export async function takeTurns(
     return { contact_id, status: message.status, conversation_id: chat.id, message_id: message.id };
   });
   write.update(broadcasts, broadcast, { fed_up_to: turns.at(-1)?.contactId, fed_at: write.nowIso }, QUIET);
+  write.update(broadcasts, broadcast, { waits_until: null });
   await write.execute(sql`
     insert into broadcast_recipients (broadcast_id, contact_id, conversation_id, message_id, status, queued_at)
     select ${broadcast.id}, contact_id, conversation_id, message_id, status, ${write.nowIso}

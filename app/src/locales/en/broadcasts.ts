@@ -70,6 +70,8 @@ export const broadcasts = {
       not_opted_in: 'Left out, not opted in: {{number}}',
       unreachable: 'Left out, no WhatsApp number: {{number}}',
     },
+    spread:
+      'This will take {{days}} days. WhatsApp lets you write first to {{limit}} people a day, and has room for {{today}} today. The rest wait their turn.',
     variable: 'Value for {{variable}}',
     variablesHint: 'Write {{placeholder}} for each contact’s own name.',
     noVariables: 'This template has no variables.',

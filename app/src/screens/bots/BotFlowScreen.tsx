@@ -2,8 +2,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { api, type BotFlow, type FlowNode, type FlowTrigger } from '@team-inbox/contract';
 import Trash from 'lucide-react-native/icons/trash';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { type FieldError, get, useController, useForm } from 'react-hook-form';
+import { ApiError } from '../../api/errors';
 import {
   Banner,
   Button,
@@ -33,7 +34,9 @@ const TRIGGERS = (['keyword', 'first_message', 'manual'] as const).map((value) =
   label: t(`bots.trigger.${value}`),
 }));
 
-const NEW_FLOW: Pick<BotFlow, 'name' | 'trigger' | 'nodes' | 'active'> = {
+type FlowFields = Pick<BotFlow, 'name' | 'trigger' | 'nodes' | 'active'>;
+
+const NEW_FLOW: FlowFields = {
   name: '',
   trigger: { type: 'keyword', keywords: [] },
   nodes: [],
@@ -83,6 +86,24 @@ function TriggerFields({ trigger, error, onChange }: TriggerFieldsProps): ReactN
   );
 }
 
+/** Resolves to false if someone else has saved meanwhile, and the person chose to leave their version. */
+async function saveOver(id: string, fields: FlowFields, expected_seq?: number): Promise<boolean> {
+  try {
+    await call(api.updateBotFlow, { params: { id }, body: { ...fields, expected_seq } });
+    return true;
+  } catch (error) {
+    if (!(error instanceof ApiError) || error.code !== 'flow_changed') throw error;
+    const replaces = await confirm({
+      title: t('bots.editor.changedTitle'),
+      message: t('bots.editor.changedMessage'),
+      confirmLabel: t('bots.editor.replace'),
+      cancelLabel: t('common.discard.keep'),
+      destructive: true,
+    });
+    return replaces && saveOver(id, fields);
+  }
+}
+
 function FlowEditor({ flow, onSaved }: { flow?: BotFlow; onSaved: () => Promise<void> }): ReactNode {
   const { name, trigger, nodes, active } = flow ?? NEW_FLOW;
   const form = useForm({
@@ -94,19 +115,21 @@ function FlowEditor({ flow, onSaved }: { flow?: BotFlow; onSaved: () => Promise<
   const nodesField = useController({ control, name: 'nodes' }).field;
   const activeField = useController({ control, name: 'active' }).field;
   const [finished, setFinished] = useState(false);
+  const editedSeq = useRef(flow?.seq);
 
   const { onSave, saving, dirty, error } = useSubmit(form, async (body, once) => {
-    await (flow
-      ? call(api.updateBotFlow, { params: { id: flow.id }, body })
-      : call(api.createBotFlow, { body: { ...body, ...once } }));
+    if (!flow) await call(api.createBotFlow, { body: { ...body, ...once } });
+    else if (!(await saveOver(flow.id, body, editedSeq.current))) return;
     await onSaved();
     toast.success(t('common.saved'));
     setFinished(true);
   });
   // A remembered copy shows first. The fresh one replaces it, unless editing has begun.
   useEffect(() => {
-    if (!dirty) form.reset({ name, trigger, nodes, active }, { keepErrors: true });
-  }, [form, dirty, name, trigger, nodes, active]);
+    if (dirty) return;
+    form.reset({ name, trigger, nodes, active }, { keepErrors: true });
+    editedSeq.current = flow?.seq;
+  }, [form, dirty, name, trigger, nodes, active, flow?.seq]);
   useDiscardGuard(dirty && !finished);
   useEffect(() => {
     if (finished) goBack();

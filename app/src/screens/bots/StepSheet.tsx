@@ -1,6 +1,6 @@
 // Edits one step. It changes only the editor's draft, which is saved as a whole.
 import { zodResolver } from '@hookform/resolvers/zod';
-import { FlowNode } from '@team-inbox/contract';
+import { type FlowNode, flowNodeField } from '@team-inbox/contract';
 import type { ReactNode } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import type { z } from 'zod';
@@ -80,8 +80,8 @@ function StepFields({ node, nodes }: Pick<StepSheetProps, 'node' | 'nodes'>): Re
 }
 
 export function StepSheet({ node, nodes, onDone, onClose }: StepSheetProps): ReactNode {
-  const form = useForm<z.input<typeof FlowNode>, unknown, FlowNode>({
-    resolver: zodResolver(FlowNode),
+  const form = useForm<z.input<typeof flowNodeField>, unknown, FlowNode>({
+    resolver: zodResolver(flowNodeField),
     defaultValues: node,
   });
   const submit = useSubmit(form, (edited) => {

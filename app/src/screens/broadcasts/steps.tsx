@@ -13,6 +13,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import { type ReactNode, useState } from 'react';
 import { SegmentChips, TagFilterFields, useSegments } from '../../components/contacts/tagFilter';
 import {
+  Banner,
   Card,
   ChipRow,
   DateTimeField,
@@ -98,6 +99,16 @@ function AudienceCount({ template, choices, parentId, step }: StepProps): ReactN
           {t(`broadcasts.builder.leftOut.${reason}`, { number: formatNumber(data?.left_out[reason] ?? 0) })}
         </Text>
       ))}
+      {data?.spread && (
+        <Banner
+          tone="warning"
+          message={t('broadcasts.builder.spread', {
+            days: formatNumber(data.spread.days),
+            limit: formatNumber(data.spread.daily_limit),
+            today: formatNumber(data.spread.today),
+          })}
+        />
+      )}
     </Card>
   );
 }
