@@ -21,7 +21,7 @@ import { migrate } from './core/schema/migrate';
 import { Secrets } from './core/secrets';
 import { forgetOldCreations } from './core/writes/createOnce';
 import { WriteQueue } from './core/writes/writeQueue';
-import { FEATURES } from './features';
+import { installFeatures } from './features';
 
 interface ServerParts {
   config: Config;
@@ -86,7 +86,7 @@ export async function buildServer({ config, database, clock, adapters }: ServerP
   await addPlugins(http);
   guardRoutes(http, callers);
   addHealthCheck(context);
-  for (const install of FEATURES) await install(context);
+  await installFeatures(context);
   await servePages(http, config.webRoot);
 
   chores.every(JOB_POLL_MS, 'due jobs', () => jobs.wake());

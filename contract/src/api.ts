@@ -7,6 +7,8 @@ import { channelCalls } from './calls/channels';
 import { contactCalls } from './calls/contacts';
 import { conversationCalls } from './calls/conversations';
 import { customFieldCalls } from './calls/customFields';
+import { departmentCalls } from './calls/departments';
+import { hoursCalls } from './calls/hours';
 import { messageCalls } from './calls/messages';
 import { notificationCalls } from './calls/notifications';
 import { paymentCalls } from './calls/payments';
@@ -20,6 +22,8 @@ export const api = {
   ...conversationCalls,
   ...messageCalls,
   ...assignmentCalls,
+  ...departmentCalls,
+  ...hoursCalls,
   ...notificationCalls,
   ...contactCalls,
   ...customFieldCalls,

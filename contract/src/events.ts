@@ -37,6 +37,11 @@ interface EventData {
   'routing.updated': Routing;
   'notification.updated': Notification;
   'notification.deleted': Gone;
+  /**
+   * These members now answer for alerts that were raised earlier, so they fetch their list again. The number is
+   * of the chats to announce to them, and may be 0.
+   */
+  'notifications.inherited': { chats: Record<string, number> };
   'template.updated': Template;
   'template.deleted': Gone;
   'quick_reply.updated': QuickReply;

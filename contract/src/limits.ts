@@ -28,6 +28,15 @@ export const LIMITS = {
   scheduleMinMs: MINUTE,
   scheduleMaxMs: 30 * DAY,
   undoMs: 10_000,
-  /** How long after its last message an answered chat still counts as load. */
-  busyMs: 15 * MINUTE,
+  /** How long after a person's answer a chat still counts as load. */
+  busyMs: 5 * MINUTE,
+  /** How long routing passes over someone who gave a chat up. */
+  skipMs: 15 * MINUTE,
+  staleMs: DAY,
+  lapseMs: 7 * DAY,
+  snoozeMaxMs: 90 * DAY,
+  departments: 50,
+  spansPerDay: 6,
+  closedDates: 366,
+  awayMessageChars: 1000,
 } as const;

@@ -12,3 +12,13 @@ export function iso(time: number): string {
 export function later(a: string | null, b: string): string {
   return a !== null && a > b ? a : b;
 }
+
+export function earliest(times: Iterable<string | null | undefined>): string | null {
+  let first: string | null = null;
+  for (const time of times) if (time && (first === null || time < first)) first = time;
+  return first;
+}
+
+export function shifted(time: string, byMs: number): string {
+  return iso(Date.parse(time) + byMs);
+}

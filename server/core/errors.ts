@@ -38,13 +38,3 @@ export function found<Value>(value: Value | null | undefined, what: string): Val
   if (value === null || value === undefined) throw notFound(what);
   return value;
 }
-
-/** Lets one item of a batch be refused without stopping the rest. `decide` must refuse before it changes anything. */
-export function orRefusal<Value>(decide: () => Value): Value | Refusal {
-  try {
-    return decide();
-  } catch (error) {
-    if (error instanceof Refusal) return error;
-    throw error;
-  }
-}

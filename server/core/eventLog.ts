@@ -1,5 +1,5 @@
 // The numbered events of each workspace, kept so that a client can catch up from its cursor.
-import { type Addressing, DAY } from '@team-inbox/contract';
+import { type Addressing, DAY, type Reach, reachOf, type Team } from '@team-inbox/contract';
 import { iso } from './clock';
 import { type Reader, type Sql, sql } from './database/reader';
 import type { Announcement } from './schema/table';
@@ -8,7 +8,8 @@ import type { Announcement } from './schema/table';
 export interface LoggedEvent {
   seq: number;
   type: string;
-  to: Addressing | null;
+  /** With how far it had to go when it was committed. */
+  to: (Addressing & { reach?: Reach }) | null;
   json: string;
 }
 
@@ -30,8 +31,13 @@ const KEPT_EVENTS = 5000;
 const TAIL_BYTES = 12 * 1024 * 1024;
 const KEPT_MS = 7 * DAY;
 
-export function loggedEvent(seq: number, { to, type, data }: Announcement): LoggedEvent {
-  return { seq, type, to: to ?? null, json: JSON.stringify({ seq, type, data }) };
+export function loggedEvent(seq: number, { to, type, data }: Announcement, team: Team): LoggedEvent {
+  return {
+    seq,
+    type,
+    to: to ? { ...to, reach: reachOf(to, team) } : null,
+    json: JSON.stringify({ seq, type, data }),
+  };
 }
 
 /** One line an event: its type, its addressing and its JSON, apart by tabs, which JSON never holds bare. */

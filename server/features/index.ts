@@ -1,24 +1,33 @@
-// The features, in the order they are installed, which is also the order of their last steps in a write.
-import type { Feature } from '../core/context';
+// The features, and the steps that they add to every write.
+import type { Context, Feature } from '../core/context';
 import { assignmentFeature } from './assignment';
+import { keepCustomers } from './assignment/usualPerson';
 import { authFeature } from './auth';
 import { botsFeature } from './bots';
+import { runBots } from './bots/lastStep';
 import { broadcastsFeature } from './broadcasts';
+import { tallyBroadcasts } from './broadcasts/tally';
 import { channelsFeature } from './channels';
 import { contactsFeature } from './contacts';
+import { copyTagsToChats, updateCensus } from './contacts/census';
 import { conversationsFeature } from './conversations';
 import { erasureFeature } from './erasure';
 import { inboundFeature } from './inbound';
 import { mediaFeature } from './media';
 import { notificationsFeature } from './notifications';
+import { decideAlerts } from './notifications/decide';
+import { startPushes } from './notifications/pushes';
 import { paymentsFeature } from './payments';
 import { realtimeFeature } from './realtime';
 import { routingFeature } from './routing';
+import { startRouting } from './routing/tick';
 import { sendingFeature } from './sending';
 import { teamFeature } from './team';
+import { coverChats } from './team/availability';
+import { keepTime, planTurns } from './team/timetable';
 import { templatesFeature } from './templates';
 
-export const FEATURES: readonly Feature[] = [
+const FEATURES: readonly Feature[] = [
   authFeature,
   teamFeature,
   channelsFeature,
@@ -33,9 +42,27 @@ export const FEATURES: readonly Feature[] = [
   paymentsFeature,
   botsFeature,
   broadcastsFeature,
-  // After bots, which may tag a contact.
   contactsFeature,
-  // These two stay last: routing sees what everything else did, and who is told depends on routing.
   routingFeature,
   notificationsFeature,
 ];
+
+export async function installFeatures(context: Context): Promise<void> {
+  context.writes.addSteps({
+    first: [keepTime],
+    // Each sees what those before it did: bots change contacts, and who is told depends on routing.
+    last: [
+      planTurns,
+      coverChats,
+      runBots,
+      tallyBroadcasts,
+      keepCustomers,
+      copyTagsToChats,
+      updateCensus,
+      startRouting(context),
+      decideAlerts,
+      startPushes(context),
+    ],
+  });
+  for (const install of FEATURES) await install(context);
+}

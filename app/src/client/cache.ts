@@ -2,11 +2,12 @@
 import type { Conversation } from '@team-inbox/contract';
 import type { Thread } from '../stores/slices/threads';
 import type { AppState } from '../stores/state';
+import { fromFormat1 } from './cacheUpgrade';
 import type { Context } from './context';
 import { trimChats, trimThread } from './trim';
 
-/** Raise it when a cached record changes shape: the old cache is then fetched afresh. */
-const CACHE_FORMAT = 1;
+/** Raise it when a cached record changes shape, and say in `cacheUpgrade` how the old one is read. */
+const CACHE_FORMAT = 2;
 const SAVE_EVERY_MS = 1000;
 const KEPT = { lists: 8, chatsPerList: 200, threads: 50, itemsPerThread: 100 };
 
@@ -45,7 +46,8 @@ function rowsOf(state: AppState): Map<string, Row> {
 
 function stateOf(rows: Map<string, string>): Partial<AppState> {
   const parse = (key: string) => JSON.parse(rows.get(key) ?? 'null');
-  if (parse('format') !== CACHE_FORMAT) return {};
+  const format = parse('format');
+  if (format !== CACHE_FORMAT && format !== 1) return {};
   const chats = new Map<string, Conversation>();
   const threads = new Map<string, Thread>();
   for (const key of rows.keys()) {
@@ -53,13 +55,14 @@ function stateOf(rows: Map<string, string>): Partial<AppState> {
     if (kind === 'chat') chats.set(id, parse(key));
     if (kind === 'thread') threads.set(id, parse(key));
   }
-  return {
+  const state = {
     ...Object.fromEntries(VALUES.map((key) => [key, parse(key)])),
     ...Object.fromEntries([...MAPS, 'lists'].map((key) => [key, new Map(parse(key))])),
     chats,
     threads,
     contacts: new Map([...chats.values()].map(({ contact }) => [contact.id, contact])),
   };
+  return format === 1 ? fromFormat1(state) : state;
 }
 
 export interface Cache {

@@ -20,13 +20,9 @@ export interface Sync extends LiveSocket {
   events: Signal<[events: WorkspaceEvent[], before: AppState]>;
 }
 
-/**
- * Own availability, role and the pools decide which shared notifications are this member's. Numbers are
- * compared, not values, since one frame can take the member out of a pool and back in.
- */
-function audienceMayDiffer(state: AppState, previous: AppState): boolean {
-  if (!previous.routing || state.epoch !== previous.epoch) return false;
-  return state.me?.seq !== previous.me?.seq || state.routing?.seq !== previous.routing.seq;
+/** No events came for an alert while it was not this member's. */
+function bringsAlerts(event: WorkspaceEvent, { me }: AppState): boolean {
+  return event.type === 'notifications.inherited' && (me?.id ?? '') in event.data.chats;
 }
 
 /** Work that is owed until it has once succeeded since it was last asked for. */
@@ -62,7 +58,6 @@ export function createSync(context: Context): Sync {
   let socket: LiveSocket | null = null;
   let frames: ChangesFrame[] = [];
   let directoryAsked = false;
-  let stopWatching = (): void => {};
 
   function applyFrames(): void {
     const before = store.getState();
@@ -79,6 +74,7 @@ export function createSync(context: Context): Sync {
       store.setState((state) => trimChats(state, MEMORY.chatsPerList, 2));
     }
     const applied = batch.flatMap((frame) => frame.events);
+    if (applied.some((event) => bringsAlerts(event, before))) notifications.run();
     if (applied.length > 0) events.emit(applied, before);
   }
 
@@ -104,15 +100,11 @@ export function createSync(context: Context): Sync {
     socket = null;
     frames = [];
     directoryAsked = false;
-    stopWatching();
     for (const work of [applySoon, directory, notifications]) work.cancel();
   }
 
   function start(): void {
     stop();
-    stopWatching = store.subscribe((state, previous) => {
-      if (audienceMayDiffer(state, previous)) notifications.run();
-    });
     socket = keepSocket({
       url: `${store.getState().serverUrl.replace(/^http/, 'ws')}/realtime`,
       open: context.platform.openSocket,

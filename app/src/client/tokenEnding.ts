@@ -25,7 +25,7 @@ export function createTokenEnding({ http, platform, faults }: Context): TokenEnd
 
   async function end(credentials: Credentials): Promise<void> {
     try {
-      await http.send(api.signOut, {}, credentials);
+      await http.send(api.signOut, { body: {} }, credentials);
     } catch (error) {
       if (!(error instanceof ApiError && error.status === 401)) return;
     }

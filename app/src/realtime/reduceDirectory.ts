@@ -1,13 +1,5 @@
 // How members, channels, templates, quick replies, routing and notifications change.
-import {
-  type Channel,
-  isAddressedTo,
-  type Member,
-  type Notification,
-  type QuickReply,
-  type Routing,
-  type Template,
-} from '@team-inbox/contract';
+import type { Channel, Member, Notification, QuickReply, Routing, Template } from '@team-inbox/contract';
 import { isUnchanged, type StateDraft, supersedes } from './stateDraft';
 
 interface Records {
@@ -34,24 +26,16 @@ export function putRecord<Key extends Name>(next: StateDraft, name: Key, record:
   (next.edit(name) as Map<string, Listed>).set(record.id, record);
 }
 
-/** No events come for an audience that the member has left, so its notifications would go stale. */
-function dropOthersNotifications(next: StateDraft): void {
-  const { me, routing } = next.state;
-  if (me && routing) next.removeWhere('notifications', (held) => !isAddressedTo(held, me, routing));
-}
-
 export function putMember(next: StateDraft, member: Member): void {
   putRecord(next, 'members', member);
   const { me } = next.state;
   if (me?.id !== member.id || !supersedes(member, me)) return;
   next.state.me = { ...me, ...member };
-  dropOthersNotifications(next);
 }
 
 export function putRouting(next: StateDraft, routing: Routing): void {
   if (!supersedes(routing, next.state.routing)) return;
   next.state.routing = routing;
-  dropOthersNotifications(next);
 }
 
 export function putListing(next: StateDraft, listing: Listing): void {

@@ -30,7 +30,7 @@ function drawUnsent(unsent: Outgoing, author_id: string | null): Written {
   const shared = { id: client_id, seq: 0, position: '', client_id, conversation_id, created_at, author_id };
   if (unsent.type === 'note') {
     const { body, mention_ids = [] } = unsent.input;
-    return { type: 'note', unsent, data: { ...shared, body, mention_ids } };
+    return { type: 'note', unsent, data: { ...shared, body, mention_ids, snooze: null } };
   }
   const { kind = 'text', body = '', location, contacts, reply_to_id, send_at = null } = unsent.input;
   const { file } = unsent;

@@ -54,6 +54,11 @@ export function newestFirst(a: Conversation, b: Conversation): number {
   return (a.last_message_at ?? '') < (b.last_message_at ?? '') ? 1 : -1;
 }
 
+function highestKeyFirst(chats: Conversation[], keyOf: (chat: Conversation) => string): typeof newestFirst {
+  const keys = new Map(chats.map((chat) => [chat, keyOf(chat)]));
+  return (a, b) => ((keys.get(a) ?? '') < (keys.get(b) ?? '') ? 1 : -1);
+}
+
 /** A filter's chats, cut where its loaded pages end. Before its first page: whatever is held. */
 export function listSelector(filter: InboxFilter): (state: AppState) => Conversation[] {
   const key = filterKey(filter);
@@ -65,19 +70,20 @@ export function listSelector(filter: InboxFilter): (state: AppState) => Conversa
         const chat = adjusted.get(stored.id) ?? stored;
         if (matchesInboxFilter(chat, filter, memberId)) list.push(chat);
       }
-      list.sort(newestFirst);
-      return list.slice(0, list.findLastIndex((chat) => inboxSortKey(chat) >= floor) + 1);
+      const keyOf = (chat: Conversation): string => inboxSortKey(chat, filter.sort);
+      list.sort(filter.sort === 'waiting' ? highestKeyFirst(list, keyOf) : newestFirst);
+      return list.slice(0, list.findLastIndex((chat) => keyOf(chat) >= floor) + 1);
     },
   );
 }
 
 /** Newest first. */
 export const listedNotifications: (state: AppState) => Notification[] = derived(
-  (state) => [state.notifications, state.me, state.routing],
-  (notifications, me, routing) =>
+  (state) => [state.notifications, state.me, state.members, state.routing],
+  (notifications, me, members, routing) =>
     me && routing
       ? [...notifications.values()]
-          .filter((notification) => isListedFor(notification, me, routing))
+          .filter((notification) => isListedFor(notification, me, { members, routing }))
           .sort((a, b) => (a.at === b.at ? b.seq - a.seq : a.at < b.at ? 1 : -1))
       : [],
 );

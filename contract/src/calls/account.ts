@@ -4,6 +4,7 @@ import { done, emailField, idField, nameField, pageOf, textField } from '../fiel
 import { Removal } from '../records/removals';
 import { OwnMember, OwnWorkspace, Workspace } from '../records/team';
 import type { Call } from './call';
+import { leavingChoice } from './team';
 
 export const codeField = z
   .string()
@@ -41,7 +42,8 @@ export const accountCalls = {
     method: 'POST',
     path: '/auth/sign-out',
     access: 'user',
-    summary: 'End this token and its pushes',
+    summary: 'End this token and its pushes. Signing out of the last device sets the member off',
+    body: leavingChoice,
     response: done,
   },
   switchWorkspace: {

@@ -7,14 +7,25 @@ import { Contact } from '../records/contacts';
 import { Conversation } from '../records/conversations';
 import { Routing, WaitReason, Workload } from '../records/routing';
 import type { Call } from './call';
-import { chatLimitField } from './team';
+import { chatLimitField, memberIdsField } from './team';
 
 const move = z.object({
   member_id: idField.nullable(),
   note: z.string().trim().max(LIMITS.handOverNoteChars).nullish(),
 });
 const expectedVersion = z.number().int().min(0).optional();
-const memberIds = z.array(idField).max(LIMITS.maxMemberPageSize);
+/** Naming only a department hands the chat to it. A null department takes the chat out of its own. */
+const chatMove = move.extend({ member_id: idField.nullish(), department_id: idField.nullish() });
+const bulkResults = z.object({
+  results: z.array(
+    z.object({
+      id: z.string(),
+      moved: z.boolean(),
+      conversation: Conversation.nullable(),
+      error: z.object({ code: z.string(), message: z.string() }).nullable(),
+    }),
+  ),
+});
 
 export const assignmentCalls = {
   assign: {
@@ -23,7 +34,7 @@ export const assignmentCalls = {
     access: 'member',
     summary: 'Assign a chat, or release it with a null member. A 409 has the chat in `details.conversation`',
     params: byId,
-    body: move.extend({ expected_version: expectedVersion }),
+    body: chatMove.extend({ expected_version: expectedVersion, needs_reply: z.boolean().optional() }),
     response: Conversation,
   },
   undoAssign: {
@@ -40,27 +51,32 @@ export const assignmentCalls = {
     path: '/conversations/assign',
     access: 'member',
     summary: 'Assign several chats, with a result for each',
-    body: move.extend({
+    body: chatMove.extend({
       chats: z
         .array(z.object({ id: idField, expected_version: expectedVersion }))
         .min(1)
         .max(LIMITS.bulkAssign),
     }),
-    response: z.object({
-      results: z.array(
-        z.object({
-          id: z.string(),
-          conversation: Conversation.nullable(),
-          error: z.object({ code: z.string(), message: z.string() }).nullable(),
-        }),
-      ),
+    response: bulkResults,
+  },
+  undoAssignMany: {
+    method: 'POST',
+    path: '/conversations/assign/undo',
+    access: 'member',
+    summary: 'Reverse your own bulk move, given the versions that it returned',
+    body: z.object({
+      chats: z
+        .array(z.object({ id: idField, expected_version: expectedVersion.unwrap() }))
+        .min(1)
+        .max(LIMITS.bulkAssign),
     }),
+    response: bulkResults,
   },
   takeNext: {
     method: 'POST',
     path: '/conversations/take-next',
     access: 'member',
-    summary: 'Take the chat that has waited longest; 409 `queue_empty` if there is none',
+    summary: 'Take the first chat in the queue; 409 `queue_empty` if there is none',
     body: z.object({ channel_id: idField.optional() }),
     response: Conversation,
   },
@@ -95,14 +111,17 @@ export const assignmentCalls = {
     method: 'GET',
     path: '/assignments',
     access: 'admin',
-    summary: 'The log, newest first. `member_id` matches moves to, from or by them',
+    summary: 'The log, newest first. `member_id` matches moves to, from or by them, and `q` a customer',
     query: pageQuery.extend({
       member_id: idField.optional(),
+      department_id: idField.optional(),
+      contact_id: idField.optional(),
+      q: z.string().trim().max(LIMITS.searchChars).optional(),
       reason: AssignmentReason.optional(),
       since: timeField.optional(),
       until: timeField.optional(),
     }),
-    response: pageOf(Assignment.extend({ contact_name: z.string() })),
+    response: pageOf(Assignment.extend({ contact_name: z.string(), channel_id: z.string().nullable() })),
   },
   getRouting: {
     method: 'GET',
@@ -121,8 +140,10 @@ export const assignmentCalls = {
         enabled: z.boolean(),
         limit: chatLimitField,
         unanswered_minutes: z.number().int().min(1).max(1440).nullable(),
-        pools: z.record(idField, memberIds),
-        serving_admin_ids: memberIds,
+        unopened_minutes: z.number().int().min(1).max(1440).nullable(),
+        sticky: z.boolean(),
+        pools: z.record(idField, memberIdsField),
+        serving_admin_ids: memberIdsField,
       })
       .partial(),
     response: Routing,

@@ -1,8 +1,8 @@
 // The inbox, and what can be done to a chat apart from assigning and sending.
 import { z } from 'zod';
-import { byId, idField, pageOf, pageQuery, queryFlag, queryTags, textField } from '../fields';
+import { byId, idField, pageOf, pageQuery, queryFlag, queryTags, textField, timeField } from '../fields';
 import { LIMITS } from '../limits';
-import { Conversation, FoundConversation } from '../records/conversations';
+import { Conversation, FoundConversation, WaitStage } from '../records/conversations';
 import { Message, Note, ThreadItem } from '../records/messages';
 import type { Call } from './call';
 
@@ -16,6 +16,13 @@ export const inboxFilterQuery = z
     is_group: queryFlag,
     needs_reply: queryFlag,
     tags: queryTags,
+    department_id: idField,
+    snoozed: queryFlag,
+    queued: queryFlag,
+    is_load: queryFlag,
+    wait_stage: WaitStage,
+    /** `waiting` is the queue's order, followed by the chats that need no reply. */
+    sort: z.enum(['newest', 'waiting']),
   })
   .partial();
 
@@ -93,6 +100,14 @@ export const conversationCalls = {
     params: byId,
     response: Conversation,
   },
+  markSeen: {
+    method: 'POST',
+    path: '/conversations/:id/seen',
+    access: 'member',
+    summary: 'Clear only the caller’s alerts and "New to you", as opening a chat in incognito does',
+    params: byId,
+    response: Conversation,
+  },
   markUnread: {
     method: 'POST',
     path: '/conversations/:id/unread',
@@ -123,6 +138,40 @@ export const conversationCalls = {
     access: 'member',
     summary: 'End the wait without replying',
     params: byId,
+    response: Conversation,
+  },
+  needsReply: {
+    method: 'POST',
+    path: '/conversations/:id/needs-reply',
+    access: 'member',
+    summary: 'Start a wait, as after a holding answer',
+    params: byId,
+    response: Conversation,
+  },
+  snooze: {
+    method: 'POST',
+    path: '/conversations/:id/snooze',
+    access: 'member',
+    summary: 'Put the chat away for up to 90 days, or wake it with null',
+    params: byId,
+    body: z.object({ until: timeField.nullable() }),
+    response: Conversation,
+  },
+  undoSnooze: {
+    method: 'POST',
+    path: '/conversations/:id/snooze/undo',
+    access: 'member',
+    summary: 'Take back your own snooze within 10 seconds, leaving the chat as it was',
+    params: byId,
+    response: Conversation,
+  },
+  setUrgent: {
+    method: 'POST',
+    path: '/conversations/:id/urgent',
+    access: 'member',
+    summary: 'Put the chat first in the queue, or clear the mark',
+    params: byId,
+    body: z.object({ urgent: z.boolean() }),
     response: Conversation,
   },
 } as const satisfies Record<string, Call>;

@@ -38,6 +38,8 @@ export const sendMessageBody = z.object({
   variables: z.array(templateValue).max(100).default([]),
   reply_to_id: idField.optional(),
   send_at: timeField.nullish(),
+  /** A holding answer, after which the chat still needs a reply. */
+  needs_reply: z.boolean().optional(),
 });
 
 export const messageCalls = {

@@ -1,7 +1,8 @@
 // The caller's notifications.
 import { z } from 'zod';
-import { done, idField, pageOf, pageQuery } from '../fields';
+import { byId, done, idField, pageOf, pageQuery } from '../fields';
 import { LIMITS } from '../limits';
+import { Conversation } from '../records/conversations';
 import { Notification } from '../records/notifications';
 import { AlertPreferences } from '../records/team';
 import type { Call } from './call';
@@ -14,6 +15,15 @@ export const notificationCalls = {
     summary: 'What the caller has yet to look at, newest first',
     query: pageQuery,
     response: pageOf(Notification),
+  },
+  listAlertChats: {
+    method: 'GET',
+    path: '/notifications/:id/conversations',
+    access: 'member',
+    summary: 'The chats that an alert still counts; 404 once it is over',
+    params: byId,
+    query: pageQuery,
+    response: pageOf(Conversation),
   },
   dismissNotifications: {
     method: 'POST',

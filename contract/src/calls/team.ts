@@ -1,12 +1,34 @@
 // Members of the workspace.
 import { z } from 'zod';
-import { byId, emailField, idField, nameField, pageOf, pageQuery, queryFlag, timeField } from '../fields';
+import {
+  byId,
+  done,
+  emailField,
+  idField,
+  nameField,
+  pageOf,
+  pageQuery,
+  queryFlag,
+  timeField,
+} from '../fields';
 import { LIMITS } from '../limits';
 import { Availability, Member } from '../records/team';
 import type { Call } from './call';
+import { weekField } from './hours';
 
 const givenRole = z.enum(['admin', 'agent']);
 export const chatLimitField = z.number().int().min(1).max(1000).nullable();
+export const memberIdsField = z.array(idField).max(LIMITS.maxMemberPageSize);
+
+/** What becomes of the waiting chats of someone who goes off. With neither, colleagues cover them. */
+export const leavingChoice = z
+  .object({
+    keep_chats: z.boolean(),
+    /** One person gets them; with null they are unassigned. */
+    hand_over_to: idField.nullable(),
+  })
+  .partial();
+export type LeavingChoice = z.output<typeof leavingChoice>;
 
 export const teamCalls = {
   listMembers: {
@@ -41,7 +63,7 @@ export const teamCalls = {
     method: 'PATCH',
     path: '/members/:id',
     access: 'member',
-    summary: 'Change your own name or availability; admins change others, and roles and limits',
+    summary: 'Change your own name, availability or shifts; admins change others, and roles and limits',
     params: byId,
     body: z
       .object({
@@ -49,10 +71,20 @@ export const teamCalls = {
         role: givenRole,
         availability: Availability,
         break_until: timeField.nullable(),
+        off_until: timeField.nullable(),
+        shifts: weekField.nullable(),
         chat_limit: chatLimitField,
+        ...leavingChoice.shape,
       })
       .partial(),
     response: Member,
+  },
+  markActive: {
+    method: 'POST',
+    path: '/me/active',
+    access: 'member',
+    summary: 'Say that the app has come to the front, which ends "Not responding"',
+    response: done,
   },
   memberHoldings: {
     method: 'GET',
@@ -65,6 +97,9 @@ export const teamCalls = {
       waiting_chats: z.number(),
       archived_chats: z.number(),
       contacts: z.number(),
+      scheduled_messages: z.number(),
+      /** How many devices they are signed in on. Signing out of the last sets them off. */
+      sign_ins: z.number(),
     }),
   },
   handOverWaiting: {

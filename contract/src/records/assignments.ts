@@ -11,6 +11,7 @@ export const AssignmentReason = z.enum([
   'round_robin',
   'contact_assignee',
   'assignee_off',
+  'assignee_busy',
   'unanswered',
   'member_removed',
   'bot_handoff',
@@ -23,6 +24,8 @@ export const PassedOver = z.object({
   on_break: z.number(),
   off: z.number(),
   had_it: z.number(),
+  /** Absent when there is none. */
+  not_responding: z.number().optional(),
 });
 export type PassedOver = z.infer<typeof PassedOver>;
 
@@ -37,6 +40,8 @@ export const Assignment = recordBase.extend({
   contact_id: z.string().nullable(),
   from_member_id: z.string().nullable(),
   member_id: z.string().nullable(),
+  /** The chat's department after the move. */
+  department_id: z.string().nullable(),
   by_id: z.string().nullable(),
   reason: AssignmentReason,
   note: z.string().nullable(),

@@ -1,6 +1,6 @@
 // A bot flow: what starts it, and its steps in order.
 import { z } from 'zod';
-import { recordBase, textField } from '../fields';
+import { idField, recordBase, textField } from '../fields';
 import { LIMITS } from '../limits';
 import { amountField, currencyField } from './payments';
 
@@ -97,7 +97,7 @@ export const FlowNode = z.discriminatedUnion('type', [
     /** After a failure or expiry. Here null hands off. */
     otherwise: target,
   }),
-  node.omit({ next: true }).extend({ type: z.literal('handoff') }),
+  node.omit({ next: true }).extend({ type: z.literal('handoff'), department_id: idField.nullish() }),
 ]);
 export type FlowNode = z.infer<typeof FlowNode>;
 export type NodeOf<Type extends FlowNode['type']> = Extract<FlowNode, { type: Type }>;

@@ -15,6 +15,13 @@ const Preview = z.object({
   deleted: z.boolean(),
 });
 
+/**
+ * How far a wait has gone: its reply window is open, has 4 hours left, or has closed; then the chat has been quiet
+ * for a day, and at last for a week, which takes it out of the queue.
+ */
+export const WaitStage = z.enum(['open', 'closing', 'closed', 'stale', 'lapsed']);
+export type WaitStage = z.infer<typeof WaitStage>;
+
 export const Conversation = recordBase.extend({
   channel_id: z.string(),
   contact_id: z.string(),
@@ -23,6 +30,11 @@ export const Conversation = recordBase.extend({
   assignment_version: z.number(),
   /** Handed to the assignee by someone else, and not opened by them since. */
   new_to_assignee: z.boolean(),
+  /** Who moved or last held the chat in its latest hand-over. */
+  handed_over_by: z.array(z.string()),
+  department_id: z.string().nullable(),
+  urgent: z.boolean(),
+  snoozed_until: z.string().nullable(),
   is_group: z.boolean(),
   status: z.enum(['open', 'archived']),
   unread_count: z.number(),
@@ -31,6 +43,13 @@ export const Conversation = recordBase.extend({
   last_inbound_at: z.string().nullable(),
   /** Set while the chat needs a reply. */
   waiting_since: z.string().nullable(),
+  /** Breaks ties in `waiting_since` by arrival. */
+  wait_order: z.number(),
+  wait_stage: WaitStage.nullable(),
+  /** It needs a reply from a person, and is unassigned or its assignee is off. */
+  queued: z.boolean(),
+  /** It counts towards its assignee's limit. */
+  is_load: z.boolean(),
   preview: Preview.nullable(),
   bot_flow_id: z.string().nullable(),
   bot_node_id: z.string().nullable(),

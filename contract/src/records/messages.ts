@@ -92,6 +92,8 @@ export const MessageMeta = z
     sender_name: z.string(),
     /** What sent an outgoing message that has no author. */
     source: z.enum(['bot', 'broadcast', 'provider_app']),
+    /** Sent as "Still needs reply". */
+    holding: z.boolean(),
     broadcast_id: z.string(),
     failure: z.enum(['window_closed', 'uncertain', 'credential', 'blocked', 'template', 'rejected']),
   })
@@ -126,6 +128,8 @@ export const Note = threadRow.extend({
   author_id: z.string().nullable(),
   body: z.string(),
   mention_ids: z.array(z.string()),
+  /** Marks the line that snoozing leaves in a thread. A null `until` is a snooze ended by hand. */
+  snooze: z.object({ until: z.string().nullable() }).nullable(),
 });
 export type Note = z.infer<typeof Note>;
 

@@ -10,6 +10,8 @@ export const NotificationKind = z.enum([
   'mention',
   'send_failed',
   'unanswered',
+  'unopened',
+  'closing',
   'summary',
   'test',
 ]);
@@ -18,13 +20,19 @@ export type NotificationKind = z.infer<typeof NotificationKind>;
 export const Notification = recordBase.extend({
   kind: NotificationKind,
   member_id: z.string().nullable(),
-  /** One row for many: the channel's available pool, or the admins. Adds to `member_id`. */
-  audience: z.enum(['pool', 'admins']).nullable(),
+  /** One row for many: whoever now answers for the chat's pool, the admins, or both. Adds to `member_id`. */
+  audience: z.enum(['pool', 'admins', 'pool_and_admins']).nullable(),
+  /** The pool is this department, or else the channel's. */
+  department_id: z.string().nullable(),
+  /** Left out of the pool: whoever put the chat in the queue, or left it unopened. */
+  except_id: z.string().nullable(),
   /** Members of the audience who have already opened or dismissed it. */
   seen_by: z.array(z.string()),
   channel_id: z.string().nullable(),
   /** Null when it is about several chats. */
   conversation_id: z.string().nullable(),
+  /** The place in the thread of the note or failed message that it is about. */
+  position: z.string().nullable(),
   actor_id: z.string().nullable(),
   /** Messages for a message alert; otherwise chats. */
   count: z.number(),
@@ -32,6 +40,8 @@ export const Notification = recordBase.extend({
   title: z.string(),
   /** The preview: a message or a note. */
   body: z.string(),
+  /** Listed without a push or a sound: Undo put it back, or it came while the business was closed. */
+  silent: z.boolean(),
   /** When it last had news. A newer value is a reason to alert again. */
   at: z.string(),
 });

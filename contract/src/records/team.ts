@@ -1,6 +1,7 @@
 // Workspaces and the people in them.
 import { z } from 'zod';
 import { recordBase } from '../fields';
+import { Week } from './hours';
 import { NotificationKind } from './notifications';
 
 export const Workspace = z.object({
@@ -37,6 +38,11 @@ export const Member = recordBase.extend({
   status: z.enum(['invited', 'active', 'removed']),
   availability: Availability,
   break_until: z.string().nullable(),
+  off_until: z.string().nullable(),
+  /** In the opening hours' time zone. */
+  shifts: Week.nullable(),
+  /** They let a routed chat time out unopened, and get no turns until they use the app. */
+  not_responding: z.boolean(),
   /** Replaces the workspace's routing limit for this member. */
   chat_limit: z.number().nullable(),
 });

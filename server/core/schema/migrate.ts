@@ -9,11 +9,19 @@ import { accessSchema } from './v2/access.sql';
 import { broadcastPacingSchema } from './v2/broadcasts.sql';
 import { channelHealthSchema } from './v2/channels.sql';
 import { creationsSchema } from './v2/creations.sql';
+import { lifecycleSchema } from './v2/lifecycle.sql';
 import { removalsSchema } from './v2/removals.sql';
 
 const MIGRATIONS: readonly string[] = [
   [teamSchema, conversationsSchema, botsSchema, outreachSchema].join('\n'),
-  [accessSchema, removalsSchema, channelHealthSchema, creationsSchema, broadcastPacingSchema].join('\n'),
+  [
+    lifecycleSchema,
+    accessSchema,
+    removalsSchema,
+    channelHealthSchema,
+    creationsSchema,
+    broadcastPacingSchema,
+  ].join('\n'),
 ];
 const MIGRATION_LOCK = 7_310_001;
 

@@ -8,6 +8,12 @@ export interface InWorkspace {
 
 export interface WorkspaceRow extends Records.Workspace {
   routing: Records.Routing;
+  /** Null while the business is open. */
+  closed_since: string | null;
+  /** When it next opens or closes. */
+  hours_turn_at: string | null;
+  /** The first of that and of its members' next changes of availability. */
+  due_at: string | null;
   /** The flows that start by themselves, oldest first, so that a message which starts none costs no read. */
   flow_triggers: Pick<Records.BotFlow, 'id' | 'trigger'>[];
 }
@@ -15,6 +21,10 @@ export interface WorkspaceRow extends Records.Workspace {
 export interface MemberRow extends Records.Member {
   /** The ordinal of their last round-robin turn. The lowest is next. */
   last_turn: number;
+  /** When their shift next starts or ends. */
+  shift_turn_at: string | null;
+  /** Signing out set them off, so signing in makes them available. */
+  signed_out: boolean;
   preferences: Records.AlertPreferences;
 }
 
@@ -73,6 +83,9 @@ export interface MediaRow
 export interface AssignmentRow extends Records.Assignment, InWorkspace {}
 
 export interface NotificationRow extends Records.Notification, InWorkspace {
+  /** What the title says, and whom it names besides the actor, so that a group's can be worded again. */
+  topic: string | null;
+  about_id: string | null;
   /** The message that `body` previews, or that failed. */
   message_id: string | null;
   /** For an assignment: whether its member still has to be checked on, or had to be e-mailed. */

@@ -20,7 +20,9 @@ interface TableDescription<Row extends TableRow> {
   announceDeletion?(row: Row): Announcement;
 }
 
-export interface Table<Row extends TableRow> extends TableDescription<Row> {
+export interface Table<Row extends TableRow, Guarded = never> extends TableDescription<Row> {
+  /** Only carries the type: the fields that `update` refuses to change. */
+  guarded?: (field: Guarded) => void;
   /** The columns, qualified by the table's name, for a select list. */
   all: Sql;
   /** Inserts or updates the rows in a JSON array, whose placeholder goes between the two parts. */
@@ -28,7 +30,9 @@ export interface Table<Row extends TableRow> extends TableDescription<Row> {
   blank: Record<string, unknown>;
 }
 
-export function defineTable<Row extends TableRow>(description: TableDescription<Row>): Table<Row> {
+export function defineTable<Row extends TableRow, Guarded = never>(
+  description: TableDescription<Row>,
+): Table<Row, Guarded> {
   const { name, columns, derived = {} } = description;
   const stored = [...columns, ...Object.keys(derived)];
   const written = stored.map((column) => `"${column}"`);

@@ -28,7 +28,7 @@ const PUBLIC = {
 
 export const members = defineTable<Rows.MemberRow>({
   name: 'members',
-  columns: [...Member.keyof().options, 'last_turn', 'preferences'],
+  columns: [...Member.keyof().options, 'last_turn', 'shift_turn_at', 'signed_out', 'preferences'],
   announce: (row) => ({ type: 'member.updated', data: Member.parse(row) }),
 });
 
@@ -114,13 +114,21 @@ export const assignments = defineTable<Rows.AssignmentRow>({
   announce: (row) => ({ type: 'assignment.created', data: PUBLIC.assignment.parse(row) }),
 });
 
-function addressing({ member_id, audience, channel_id }: Addressing): Addressing {
-  return { member_id, audience, channel_id };
+function addressing({ member_id, audience, channel_id, department_id, except_id }: Addressing): Addressing {
+  return { member_id, audience, channel_id, department_id, except_id };
 }
 
 export const notifications = defineTable<Rows.NotificationRow>({
   name: 'notifications',
-  columns: [...Notification.keyof().options, 'workspace_id', 'message_id', 'follow_up', 'assigned_at'],
+  columns: [
+    ...Notification.keyof().options,
+    'workspace_id',
+    'topic',
+    'about_id',
+    'message_id',
+    'follow_up',
+    'assigned_at',
+  ],
   announce: (row) => ({
     type: 'notification.updated',
     data: PUBLIC.notification.parse(row),

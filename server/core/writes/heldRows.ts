@@ -35,6 +35,8 @@ export class HeldRows<Row extends TableRow> {
       deleted: false,
       announced: false,
     };
+    // An id may be used again after its row was deleted.
+    if (isNew) Object.assign(change, { row, deleted: false });
     this.changes.set(row.id, change);
     this.unsaved.add(change);
     this.byId.set(row.id, row);

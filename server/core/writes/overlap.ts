@@ -11,7 +11,7 @@ export class Overlap {
   private timer: NodeJS.Timeout | undefined;
 
   /** The most that the next commit should take: half of the callers, counting those just served. */
-  share(waiting: number): number {
+  nextBatchSize(waiting: number): number {
     if (this.previousCount === null) return waiting;
     return Math.max(RUSH_REQUESTS, Math.ceil((waiting + this.previousCount) / 2));
   }

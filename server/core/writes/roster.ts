@@ -1,4 +1,6 @@
 // What every write needs of its workspace. It is kept in memory for as long as the stored revision matches.
+
+import type { Routing } from '@team-inbox/contract';
 import { type Reader, sql } from '../database/reader';
 import { found } from '../errors';
 import type { ChannelRow, MemberRow, WorkspaceRow } from '../schema/rows';
@@ -14,7 +16,7 @@ export interface Roster {
 export async function loadRoster(db: Reader, workspaceId: string): Promise<Roster> {
   const { revision, ...workspace } = found(
     await db.row<WorkspaceRow & { revision: string }>(
-      sql`select id, name, owner_id, routing, created_at, revision,
+      sql`select id, name, owner_id, routing, created_at, revision, closed_since, hours_turn_at, due_at,
           (select coalesce(json_agg(json_build_object('id', id, 'trigger', trigger) order by id), '[]') from bot_flows
             where workspace_id = workspaces.id and active and trigger->>'type' <> 'manual') as flow_triggers
         from workspaces where id = ${workspaceId}`,
@@ -33,4 +35,11 @@ export async function loadRoster(db: Reader, workspaceId: string): Promise<Roste
     members: new Map(memberRows.map((member) => [member.id, member])),
     channels: new Map(channelRows.map((channel) => [channel.id, channel])),
   };
+}
+
+export async function readRouting(db: Reader, workspaceId: string): Promise<Routing> {
+  const workspace = await db.row<{ routing: Routing }>(
+    sql`select routing from workspaces where id = ${workspaceId}`,
+  );
+  return found(workspace, 'workspace').routing;
 }

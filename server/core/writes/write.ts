@@ -1,10 +1,10 @@
 // One transaction under a workspace's lock. Rows are changed in memory, then saved with their events and
 // jobs in one statement, so a batch of any size costs the same number of round trips.
-import type { Routing } from '@team-inbox/contract';
+import type { Routing, Team } from '@team-inbox/contract';
 import type { Bus, Notice } from '../bus';
 import { iso } from '../clock';
 import { join, type Reader, raw, type Sql, sql } from '../database/reader';
-import { memberRemoved } from '../errors';
+import { memberRemoved, Refusal } from '../errors';
 import { appendToLog, type Commit, loggedEvent } from '../eventLog';
 import { newId } from '../ids';
 import { insertJobs, type JobKind, type NewJob } from '../jobs/job';
@@ -27,6 +27,8 @@ export interface ChangeOptions {
 export class Write {
   readonly nowIso: string;
   readonly workspace: WorkspaceRow;
+  /** As the write found it. */
+  readonly workspaceBefore: WorkspaceRow;
   /** Removed members too. */
   readonly members: ReadonlyMap<string, MemberRow>;
   readonly channels: ReadonlyMap<string, ChannelRow>;
@@ -34,6 +36,8 @@ export class Write {
   /** Rises with every change, so that a refusal can be told from a half-done one. */
   changeCount = 0;
   hasJobs = false;
+  /** Rows were changed in SQL, so `changes` does not tell everything. */
+  hasRawChanges = false;
 
   private readonly held = new Map<string, Pick<HeldRows<TableRow>, 'takeStatements'>>();
   private readonly announcements: (() => Announcement)[] = [];
@@ -52,11 +56,27 @@ export class Write {
   ) {
     this.nowIso = iso(now);
     this.workspace = roster.workspace;
+    this.workspaceBefore = { ...roster.workspace };
     this.members = roster.members;
     this.channels = roster.channels;
     this.ordinal = start.ordinal;
     this.held.set(members.name, new HeldRows(members, roster.members));
     this.held.set(channels.name, new HeldRows(channels, roster.channels));
+  }
+
+  get team(): Team {
+    return { members: this.members, routing: this.workspace.routing };
+  }
+
+  /** Lets one item of a batch be refused without stopping the rest. A refusal after a change undoes the write. */
+  orRefusal<Value>(decide: () => Value): Value | Refusal {
+    const changesBefore = this.changeCount;
+    try {
+      return decide();
+    } catch (error) {
+      if (error instanceof Refusal && this.changeCount === changesBefore) return error;
+      throw error;
+    }
   }
 
   /** The caller as they are now, since their role may have changed while they waited for the lock. */
@@ -83,10 +103,10 @@ export class Write {
   }
 
   /** `row` must have been read through this write. Replace nested values; never change them in place. */
-  update<Row extends TableRow>(
-    table: Table<Row>,
+  update<Row extends TableRow, Guarded>(
+    table: Table<Row, Guarded>,
     row: Row,
-    patch: Partial<NoInfer<Row>>,
+    patch: NoInfer<Partial<Row> & Partial<Record<Guarded & string, never>>>,
     options: ChangeOptions = {},
   ): Row {
     const differing = Object.entries(patch).filter(
@@ -233,6 +253,7 @@ export class Write {
   /** Changes rows directly. Rows held in memory do not follow, so use it on those only in a write made `alone`. */
   execute<Row>(statement: Sql): Promise<Row[]> {
     this.changeCount += 1;
+    this.hasRawChanges = true;
     return this.query<Row>(statement);
   }
 
@@ -256,14 +277,17 @@ export class Write {
       workspaceId: workspace.id,
       firstSeq: start.seq + 1,
       lastSeq: start.seq + this.announcements.length,
-      events: this.announcements.map((build, index) => loggedEvent(start.seq + 1 + index, build())),
+      events: this.announcements.map((build, index) =>
+        loggedEvent(start.seq + 1 + index, build(), this.team),
+      ),
     };
     const hasEvents = commit.events.length > 0;
     if (this.workspaceChanged || this.rowsOf(members).changes.size + this.rowsOf(channels).changes.size > 0) {
       roster.revision = newId();
     }
     const settings = this.workspaceChanged
-      ? sql`, name = ${workspace.name}, routing = ${JSON.stringify(workspace.routing)}`
+      ? sql`, name = ${workspace.name}, routing = ${JSON.stringify(workspace.routing)}, due_at = ${workspace.due_at},
+        closed_since = ${workspace.closed_since}, hours_turn_at = ${workspace.hours_turn_at}`
       : sql``;
     this.alsoSave(sql`update workspaces
       set seq = ${commit.lastSeq}, ordinal = ${this.ordinal}, revision = ${roster.revision} ${settings}

@@ -71,7 +71,7 @@ test('a rush of sends never uses a credential that the next write changes and ro
   const { writes, secrets, db } = system.server().context;
   const { id } = shop.workspace;
   let undone = null;
-  writes.addLastStep(async (write) => {
+  const spoil = async (write) => {
     const started = write.changes(messages).find(({ row }) => row.started_at);
     if (write.workspace.id !== id || !started) return;
     undone ??= writes
@@ -81,7 +81,8 @@ test('a rush of sends never uses a credential that the next write changes and ro
         next.alsoSave(sql`select from no_such_table`);
       })
       .catch(({ message }) => message);
-  });
+  };
+  writes.addSteps({ last: [spoil] });
   const draft = () => ({ client_id: crypto.randomUUID(), kind: 'text', body: 'Hello' });
   const chats = await shop.chats();
   await Promise.all(

@@ -14,10 +14,10 @@ import { type Counters, Write } from './write';
 
 /**
  * Decides many requests of one kind with a fixed number of statements. One result each, in order. A result may
- * leave after the next write has begun, so it holds copies of members and channels, never the roster's own rows.
+ * leave after the next write has begun, so it may be a row of the roster, which is copied, but must hold none.
  */
 export type Batch<Input, Output> = (write: Write, inputs: Input[]) => Promise<(Output | Refusal)[]>;
-type LastStep = (write: Write) => Promise<void>;
+export type Step = (write: Write) => void | Promise<void>;
 /** `moreFollow` says that another commit was already waiting. */
 type CommitListener = (commit: Commit, moreFollow: boolean) => void;
 
@@ -59,11 +59,19 @@ async function decide(write: Write, requests: Request[]): Promise<unknown[]> {
   return results;
 }
 
+/** The next write may change the roster's rows before this one's answers have left. */
+function apartFromRoster({ workspace, members, channels }: Write, result: unknown): unknown {
+  const id = (result as { id?: string } | null | undefined)?.id ?? '';
+  const row = [workspace, members.get(id), channels.get(id)].find((held) => held === result);
+  return row ? { ...row } : result;
+}
+
 export class WriteQueue {
   private readonly waiting = new Map<string, Request[]>();
   private readonly draining = new Set<Promise<void>>();
   private readonly rosters = new LRUCache<string, Roster>({ max: 2000 });
-  private readonly lastSteps: LastStep[] = [];
+  private readonly firstSteps: Step[] = [];
+  private readonly lastSteps: Step[] = [];
   private readonly commitListeners: CommitListener[] = [];
 
   constructor(
@@ -73,9 +81,10 @@ export class WriteQueue {
     private readonly onJobsAdded: () => void,
   ) {}
 
-  /** Runs at the end of every write, in the order added. */
-  addLastStep(step: LastStep): void {
-    this.lastSteps.push(step);
+  /** Each runs in every write, in order, before or after its requests. */
+  addSteps({ first = [], last = [] }: { first?: Step[]; last?: Step[] }): void {
+    this.firstSteps.push(...first);
+    this.lastSteps.push(...last);
   }
 
   onCommit(listener: CommitListener): void {
@@ -125,11 +134,12 @@ export class WriteQueue {
       if (answers === 'released') await nextTurn();
       const firstAlone = queue.findIndex((request) => request.alone);
       const together = firstAlone < 0 ? queue.length : Math.max(firstAlone, 1);
-      const requests = queue.splice(0, Math.min(together, overlap.share(queue.length), MAX_PER_COMMIT));
+      const requests = queue.splice(
+        0,
+        Math.min(together, overlap.nextBatchSize(queue.length), MAX_PER_COMMIT),
+      );
       await this.settle(workspaceId, requests, overlap);
-      // What `run` returns may be a row of the roster, which the next write could change before it is sent.
-      const mayHold = queue.length > 0 && requests.every((request) => request.batch !== runWork);
-      answers = overlap.holdOrRelease(requests.length, mayHold);
+      answers = overlap.holdOrRelease(requests.length, queue.length > 0);
     } while (queue.length > 0);
     this.waiting.delete(workspaceId);
   }
@@ -168,6 +178,7 @@ export class WriteQueue {
       progress.deciding = true;
       let results: unknown[];
       try {
+        for (const step of this.firstSteps) await step(write);
         results = await decide(write, requests);
         for (const step of this.lastSteps) await step(write);
       } finally {
@@ -186,7 +197,7 @@ export class WriteQueue {
     const moreFollow = Boolean(this.waiting.get(workspaceId)?.length);
     if (commit) for (const listener of this.commitListeners) overlap.add(() => listener(commit, moreFollow));
     if (write.hasJobs) this.onJobsAdded();
-    return results;
+    return results.map((result) => apartFromRoster(write, result));
   }
 
   private async begin(client: pg.PoolClient, workspaceId: string): Promise<Write> {

@@ -1,46 +1,60 @@
 // Routes that assign chats and contacts.
-import { api } from '@team-inbox/contract';
+import { api, type CallResult } from '@team-inbox/contract';
 import type { Context } from '../../core/context';
 import { found, Refusal } from '../../core/errors';
 import { contacts } from '../../core/schema/tables';
+import type { Write } from '../../core/writes/write';
+import type { ChatRow } from '../conversations/chatRow';
+import { chatBatch, heldChat, loadChats } from '../conversations/chats';
 import { conversations } from '../conversations/chatTable';
 import { addHistoryRoutes } from './history';
-import { checkAssignable, setUsualPerson } from './move';
-import { assignChats, takeNextChat, undoAssignment } from './requests';
+import { type AssignRequest, assignChat, checkDestination, takeNextChat, undoMove } from './requests';
+import { setUsualPerson } from './usualPerson';
+
+const assignChats = chatBatch<AssignRequest & { chatId: string }, ChatRow>(assignChat);
+const undoMoves = chatBatch<AssignRequest & { chatId: string }, ChatRow>(undoMove);
+
+async function inBulk(
+  write: Write,
+  decide: typeof assignChat,
+  { chats, ...shared }: AssignRequest & { chats: { id: string; expected_version?: number }[] },
+): Promise<CallResult<typeof api.assignMany>> {
+  await loadChats(
+    write,
+    chats.map(({ id }) => id),
+  );
+  const bulk = { continuing: false };
+  const results = chats.map(({ id, expected_version }) => {
+    const conversation = write.peek(conversations, id) ?? null;
+    const version = conversation?.assignment_version;
+    const outcome = write.orRefusal(() =>
+      decide(write, heldChat(write, id), { ...shared, expected_version, bulk }),
+    );
+    const error = outcome instanceof Refusal ? { code: outcome.code, message: outcome.message } : null;
+    return { id, moved: conversation?.assignment_version !== version, conversation, error };
+  });
+  return { results };
+}
 
 export function assignmentFeature(context: Context): void {
   const { route, writes } = context;
   addHistoryRoutes(context);
 
   route(api.assign, ({ workspaceId, member, params, body }) =>
-    writes.batch(workspaceId, assignChats, {
-      chatId: params.id,
-      actorId: member.id,
-      to: body.member_id,
-      note: body.note,
-      expectedVersion: body.expected_version,
-    }),
+    writes.batch(workspaceId, assignChats, { ...body, chatId: params.id, actorId: member.id }),
   );
-
-  route(api.assignMany, ({ workspaceId, member, body: { chats, member_id: to, note } }) =>
-    writes.run(workspaceId, async (write) => {
-      checkAssignable(write, to);
-      const shared = { actorId: member.id, to, note, group: { continuing: false } };
-      const outcomes = await assignChats(
-        write,
-        chats.map((chat) => ({ ...shared, chatId: chat.id, expectedVersion: chat.expected_version })),
-      );
-      const results = chats.map(({ id }, index) => {
-        const outcome = outcomes[index];
-        const error = outcome instanceof Refusal ? { code: outcome.code, message: outcome.message } : null;
-        return { id, conversation: write.peek(conversations, id) ?? null, error };
-      });
-      return { results };
-    }),
-  );
-
   route(api.undoAssign, ({ workspaceId, member, params, body }) =>
-    writes.run(workspaceId, (write) => undoAssignment(write, params.id, member.id, body.expected_version)),
+    writes.batch(workspaceId, undoMoves, { ...body, chatId: params.id, actorId: member.id }),
+  );
+
+  route(api.assignMany, ({ workspaceId, member, body }) =>
+    writes.run(workspaceId, (write) => {
+      checkDestination(write, body);
+      return inBulk(write, assignChat, { ...body, actorId: member.id });
+    }),
+  );
+  route(api.undoAssignMany, ({ workspaceId, member, body }) =>
+    writes.run(workspaceId, (write) => inBulk(write, undoMove, { ...body, actorId: member.id })),
   );
 
   route(api.takeNext, ({ workspaceId, member, body }) =>

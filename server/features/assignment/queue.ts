@@ -1,14 +1,21 @@
-// The queue in SQL. `isQueued` says what is in it.
+// The queue in SQL. Each pool has a line of its own, so that one nobody serves never holds up another.
 import { type Sql, sql } from '../../core/database/reader';
+import type { WorkspaceRow } from '../../core/schema/rows';
+import { QUEUE_ORDER } from '../conversations/inboxQueries';
 
-export const LONGEST_WAIT_FIRST = sql`order by waiting_since, wait_order`;
+export function poolIds(roster: {
+  workspace: WorkspaceRow;
+  channels: ReadonlyMap<string, unknown>;
+}): string[] {
+  return [...roster.channels.keys(), ...roster.workspace.routing.departments.map(({ id }) => id)];
+}
 
-/** A condition for the chats that have waited longest, read from the front of each channel's own line. */
-export function queueHead(channelIds: string[], condition: Sql, count: number): Sql {
+/** A condition for the first chats of these lines. Chats that the unanswered timer may move stand there too. */
+export function lineHead(lineIds: string[], condition: Sql, count: number): Sql {
   return sql`id = any(array(
-    select head.id from unnest(${channelIds}::uuid[]) line(channel), lateral (
-      select id, waiting_since, wait_order from conversations
-      where queued and channel_id = line.channel and ${condition} ${LONGEST_WAIT_FIRST} limit ${count}) head
-    ${LONGEST_WAIT_FIRST} limit ${count}))
-    ${LONGEST_WAIT_FIRST}`;
+    select head.id from unnest(${lineIds}::uuid[]) line(pool), lateral (
+      select id, wait_rank, waiting_since, wait_order from conversations
+      where line_id = line.pool and ${condition} ${QUEUE_ORDER} limit ${count}) head
+    ${QUEUE_ORDER} limit ${count}))
+    ${QUEUE_ORDER}`;
 }

@@ -1,26 +1,33 @@
 // What people may ask of an assignment: assign, undo and take next, with the reason for each refusal.
-import { Conversation, isAdmin, LIMITS } from '@team-inbox/contract';
+import {
+  type api,
+  type CheckedInput,
+  Conversation,
+  departmentOf,
+  handOverNeedsReply,
+  isAdmin,
+  isInPool,
+} from '@team-inbox/contract';
 import { sql } from '../../core/database/reader';
-import { conflict, forbidden, type Refusal } from '../../core/errors';
-import { assignments } from '../../core/schema/tables';
+import { conflict, forbidden, invalid, type Refusal } from '../../core/errors';
 import type { Write } from '../../core/writes/write';
 import type { ChatRow } from '../conversations/chatRow';
-import { chatBatch, getChat, selectChats } from '../conversations/chats';
-import type { MoveGroup } from '../conversations/news';
-import { checkAssignable, moveChat, reasonFor } from './move';
-import { queueHead } from './queue';
+import { selectChats } from '../conversations/chats';
+import { applyEvent } from '../conversations/lifecycle/applyEvent';
+import type { Move } from '../conversations/lifecycle/events';
+import type { Occasion } from '../conversations/lifecycle/journal';
+import { changesPlace } from '../conversations/lifecycle/moves';
+import { undoLast } from '../conversations/undo';
+import { checkAssignable, reasonFor } from './assignable';
+import { lineHead, poolIds } from './queue';
 
-interface AssignRequest {
-  chatId: string;
+type AssignBody = CheckedInput<typeof api.assign>['body'];
+
+export interface AssignRequest extends AssignBody {
   actorId: string;
-  to: string | null;
-  note?: string | null;
-  expectedVersion?: number;
-  group?: MoveGroup;
+  /** Shared by the chats of a bulk move. */
+  bulk?: Occasion;
 }
-
-/** Allows for the time that the answer and the tap spend on the network. */
-const UNDO_GRACE_MS = 5000;
 
 function alreadyMoved(write: Write, chat: ChatRow, actorId: string): Refusal {
   const holder = write.members.get(chat.assignee_id ?? '');
@@ -29,44 +36,68 @@ function alreadyMoved(write: Write, chat: ChatRow, actorId: string): Refusal {
   return conflict('assignment_conflict', message, { conversation: Conversation.parse(chat) });
 }
 
-function assignChat(write: Write, chat: ChatRow, request: AssignRequest): ChatRow {
-  const { to, note, expectedVersion, group } = request;
-  const actor = write.actor(request.actorId);
-  checkAssignable(write, to);
-  if (chat.assignee_id === to) return chat;
-  if (expectedVersion !== undefined && expectedVersion !== chat.assignment_version) {
-    throw alreadyMoved(write, chat, actor.id);
+export function checkDestination(write: Write, { member_id, department_id }: AssignBody): void {
+  if (member_id === undefined && department_id === undefined) {
+    throw invalid('Name a member or a department, or give null to unassign the chat.', 'member_id');
   }
-  const colleague = chat.assignee_id === actor.id ? undefined : write.members.get(chat.assignee_id ?? '');
-  if (colleague && !isAdmin(actor)) {
-    // The version is the agent's confirmation that they know whose chat it is.
-    if (expectedVersion === undefined) throw alreadyMoved(write, chat, actor.id);
-    if (to !== actor.id) {
-      throw forbidden(
-        `Only ${colleague.display_name} or an admin can pass this chat on. You can take it over.`,
-      );
-    }
+  checkAssignable(write, member_id);
+  if (department_id && !departmentOf(department_id, write.workspace.routing)) {
+    throw invalid('That department does not exist, or has been deleted.', 'department_id');
   }
-  return moveChat(write, chat, { to, by: actor.id, reason: reasonFor(to, actor.id), note, group });
 }
 
-export const assignChats = chatBatch(assignChat);
-
-export async function undoAssignment(
-  write: Write,
-  chatId: string,
-  actorId: string,
-  version: number,
-): Promise<ChatRow> {
-  const chat = await getChat(write, chatId);
-  if (chat.assignment_version !== version) throw alreadyMoved(write, chat, actorId);
-  const [last] = await write.select(assignments, sql`conversation_id = ${chat.id} order by seq desc limit 1`);
-  if (last?.by_id !== actorId) throw forbidden('Only the person who moved a chat can undo it.');
-  if (write.now - Date.parse(last.at) > LIMITS.undoMs + UNDO_GRACE_MS) {
-    throw conflict('undo_expired', 'It is too late to undo. Assign the chat again instead.');
+function checkMayMove(write: Write, chat: ChatRow, to: string | null, request: AssignRequest): void {
+  const actor = write.actor(request.actorId);
+  const colleague = chat.assignee_id === actor.id ? undefined : write.members.get(chat.assignee_id ?? '');
+  if (!colleague || isAdmin(actor)) return;
+  // The version is the agent's confirmation that they know whose chat it is.
+  if (request.expected_version === undefined) throw alreadyMoved(write, chat, actor.id);
+  if (to !== actor.id) {
+    throw forbidden(
+      `Only ${colleague.display_name} or an admin can pass this chat on. You can take it over.`,
+    );
   }
-  checkAssignable(write, last.from_member_id);
-  return moveChat(write, chat, { to: last.from_member_id, by: actorId, reason: 'undone' });
+}
+
+function asHandOver(write: Write, chat: ChatRow, move: Move, needsReply: boolean | undefined): Move {
+  const keepsHolder = move.to === chat.assignee_id;
+  const isPutAway = chat.status === 'archived' || chat.snoozed_until !== null;
+  const changesHands = changesPlace(chat, move)
+    ? !keepsHolder || move.to === null
+    : isPutAway && move.to !== null;
+  if (move.to === move.by || !changesHands) return { ...move, needsReply: needsReply && !chat.wait };
+  return {
+    ...move,
+    manner: 'handOver',
+    needsReply: needsReply ?? handOverNeedsReply(chat, move.note, write.now),
+  };
+}
+
+export function assignChat(write: Write, chat: ChatRow, request: AssignRequest): ChatRow {
+  const { department_id: departmentId, note, bulk, expected_version = chat.assignment_version } = request;
+  const by = write.actor(request.actorId).id;
+  checkDestination(write, request);
+  const { member_id: to = departmentId ? null : chat.assignee_id } = request;
+  const reason = departmentId && to === null ? 'manual' : reasonFor(to, by);
+  const move: Move = { to, departmentId, by, reason, note };
+  const isMove = changesPlace(chat, move);
+  if (expected_version !== chat.assignment_version) {
+    // A request that is repeated because its answer was lost finds the chat where it asked for it.
+    if (isMove) throw alreadyMoved(write, chat, by);
+    return applyEvent(write, chat, { type: 'moved', ...move });
+  }
+  if (isMove) checkMayMove(write, chat, to, request);
+  const made = bulk
+    ? { ...move, manner: 'bulk' as const }
+    : asHandOver(write, chat, move, request.needs_reply);
+  return applyEvent(write, chat, { type: 'moved', ...made }, bulk);
+}
+
+export function undoMove(write: Write, chat: ChatRow, request: AssignRequest): ChatRow {
+  const by = write.actor(request.actorId).id;
+  if (chat.assignment_version !== request.expected_version) throw alreadyMoved(write, chat, by);
+  checkAssignable(write, chat.undo?.earlier.assignee_id);
+  return undoLast(write, chat, 'move', by, request.bulk);
 }
 
 export async function takeNextChat(
@@ -75,12 +106,17 @@ export async function takeNextChat(
   channelId: string | undefined,
 ): Promise<ChatRow> {
   const actor = write.actor(actorId);
-  const channelIds = [...write.channels.keys()].filter((id) => id === (channelId ?? id));
-  const notMine = sql`assignee_id is distinct from ${actor.id}::uuid`;
+  const lines = poolIds(write).filter((id) =>
+    write.channels.has(id)
+      ? id === (channelId ?? id)
+      : isAdmin(actor) || isInPool(actor, id, write.workspace.routing),
+  );
+  const onChannel = channelId ? sql`and channel_id = ${channelId}` : sql``;
+  const takeable = sql`queued and assignee_id is distinct from ${actor.id}::uuid ${onChannel}`;
   // A chat that they gave up themselves comes only when there is no other.
-  for (const condition of [sql`${notMine} and ${actor.id} <> all(passed_over)`, notMine]) {
-    const [chat] = await selectChats(write, queueHead(channelIds, condition, 1));
-    if (chat) return moveChat(write, chat, { to: actor.id, by: actor.id, reason: 'taken' });
+  for (const condition of [sql`${takeable} and ${actor.id} <> all(passed_over)`, takeable]) {
+    const [chat] = await selectChats(write, lineHead(lines, condition, 1));
+    if (chat) return applyEvent(write, chat, { type: 'moved', to: actor.id, by: actor.id, reason: 'taken' });
   }
   throw conflict('queue_empty', 'No chat is waiting.');
 }

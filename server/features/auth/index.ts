@@ -39,7 +39,7 @@ export async function authFeature(context: Context): Promise<void> {
     SIGN_INS,
   );
 
-  route(api.signOut, ({ caller }) => endSession(context, caller).then(() => OK));
+  route(api.signOut, ({ caller, body }) => endSession(context, caller, body).then(() => OK));
 
   route(api.switchWorkspace, async ({ caller, body }) => {
     const membership = await db.row<Membership>(sql`select id, workspace_id from members

@@ -1,13 +1,13 @@
 // Tokens. Each binds once, to one membership.
 import { randomBytes } from 'node:crypto';
-import type { OwnMember } from '@team-inbox/contract';
+import type { LeavingChoice, OwnMember } from '@team-inbox/contract';
 import { type Caller, hashToken } from '../../core/callers';
 import { iso } from '../../core/clock';
 import type { Context } from '../../core/context';
 import { type Reader, sql } from '../../core/database/reader';
 import { newId } from '../../core/ids';
 import { members } from '../../core/schema/tables';
-import { setAvailability } from '../team/availability';
+import { goOffOnSignOut, returnOnSignIn } from '../team/availability';
 
 export async function readOwnMember(db: Reader, memberId: string): Promise<OwnMember | null> {
   const member = await db.row<OwnMember>(sql`
@@ -27,6 +27,7 @@ export async function startSession(
     await writes.run(membership.workspace_id, (write) => {
       const member = write.members.get(membership.id);
       if (member?.status === 'invited') write.update(members, member, { status: 'active' });
+      if (member?.status === 'active') returnOnSignIn(write, member);
     });
   }
   const token = randomBytes(32).toString('base64url');
@@ -38,12 +39,16 @@ export async function startSession(
 }
 
 /** Signing out of the last device sets a member off, so that chats are not routed to nobody. */
-export async function endSession({ db, writes, bus }: Context, { sessionId, member }: Caller): Promise<void> {
+export async function endSession(
+  { db, writes, bus }: Context,
+  { sessionId, member }: Caller,
+  choice: LeavingChoice = {},
+): Promise<void> {
   await db.rows(sql`delete from sessions where id = ${sessionId}`);
   await bus.publish({ topic: 'callers', sessionId });
   if (!member) return;
   await writes.run(member.workspace_id, async (write) => {
     const others = await write.query(sql`select 1 from sessions where member_id = ${member.id} limit 1`);
-    if (others.length === 0) await setAvailability(write, write.actor(member.id), 'off', null);
+    if (others.length === 0) await goOffOnSignOut(write, write.actor(member.id), choice);
   });
 }

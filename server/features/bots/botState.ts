@@ -2,18 +2,31 @@
 import { HOUR, windowClosesAt } from '@team-inbox/contract';
 import { iso } from '../../core/clock';
 import type { Write } from '../../core/writes/write';
-import { handOffFromBot } from '../assignment/move';
 import type { ChatRow } from '../conversations/chatRow';
-import { NO_BOT } from '../conversations/chatState';
-import { conversations } from '../conversations/chatTable';
+import { applyEvent } from '../conversations/lifecycle/applyEvent';
+import type { EventOf } from '../conversations/lifecycle/events';
+import { insertNote } from '../conversations/notes';
 import type { Pause } from './stepTypes';
+
+const HANDOFF_NOTE = 'Bot handoff';
+
+/** What decides whether a flow that finishes has answered the customer. */
+export interface Progress {
+  /** It started from a keyword or a person, or the customer chose one of its buttons. */
+  isWanted: boolean;
+  /** The customer wrote something that it did not use, before its keyword or since. */
+  leftSomething: boolean;
+  /** It has sent something since the customer's last message. */
+  hasSpoken: boolean;
+}
+
+export const NO_PROGRESS: Progress = { isWanted: false, leftSomething: false, hasSpoken: false };
 
 interface BotState {
   pause?: Pause;
   /** When the flow stops waiting. */
   until?: string;
-  /** The start of the wait in which the chat was last handed off. */
-  handed_off?: string | null;
+  progress?: Progress;
 }
 
 function stateOf(chat: ChatRow): BotState {
@@ -24,27 +37,45 @@ export function pauseOf(chat: ChatRow): Pause | null {
   return stateOf(chat).pause ?? null;
 }
 
+export function progressOf(chat: ChatRow): Progress {
+  return stateOf(chat).progress ?? NO_PROGRESS;
+}
+
 /** It gives up an hour before the window closes, while a person can still write freely. */
-export function pauseFlow(write: Write, chat: ChatRow, flowId: string, pause: Pause): void {
+export function pauseFlow(
+  write: Write,
+  chat: ChatRow,
+  flowId: string,
+  pause: Pause,
+  progress: Progress,
+): void {
   const closes = windowClosesAt(chat.last_inbound_at);
-  const until = iso(closes - HOUR > write.now ? closes - HOUR : closes);
-  const bot_state: BotState = { pause, until };
-  write.update(conversations, chat, { bot_flow_id: flowId, bot_node_id: pause.node_id, bot_state });
+  const memory: BotState = {
+    pause,
+    progress,
+    until: iso(closes - HOUR > write.now ? closes - HOUR : closes),
+  };
+  applyEvent(write, chat, { type: 'botPaused', flowId, nodeId: pause.node_id, memory });
 }
 
-export function handOff(write: Write, chat: ChatRow): void {
-  handOffFromBot(write, chat);
-  const bot_state: BotState = { handed_off: chat.waiting_since };
-  write.update(conversations, chat, { bot_state });
+export function noteUnusedMessage(write: Write, chat: ChatRow): void {
+  const pause = pauseOf(chat);
+  if (chat.bot_flow_id && pause)
+    pauseFlow(write, chat, chat.bot_flow_id, pause, { ...progressOf(chat), leftSomething: true });
 }
 
-/** A keyword must not take a customer back out of the queue that a bot sent them to. */
-export function awaitsPersonAfterHandoff(chat: ChatRow): boolean {
-  return chat.waiting_since !== null && stateOf(chat).handed_off === chat.waiting_since;
+/** Clears the bot and puts the chat in the queue. */
+export function handOff(write: Write, chat: ChatRow, how: Omit<EventOf<'botHandedOff'>, 'type'> = {}): void {
+  insertNote(write, chat, { body: HANDOFF_NOTE });
+  applyEvent(write, chat, { type: 'botHandedOff', ...how });
+}
+
+export function stopFlow(write: Write, chat: ChatRow): ChatRow {
+  return applyEvent(write, chat, { type: 'botEnded', answered: false });
 }
 
 /** For a flow that cannot go on. A chat in which nobody is waiting stays where it is. */
 export function abandonFlow(write: Write, chat: ChatRow): void {
-  if (chat.waiting_since === null) write.update(conversations, chat, NO_BOT);
+  if (chat.waiting_since === null) stopFlow(write, chat);
   else handOff(write, chat);
 }

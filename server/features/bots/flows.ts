@@ -1,6 +1,7 @@
 // Saving and deleting flows, so that no chat is left in one that cannot serve it.
 import {
   type BotFlow,
+  departmentOf,
   FLOW_LIMITS,
   type FlowNode,
   readCustomValue,
@@ -22,6 +23,13 @@ type FlowFields = Pick<BotFlow, 'name' | 'trigger' | 'nodes' | 'active'>;
 async function checkedAgainstFields(write: Write, nodes: FlowNode[]): Promise<FlowNode[]> {
   const fields = await loadCustomFields(write);
   return nodes.map((node, index) => {
+    // A department that has been deleted must not stop its flow from being saved.
+    if (node.type === 'handoff' && node.department_id) {
+      return {
+        ...node,
+        department_id: departmentOf(node.department_id, write.workspace.routing)?.id ?? null,
+      };
+    }
     if (node.type !== 'question' && node.type !== 'condition') return node;
     const field = fields.find(({ key }) => key === node.field);
     if (!field)

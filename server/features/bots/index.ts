@@ -10,13 +10,11 @@ import { readOwn } from '../../core/records';
 import { createOnce } from '../../core/writes/createOnce';
 import type { Write } from '../../core/writes/write';
 import type { ChatRow } from '../conversations/chatRow';
-import { NO_BOT } from '../conversations/chatState';
 import { getChat, selectChats } from '../conversations/chats';
-import { conversations } from '../conversations/chatTable';
+import { applyEvent } from '../conversations/lifecycle/applyEvent';
 import { answerWithAi } from './aiAnswers';
-import { abandonFlow } from './botState';
+import { abandonFlow, stopFlow } from './botState';
 import { createFlow, deleteFlow, updateFlow } from './flows';
-import { runBots } from './lastStep';
 import { FlowRunner } from './runner';
 import { botFlows } from './tables';
 
@@ -38,8 +36,8 @@ async function startFlow(write: Write, chat: ChatRow, flow: BotFlow): Promise<Ch
     );
   }
   const runner = await FlowRunner.load(write, [flow.id]);
-  write.update(conversations, chat, { status: 'open' });
-  runner.run(chat, flow.id, { type: 'start' });
+  applyEvent(write, chat, { type: 'botStarted' });
+  runner.run(chat, flow.id, { type: 'start' }, { isWanted: true });
   return chat;
 }
 
@@ -81,7 +79,7 @@ function addRoutes({ route, db, writes }: Context): void {
   route(api.stopBotFlow, ({ workspaceId, params }) =>
     writes.run(workspaceId, async (write) => {
       const chat = await getChat(write, params.id);
-      return chat.bot_flow_id ? write.update(conversations, chat, NO_BOT) : chat;
+      return chat.bot_flow_id ? stopFlow(write, chat) : chat;
     }),
   );
 }
@@ -110,7 +108,6 @@ function giveUpOnSilentChats({ chores, db, writes, clock }: Context): void {
 
 export function botsFeature(context: Context): void {
   addRoutes(context);
-  context.writes.addLastStep(runBots);
   answerWithAi(context);
   giveUpOnSilentChats(context);
 }

@@ -1,49 +1,49 @@
 // What bots do at the end of a write, before routing. It reads nothing unless a flow has to run.
 import { DAY } from '@team-inbox/contract';
 import { iso } from '../../core/clock';
+import type { WorkspaceRow } from '../../core/schema/rows';
 import { messages } from '../../core/schema/tables';
 import type { Write } from '../../core/writes/write';
 import type { ChatRow } from '../conversations/chatRow';
 import { heldChat } from '../conversations/chats';
-import { type Arrival, allNews, type ChatNews } from '../conversations/news';
-import { startWait } from '../conversations/wait';
+import { type Arrival, journals, unansweredArrivals } from '../conversations/lifecycle/journal';
 import { payments } from '../payments/payments';
-import { awaitsPersonAfterHandoff, handOff, pauseOf } from './botState';
+import { handOff, noteUnusedMessage, pauseOf } from './botState';
 import { firstWithKeyword } from './matching';
 import { FlowRunner } from './runner';
 
 /** A keyword is more particular than a first message, so it wins. Among equals, the oldest flow does. */
-function triggeredFlowId(
+function triggeredFlow(
   write: Write,
   chat: ChatRow,
-  { message, isFirst, reopened }: Arrival,
-): string | undefined {
-  const isWithPerson = !reopened && chat.last_reply_at !== null && chat.last_reply_at > iso(write.now - DAY);
-  if (isWithPerson || awaitsPersonAfterHandoff(chat)) return undefined;
+  { message, before }: Arrival,
+): WorkspaceRow['flow_triggers'][number] | undefined {
+  const isWithPerson = before.status === 'open' && (chat.last_reply_at ?? '') > iso(write.now - DAY);
+  // A keyword must not take a customer back from the people to whom a bot or a colleague passed them.
+  if (isWithPerson || chat.wait?.from_bot || chat.handed_over_by.length > 0) return undefined;
   const flows = write.workspace.flow_triggers;
   return (
     firstWithKeyword(flows, message.body) ??
-    flows.find(({ trigger }) => isFirst && trigger.type === 'first_message')
-  )?.id;
+    flows.find(({ trigger }) => before.last_inbound_at === null && trigger.type === 'first_message')
+  );
 }
 
-function unsettled({ arrivals, settledAfter }: ChatNews): Arrival[] {
-  return arrivals.slice(settledAfter ?? 0);
-}
-
-function answerArrivals(write: Write, runner: FlowRunner, news: ChatNews): void {
-  const { chat } = news;
-  for (const arrival of unsettled(news)) {
-    const { message, standby } = arrival;
-    // A flow that finished earlier in this batch has not answered what came after.
-    if (chat.waiting_since === null) startWait(write, chat, write.nowIso);
-    if (standby) continue;
-    const running = chat.bot_flow_id;
-    const flowId = running ?? triggeredFlowId(write, chat, arrival);
-    if (!flowId) continue;
-    const reply = { type: 'reply', text: message.body, choiceId: message.meta.choice_id } as const;
-    const answered = runner.run(chat, flowId, running ? reply : { type: 'start' });
-    if (answered) news.settledAfter = news.arrivals.indexOf(arrival) + 1;
+function answerArrivals(write: Write, runner: FlowRunner, chat: ChatRow, arrivals: Arrival[]): void {
+  for (const arrival of arrivals) {
+    const { message, standby, before } = arrival;
+    const moreFollow = arrival !== arrivals.at(-1);
+    if (standby) noteUnusedMessage(write, chat);
+    else if (chat.bot_flow_id) {
+      const reply = { type: 'reply', text: message.body, choiceId: message.meta.choice_id } as const;
+      runner.run(chat, chat.bot_flow_id, reply, { moreFollow });
+    } else {
+      const flow = triggeredFlow(write, chat, arrival);
+      const known = {
+        isWanted: flow?.trigger.type === 'keyword',
+        leftSomething: before.wait !== null || before.ended_wait?.outcome === 'snoozed',
+      };
+      if (flow) runner.run(chat, flow.id, { type: 'start' }, { ...known, moreFollow });
+    }
   }
 }
 
@@ -67,20 +67,21 @@ export async function runBots(write: Write): Promise<void> {
   const flowIds = new Set(settled.flatMap(({ chat }) => chat.bot_flow_id ?? []));
 
   const hasTriggers = write.workspace.flow_triggers.length > 0;
-  const involved: ChatNews[] = [];
-  for (const news of allNews(write).values()) {
-    const { chat } = news;
+  const involved = new Map<ChatRow, Arrival[]>();
+  for (const journal of journals(write).values()) {
+    const { chat } = journal;
     if (!hasTriggers && chat.bot_flow_id === null) continue;
-    const needed = unsettled(news)
-      .flatMap((arrival) => [chat.bot_flow_id, triggeredFlowId(write, chat, arrival)])
+    const arrivals = unansweredArrivals(journal);
+    const needed = arrivals
+      .flatMap((arrival) => [chat.bot_flow_id, triggeredFlow(write, chat, arrival)?.id])
       .filter((id) => typeof id === 'string');
     for (const id of needed) flowIds.add(id);
-    if (needed.length > 0) involved.push(news);
+    if (needed.length > 0) involved.set(chat, arrivals);
   }
   if (flowIds.size === 0) return;
 
   const runner = await FlowRunner.load(write, flowIds);
-  for (const news of involved) answerArrivals(write, runner, news);
+  for (const [chat, arrivals] of involved) answerArrivals(write, runner, chat, arrivals);
   for (const { payment, chat } of settled) {
     if (chat.bot_flow_id && pauseOf(chat)?.ticket === payment.id) {
       runner.run(chat, chat.bot_flow_id, { type: 'payment', paid: payment.status === 'paid' });

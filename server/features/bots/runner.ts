@@ -7,18 +7,29 @@ import { contacts } from '../../core/schema/tables';
 import type { Write } from '../../core/writes/write';
 import { loadCustomFields } from '../contacts/customFields';
 import type { ChatRow } from '../conversations/chatRow';
-import { NO_BOT } from '../conversations/chatState';
-import { conversations } from '../conversations/chatTable';
-import { endWait } from '../conversations/wait';
+import { applyEvent } from '../conversations/lifecycle/applyEvent';
 import { readCheckout } from '../payments/checkout';
 import { openPayment } from '../payments/payments';
 import { queueMessage } from '../sending/queue';
-import { handOff, pauseFlow, pauseOf } from './botState';
+import { handOff, NO_PROGRESS, type Progress, pauseFlow, pauseOf, progressOf } from './botState';
+import { chosenFrom } from './matching';
 import { step } from './step';
 import type { BotAction, BotInput, Surroundings } from './stepTypes';
 import { bookings, botFlows, type Slot } from './tables';
 
 export const askAiJob = defineJob<{ chatId: string; ticket: string }>('ask_ai', { concurrency: 16 });
+
+function progressAfter(chat: ChatRow, input: BotInput, decided: BotAction[]): Progress {
+  const earlier = input.type === 'start' ? NO_PROGRESS : progressOf(chat);
+  const speaks = decided.some(({ type }) => type === 'say');
+  if (input.type !== 'reply') return { ...earlier, hasSpoken: earlier.hasSpoken || speaks };
+  const last = decided.at(-1);
+  return {
+    isWanted: earlier.isWanted || Boolean(chosenFrom(pauseOf(chat)?.choices ?? [], input)),
+    leftSomething: earlier.leftSomething || (last?.type === 'pause' && last.pause.missed),
+    hasSpoken: speaks,
+  };
+}
 
 export class FlowRunner {
   private constructor(
@@ -40,8 +51,13 @@ export class FlowRunner {
     });
   }
 
-  /** Returns whether the flow finished and so answered the customer. */
-  run(chat: ChatRow, flowId: string, input: BotInput): boolean {
+  /** `moreFollow` says that the customer has already written again, which a flow that finishes here has not answered. */
+  run(
+    chat: ChatRow,
+    flowId: string,
+    input: BotInput,
+    { moreFollow = false, ...known }: Partial<Progress> & { moreFollow?: boolean } = {},
+  ): void {
     const { write } = this;
     const flow = this.flows.get(flowId);
     const surroundings = { ...this.known, now: write.now, custom: chat.contact.custom, ticket: newId() };
@@ -49,16 +65,19 @@ export class FlowRunner {
     const speaks = decided?.some(({ type }) => type === 'say');
     if (!decided || (speaks && !isWindowOpen(chat.last_inbound_at, write.now))) {
       handOff(write, chat);
-      return false;
+      return;
     }
-    for (const action of decided) this.perform(chat, flowId, action);
-    // A flow that ends without a word, as a condition can make it, has answered nobody.
-    const answered = decided.at(-1)?.type === 'finish' && (speaks || input.type !== 'start');
-    if (answered) endWait(write, chat);
-    return answered;
+    const progress = { ...progressAfter(chat, input, decided), ...known };
+    for (const action of decided) this.perform(chat, flowId, action, progress, moreFollow);
   }
 
-  private perform(chat: ChatRow, flowId: string, action: BotAction): void {
+  private perform(
+    chat: ChatRow,
+    flowId: string,
+    action: BotAction,
+    progress: Progress,
+    moreFollow: boolean,
+  ): void {
     const { write } = this;
     switch (action.type) {
       case 'say': {
@@ -87,13 +106,15 @@ export class FlowRunner {
         write.enqueue(askAiJob, { chatId: chat.id, ticket: action.ticket });
         break;
       case 'pause':
-        pauseFlow(write, chat, flowId, action.pause);
+        pauseFlow(write, chat, flowId, action.pause, progress);
         break;
-      case 'finish':
-        write.update(conversations, chat, NO_BOT);
+      case 'finish': {
+        const answered = progress.isWanted && progress.hasSpoken && !progress.leftSomething && !moreFollow;
+        applyEvent(write, chat, { type: 'botEnded', answered });
         break;
+      }
       case 'hand_off':
-        handOff(write, chat);
+        handOff(write, chat, { departmentId: action.departmentId });
     }
   }
 }

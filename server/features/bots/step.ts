@@ -108,7 +108,7 @@ function enter(scene: Scene, node: FlowNode): BotAction[] {
       ];
     }
     case 'handoff':
-      return HAND_OFF;
+      return [{ type: 'hand_off', departmentId: node.department_id }];
   }
 }
 

@@ -40,4 +40,4 @@ export type BotAction =
   | { type: 'ask_ai'; ticket: string }
   | { type: 'pause'; pause: Pause }
   | { type: 'finish' }
-  | { type: 'hand_off' };
+  | { type: 'hand_off'; departmentId?: string | null };

@@ -20,12 +20,10 @@ import {
   sendOrSchedule,
 } from './requests';
 import { type BroadcastRow, broadcasts } from './table';
-import { tallyBroadcasts } from './tally';
 import { addTimers, type Step } from './timers';
 
 export function broadcastsFeature(context: Context): void {
   const { route, db, writes } = context;
-  writes.addLastStep(tallyBroadcasts);
   const startFeeding = addTimers(context);
 
   function change(

@@ -6,7 +6,7 @@ import type { MessageRow } from '../../core/schema/rows';
 import { messages, templates } from '../../core/schema/tables';
 import type { RowChange } from '../../core/writes/heldRows';
 import type { Write } from '../../core/writes/write';
-import { allNews } from '../conversations/news';
+import { allArrivals } from '../conversations/lifecycle/journal';
 import { setbacks } from '../sending/setbacks';
 import { followLimits } from './dailyLimit';
 import { pause } from './lifecycle';
@@ -108,9 +108,7 @@ async function followStatuses(write: Write): Promise<void> {
 
 /** Returns the broadcast of each recipient who has just replied for the first time. */
 async function markReplies(write: Write): Promise<string[]> {
-  const arrivals = [...allNews(write).values()].flatMap((news) =>
-    news.arrivals.map(({ message }) => message),
-  );
+  const arrivals = allArrivals(write).map(({ message }) => message);
   if (arrivals.length === 0) return [];
   const chatIds = arrivals.map((message) => message.conversation_id);
   const times = arrivals.map((message) => Number.parseInt(message.position, 10));

@@ -10,7 +10,6 @@ import { contacts } from '../../core/schema/tables';
 import { createOnce } from '../../core/writes/createOnce';
 import type { Write } from '../../core/writes/write';
 import { contactRemoval } from '../erasure/contactRemoval';
-import { copyTagsToChats, updateCensus } from './census';
 import { changeTags, createContact, updateContact } from './changes';
 import { addCustomFieldRoutes } from './customFields';
 import { readContactPage, readTags } from './queries';
@@ -22,8 +21,6 @@ async function getContact(write: Write, id: string): Promise<ContactRow> {
 
 export function contactsFeature(context: Context): void {
   const { route, db, writes } = context;
-  writes.addLastStep(copyTagsToChats);
-  writes.addLastStep(updateCensus);
   addSegmentRoutes(context);
   addCustomFieldRoutes(context);
 

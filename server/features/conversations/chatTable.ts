@@ -1,39 +1,34 @@
 // The table of chats, and the event that a change to one makes.
-import { Conversation } from '@team-inbox/contract';
+import { Conversation, waitRank } from '@team-inbox/contract';
 import { z } from 'zod';
 import { defineTable } from '../../core/schema/table';
 import type { ChatRow } from './chatRow';
-import { busyUntil, isQueued, timerFrom } from './derivedColumns';
+import { groupAlertIds, lineId, passedOver, timerFrom, unopenedFrom } from './derivedColumns';
+import { dueAt } from './lifecycle/deadlines';
+import { type ChatState, STATE_FIELDS } from './lifecycle/state';
 
 const PublicChat = z.compile(Conversation);
 
-export const conversations = defineTable<ChatRow>({
+/** Previews, unread counts and addresses are plain updates. The rest changes through `applyEvent`. */
+export const conversations = defineTable<ChatRow, keyof ChatState>({
   name: 'conversations',
   columns: [
-    ...Conversation.keyof().exclude(['contact']).options,
+    ...new Set([...Conversation.keyof().exclude(['contact']).options, ...STATE_FIELDS]),
     'workspace_id',
     'customer_user_id',
     'customer_phone',
     'unmarked_external_id',
-    'last_reply_at',
-    'assigned_at',
-    'routed',
-    'needs_cover',
-    'needed_cover',
-    'shared_alert_id',
-    'wait_order',
-    'ended_wait',
-    'passed_over',
-    'held_by',
-    'rest_until',
-    'timer_moves',
-    'timer_alerted',
-    'bot_state',
+    'group_alerts',
   ],
   derived: {
-    queued: isQueued,
-    busy_until: busyUntil,
+    line_id: lineId,
+    wait_rank: (chat) => chat.wait && waitRank(chat),
+    rest_until: (chat) => chat.wait?.rest_until,
+    passed_over: (chat) => lineId(chat) && passedOver(chat),
     timer_from: timerFrom,
+    unopened_from: unopenedFrom,
+    due_at: dueAt,
+    group_alert_ids: (chat) => chat.group_alerts && groupAlertIds(chat),
     tags: (chat) => chat.contact.tags,
   },
   announce: (row) => ({ type: 'conversation.updated', data: PublicChat.parse(row) }),

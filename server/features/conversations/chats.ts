@@ -1,6 +1,6 @@
 // Reading and creating chats. A chat always comes with its contact.
 import { type Reader, type Sql, sql } from '../../core/database/reader';
-import { found, orRefusal } from '../../core/errors';
+import { found } from '../../core/errors';
 import { newId } from '../../core/ids';
 import { isNotHidden } from '../../core/records';
 import type { ContactRow } from '../../core/schema/rows';
@@ -9,6 +9,7 @@ import type { ChangeOptions, Write } from '../../core/writes/write';
 import type { Batch } from '../../core/writes/writeQueue';
 import type { ChatRow } from './chatRow';
 import { conversations } from './chatTable';
+import { NEW_CHAT_STATE } from './lifecycle/state';
 
 /** `condition` follows `where`, and may end in `order by` and `limit`. */
 export async function readChats(db: Reader, condition: Sql): Promise<ChatRow[]> {
@@ -68,7 +69,7 @@ export function chatBatch<Input extends { chatId: string }, Output>(
       write,
       inputs.map((input) => input.chatId),
     );
-    return inputs.map((input) => orRefusal(() => decide(write, heldChat(write, input.chatId), input)));
+    return inputs.map((input) => write.orRefusal(() => decide(write, heldChat(write, input.chatId), input)));
   };
 }
 
@@ -80,6 +81,7 @@ export function insertChat(
   options?: ChangeOptions,
 ): ChatRow {
   const chat: ChatRow = {
+    ...NEW_CHAT_STATE,
     id: newId(),
     seq: 0,
     workspace_id: write.workspace.id,
@@ -89,32 +91,11 @@ export function insertChat(
     customer_user_id: null,
     customer_phone: null,
     is_group: contact.is_group,
-    status: 'open',
     unread_count: 0,
     unmarked_external_id: null,
     last_message_at: null,
-    last_inbound_at: null,
-    last_reply_at: null,
     preview: null,
-    assignee_id: null,
-    assignment_version: 0,
-    assigned_at: null,
-    routed: false,
-    new_to_assignee: false,
-    needs_cover: false,
-    needed_cover: false,
-    shared_alert_id: null,
-    waiting_since: null,
-    wait_order: 0,
-    ended_wait: null,
-    passed_over: [],
-    held_by: [],
-    rest_until: null,
-    timer_moves: 0,
-    timer_alerted: false,
-    bot_flow_id: null,
-    bot_node_id: null,
-    bot_state: null,
+    group_alerts: null,
   };
   return write.insert(conversations, chat, options);
 }

@@ -1,26 +1,49 @@
 // Columns worked out from the rest of a chat each time it is saved, so that an index can answer what they ask.
-import { LIMITS } from '@team-inbox/contract';
-import { iso, later } from '../../core/clock';
+import { later } from '../../core/clock';
 import type { ChatRow } from './chatRow';
+import { awaitsPerson, type ChatState, isStale } from './lifecycle/state';
 
-const BUSY_WHILE_WAITING = '9999-01-01T00:00:00.000Z';
+const MAX_TIMER_MOVES = 2;
 
-function awaitsPerson(chat: ChatRow): boolean {
-  return chat.status === 'open' && chat.waiting_since !== null && chat.bot_flow_id === null;
+function isTimed(chat: ChatState): boolean {
+  return awaitsPerson(chat) && !isStale(chat);
 }
 
-export function isQueued(chat: ChatRow): boolean {
-  return awaitsPerson(chat) && (chat.assignee_id === null || chat.needs_cover);
+/** The unanswered timer has run out, and the router may still move it. */
+export function isOverdue(chat: ChatState): boolean {
+  const { routed, queued, wait } = chat;
+  const hasMovesLeft = (wait?.timer_moves ?? 0) < MAX_TIMER_MOVES;
+  return (
+    routed && !queued && !wait?.kept && Boolean(wait?.alarms?.unanswered) && hasMovesLeft && isTimed(chat)
+  );
 }
 
-/** Until when the chat counts towards its assignee's load. */
-export function busyUntil(chat: ChatRow): string | null {
-  if (chat.status !== 'open' || chat.assignee_id === null || chat.last_message_at === null) return null;
-  return chat.waiting_since ? BUSY_WHILE_WAITING : iso(Date.parse(chat.last_message_at) + LIMITS.busyMs);
+/** The pool in whose line the chat stands, if it is waiting for a new assignee. */
+export function lineId(chat: ChatRow): string | null {
+  return chat.queued || isOverdue(chat) ? (chat.department_id ?? chat.channel_id) : null;
+}
+
+/** The members to whom the router must not give it now. */
+export function passedOver(chat: ChatState): string[] {
+  const { skips = {}, held_by = [] } = chat.wait ?? {};
+  const skipped = Object.keys(skips).filter((id) => skips[id] !== null);
+  return chat.assignee_id && isOverdue(chat) ? [...skipped, ...held_by, chat.assignee_id] : skipped;
 }
 
 /** When the unanswered timer started, if it is running. */
-export function timerFrom(chat: ChatRow): string | null {
-  if (!awaitsPerson(chat) || chat.assignee_id === null || chat.timer_alerted) return null;
-  return chat.waiting_since && later(chat.assigned_at, chat.waiting_since);
+export function timerFrom(chat: ChatState): string | null {
+  const { wait, assigned_at } = chat;
+  if (!wait || wait.alarms?.unanswered || !isTimed(chat)) return null;
+  return later(assigned_at, wait.resumed_at ?? wait.since);
+}
+
+/** Since when the assignee has left it unopened, if colleagues are to be told of that. */
+export function unopenedFrom(chat: ChatState): string | null {
+  const { wait, queued } = chat;
+  if (!wait || queued || wait.kept || wait.alarms?.unopened || !isTimed(chat)) return null;
+  return wait.unopened_since ?? null;
+}
+
+export function groupAlertIds({ group_alerts }: ChatRow): string[] {
+  return group_alerts ? [...new Set(Object.values(group_alerts).flat())] : [];
 }

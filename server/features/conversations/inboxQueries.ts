@@ -1,16 +1,19 @@
 // Inbox pages and tab counts: the SQL twin of the contract's `matchesInboxFilter`.
-import { type InboxFilter, inboxSortKey, LIMITS } from '@team-inbox/contract';
+import { type InboxFilter, inboxSortKey, LIMITS, placeInSortKey, snoozedFilter } from '@team-inbox/contract';
 import type { Membership } from '../../core/callers';
+import { iso } from '../../core/clock';
 import { join, type Reader, raw, type Sql, sql } from '../../core/database/reader';
 import { WrittenJson } from '../../core/http/writtenJson';
 import { splitTimeCursor, toPage } from '../../core/paging';
 import { type ListedChat, listedChatsQuery } from './listedChats';
 
 export const NEWEST_FIRST = sql`order by last_message_at desc, id desc`;
+export const QUEUE_ORDER = sql`order by wait_rank, waiting_since, wait_order`;
 
 /** Fixed choices are spelled into the text, so that each prepared statement can use its partial index. */
 export function inboxCondition(member: Membership, filter: InboxFilter): Sql {
   const { assignee, channel_id, status = 'open', unread, is_group, needs_reply, tags } = filter;
+  const { department_id, queued, is_load, wait_stage } = filter;
   const conditions = [
     sql`conversations.workspace_id = ${member.workspace_id} and last_message_at is not null`,
   ];
@@ -23,39 +26,65 @@ export function inboxCondition(member: Membership, filter: InboxFilter): Sql {
   if (is_group !== undefined) conditions.push(raw(`conversations.is_group = ${is_group}`));
   if (needs_reply !== undefined)
     conditions.push(raw(`waiting_since is ${needs_reply ? 'not null' : 'null'}`));
+  const snoozed = snoozedFilter(filter);
+  if (snoozed !== undefined) conditions.push(raw(`snoozed_until is ${snoozed ? 'not null' : 'null'}`));
+  if (department_id) conditions.push(sql`department_id = ${department_id}`);
+  if (queued !== undefined) conditions.push(raw(queued ? 'queued and line_id is not null' : 'not queued'));
+  if (is_load !== undefined) conditions.push(raw(is_load ? 'is_load' : 'not is_load'));
+  if (wait_stage) conditions.push(raw(`wait_stage = '${wait_stage}'`));
+  if (queued || wait_stage) conditions.push(sql`waiting_since is not null`);
   if (tags?.length) conditions.push(sql`tags && ${tags}::text[] and tags <> '{}'`);
   return join(conditions, ' and ');
 }
 
-export async function readInboxPage(
-  db: Reader,
-  member: Membership,
-  { cursor, limit, ...filter }: InboxFilter & { cursor?: string; limit: number },
-): Promise<WrittenJson> {
-  const start = cursor ? splitTimeCursor(cursor) : null;
+type PageQuery = InboxFilter & { cursor?: string; limit: number };
+
+/** One chat more than the page holds, which tells whether another follows. */
+function readOrdered(db: Reader, { limit, tags }: PageQuery, conditionAndOrder: Sql): Promise<ListedChat[]> {
+  // A statement whose limit is a parameter is planned on every call, so the usual limit is spelled out.
+  // How best to find a tag depends on how common it is.
+  const how = limit === LIMITS.pageSize && !tags?.length ? 'rows' : 'planned';
+  return db[how](listedChatsQuery(sql`${conditionAndOrder} limit ${raw(String(limit + 1))}`));
+}
+
+async function readNewest(db: Reader, member: Membership, query: PageQuery): Promise<ListedChat[]> {
+  const start = query.cursor ? splitTimeCursor(query.cursor) : null;
   const older = start
     ? sql`and (last_message_at, id) < (${start.time}::timestamptz, ${start.id}::uuid)`
     : sql``;
   // The indexes lead with the status, so both statuses are two ordered reads, merged.
-  const statuses = filter.status === 'any' ? (['open', 'archived'] as const) : [filter.status];
-  // A statement whose limit is a parameter is planned on every call, so the usual limit is spelled out.
-  // How best to find a tag depends on how common it is.
-  const how = limit === LIMITS.pageSize && !filter.tags?.length ? 'rows' : 'planned';
-  const count = raw(String(limit + 1));
+  const statuses = query.status === 'any' ? (['open', 'archived'] as const) : [query.status];
   const pages = await Promise.all(
     statuses.map((status) =>
-      db[how]<ListedChat>(
-        listedChatsQuery(
-          sql`${inboxCondition(member, { ...filter, status })} ${older} ${NEWEST_FIRST} limit ${count}`,
-        ),
-      ),
+      readOrdered(db, query, sql`${inboxCondition(member, { ...query, status })} ${older} ${NEWEST_FIRST}`),
     ),
   );
-  const chats =
-    pages.length > 1
-      ? pages.flat().sort((a, b) => (inboxSortKey(a) < inboxSortKey(b) ? 1 : -1))
-      : pages.flat();
-  const { items, next_cursor } = toPage(chats, limit, inboxSortKey, ({ json }) => Buffer.byteLength(json));
+  const keyOf = (chat: ListedChat): string => `${chat.last_message_at}${chat.id}`;
+  return pages.length > 1 ? pages.flat().sort((a, b) => (keyOf(a) < keyOf(b) ? 1 : -1)) : pages.flat();
+}
+
+/** Those that need a reply in the queue's order, and then the rest. */
+async function readLongestWaiting(db: Reader, member: Membership, query: PageQuery): Promise<ListedChat[]> {
+  const place = placeInSortKey(query.cursor ?? '');
+  const isPastWaits = query.cursor !== undefined && !place;
+  const behind = place
+    ? sql`and (wait_rank, waiting_since, wait_order) > (${place[0]}::bigint, ${iso(place[1])}::timestamptz, ${place[2]}::bigint)`
+    : sql``;
+  const waits = sql`${inboxCondition(member, query)} and waiting_since is not null ${behind} ${QUEUE_ORDER}`;
+  const waiting = isPastWaits ? [] : await readOrdered(db, query, waits);
+  if (waiting.length > query.limit || query.needs_reply || query.queued || query.wait_stage) return waiting;
+  const cursor = isPastWaits ? query.cursor : undefined;
+  return [...waiting, ...(await readNewest(db, member, { ...query, cursor, needs_reply: false }))];
+}
+
+export async function readInboxPage(db: Reader, member: Membership, query: PageQuery): Promise<WrittenJson> {
+  const chats = await (query.sort === 'waiting' ? readLongestWaiting : readNewest)(db, member, query);
+  const { items, next_cursor } = toPage(
+    chats,
+    query.limit,
+    ({ json }) => inboxSortKey(JSON.parse(json), query.sort),
+    ({ json }) => Buffer.byteLength(json),
+  );
   return new WrittenJson(
     `{"items":[${items.map((chat) => chat.json)}],"next_cursor":${JSON.stringify(next_cursor)}}`,
   );

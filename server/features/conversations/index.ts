@@ -8,8 +8,8 @@ import { isNotHidden, readOwn } from '../../core/records';
 import type { MessageRow } from '../../core/schema/rows';
 import { contacts, messages, notes } from '../../core/schema/tables';
 import type { Write } from '../../core/writes/write';
+import { addChatCommands } from './chatCommands';
 import type { ChatRow } from './chatRow';
-import { changeChatState, STATE_CHANGES } from './chatState';
 import { getChat, insertChat, readChat, readChats, selectChats } from './chats';
 import { countTabs, readInboxPage } from './inboxQueries';
 import { insertNote } from './notes';
@@ -27,7 +27,10 @@ async function findOrStartChat(write: Write, contactId: string, channelId: strin
   return insertChat(write, contact, channel.id);
 }
 
-export function conversationsFeature({ route, db, writes }: Context): void {
+export function conversationsFeature(context: Context): void {
+  const { route, db, writes } = context;
+  addChatCommands(context);
+
   route(api.listConversations, ({ member, query: { q, ...query } }) =>
     q ? searchChats(db, member, q, query) : readInboxPage(db, member, query),
   );
@@ -76,10 +79,4 @@ export function conversationsFeature({ route, db, writes }: Context): void {
       );
     }),
   );
-
-  for (const name of Object.keys(STATE_CHANGES) as (keyof typeof STATE_CHANGES)[]) {
-    route(api[name], ({ workspaceId, member, params }) =>
-      writes.batch(workspaceId, changeChatState, { chatId: params.id, change: STATE_CHANGES[name], member }),
-    );
-  }
 }

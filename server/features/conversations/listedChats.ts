@@ -8,7 +8,7 @@ export interface ListedChat extends Pick<Conversation, 'id' | 'last_message_at'>
   json: string;
 }
 
-const TIME_COLUMN = /_(at|since)$/;
+const TIME_COLUMN = /_(at|since|until)$/;
 
 /** Spells times as `toISOString()` does. */
 function selectList(columns: string[]): Sql {

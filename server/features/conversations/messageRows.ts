@@ -1,5 +1,5 @@
 // Adding and changing a chat's messages, with the preview that its inbox row shows kept in step.
-import { iso } from '../../core/clock';
+import { iso, later } from '../../core/clock';
 import { newId } from '../../core/ids';
 import type { MessageRow } from '../../core/schema/rows';
 import { messages } from '../../core/schema/tables';
@@ -33,7 +33,8 @@ function syncPreview(write: Write, chat: ChatRow, message: MessageRow): void {
     return;
   write.update(conversations, chat, {
     preview: { message_id: id, position, direction, author_id, kind, body, status, deleted },
-    last_message_at: iso(Number.parseInt(position, 10)),
+    // A chat that has woken since stays where that put it in the list.
+    last_message_at: later(chat.last_message_at, iso(Number.parseInt(position, 10))),
   });
 }
 

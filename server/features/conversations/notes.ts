@@ -14,6 +14,7 @@ export function insertNote(write: Write, chat: ChatRow, fields: Pick<Note, 'body
     position: write.position(),
     author_id: null,
     mention_ids: [],
+    snooze: null,
     created_at: write.nowIso,
     ...fields,
   });

@@ -2,7 +2,7 @@
 import { empty, raw, type Sql, sql } from '../../core/database/reader';
 import type { Write } from '../../core/writes/write';
 import { deleteFilesJob } from '../media/jobs';
-import { dropFromSharedAlerts } from '../notifications/sharedAlerts';
+import { dropFromGroups } from '../notifications/groupAlerts';
 
 const CHATS_PER_STEP = 200;
 const ROWS_PER_STEP = 2000;
@@ -51,7 +51,7 @@ export async function eraseSomeChats(
   if (files.length === ROWS_PER_STEP) return unfinished;
   if (!(await deleteSome(write, { notes: isTheirs, assignments: isTheirs }))) return unfinished;
 
-  await dropFromSharedAlerts(write, sql`select unnest(${ids}::uuid[])`);
+  await dropFromGroups(write, sql`select unnest(${ids}::uuid[])`);
   await write.execute(sql`delete from conversations where id = any(${ids})`);
   return { chats: ids.length, messages, finished: ids.length < CHATS_PER_STEP };
 }

@@ -8,7 +8,6 @@ import type { Write } from '../../core/writes/write';
 import type { ChatRow } from '../conversations/chatRow';
 import { heldChat } from '../conversations/chats';
 import { updateMessage } from '../conversations/messageRows';
-import { newsOf } from '../conversations/news';
 import { deleteFilesJob } from '../media/jobs';
 import { reportDelivery } from '../sending/delivery';
 import { eventTime } from './receive';
@@ -51,12 +50,8 @@ export async function amend(write: Write, message: MessageRow, event: ProviderEv
       body: event.body,
       meta: { ...meta, edited_at: eventTime(write, event) },
     });
-    newsOf(write, chat).amended.push(message);
   }
-  if (event.type === 'revoke') {
-    await erase(write, chat, message);
-    newsOf(write, chat).amended.push(message);
-  }
+  if (event.type === 'revoke') await erase(write, chat, message);
 }
 
 /** Messenger reports that everything sent up to a time has arrived, or been read. */

@@ -1,19 +1,17 @@
 // Stores a message that the provider reports, and what it means for the chat.
 import type { MediaFile } from '@team-inbox/contract';
 import type { ProviderEvent } from '../../adapters/messaging';
-import { iso, later } from '../../core/clock';
+import { iso } from '../../core/clock';
 import { newId } from '../../core/ids';
 import type { MessageRow } from '../../core/schema/rows';
 import { contacts, mediaFiles } from '../../core/schema/tables';
 import type { Write } from '../../core/writes/write';
 import type { ChatRow } from '../conversations/chatRow';
 import { conversations } from '../conversations/chatTable';
+import { applyEvent } from '../conversations/lifecycle/applyEvent';
 import { insertMessage } from '../conversations/messageRows';
-import { newsOf } from '../conversations/news';
-import { startWait } from '../conversations/wait';
 import { copyMediaJob } from '../media/jobs';
 import { mediaPath } from '../media/links';
-import { countAsReply } from '../sending/queue';
 
 export type MessageEvent = Extract<ProviderEvent, { type: 'message' }>;
 
@@ -65,19 +63,12 @@ export function setMarketingStopped(
 
 function customerWrote(write: Write, chat: ChatRow, message: MessageRow, standby: boolean): void {
   const at = message.created_at;
-  const isFirst = chat.last_inbound_at === null;
-  newsOf(write, chat).arrivals.push({ message, isFirst, reopened: chat.status === 'archived', standby });
   const isLatest = at >= (chat.last_inbound_at ?? '') || chat.unmarked_external_id === null;
   write.update(conversations, chat, {
-    status: 'open',
     unread_count: chat.unread_count + 1,
     unmarked_external_id: isLatest && !chat.is_group ? message.external_id : chat.unmarked_external_id,
-    last_inbound_at: later(chat.last_inbound_at, at),
-    needs_cover: write.members.get(chat.assignee_id ?? '')?.availability === 'off',
-    // A wait that archiving ended is over for good once a new one starts.
-    ended_wait: chat.ended_wait?.reply_ids.length ? chat.ended_wait : null,
   });
-  startWait(write, chat, at);
+  applyEvent(write, chat, { type: 'customerWrote', message, standby });
   if (chat.is_group) return;
   if (STOP_WORD.test(message.body)) setMarketingStopped(write, chat.contact, true, at);
   if (START_WORD.test(message.body)) setMarketingStopped(write, chat.contact, false, at);
@@ -112,6 +103,6 @@ export function storeMessage(
     },
   });
   if (direction === 'in') customerWrote(write, chat, message, event.standby);
-  else countAsReply(write, chat, message);
+  else applyEvent(write, chat, { type: 'replied', message });
   return message;
 }

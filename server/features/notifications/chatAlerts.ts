@@ -1,132 +1,177 @@
-// The one alert that asks a person to answer a chat: about a message, a return to the queue or a long silence.
-import { type Addressing, servesChannel } from '@team-inbox/contract';
+// Makes the stored alerts of one chat match those that its state calls for.
+import { isListedFor, type NotificationKind } from '@team-inbox/contract';
 import type { NotificationRow } from '../../core/schema/rows';
 import { notifications } from '../../core/schema/tables';
-import { perWrite, type Write } from '../../core/writes/write';
-import type { ChatRow } from '../conversations/chatRow';
-import { conversations } from '../conversations/chatTable';
-import { isQueued } from '../conversations/derivedColumns';
-import { type ChatNews, type MoveGroup, newsOf } from '../conversations/news';
-import { markSeen, raise, raiseAgain } from './raise';
-import { setSharedAlert, sharedTitle } from './sharedAlerts';
-import { previewOf, TITLES } from './wording';
+import type { Write } from '../../core/writes/write';
+import type { AlertSlot } from '../conversations/chatRow';
+import {
+  type ChatJournal,
+  type Occasion,
+  unansweredArrivals,
+  wasOpenedBy,
+} from '../conversations/lifecycle/journal';
+import { isStale } from '../conversations/lifecycle/state';
+import { excerpt } from '../conversations/messageRows';
+import { groupsOf, setGroups } from './groupAlerts';
+import { markSeen, raiseAgain, returnedMembers } from './raise';
+import { addressKey, toMember, type Wanted, wantedAlerts } from './wantedAlerts';
+import { previewOf, worded } from './wording';
 
-type Recipients = Omit<Addressing, 'channel_id'>;
-
-const audiences = perWrite(() => new Map<string, 'pool' | 'admins'>());
-
-function whoAnswers(write: Write, chat: ChatRow): Recipients {
-  const assignee = write.members.get(chat.assignee_id ?? '');
-  if (assignee && assignee.availability !== 'off') return { member_id: assignee.id, audience: null };
-  const audience =
-    audiences(write).get(chat.channel_id) ??
-    ([...write.members.values()].some(
-      (member) =>
-        member.availability === 'available' &&
-        servesChannel(member, chat.channel_id, write.workspace.routing),
-    )
-      ? 'pool'
-      : 'admins');
-  audiences(write).set(chat.channel_id, audience);
-  return { member_id: null, audience };
+/** An alert that has no row yet. */
+export interface Raising {
+  journal: ChatJournal;
+  slot: AlertSlot;
+  wanted: Wanted;
+  occasion: Occasion | undefined;
+  silent: boolean;
 }
 
-export function messageAlert(standing: NotificationRow[]): NotificationRow | undefined {
-  return standing.find(({ kind }) => kind === 'message' || kind === 'handoff' || kind === 'assignment');
+const STATE_SLOTS = ['call', 'unanswered', 'unopened', 'closing'] as const;
+
+export const SLOT_OF_KIND: Partial<Record<NotificationKind, AlertSlot>> = {
+  message: 'call',
+  assignment: 'call',
+  handoff: 'call',
+  unanswered: 'unanswered',
+  unopened: 'unopened',
+  closing: 'closing',
+  summary: 'summary',
+};
+
+/** The queue can wait for opening time. */
+function waitsForOpening(write: Write, { to, topic }: Wanted): boolean {
+  return write.workspace.closed_since !== null && (to.audience === 'pool' || topic === 'closing');
 }
 
-/** Takes `earlier` off its member's list. An assignment that they have not opened is still followed up. */
-function supersede(write: Write, earlier: NotificationRow | undefined): Partial<NotificationRow> {
-  if (!earlier?.member_id || earlier.seen_by.includes(earlier.member_id)) return {};
-  const { follow_up, assigned_at } = earlier;
-  markSeen(write, earlier, earlier.member_id);
-  return { follow_up, assigned_at };
+/** A hand-over's note, or else what the customer last wrote. */
+function previewFor(
+  journal: ChatJournal,
+  slot: AlertSlot,
+  note: string | undefined,
+): Partial<NotificationRow> {
+  if (note || slot !== 'call') return { body: excerpt(note ?? ''), message_id: null };
+  const arrived = unansweredArrivals(journal).at(-1)?.message;
+  if (arrived)
+    return { body: previewOf({ ...arrived, deleted: arrived.meta.deleted }), message_id: arrived.id };
+  const { preview } = journal.chat;
+  return preview?.direction === 'in' ? { body: previewOf(preview), message_id: preview.message_id } : {};
 }
 
-/** Updated in place for as long as it is for the same people. Returns the alert if it raised one. */
-export function alertAboutCustomer(
+export function singleAlertFields(write: Write, { journal, slot, wanted, silent }: Raising) {
+  const { chat } = journal;
+  const { to, topic, actor_id, about_id, seen_by, note } = wanted;
+  const facts = { ...to, topic, actor_id, about_id, count: (slot === 'call' && chat.news?.messages) || 1 };
+  return {
+    ...facts,
+    ...worded(write, facts, chat.contact.name),
+    ...previewFor(journal, slot, note),
+    channel_id: chat.channel_id,
+    seen_by: to.audience ? seen_by : [],
+    silent,
+  } satisfies Partial<NotificationRow>;
+}
+
+function matchSlot(
   write: Write,
-  news: ChatNews,
-  standing: NotificationRow[],
-): NotificationRow | undefined {
-  const { chat, handedOff } = news;
-  const unanswered = news.arrivals.slice(news.settledAfter ?? 0);
-  const message = unanswered.at(-1)?.message;
-  if (!message && !handedOff) return undefined;
-  const to = whoAnswers(write, chat);
-  const earlier = messageAlert(standing);
-  const overdue = standing.find(({ kind, member_id }) => kind === 'unanswered' && member_id === to.member_id);
-  const count =
-    earlier?.kind === 'assignment' ? chat.unread_count : unanswered.length + (earlier?.count ?? 0);
-  const fields = {
-    ...to,
-    ...supersede(write, overdue),
-    kind: handedOff ? ('handoff' as const) : ('message' as const),
-    title: handedOff ? TITLES.handoff(chat.contact.name) : chat.contact.name,
-    body: message ? previewOf(message) : '',
-    message_id: message?.id ?? null,
-    actor_id: null,
-    count: Math.max(1, count),
+  journal: ChatJournal,
+  slot: (typeof STATE_SLOTS)[number],
+  wanted: Wanted | undefined,
+  rows: NotificationRow[],
+): Raising[] {
+  const { chat, before, entries } = journal;
+  const key = wanted && addressKey(wanted.to);
+  const isNews = wanted !== undefined && entries.some(({ order }) => order === wanted.order);
+  if (wanted && !isNews && chat.group_alerts?.[slot]) {
+    const was = wantedAlerts({ ...before, channel_id: chat.channel_id }, write.workspace.routing)[slot];
+    if (was?.order === wanted.order && addressKey(was.to) === key) return [];
+  }
+  setGroups(write, chat, slot, []);
+
+  const occasion = entries.findLast((entry) => entry.occasion || entry.order === wanted?.order)?.occasion;
+  const isSummarised = slot === 'call' && returnedMembers(write).has(wanted?.to.member_id ?? '');
+  const joinsSummary = isSummarised && !chat.hand_over?.note && (!chat.hand_over || chat.hand_over.in_bulk);
+  const kept = joinsSummary ? undefined : rows.find((row) => addressKey(row) === key);
+  for (const row of rows) if (row !== kept) write.delete(notifications, row);
+  if (!wanted) return [];
+  if (joinsSummary) return [{ ...summary(journal), slot }];
+
+  const isOld = !isNews && (isStale(chat) || entries.some(({ event }) => event.type === 'undone'));
+  const raising = {
+    journal,
+    slot,
+    wanted,
+    occasion,
+    silent: isOld || isSummarised || waitsForOpening(write, wanted),
   };
-  if (earlier?.member_id === to.member_id && earlier.audience === to.audience) {
-    raiseAgain(write, earlier, fields);
-    return earlier;
+  if (!kept) return [isSummarised ? { ...raising, occasion: undefined } : raising];
+  if (isNews && !isSummarised) raiseAgain(write, kept, singleAlertFields(write, raising));
+  else if (kept.audience && `${kept.seen_by}` !== `${wanted.seen_by}`) {
+    write.update(notifications, kept, { seen_by: wanted.seen_by });
   }
-  if (earlier) write.delete(notifications, earlier);
-  return raise(write, chat, fields);
+  return [];
 }
 
-export function alertAboutSilence(write: Write, chat: ChatRow, standing: NotificationRow[]): void {
-  raise(write, chat, {
-    ...supersede(write, messageAlert(standing)),
-    kind: 'unanswered',
-    member_id: chat.assignee_id,
-    audience: 'admins',
-    title: TITLES.unanswered(chat.contact.name),
-  });
+const RETURN: Occasion = { continuing: false };
+const UNSIGNED = { order: 0, seen_by: [], actor_id: null, about_id: null, note: undefined };
+
+function summary(journal: ChatJournal): Raising {
+  const wanted: Wanted = { ...UNSIGNED, to: toMember(journal.chat.assignee_id), topic: 'summary' };
+  return { journal, slot: 'summary', wanted, occasion: RETURN, silent: false };
 }
 
-/** Chats that are in the queue again though the customer has not written: released, reopened or left by a bot. */
-export function returnsToQueue(write: Write): ChatNews[] {
-  const { enabled } = write.workspace.routing;
-  return write.changes(conversations).flatMap(({ row, before }) => {
-    if (!before || !isQueued(row)) return [];
-    const hasReturned = !isQueued(before) || before.assignment_version !== row.assignment_version;
-    // The router will give a resting chat to someone, and tell them.
-    const isResting = enabled && (row.rest_until ?? '') > write.nowIso;
-    return hasReturned && !isResting ? [newsOf(write, row)] : [];
-  });
+/** The summary on return says how many need a reply, which neither looking nor another message changes. */
+function matchSummary(write: Write, journal: ChatJournal): Raising[] {
+  const { chat, before } = journal;
+  const isBack = returnedMembers(write).has(chat.assignee_id ?? '');
+  if (isBack || !chat.wait || chat.assignee_id !== before.assignee_id) setGroups(write, chat, 'summary', []);
+  return isBack && chat.wait ? [summary(journal)] : [];
 }
 
-/** Chats returned together make one alert for each channel. Whoever moved them or had them knows already. */
-export function alertAboutReturns(write: Write, returned: ChatNews[]): void {
-  const groups = new Map<MoveGroup | ChatNews, Map<string, ChatNews[]>>();
-  for (const news of returned) {
-    const key = news.moves.at(-1)?.group ?? news;
-    const byChannel = groups.get(key) ?? new Map<string, ChatNews[]>();
-    const together = byChannel.get(news.chat.channel_id) ?? [];
-    together.push(news);
-    groups.set(key, byChannel.set(news.chat.channel_id, together));
+/** Only where a chat ends up counts: someone who held it for part of one write is not told. */
+function matchMovedAway(write: Write, journal: ChatJournal, rows: NotificationRow[]): Raising[] {
+  const { chat, before, entries } = journal;
+  const isOver = ({ member_id }: NotificationRow): boolean =>
+    member_id === chat.assignee_id || wasOpenedBy(journal, member_id);
+  for (const row of rows) if (row.kind === 'moved_away' && isOver(row)) write.delete(notifications, row);
+  if (groupsOf(write, chat, 'moved_away').some(isOver)) setGroups(write, chat, 'moved_away', []);
+
+  const loser = write.members.get(before.assignee_id ?? '');
+  if (loser?.status !== 'active' || loser.id === chat.assignee_id) return [];
+  const { event, occasion } = entries.findLast((entry) => entry.before.assignee_id === loser.id) ?? {};
+  if (event?.type === 'undone' || (event?.type === 'moved' && event.by === loser.id)) return [];
+  setGroups(write, chat, 'moved_away', []);
+  const wanted: Wanted = {
+    ...UNSIGNED,
+    ...(event?.type === 'moved' && { actor_id: event.by, note: event.note ?? undefined }),
+    to: toMember(loser.id),
+    topic: 'movedAway',
+    about_id: chat.assignee_id,
+  };
+  return [{ journal, slot: 'moved_away', wanted, occasion, silent: false }];
+}
+
+/** `rows` are the chat's own. Returns the alerts that are still to be raised. */
+export function matchChatAlerts(write: Write, journal: ChatJournal, rows: NotificationRow[]): Raising[] {
+  const wanted = wantedAlerts(journal.chat, write.workspace.routing);
+  for (const row of rows) {
+    const clearsOnOpening =
+      !SLOT_OF_KIND[row.kind] && row.kind !== 'send_failed' && row.kind !== 'moved_away';
+    if (clearsOnOpening) clearForOpeners(write, journal, row);
   }
-  for (const about of [...groups.values()].flatMap((byChannel) => [...byChannel.values()])) {
-    const { chat, moves } = about[0] as ChatNews;
-    const move = moves.at(-1)?.assignment;
-    const common = {
-      ...whoAnswers(write, chat),
-      kind: 'message' as const,
-      channel_id: chat.channel_id,
-      actor_id: move?.by_id ?? null,
-      seen_by: move?.by_id ? [move.by_id] : [],
-    };
-    if (about.length === 1) {
-      const seen_by = [
-        ...new Set([...common.seen_by, ...(move?.from_member_id ? [move.from_member_id] : [])]),
-      ];
-      raise(write, chat, { ...common, seen_by, title: TITLES.backInQueue(chat.contact.name) });
-      continue;
-    }
-    const fields = { ...common, count: about.length };
-    const alert = raise(write, null, { ...fields, title: sharedTitle(write, fields) });
-    for (const news of about) setSharedAlert(write, news.chat, alert);
+  return [
+    ...STATE_SLOTS.flatMap((slot) => {
+      const stored = rows.filter(({ kind }) => SLOT_OF_KIND[kind] === slot);
+      const isIdle = !wanted[slot] && stored.length === 0 && !journal.chat.group_alerts;
+      return isIdle ? [] : matchSlot(write, journal, slot, wanted[slot], stored);
+    }),
+    ...matchSummary(write, journal),
+    ...matchMovedAway(write, journal, rows),
+  ];
+}
+
+function clearForOpeners(write: Write, { entries }: ChatJournal, row: NotificationRow): void {
+  for (const { event } of entries) {
+    const opener = event.type === 'seen' && event.opened && write.members.get(event.by);
+    if (opener && isListedFor(row, opener, write.team)) markSeen(write, row, opener.id);
   }
 }

@@ -1,55 +1,56 @@
-// Routes for a member's notifications and preferences, and the steps that create and deliver them.
-import { api, DAY, HOUR, isListedFor, type Routing } from '@team-inbox/contract';
+// Routes for a member's notifications and preferences.
+import { api, DAY, HOUR } from '@team-inbox/contract';
 import { iso } from '../../core/clock';
 import type { Context } from '../../core/context';
 import { type Sql, sql } from '../../core/database/reader';
 import { found } from '../../core/errors';
 import { OK } from '../../core/http/routes';
-import { splitTimeCursor, toPage } from '../../core/paging';
-import type { MemberRow, NotificationRow } from '../../core/schema/rows';
+import { splitCursor, splitTimeCursor, toPage } from '../../core/paging';
+import { readOwn } from '../../core/records';
+import type { NotificationRow } from '../../core/schema/rows';
 import { members, notifications } from '../../core/schema/tables';
-import { decideNotifications } from './decide';
+import { loadRoster } from '../../core/writes/roster';
+import { readListedChats } from '../conversations/listedChats';
+import { dismiss } from './dismiss';
 import { followUpByMail } from './followUp';
-import { pushThroughGateway } from './pushes';
-import { ownedBy, sharedWith } from './queries';
-import { markSeen, raise } from './raise';
+import { inGroups } from './groupAlerts';
+import { listedFor } from './queries';
+import { raise } from './raise';
 import { TITLES } from './wording';
 
 const KEPT_MS = 30 * DAY;
 const MAX_PER_SWEEP = 1000;
 
 function addRoutes({ route, db, writes }: Context): void {
-  route(api.listNotifications, async ({ member: { id }, query: { cursor, limit } }) => {
-    const member = found(
-      await db.row<MemberRow & { routing: Routing; channel_ids: string[] }>(sql`
-        select ${members.all}, routing, array(select id from channels where workspace_id = workspaces.id) as channel_ids
-        from members join workspaces on workspaces.id = workspace_id where members.id = ${id}`),
-      'member',
-    );
+  route(api.listNotifications, async ({ workspaceId, member: { id }, query: { cursor, limit } }) => {
+    const roster = await loadRoster(db, workspaceId);
+    const team = { members: roster.members, routing: roster.workspace.routing };
+    const [own, shared] = await listedFor(db, workspaceId, found(team.members.get(id), 'member'), team);
     const start = cursor ? splitTimeCursor(cursor) : null;
     const older = start ? sql`and (at, id) < (${start.time}::timestamptz, ${start.id}::uuid)` : sql``;
     const newest = sql`order by at desc, id desc limit ${limit + 1}`;
     const part = (condition: Sql): Sql =>
       sql`(select ${notifications.all} from notifications where ${condition} ${older} ${newest})`;
-    const rows = await db.rows<NotificationRow>(
-      sql`${part(ownedBy(member))} union all ${part(sharedWith(member, member.routing, member.channel_ids))} ${newest}`,
-    );
+    const rows = await db.rows<NotificationRow>(sql`${part(own)} union all ${part(shared)} ${newest}`);
     return toPage(rows, limit, (row) => `${row.at}_${row.id}`);
   });
 
-  route(api.dismissNotifications, ({ workspaceId, member: { id }, body: { ids } }) =>
-    writes.run(workspaceId, async (write) => {
-      const member = write.actor(id);
-      const { routing } = write.workspace;
-      const which = ids
-        ? sql`id = any(${ids}) and workspace_id = ${workspaceId}`
-        : sql`(${ownedBy(member)}) or (${sharedWith(member, routing, [...write.channels.keys()])})`;
-      for (const notification of await write.select(notifications, which)) {
-        if (isListedFor(notification, member, routing)) markSeen(write, notification, id);
-      }
-      return OK;
-    }),
-  );
+  route(api.listAlertChats, async (input) => {
+    const { id, conversation_id } = await readOwn(db, notifications, input, 'notification');
+    const { cursor, limit } = input.query;
+    const later = cursor ? sql`and id > ${splitCursor(cursor).id}` : sql``;
+    const isCounted = conversation_id
+      ? sql`id = ${conversation_id}`
+      : sql`id = any(array(select id from conversations where ${inGroups([id])}))`;
+    const chats = await readListedChats(db, sql`${isCounted} ${later} order by id limit ${limit + 1}`);
+    return toPage(chats, limit, (chat) => chat.id);
+  });
+
+  route(api.dismissNotifications, async ({ workspaceId, member, body }) => {
+    for (let more = true; more; )
+      more = await writes.run(workspaceId, (write) => dismiss(write, member.id, body.ids));
+    return OK;
+  });
 
   route(api.sendTestNotification, ({ workspaceId, member }) =>
     writes.run(workspaceId, async (write) => {
@@ -95,8 +96,6 @@ function sweepOldNotifications({ chores, db, writes, clock }: Context): void {
 
 export function notificationsFeature(context: Context): void {
   addRoutes(context);
-  context.writes.addLastStep(decideNotifications);
-  pushThroughGateway(context);
   followUpByMail(context);
   sweepOldNotifications(context);
 }

@@ -1,6 +1,6 @@
 // Fans notifications out to the operator's push gateway, after the commit and apart from all other work.
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { isListedFor, pushText, type Routing } from '@team-inbox/contract';
+import { isListedFor, type Notification, pushText } from '@team-inbox/contract';
 import type { Push, PushGateway } from '../../adapters/types';
 import { iso } from '../../core/clock';
 import type { Context } from '../../core/context';
@@ -8,30 +8,56 @@ import { SKIP_DISK_SYNC, sql } from '../../core/database/reader';
 import { defineJob } from '../../core/jobs/job';
 import type { MemberRow, NotificationRow } from '../../core/schema/rows';
 import { members, notifications } from '../../core/schema/tables';
+import { loadRoster } from '../../core/writes/roster';
+import type { Step } from '../../core/writes/writeQueue';
+import { inheritedChats } from './inherited';
 import { toPush } from './raise';
+import { TITLES } from './wording';
+
+interface PushOrder {
+  ids: string[];
+  /** Members who have come to answer for earlier alerts, and for how many chats. */
+  digests?: [string, number][];
+}
 
 /** It names notifications rather than holding them, so one that is dealt with or erased meanwhile is not pushed. */
-const pushJob = defineJob<{ ids: string[] }>('push', { concurrency: 16, maxAttempts: 4, unhurried: true });
+const pushJob = defineJob<PushOrder>('push', { concurrency: 16, maxAttempts: 4, unhurried: true });
 
 const MAX_BADGE = 99;
 
 type DeviceRow = MemberRow & Pick<Push, 'token' | 'platform' | 'badge'> & { session_id: string };
 
-interface SharedSend {
-  ids: string[];
+interface SharedSend extends Required<PushOrder> {
   sent: Promise<void>;
+}
+
+function digestOf([member_id, count]: [string, number]): Notification {
+  const nothing = {
+    audience: null,
+    channel_id: null,
+    department_id: null,
+    except_id: null,
+    conversation_id: null,
+    position: null,
+    actor_id: null,
+  };
+  const text = { kind: 'summary', title: TITLES.inherited(count), body: '', count } as const;
+  return { ...nothing, ...text, id: 'summary', seq: 0, at: '', member_id, seen_by: [], silent: false };
 }
 
 async function sendPushes(
   context: Context,
   gateway: PushGateway,
   workspaceId: string,
-  ids: string[],
+  { ids, digests }: Required<PushOrder>,
 ): Promise<void> {
   const { db, presence, clock } = context;
-  const standing = await db.rows<NotificationRow>(
-    sql`select ${notifications.all} from notifications where id = any(${ids})`,
-  );
+  const standing = [
+    ...(await db.rows<NotificationRow>(
+      sql`select ${notifications.all} from notifications where id = any(${ids})`,
+    )),
+    ...digests.map(digestOf),
+  ];
   if (standing.length === 0) return;
   const forMany = standing.some((notification) => notification.audience !== null);
   const devices = await db.rows<DeviceRow>(sql`
@@ -41,16 +67,15 @@ async function sendPushes(
     from members join devices on devices.member_id = members.id
     where members.workspace_id = ${workspaceId} and members.status = 'active' and devices.platform <> 'web'
       and (${forMany} or members.id = any(${standing.map((notification) => notification.member_id)}::uuid[]))`);
-  const workspace = await db.row<{ routing: Routing }>(
-    sql`select routing from workspaces where id = ${workspaceId}`,
-  );
-  if (!workspace) return;
+  if (devices.length === 0) return;
+  const roster = await loadRoster(db, workspaceId);
+  const team = { members: roster.members, routing: roster.workspace.routing };
 
   const reached = new Set<string>();
   const pushes = standing.flatMap((notification) => {
     const { id, conversation_id, kind } = notification;
     const watching = presence.viewers(workspaceId, conversation_id ?? '').map((viewer) => viewer.member_id);
-    const listed = devices.filter((device) => isListedFor(notification, device, workspace.routing));
+    const listed = devices.filter((device) => isListedFor(notification, device, team));
     return listed.flatMap((device): Push[] => {
       const text = !watching.includes(device.id) && pushText(notification, device);
       if (!text) return [];
@@ -76,28 +101,31 @@ async function sendPushes(
     where ${SKIP_DISK_SYNC} and id = any(array(select id from sessions where id = any(${[...reached]}) for no key update skip locked))`);
 }
 
-export function pushThroughGateway(context: Context): void {
+export function startPushes(context: Context): Step {
   const gateway = context.adapters.push;
-  if (!gateway) return;
-  context.writes.addLastStep(async (write) => {
-    const ids = Array.from(toPush(write), (notification) => notification.id);
-    if (ids.length > 0) write.enqueue(pushJob, { ids });
-  });
+  if (!gateway) return () => {};
 
   // A workspace's jobs that start together share one look-up of its devices, and their calls to the gateway.
   const gathering = new Map<string, SharedSend>();
   const gather = (workspaceId: string): SharedSend => {
-    const ids: string[] = [];
+    const order = { ids: [], digests: [] };
     const sent = nextTurn().then(() => {
       gathering.delete(workspaceId);
-      return sendPushes(context, gateway, workspaceId, ids);
+      return sendPushes(context, gateway, workspaceId, order);
     });
-    return { ids, sent };
+    return { ...order, sent };
   };
   context.jobs.handle(pushJob, ({ workspaceId, payload }) => {
     const shared = gathering.get(workspaceId) ?? gather(workspaceId);
     gathering.set(workspaceId, shared);
     shared.ids.push(...payload.ids);
+    shared.digests.push(...(payload.digests ?? []));
     return shared.sent;
   });
+
+  return (write) => {
+    const ids = [...toPush(write)].flatMap(({ id, silent }) => (silent ? [] : id));
+    const digests = [...inheritedChats(write)].filter(([, count]) => count > 0);
+    if (ids.length + digests.length > 0) write.enqueue(pushJob, { ids, digests });
+  };
 }

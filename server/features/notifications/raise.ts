@@ -19,7 +19,13 @@ export function raise(write: Write, chat: ChatRow | null, fields: NotificationFi
     workspace_id: write.workspace.id,
     member_id: null,
     audience: null,
+    department_id: null,
+    except_id: null,
     seen_by: [],
+    silent: false,
+    topic: null,
+    about_id: null,
+    position: null,
     channel_id: chat?.channel_id ?? null,
     conversation_id: chat?.id ?? null,
     message_id: null,
@@ -43,7 +49,7 @@ export function raiseAgain(
 ): void {
   // A later time is what tells an app that there is news, even within one millisecond.
   const at = new Date(Math.max(write.now, Date.parse(notification.at) + 1)).toISOString();
-  toPush(write).add(write.update(notifications, notification, { ...fields, seen_by: [], at }));
+  toPush(write).add(write.update(notifications, notification, { seen_by: [], ...fields, at }));
 }
 
 /** One for a single member goes away; one for many stays for the others. */

@@ -51,7 +51,7 @@ export class Frames {
     const theirs: Buffer[] = [];
     let key = '';
     for (const [index, { to, bytes }] of this.pieces.entries()) {
-      if (to && !isAddressedTo(to, listener.member, listener.routing)) continue;
+      if (to && !isAddressedTo(to, to.reach ?? 'available', listener.member, listener.routing)) continue;
       theirs.push(bytes);
       key += `${index},`;
     }

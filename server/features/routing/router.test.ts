@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { byLongestWait, roomOf, routeChats } from './router';
+import { inQueueOrder, roomOf, routeChats } from './router';
 
 const SEEDED = { seed: 20270106, numRuns: 300 };
-const EVERYONE = { pools: {}, serving_admin_ids: [] };
+const EVERYONE = { pools: {}, serving_admin_ids: [], departments: [] };
 const memberId = fc.integer({ min: 0, max: 7 }).map((index) => `m${index}`);
 
 const rosters = fc
@@ -23,10 +23,12 @@ const rosters = fc
 const queues = fc
   .array(
     fc.record({
-      channelId: fc.constantFrom('a', 'b'),
+      poolId: fc.constantFrom('a', 'b'),
       waitingSince: fc.nat(5).map((second) => new Date(second * 1000).toISOString()),
       contactAssigneeId: fc.option(memberId, { freq: 2 }),
+      rank: fc.constantFrom(0, 1, 1),
       skip: fc.array(memberId, { maxLength: 2 }),
+      lastChoice: fc.array(memberId, { maxLength: 2 }),
     }),
     { maxLength: 40, size: 'max' },
   )
@@ -34,7 +36,8 @@ const queues = fc
     chats.map((chat, index) => ({ ...chat, id: `c${index}`, waitOrder: index, cause: 'unassigned' })),
   );
 
-const plain = (chats) => chats.map((chat) => ({ ...chat, contactAssigneeId: null, skip: [] }));
+const plain = (chats) =>
+  chats.map((chat) => ({ ...chat, contactAssigneeId: null, skip: [], lastChoice: [] }));
 const isWorking = (seat) =>
   seat.role === 'agent' && seat.status === 'active' && seat.availability === 'available';
 const given = (decisions, seat) => decisions.filter((decision) => decision.memberId === seat.id).length;
@@ -45,7 +48,7 @@ test('chats go only to available pool members with room, and none waits while so
       const decisions = routeChats(chats, seats, { ...EVERYONE, pools: { b: chosen } });
       const mayTake = (seat, chat) =>
         !chat.skip.includes(seat.id) &&
-        (chat.channelId === 'a'
+        (chat.poolId === 'a'
           ? isWorking(seat)
           : isWorking({ ...seat, role: 'agent' }) && chosen.includes(seat.id));
       for (const seat of seats) expect(given(decisions, seat)).toBeLessThanOrEqual(roomOf(seat));
@@ -78,7 +81,7 @@ test('the longest waits go first, ties by arrival', () => {
       const routed = routeChats(plain(chats).reverse(), seats, EVERYONE).map((decision) => decision.chatId);
       expect(routed).toEqual(
         chats
-          .toSorted(byLongestWait)
+          .toSorted(inQueueOrder)
           .slice(0, routed.length)
           .map((chat) => chat.id),
       );

@@ -1,14 +1,16 @@
 // The router: (waiting chats, roster, settings) → decisions with reasons. It is pure.
 import {
   type AssignmentReason,
-  type Member,
+  isInPool,
   type PassedOver,
-  type Routing,
+  type Pools,
   type RoutingExplanation,
-  servesChannel,
+  type Teammate,
+  WAIT_RANK,
 } from '@team-inbox/contract';
 
-export interface Seat extends Pick<Member, 'id' | 'role' | 'status' | 'availability'> {
+export interface Seat extends Teammate {
+  not_responding: boolean;
   limit: number | null;
   load: number;
   lastTurn: number;
@@ -16,61 +18,74 @@ export interface Seat extends Pick<Member, 'id' | 'role' | 'status' | 'availabil
 
 export interface WaitingChat {
   id: string;
-  channelId: string;
+  poolId: string;
+  rank: number;
   waitingSince: string;
   waitOrder: number;
   contactAssigneeId: string | null;
-  cause: 'unassigned' | 'assignee_off' | 'unanswered';
+  cause: 'unassigned' | 'assignee_off' | 'assignee_busy' | 'unanswered';
   /** Members who must not get it. */
   skip: readonly string[];
+  /** Members who get it only if nobody else can. */
+  lastChoice: readonly string[];
 }
 
-interface Decision {
+export interface Decision {
   chatId: string;
   memberId: string;
   reason: AssignmentReason;
   explanation: RoutingExplanation;
 }
 
-type Pools = Pick<Routing, 'pools' | 'serving_admin_ids'>;
-
-export function byLongestWait(a: WaitingChat, b: WaitingChat): number {
-  return Date.parse(a.waitingSince) - Date.parse(b.waitingSince) || a.waitOrder - b.waitOrder;
+export function inQueueOrder(a: WaitingChat, b: WaitingChat): number {
+  return (
+    a.rank - b.rank || Date.parse(a.waitingSince) - Date.parse(b.waitingSince) || a.waitOrder - b.waitOrder
+  );
 }
 
 export function roomOf(seat: Seat): number {
-  return seat.availability === 'available' ? Math.max(0, (seat.limit ?? Infinity) - seat.load) : 0;
+  if (seat.availability !== 'available' || seat.not_responding) return 0;
+  return Math.max(0, (seat.limit ?? Infinity) - seat.load);
 }
 
-export function poolOf(seats: readonly Seat[], channelId: string, settings: Pools): Seat[] {
-  return seats.filter((seat) => servesChannel(seat, channelId, settings));
+/** A stale chat goes only to someone with nothing else to do. */
+export function hasRoomFor(seat: Seat, rank: number): boolean {
+  return roomOf(seat) > 0 && (rank !== WAIT_RANK.stale || seat.load === 0);
 }
 
-function obstacle(seat: Seat, skip: readonly string[]): keyof PassedOver | null {
+export function poolOf(seats: readonly Seat[], poolId: string, settings: Pools): Seat[] {
+  return seats.filter((seat) => isInPool(seat, poolId, settings));
+}
+
+type Needs = Pick<WaitingChat, 'rank' | 'skip' | 'lastChoice' | 'contactAssigneeId'>;
+
+export const NEW_CHAT: Needs = { rank: WAIT_RANK.usual, skip: [], lastChoice: [], contactAssigneeId: null };
+export const NOBODY_PASSED_OVER: PassedOver = { at_limit: 0, on_break: 0, off: 0, had_it: 0 };
+
+function obstacle(seat: Seat, { skip, rank }: Needs): keyof PassedOver | null {
   if (seat.availability === 'off') return 'off';
   if (seat.availability === 'break') return 'on_break';
   if (skip.includes(seat.id)) return 'had_it';
-  return roomOf(seat) > 0 ? null : 'at_limit';
+  if (seat.not_responding) return 'not_responding';
+  return hasRoomFor(seat, rank) ? null : 'at_limit';
 }
 
 /** The contact's assignee if they can, else whoever's turn is oldest. Of equal turns, the first in the pool. */
 export function choose(
   pool: readonly Seat[],
-  { skip, contactAssigneeId }: Pick<WaitingChat, 'skip' | 'contactAssigneeId'>,
+  chat: Needs,
 ): { seat: Seat | undefined; explanation: RoutingExplanation } {
-  const passed_over = { at_limit: 0, on_break: 0, off: 0, had_it: 0 };
-  let usual: Seat | undefined;
-  let oldestTurn: Seat | undefined;
+  const passed_over = { ...NOBODY_PASSED_OVER };
+  const standing = ({ id }: Seat): number =>
+    chat.lastChoice.includes(id) ? 2 : id === chat.contactAssigneeId ? 0 : 1;
+  let best: Seat | undefined;
   for (const seat of pool) {
-    const cause = obstacle(seat, skip);
-    if (cause) passed_over[cause] += 1;
-    else if (seat.id === contactAssigneeId) usual = seat;
-    else if (!oldestTurn || seat.lastTurn < oldestTurn.lastTurn) oldestTurn = seat;
+    const cause = obstacle(seat, chat);
+    if (cause) passed_over[cause] = (passed_over[cause] ?? 0) + 1;
+    else if (!best || (standing(seat) - standing(best) || seat.lastTurn - best.lastTurn) < 0) best = seat;
   }
-  return {
-    seat: usual ?? oldestTurn,
-    explanation: { why: usual ? 'contact_assignee' : 'oldest_turn', passed_over },
-  };
+  const why = best?.id === chat.contactAssigneeId ? 'contact_assignee' : 'oldest_turn';
+  return { seat: best, explanation: { why, passed_over } };
 }
 
 export function routeChats(
@@ -83,9 +98,9 @@ export function routeChats(
   let turn = seats.reduce((latest, seat) => Math.max(latest, seat.lastTurn), 0);
   const decisions: Decision[] = [];
 
-  for (const chat of chats.toSorted(byLongestWait)) {
-    const pool = pools.get(chat.channelId) ?? poolOf(seats, chat.channelId, settings);
-    pools.set(chat.channelId, pool);
+  for (const chat of chats.toSorted(inQueueOrder)) {
+    const pool = pools.get(chat.poolId) ?? poolOf(seats, chat.poolId, settings);
+    pools.set(chat.poolId, pool);
     const { seat, explanation } = choose(pool, chat);
     if (!seat) continue;
     const isTurn = explanation.why === 'oldest_turn';

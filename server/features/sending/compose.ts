@@ -3,6 +3,7 @@ import {
   type ChannelKind,
   exceededTextLimit,
   fillTemplate,
+  hasHandedOver,
   isWindowOpen,
   MediaKind,
   maxMediaBytes,
@@ -12,15 +13,15 @@ import {
 } from '@team-inbox/contract';
 import type { z } from 'zod';
 import { sql } from '../../core/database/reader';
-import { found, invalid, orRefusal } from '../../core/errors';
+import { found, invalid } from '../../core/errors';
 import { newId } from '../../core/ids';
 import type { MessageRow, TemplateRow } from '../../core/schema/rows';
 import { mediaFiles, messages, templates } from '../../core/schema/tables';
 import type { Write } from '../../core/writes/write';
 import type { Batch } from '../../core/writes/writeQueue';
-import { moveChat } from '../assignment/move';
 import type { ChatRow } from '../conversations/chatRow';
 import { heldChat, loadChats } from '../conversations/chats';
+import { applyEvent } from '../conversations/lifecycle/applyEvent';
 import { mediaPath } from '../media/links';
 import { WINDOW_CLOSED } from './delivery';
 import { type Outgoing, queueMessage } from './queue';
@@ -131,8 +132,10 @@ function sendDraft(write: Write, { chatId, authorId, draft }: SendRequest): Mess
     content.kind !== 'template' && exceededTextLimit(channel, content.body, isMedia && !captionApart);
   if (limit) throw invalid(`This channel takes at most ${limit.max} ${limit.unit} in one message.`, 'body');
 
-  if (!send_at && chat.assignee_id === null)
-    moveChat(write, chat, { to: author.id, by: author.id, reason: 'replied' });
+  if (!send_at && chat.assignee_id === null && !hasHandedOver(chat, author.id)) {
+    applyEvent(write, chat, { type: 'moved', to: author.id, by: author.id, reason: 'replied' });
+  }
+  const holding = draft.needs_reply ? { holding: true } : {};
   const quoted = write.peek(messages, draft.reply_to_id ?? '');
   const id = newId();
   const upload = write.peek(mediaFiles, content.meta?.files?.[0]?.id ?? '');
@@ -144,10 +147,20 @@ function sendDraft(write: Write, { chatId, authorId, draft }: SendRequest): Mess
     author_id: author.id,
     send_at,
     body: captionApart ? '' : content.body,
-    meta: { ...content.meta, ...(quoted?.conversation_id === chat.id && { reply_to_id: quoted.id }) },
+    meta: {
+      ...content.meta,
+      ...holding,
+      ...(quoted?.conversation_id === chat.id && { reply_to_id: quoted.id }),
+    },
   });
   if (captionApart)
-    queueMessage(write, chat, { kind: 'text', body: content.body, author_id: author.id, send_at });
+    queueMessage(write, chat, {
+      kind: 'text',
+      body: content.body,
+      author_id: author.id,
+      send_at,
+      meta: holding,
+    });
   return message;
 }
 
@@ -170,7 +183,7 @@ export const sendDrafts: Batch<SendRequest, MessageRow> = async (write, requests
     earlier.map((message) => [`${message.conversation_id} ${message.client_id}`, message]),
   );
   return requests.map((request) =>
-    orRefusal(() => {
+    write.orRefusal(() => {
       const key = `${heldChat(write, request.chatId).id} ${request.draft.client_id}`;
       const message = sent.get(key) ?? sendDraft(write, request);
       if (message.client_id) sent.set(key, message);

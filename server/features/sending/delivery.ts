@@ -4,8 +4,8 @@ import type { FailureClass } from '../../adapters/messaging';
 import type { MessageRow } from '../../core/schema/rows';
 import type { Write } from '../../core/writes/write';
 import type { ChatRow } from '../conversations/chatRow';
+import { applyEvent } from '../conversations/lifecycle/applyEvent';
 import { updateMessage } from '../conversations/messageRows';
-import { endWaitByReply, withdrawReply } from '../conversations/wait';
 import { noteChannelFailure } from '../providers/account';
 
 interface Failure {
@@ -38,7 +38,8 @@ export function failMessage(write: Write, chat: ChatRow, message: MessageRow, er
     error: error.message,
     meta: { ...message.meta, failure },
   });
-  withdrawReply(write, chat, message.id);
+  if (message.author_id || message.meta.source === 'provider_app')
+    applyEvent(write, chat, { type: 'replyFailed', message });
   noteChannelFailure(write, chat.channel_id, error);
 }
 
@@ -60,5 +61,5 @@ export function reportDelivery(
   const next = advanceDelivery(current, reported);
   const recovered = message.status === 'failed' && next.status !== 'failed';
   updateMessage(write, chat, message, recovered ? { ...next, error: null, meta } : next);
-  if (recovered && message.author_id) endWaitByReply(write, chat, message.id, message.created_at);
+  if (recovered && message.author_id) applyEvent(write, chat, { type: 'replied', message });
 }

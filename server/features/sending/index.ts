@@ -7,11 +7,11 @@ import { conflict, found } from '../../core/errors';
 import type { MessageRow } from '../../core/schema/rows';
 import { messages } from '../../core/schema/tables';
 import type { Write } from '../../core/writes/write';
+import { readMarkJob } from '../conversations/chatCommands';
 import type { ChatRow } from '../conversations/chatRow';
-import { readMarkJob } from '../conversations/chatState';
 import { getChat, readChats } from '../conversations/chats';
+import { applyEvent } from '../conversations/lifecycle/applyEvent';
 import { updateMessage } from '../conversations/messageRows';
-import { withdrawReply } from '../conversations/wait';
 import { noteChannelFailure, providerAccount, readChannel } from '../providers/account';
 import { checkWindow, sendDrafts } from './compose';
 import { addressOf, deliver, giveUpJob, giveUpOnSends } from './deliver';
@@ -27,7 +27,7 @@ function cancel(write: Write, chat: ChatRow, message: MessageRow): MessageRow {
   const isWaiting =
     message.status === 'scheduled' || (message.status === 'queued' && message.started_at === null);
   if (!isWaiting) throw conflict('already_sent', 'This message has already left, so it cannot be cancelled.');
-  withdrawReply(write, chat, message.id);
+  applyEvent(write, chat, { type: 'replyCancelled', message });
   return updateMessage(write, chat, message, { status: 'cancelled' });
 }
 

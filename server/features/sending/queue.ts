@@ -3,10 +3,8 @@ import { defineJob } from '../../core/jobs/job';
 import type { MessageRow } from '../../core/schema/rows';
 import type { Write } from '../../core/writes/write';
 import type { ChatRow } from '../conversations/chatRow';
-import { NO_BOT } from '../conversations/chatState';
-import { conversations } from '../conversations/chatTable';
+import { applyEvent } from '../conversations/lifecycle/applyEvent';
 import { insertMessage, updateMessage } from '../conversations/messageRows';
-import { endWaitByReply } from '../conversations/wait';
 
 export interface SendOrder {
   messageId: string;
@@ -29,17 +27,11 @@ export const releaseScheduledJob = defineJob<{ messageId: string }>('release_sch
 export type Outgoing = Pick<MessageRow, 'kind' | 'body'> &
   Partial<Pick<MessageRow, 'id' | 'client_id' | 'author_id' | 'meta' | 'media_url' | 'send_at'>>;
 
-/** A person's reply ends the wait, and the bot's part in the chat. */
-export function countAsReply(write: Write, chat: ChatRow, message: MessageRow): void {
-  endWaitByReply(write, chat, message.id, message.created_at);
-  write.update(conversations, chat, { ...NO_BOT, last_reply_at: write.nowIso });
-}
-
 function enqueueSend(write: Write, chat: ChatRow, message: MessageRow): MessageRow {
   const order = { messageId: message.id, resends: message.resends };
   if (message.meta.source === 'broadcast') write.enqueue(broadcastSendJob, order);
   else write.enqueue(sendJob, order, { lane: chat.id });
-  if (message.author_id) countAsReply(write, chat, message);
+  if (message.author_id) applyEvent(write, chat, { type: 'replied', message });
   return message;
 }
 

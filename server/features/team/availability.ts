@@ -1,40 +1,102 @@
-// Available, on a break or off. It is set by a person, and never follows the socket.
-import type { Availability } from '@team-inbox/contract';
-import { iso } from '../../core/clock';
-import type { Context } from '../../core/context';
+// Available, on a break or off. A person or their shift sets it, and it never follows the socket.
+import type { Availability, LeavingChoice } from '@team-inbox/contract';
 import { sql } from '../../core/database/reader';
+import { invalid } from '../../core/errors';
 import type { MemberRow } from '../../core/schema/rows';
 import { members } from '../../core/schema/tables';
-import type { Write } from '../../core/writes/write';
+import { perWrite, type Write } from '../../core/writes/write';
+import { checkAssignable, reasonFor } from '../assignment/assignable';
+import type { ChatRow } from '../conversations/chatRow';
 import { selectChats } from '../conversations/chats';
-import { conversations } from '../conversations/chatTable';
+import { applyEvent } from '../conversations/lifecycle/applyEvent';
 import { returnedMembers } from '../notifications/raise';
 
-export async function setAvailability(
+/** Members who have gone off or come back in this write, and whether each keeps their chats. */
+const coverChanges = perWrite(() => new Map<string, boolean | undefined>());
+
+export function setAvailability(
   write: Write,
   member: MemberRow,
   availability: Availability,
-  breakUntil: string | null,
-): Promise<void> {
-  const isReturning = member.availability === 'off' && availability !== 'off';
-  write.update(members, member, { availability, break_until: availability === 'break' ? breakUntil : null });
-  if (!isReturning) return;
-  returnedMembers(write).add(member.id);
-  for (const chat of await selectChats(write, sql`assignee_id = ${member.id} and needs_cover`)) {
-    write.update(conversations, chat, { needs_cover: false }, { quiet: true });
+  until: string | null = null,
+): void {
+  const [wasOff, isOff] = [member.availability === 'off', availability === 'off'];
+  write.update(members, member, {
+    availability,
+    break_until: availability === 'break' ? until : null,
+    off_until: isOff ? until : null,
+    signed_out: false,
+    not_responding: member.not_responding && availability === member.availability,
+  });
+  if (wasOff === isOff) return;
+  coverChanges(write).set(member.id, undefined);
+  if (wasOff) returnedMembers(write).add(member.id);
+  else returnedMembers(write).delete(member.id);
+}
+
+function waitingChatsOf(write: Write, memberIds: string[]): Promise<ChatRow[]> {
+  return selectChats(
+    write,
+    sql`assignee_id = any(${memberIds}) and waiting_since is not null and wait_stage <> 'lapsed'`,
+  );
+}
+
+/** A last step, so that a thousand shifts ending together cost one read. */
+export async function coverChats(write: Write): Promise<void> {
+  const changes = coverChanges(write);
+  if (changes.size === 0) return;
+  const occasion = { continuing: false };
+  for (const chat of await waitingChatsOf(write, [...changes.keys()])) {
+    applyEvent(write, chat, { type: 'coverChanged', keep: changes.get(chat.assignee_id ?? '') }, occasion);
   }
 }
 
-export async function endFinishedBreaks({ db, writes, clock }: Context): Promise<void> {
-  const workspaces = await db.rows<{ id: string }>(
-    sql`select distinct workspace_id as id from members where break_until <= ${iso(clock.now())}`,
-  );
-  for (const { id } of workspaces) {
-    await writes.run(id, async (write) => {
-      for (const member of write.members.values()) {
-        if (member.break_until && member.break_until <= write.nowIso)
-          await setAvailability(write, member, 'available', null);
-      }
-    });
+export function checkHeir(
+  write: Write,
+  member: MemberRow,
+  heir: string | null | undefined,
+  field: string,
+): void {
+  checkAssignable(write, heir, field);
+  if (heir === member.id) throw invalid('Choose someone else.', field);
+}
+
+/** Returns how many moved. */
+export async function handOverWaiting(
+  write: Write,
+  member: MemberRow,
+  to: string | null,
+  by: string,
+): Promise<number> {
+  const chats = await waitingChatsOf(write, [member.id]);
+  const move = { type: 'moved', to, by, reason: reasonFor(to, by), manner: 'leaving' } as const;
+  const occasion = { continuing: false };
+  for (const chat of chats) applyEvent(write, chat, move, occasion);
+  return chats.length;
+}
+
+/** For a member who is off. */
+export async function followChoice(
+  write: Write,
+  member: MemberRow,
+  choice: LeavingChoice,
+  by: string,
+): Promise<void> {
+  if (choice.hand_over_to !== undefined) await handOverWaiting(write, member, choice.hand_over_to, by);
+  else if (choice.keep_chats !== undefined) coverChanges(write).set(member.id, choice.keep_chats);
+}
+
+/** Signing out of the last device sets a member off, so that chats are not routed to nobody. It is never refused. */
+export async function goOffOnSignOut(write: Write, member: MemberRow, choice: LeavingChoice): Promise<void> {
+  if (member.availability !== 'off') {
+    setAvailability(write, member, 'off');
+    write.update(members, member, { signed_out: true });
   }
+  const heir = choice.hand_over_to;
+  const isHeirGone = heir && (heir === member.id || write.members.get(heir)?.status !== 'active');
+  await followChoice(write, member, isHeirGone ? {} : choice, member.id);
+}
+
+export function returnOnSignIn(write: Write, member: MemberRow): void {
+  if (member.signed_out) setAvailability(write, member, 'available');
 }

@@ -3,14 +3,14 @@ import { api, type CallResult } from '@team-inbox/contract';
 import type { Context } from '../../core/context';
 import { sql } from '../../core/database/reader';
 import { found } from '../../core/errors';
+import { OK } from '../../core/http/routes';
 import { splitCursor, toPage } from '../../core/paging';
 import type { MemberRow } from '../../core/schema/rows';
 import { members } from '../../core/schema/tables';
-import { endFinishedBreaks } from './availability';
-import { changeMember, handOverWaiting, invitationJob, invite, removeMember } from './membership';
+import { changeMember, handOverFor } from './memberChanges';
+import { invitationJob, invite, removeMember } from './membership';
+import { addHoursRoutes } from './timetable';
 import { addWorkspaceRoutes } from './workspaces';
-
-const BREAK_CHECK_MS = 400;
 
 function mailInvitations({ jobs, db, adapters, config }: Context): void {
   jobs.handle(invitationJob, async ({ payload }) => {
@@ -31,10 +31,13 @@ function mailInvitations({ jobs, db, adapters, config }: Context): void {
 }
 
 export function teamFeature(context: Context): void {
-  const { route, db, writes, chores } = context;
+  const { route, db, writes } = context;
   addWorkspaceRoutes(context);
   mailInvitations(context);
-  chores.every(BREAK_CHECK_MS, 'end breaks', () => endFinishedBreaks(context));
+  addHoursRoutes(context);
+
+  // Routing notes every call that is not a read, so this one has nothing more to do.
+  route(api.markActive, async () => OK);
 
   route(api.listMembers, async ({ workspaceId, query: { cursor, limit, include_removed } }) => {
     const rows = await db.rows<MemberRow>(sql`select ${members.all} from members
@@ -59,7 +62,9 @@ export function teamFeature(context: Context): void {
   route(api.memberHoldings, async ({ workspaceId, params }) =>
     found(
       await db.row<CallResult<typeof api.memberHoldings>>(sql`
-        select held.*, (select count(*) from contacts where assignee_id = members.id) as contacts
+        select held.*, (select count(*) from contacts where assignee_id = members.id) as contacts,
+          (select count(*) from messages where author_id = members.id and status = 'scheduled') as scheduled_messages,
+          (select count(*) from sessions where member_id = members.id) as sign_ins
         from members, lateral (
           select count(*) filter (where status = 'open') as open_chats, count(waiting_since) as waiting_chats,
             count(*) filter (where status = 'archived') as archived_chats
@@ -70,9 +75,7 @@ export function teamFeature(context: Context): void {
   );
 
   route(api.handOverWaiting, async ({ workspaceId, member, params, body }) => ({
-    moved: await writes.run(workspaceId, (write) =>
-      handOverWaiting(write, member.id, params.id, body.member_id),
-    ),
+    moved: await writes.run(workspaceId, (write) => handOverFor(write, member.id, params.id, body.member_id)),
   }));
 
   route(api.removeMember, ({ workspaceId, member, params, body }) =>

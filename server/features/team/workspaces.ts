@@ -1,5 +1,5 @@
 // Creating, renaming and deleting a workspace.
-import { api, type CheckedInput, type Routing, Workspace } from '@team-inbox/contract';
+import { api, type CheckedInput, DEFAULT_ROUTING, Workspace } from '@team-inbox/contract';
 import type { Caller } from '../../core/callers';
 import { iso } from '../../core/clock';
 import type { Context } from '../../core/context';
@@ -12,15 +12,6 @@ import { members } from '../../core/schema/tables';
 import { workspaceRemover } from '../erasure/workspaceRemoval';
 import { whyNotCreator } from './creators';
 import { newMember } from './membership';
-
-const ROUTING_OFF: Routing = {
-  seq: 0,
-  enabled: false,
-  limit: null,
-  unanswered_minutes: null,
-  pools: {},
-  serving_admin_ids: [],
-};
 
 const CREATION_LOCK = 7_310_002;
 
@@ -47,7 +38,7 @@ async function createOnce(
   await db.rows(sql`
     with workspace as (
       insert into workspaces (id, name, owner_id, routing, created_at, client_id)
-      values (${id}, ${name}, ${owner.id}, ${JSON.stringify(ROUTING_OFF)}, ${workspace.created_at}, ${client_id})),
+      values (${id}, ${name}, ${owner.id}, ${JSON.stringify(DEFAULT_ROUTING)}, ${workspace.created_at}, ${client_id})),
     owner as (${opening}${JSON.stringify([owner])}${closing}),
     remembered as (update users set last_workspace_id = ${id} where id = ${userId})
     update sessions set member_id = ${owner.id} where id = ${sessionId} and member_id is null`);

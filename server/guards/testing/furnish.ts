@@ -63,6 +63,7 @@ export async function furnish(system, word = 'sample') {
       name: word,
       nodes: [{ type: 'question', text: word, field: 'city' }],
     }),
+    department: await make(api.createDepartment, { name: word, member_ids: [team.agent.id] }),
     notification: await make(api.sendTestNotification, undefined),
   };
   await settle();

@@ -15,17 +15,30 @@ const nodes = [
   { type: 'ai_answer', text: 'Ask', faq: 'We open at nine.' },
   { type: 'book_slot', text: 'When?', time_zone: 'UTC', days: [1], from: '09:00', to: '12:00', minutes: 30 },
   { type: 'payment_link', text: 'Pay', amount_cents: 500, currency: 'EUR' },
-  { type: 'handoff' },
 ];
 
 function inputs(ids, { spare, number, checkout }) {
   const at = (kind, more = {}) => ({ params: { id: ids[kind] }, ...more });
   const chat = (body = undefined) => at('chat', { body });
   const person = { name: 'Ana', handle: 'ana', tags: ['vip'], custom: { city: 'Oslo' }, opted_in: true };
-  const filter = { channel_id: ids.channel, status: 'any', unread: true, is_group: false, tags: ['vip'] };
+  const filter = {
+    department_id: ids.department,
+    channel_id: ids.channel,
+    status: 'any',
+    unread: true,
+    is_group: false,
+    tags: ['vip'],
+  };
   const broadcast = { channel_id: ids.channel, template_id: ids.template, ...tags, vars: { 1: 'you' } };
-  const flow = { name: 'Desk', trigger: { type: 'keyword', keywords: ['menu'] }, nodes, active: true };
+  const flow = {
+    name: 'Desk',
+    trigger: { type: 'keyword', keywords: ['menu'] },
+    nodes: [...nodes, { type: 'handoff', department_id: ids.department }],
+    active: true,
+  };
   const move = { member_id: ids.member, note: 'Yours' };
+  const department = { name: 'Billing', member_ids: [ids.member], tags: ['invoice'] };
+  const week = { mon: [['9:00', '17:00']] };
   return {
     health: {},
     requestCode: { body: { email: 'someone@example.com' } },
@@ -39,15 +52,21 @@ function inputs(ids, { spare, number, checkout }) {
 
     listMembers: { query: { ...page, include_removed: true } },
     inviteMember: { body: { email: 'dee@example.com', role: 'agent', display_name: 'Dee' } },
-    updateMember: at('member', {
-      body: {
-        display_name: 'Carl',
-        role: 'agent',
-        availability: 'break',
-        break_until: inAnHour(),
-        chat_limit: 9,
-      },
-    }),
+    updateMember: [
+      at('member', {
+        body: { availability: 'off', off_until: inAnHour(), shifts: week, hand_over_to: ids.colleague },
+      }),
+      at('member', {
+        body: {
+          display_name: 'Carl',
+          role: 'agent',
+          availability: 'break',
+          break_until: inAnHour(),
+          chat_limit: 9,
+        },
+      }),
+    ],
+    markActive: {},
     memberHoldings: at('member'),
     handOverWaiting: at('member', { body: { member_id: ids.colleague } }),
 
@@ -66,6 +85,9 @@ function inputs(ids, { spare, number, checkout }) {
       { query: { ...filter, ...page, assignee: ids.member } },
       { query: { ...page, q: 'maya', channel_id: ids.channel, assignee: ids.member } },
       { query: { q: 'hello' } },
+      {
+        query: { ...page, sort: 'waiting', queued: true, snoozed: false, is_load: false, wait_stage: 'open' },
+      },
     ],
     countConversations: { query: filter },
     openConversation: { body: { contact_id: ids.contact, channel_id: ids.channel } },
@@ -78,10 +100,22 @@ function inputs(ids, { spare, number, checkout }) {
     archive: chat(),
     unarchive: chat(),
     noReplyNeeded: chat(),
+    markSeen: chat(),
+    needsReply: chat(),
+    snooze: chat({ until: inAnHour() }),
+    undoSnooze: chat(),
+    setUrgent: chat({ urgent: true }),
 
-    assign: chat({ ...move, expected_version: 1 }),
+    assign: chat({ ...move, department_id: ids.department, needs_reply: true, expected_version: 1 }),
     undoAssign: chat({ expected_version: 2 }),
-    assignMany: { body: { ...move, chats: [{ id: ids.chat, expected_version: undefined }] } },
+    assignMany: {
+      body: {
+        ...move,
+        department_id: ids.department,
+        chats: [{ id: ids.chat, expected_version: undefined }],
+      },
+    },
+    undoAssignMany: { body: { chats: [{ id: ids.chat, expected_version: 4 }] } },
     takeNext: { body: { channel_id: ids.channel } },
     assignContact: at('contact', { body: move }),
     listChatAssignments: at('chat', { query: page }),
@@ -90,6 +124,9 @@ function inputs(ids, { spare, number, checkout }) {
       query: {
         ...page,
         member_id: ids.member,
+        department_id: ids.department,
+        contact_id: ids.contact,
+        q: 'maya',
         reason: 'manual',
         since: '2020-01-01T00:00:00Z',
         until: inAnHour(),
@@ -104,6 +141,13 @@ function inputs(ids, { spare, number, checkout }) {
         pools: { [ids.channel]: [ids.member] },
         serving_admin_ids: [ids.colleague],
       },
+    },
+    listDepartments: {},
+    createDepartment: { body: department },
+    updateDepartment: at('department', { body: { ...department, name: 'Sales' } }),
+    getHours: {},
+    updateHours: {
+      body: { time_zone: 'Europe/Oslo', week, closed_dates: ['2030-12-25'], away_message: 'We are closed.' },
     },
     getWorkload: {},
     getWaitReason: chat(),
@@ -124,6 +168,7 @@ function inputs(ids, { spare, number, checkout }) {
     retryMessage: at('failed', { body: { confirmed: true } }),
 
     listNotifications: { query: page },
+    listAlertChats: at('notification', { query: page }),
     dismissNotifications: { body: { ids: [ids.notification] } },
     sendTestNotification: {},
     updatePreferences: { body: { muted_kinds: ['message'], show_previews: false } },
@@ -177,6 +222,7 @@ function inputs(ids, { spare, number, checkout }) {
     updateBotFlow: at('flow', { body: flow }),
 
     deleteBotFlow: at('flow'),
+    deleteDepartment: at('department'),
     deleteBroadcast: at('broadcast'),
     deleteQuickReply: at('quickReply'),
     deleteTemplate: at('template'),
@@ -189,7 +235,7 @@ function inputs(ids, { spare, number, checkout }) {
     verifyCode: { body: { email: 'someone@example.com', code: '000000' } },
     deleteWorkspace: { body: { name: 'Not its name' } },
     switchWorkspace: { body: { workspace_id: ids.workspace } },
-    signOut: {},
+    signOut: { body: { hand_over_to: ids.colleague } },
   };
 }
 

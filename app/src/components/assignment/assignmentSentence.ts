@@ -38,6 +38,8 @@ function chatWording({ reason, from_member_id: from, by_id }: Assignment, myId: 
       return 'removed';
     case 'bot_handoff':
       return 'botHandoff';
+    case 'assignee_busy':
+      return from === myId ? 'busyYou' : 'busy';
     case 'replied':
     case 'undone':
     case 'unanswered':

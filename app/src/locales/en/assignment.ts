@@ -97,6 +97,8 @@ export const assignment = {
     undone: '{{By}} undid the move, so this chat went back to {{to}}',
     routed: 'Routing assigned this chat to {{to}}',
     covered: 'This chat went to {{to}} because {{from}} was off',
+    busy: 'The customer came back and went to {{to}} because {{from}} was busy',
+    busyYou: 'The customer came back and went to {{to}} because you were busy',
     coveredForYou: 'This chat went to {{to}} because you were off',
     unanswered: 'Routing moved this chat from {{from}} to {{to}} because it was not answered in time',
     removed: '{{From}} left the team, so this chat went to {{to}}',

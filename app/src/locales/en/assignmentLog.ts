@@ -26,6 +26,7 @@ export const assignmentLog = {
     round_robin: 'Routed in turn',
     contact_assignee: 'Routed to the usual person',
     assignee_off: 'Assignee was off',
+    assignee_busy: 'Assignee was busy',
     unanswered: 'Not answered in time',
     member_removed: 'Member removed',
     bot_handoff: 'Handed off by a bot',

@@ -37,6 +37,8 @@ export const settings = {
       handoff: 'Handoffs from a bot',
       mention: 'Mentions in notes',
       send_failed: 'Messages that failed to send',
+      unopened: 'Chats that a colleague has not opened',
+      closing: 'Reply windows about to close',
       unanswered: 'Chats left unanswered',
       summary: 'A summary when I am back',
     },

@@ -40,6 +40,8 @@ const KINDS: Record<NotificationKind, { icon: Glyph; tone: Tone; filter?: InboxF
   handoff: { icon: Bot, tone: 'warning', filter: { assignee: 'unassigned' } },
   mention: { icon: AtSign, tone: 'accent', filter: {} },
   send_failed: { icon: CircleAlert, tone: 'danger', filter: {} },
+  unopened: { icon: Timer, tone: 'warning', filter: { needs_reply: true } },
+  closing: { icon: Timer, tone: 'danger', filter: { wait_stage: 'closing' } },
   unanswered: { icon: Timer, tone: 'warning', filter: { needs_reply: true } },
   summary: { icon: ListChecks, tone: 'accent', filter: { assignee: 'me' } },
   test: { icon: Bell, tone: 'neutral' },

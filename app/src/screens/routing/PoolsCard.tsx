@@ -1,5 +1,5 @@
 // Who serves each channel, and whose turn is next there.
-import { type Channel, type Routing, servesChannel, type Workload } from '@team-inbox/contract';
+import { type Channel, isInPool, type Routing, type Workload } from '@team-inbox/contract';
 import Plug from 'lucide-react-native/icons/plug';
 import { type ReactNode, useState } from 'react';
 import { passedOverText } from '../../components/assignment/assignmentSentence';
@@ -35,7 +35,7 @@ export function PoolsCard({ routing, turns }: { routing: Routing; turns: readonl
 
   function poolText({ id }: Channel): string {
     if (!routing.pools[id]) return t('routing.pools.everyone');
-    const count = members.filter((member) => servesChannel(member, id, routing)).length;
+    const count = members.filter((member) => isInPool(member, id, routing)).length;
     return t('routing.pools.chosen', { count, number: formatNumber(count) });
   }
 

@@ -1,5 +1,5 @@
 // The active members, split by whether routing can give them chats.
-import { type Member, servesChannel } from '@team-inbox/contract';
+import { isInPool, type Member } from '@team-inbox/contract';
 import { useMemo } from 'react';
 import { assignable } from '../../components/assignment/memberFacts';
 import { useChannels, useMembers, useRouting } from '../../hooks/selectors';
@@ -11,7 +11,7 @@ export function useServing(): { serving: Member[]; others: Member[] } {
   const routing = useRouting();
   return useMemo(() => {
     const serves = (member: Member): boolean =>
-      !routing?.enabled || channels.some(({ id }) => servesChannel(member, id, routing));
+      !routing?.enabled || channels.some(({ id }) => isInPool(member, id, routing));
     const active = assignable(members);
     return { serving: active.filter(serves), others: active.filter((member) => !serves(member)) };
   }, [members, channels, routing]);

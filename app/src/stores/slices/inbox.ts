@@ -1,5 +1,5 @@
 // Chats, how far each list has been loaded, and what this app shows ahead of the server.
-import type { Contact, Conversation, InboxFilter } from '@team-inbox/contract';
+import { type Contact, type Conversation, type InboxFilter, snoozedFilter } from '@team-inbox/contract';
 
 export interface LoadedList {
   filter: InboxFilter;
@@ -54,5 +54,7 @@ export const emptyInbox: InboxSlice = {
 /** The same text for filters that mean the same. */
 export function filterKey(filter: InboxFilter): string {
   const { assignee, channel_id, status = 'open', unread, is_group, needs_reply, tags = [] } = filter;
-  return JSON.stringify([assignee, channel_id, status, unread, is_group, needs_reply, [...tags].sort()]);
+  const { department_id, queued, is_load, wait_stage, sort = 'newest' } = filter;
+  const narrowing = [department_id, queued, is_load, wait_stage, snoozedFilter(filter), [...tags].sort()];
+  return JSON.stringify([assignee, channel_id, status, unread, is_group, needs_reply, ...narrowing, sort]);
 }

@@ -1,4 +1,6 @@
 // Whole records for tests, with only what matters spelt out at the call.
+import { DEFAULT_ROUTING } from '@team-inbox/contract';
+
 export const at = (minute) => new Date(Date.UTC(2030, 0, 1, 9, minute)).toISOString();
 
 export const aMember = (id, rest = {}) => ({
@@ -13,6 +15,9 @@ export const aMember = (id, rest = {}) => ({
   status: 'active',
   availability: 'available',
   break_until: null,
+  off_until: null,
+  shifts: null,
+  not_responding: false,
   chat_limit: null,
   ...rest,
 });
@@ -63,6 +68,14 @@ export const aChat = (id, { contact = aContact(`contact-${id}`), ...rest } = {})
   last_message_at: at(0),
   last_inbound_at: at(0),
   waiting_since: null,
+  wait_order: 0,
+  wait_stage: null,
+  queued: false,
+  is_load: false,
+  handed_over_by: [],
+  department_id: null,
+  urgent: false,
+  snoozed_until: null,
   preview: null,
   bot_flow_id: null,
   bot_node_id: null,
@@ -99,6 +112,10 @@ export const aNotification = (id, rest = {}) => ({
   seen_by: [],
   channel_id: 'Support',
   conversation_id: `chat-${id}`,
+  department_id: null,
+  except_id: null,
+  position: null,
+  silent: false,
   actor_id: null,
   count: 1,
   title: 'New message',
@@ -118,13 +135,6 @@ export function signedInAsAna(me = {}) {
     directoryLoaded: true,
     members: byId(ana, aMember('Ben')),
     channels: byId(aChannel('Support')),
-    routing: {
-      seq: 1,
-      enabled: false,
-      limit: null,
-      unanswered_minutes: null,
-      pools: {},
-      serving_admin_ids: [],
-    },
+    routing: { ...DEFAULT_ROUTING, seq: 1, limit: null },
   };
 }

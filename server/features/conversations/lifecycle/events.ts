@@ -1,0 +1,49 @@
+// Everything that can happen to a chat.
+import type { AssignmentReason, RoutingExplanation } from '@team-inbox/contract';
+import type { MessageRow } from '../../../core/schema/rows';
+
+export interface Move {
+  to: string | null;
+  /** Undefined leaves the department as it is. */
+  departmentId?: string | null;
+  /** Null for the system. */
+  by: string | null;
+  reason: AssignmentReason;
+  note?: string | null;
+  /** Only the router gives one. */
+  explanation?: RoutingExplanation;
+  /** One chat passed on by a person, one of a selection, or one of those held by someone who is leaving. */
+  manner?: 'handOver' | 'bulk' | 'leaving';
+  needsReply?: boolean;
+}
+
+export type ChatEvent =
+  /** With `standby` another app owns the thread, so bots keep quiet. */
+  | { type: 'customerWrote'; message: MessageRow; standby: boolean }
+  /** A reply with no author came from Meta's own apps. */
+  | { type: 'replied'; message: MessageRow }
+  | { type: 'replyFailed'; message: MessageRow }
+  | { type: 'replyCancelled'; message: MessageRow }
+  | { type: 'needsReply'; by: string | null }
+  | { type: 'noReplyNeeded'; by: string }
+  | ({ type: 'moved' } & Move)
+  | { type: 'undone'; by: string }
+  /** They opened the chat, or only dismissed its alert. */
+  | { type: 'seen'; by: string; opened: boolean }
+  | { type: 'archived'; by: string }
+  | { type: 'unarchived'; by: string }
+  | { type: 'snoozed'; by: string; until: string }
+  | { type: 'woke'; by: string | null }
+  | { type: 'urgencySet'; urgent: boolean }
+  /** The assignee has gone off, or come back. */
+  | { type: 'coverChanged'; keep?: boolean }
+  | { type: 'departmentDeleted' }
+  | { type: 'botStarted' }
+  | { type: 'botPaused'; flowId: string; nodeId: string; memory: unknown }
+  | { type: 'botEnded'; answered: boolean }
+  /** With `unsent`, what the flow said never reached the customer. */
+  | { type: 'botHandedOff'; departmentId?: string | null; unsent?: boolean }
+  /** `deadline` is any of the fixed times in `dueAt`. */
+  | { type: 'timerFired'; timer: 'deadline' | 'unanswered' | 'unopened' };
+
+export type EventOf<Type extends ChatEvent['type']> = Extract<ChatEvent, { type: Type }>;

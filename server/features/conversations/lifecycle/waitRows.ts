@@ -1,0 +1,77 @@
+// One row for each customer's wait that has ended, from which reports are made. It names no customer or chat.
+import { isWindowOpen, openMsBetween } from '@team-inbox/contract';
+import { later } from '../../../core/clock';
+import { defineTable } from '../../../core/schema/table';
+import type { Write } from '../../../core/writes/write';
+import type { ChatRow } from '../chatRow';
+import type { Entry } from './journal';
+import type { EndedWait, WaitOutcome } from './state';
+
+export interface WaitRow {
+  id: string;
+  workspace_id: string;
+  channel_id: string;
+  department_id: string | null;
+  /** Who ended it; null for a bot, or a reply from Meta's own apps. */
+  member_id: string | null;
+  started_at: string;
+  ended_at: string;
+  outcome: WaitOutcome;
+  is_first: boolean;
+  window_missed: boolean;
+  /** Its length in opening time, by the hours that held when it ended. */
+  seconds: number;
+  /** The part of that since the chat last moved. */
+  held_seconds: number;
+}
+
+export const waitRows = defineTable<WaitRow>({
+  name: 'waits',
+  columns: [
+    'id',
+    'workspace_id',
+    'channel_id',
+    'department_id',
+    'member_id',
+    'started_at',
+    'ended_at',
+    'outcome',
+    'is_first',
+    'window_missed',
+    'seconds',
+    'held_seconds',
+  ],
+});
+
+/** A snooze only interrupts a wait, and one that the team started is no customer's. */
+function rowOf(write: Write, chat: ChatRow, wait: EndedWait | null, { event }: Entry): WaitRow | null {
+  if (!wait?.asked_at || wait.outcome === 'snoozed') return null;
+  const secondsSince = (time: string): number =>
+    Math.round(openMsBetween(write.workspace.routing.hours, Date.parse(time), write.now) / 1000);
+  const by = 'by' in event ? event.by : null;
+  return {
+    id: `${chat.workspace_id}:${wait.order}`,
+    workspace_id: chat.workspace_id,
+    channel_id: chat.channel_id,
+    department_id: chat.department_id,
+    member_id: event.type === 'replied' ? event.message.author_id : by,
+    started_at: wait.asked_at,
+    ended_at: write.nowIso,
+    outcome: wait.outcome,
+    is_first: wait.is_first ?? false,
+    window_missed: wait.window_missed || !isWindowOpen(chat.last_inbound_at, write.now),
+    seconds: secondsSince(wait.asked_at),
+    held_seconds: secondsSince(later(chat.assigned_at, wait.asked_at)),
+  };
+}
+
+export function keepWaitRows(write: Write, chat: ChatRow, entry: Entry): void {
+  const { before, after, event } = entry;
+  const [was, is] = [before.ended_wait, after.ended_wait];
+  // Undo only puts back an ending that has its row already.
+  if (event.type === 'undone' || (was?.order === is?.order && was?.outcome === is?.outcome)) return;
+  const withdrawn = was?.order === after.wait?.order && rowOf(write, chat, was, entry);
+  if (withdrawn) write.delete(waitRows, withdrawn);
+  const ended = rowOf(write, chat, is, entry);
+  if (ended) write.insert(waitRows, ended);
+}
