@@ -18,6 +18,7 @@ import { Chores } from './core/jobs/chores';
 import { JobLoop } from './core/jobs/jobLoop';
 import { Presence } from './core/presence';
 import { migrate } from './core/schema/migrate';
+import { BACKLOG_STEP_MS, backlogStep } from './core/schema/searchBacklog';
 import { Secrets } from './core/secrets';
 import { forgetOldCreations } from './core/writes/createOnce';
 import { WriteQueue } from './core/writes/writeQueue';
@@ -92,6 +93,7 @@ export async function buildServer({ config, database, clock, adapters }: ServerP
   chores.every(JOB_POLL_MS, 'due jobs', () => jobs.wake());
   chores.every(LOG_PRUNE_MS, 'prune the event log', () => pruneLog(db, clock.now()));
   chores.every(HOUR, 'forget old creations', () => forgetOldCreations(db, clock.now()));
+  chores.every(BACKLOG_STEP_MS, 'renew search words', backlogStep(db));
   await bus.start();
   chores.start();
 

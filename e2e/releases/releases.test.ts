@@ -2,6 +2,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
+import { api } from '@team-inbox/contract';
 import { expect, onTestFinished, test } from 'vitest';
 import { copyIdOf, locateCopy } from '../../app/src/client/fileCopies';
 import { restore } from '../../server/cli/backup/restore';
@@ -22,7 +23,17 @@ test.each(versions)('the server database of %s opens whole', async (version) => 
 
   const { server } = read(version, 'held');
   expect(server.chats.length).toBeGreaterThan(20);
-  expect(await serverHolds(await system.signIn(OWNER))).toMatchObject(server);
+  const owner = await system.signIn(OWNER);
+  expect(await serverHolds(owner)).toMatchObject(server);
+
+  const found = async (q) =>
+    (await owner.call(api.listConversations, { query: { q } })).items.map(({ id }) => id);
+  const note = server.threads.flat().find(({ type }) => type === 'note').data;
+  const tagged = server.chats.find(({ contact }) => contact.tags.length > 0);
+  const backlog = async () => (await system.database.pool.query('select from search_backlog')).rowCount;
+  await expect.poll(backlog, { timeout: 30_000 }).toBe(0);
+  expect(await found(note.body.slice(0, 60))).toContain(note.conversation_id);
+  expect(await found(tagged.contact.tags[0])).toContain(tagged.id);
 });
 
 test.each(versions)('the app cache and outbox of %s open whole, offline', async (version) => {

@@ -1,4 +1,5 @@
 // Words for search. PostgreSQL's own parser depends on the locale and misses non-Latin text.
+import { nationalForm, phoneSpellings, withoutTrunkPrefix } from './phones';
 
 const ACCENTS = /[\u0300-\u036f]|[\u0591-\u05bd]|[\u064b-\u065f]|\u0640|[\ufe00-\ufe0f]/g;
 const PLAIN_LETTERS: Record<string, string> = {
@@ -18,7 +19,12 @@ const WORD = new RegExp(
   'gu',
 );
 const MAX_WORD_CHARS = 40;
-const MIN_PHONE_DIGITS = 3;
+const MIN_TAIL_CHARS = 3;
+/** Keeps a pasted table of figures from filling the index. */
+const MAX_TAILS = 1000;
+const GROUPED_DIGITS = /(?<!\d)\d+(?:[ ()./-]{1,2}\d+)+/g;
+const DIGITS_OR_LETTERS = /\d+|\D+/g;
+const PAIR = new RegExp(`^[${UNSPACED}]{2}$`, 'u');
 
 export function foldText(text: string): string {
   return text
@@ -39,26 +45,69 @@ function words(text: string, isStored: boolean): string[] {
   });
 }
 
-/** A `tsvector` literal. Every tail of the phone is a word, so that any part of it matches as a prefix. */
-export function searchVector(text: string, phone: string | null = null): string {
-  const digits = phone?.replace(/\D/g, '') ?? '';
-  const tails = Array.from({ length: digits.length - MIN_PHONE_DIGITS + 1 }, (_, start) =>
-    digits.slice(start),
+function digitsOf(text: string): string {
+  return text.replace(/\D/g, '').slice(0, MAX_WORD_CHARS);
+}
+
+/** The index matches only beginnings, so every tail of a code is a word, and any part of it begins one. */
+function tailsOf(code: string): string[] {
+  const letters = [...code];
+  const tails = Array.from({ length: letters.length - MIN_TAIL_CHARS + 1 }, (_, start) =>
+    letters.slice(start).join(''),
   );
-  return [...words(text, true), ...tails].join(' ');
+  return [...tails, ...(code.match(/\d+$/) ?? [])];
 }
 
-/** A `tsquery` literal that needs every word, the last as a prefix. Null when nothing in it can be searched. */
-export function searchQuery(typed: string): string | null {
-  const wanted = words(typed, false);
-  return wanted.length > 0 ? `${wanted.join(' & ')}:*` : null;
+/** A code is a word with a digit in it, or digits written in groups. */
+export function storedWords(text: string): string[] {
+  const whole = words(text, true);
+  const codes = whole.filter((word) => /\d/.test(word));
+  if (codes.length === 0) return whole;
+  const grouped = (foldText(text).match(GROUPED_DIGITS) ?? []).map(digitsOf);
+  return [...whole, ...[...codes, ...grouped].slice(0, MAX_TAILS).flatMap(tailsOf).slice(0, MAX_TAILS)];
 }
 
-/** The same for contacts, where every word may be a prefix and a phone may be typed in any way. */
-export function contactQuery(typed: string): string | null {
+export function phoneWords(phone: string): string[] {
+  return phoneSpellings(phone).flatMap((spelling) => [
+    ...tailsOf(digitsOf(spelling)),
+    digitsOf(nationalForm(spelling)).replace(/^0+(?=\d)/, ''),
+  ]);
+}
+
+/** Typed digits as one number: without leading zeros, and read as an international one where they begin so. */
+function dialledForms(typed: string): string[] {
+  const digits = words(typed.replace('(0)', ''), false).join('');
+  if (!/^0*[1-9]\d*$/.test(digits)) return [];
+  const international = withoutTrunkPrefix(`+${digits.replace(/^(00|011)(?=\d{7})/, '')}`);
+  const forms = [digits, digitsOf(international)].map((form) => form.replace(/^0+/, ''));
+  return [...new Set(forms)].filter((form) => form.length >= MIN_TAIL_CHARS);
+}
+
+function queryFor(typed: string, minPrefixLetters: number): string | null {
   const wanted = words(typed, false);
   if (wanted.length === 0) return null;
-  const byName = wanted.map((word) => `${word}:*`).join(' & ');
-  const digits = words(typed.replace('(0)', ''), false).join('').replace(/^0+/, '');
-  return /^\d+$/.test(digits) ? `(${byName}) | ${digits}:*` : byName;
+  const term = (word: string, isLast: boolean): string => {
+    const isLongEnough = word.length >= (/^\d+$/.test(word) ? MIN_TAIL_CHARS : minPrefixLetters);
+    return (isLast || isLongEnough) && !PAIR.test(word) ? `${word}:*` : word;
+  };
+  const terms = wanted.map((word, index) => {
+    const whole = term(word, index === wanted.length - 1);
+    // INV20458 also finds INV-20458.
+    const parts = word.match(DIGITS_OR_LETTERS) ?? [];
+    return parts.length > 1 ? `(${whole} | ${parts.map((part) => term(part, false)).join(' & ')})` : whole;
+  });
+  return [...new Set([terms.join(' & '), ...dialledForms(typed).map((digits) => `${digits}:*`)])].join(' | ');
+}
+
+/**
+ * A `tsquery` literal that needs every word or its beginning, in any order. Null when nothing in it can be searched.
+ * One letter begins too many messages' words, so it counts as a beginning only while it is being typed.
+ */
+export function searchQuery(typed: string): string | null {
+  return queryFor(typed, 2);
+}
+
+/** The same for contacts, where an initial may stand for a name. */
+export function contactQuery(typed: string): string | null {
+  return queryFor(typed, 1);
 }

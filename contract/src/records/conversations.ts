@@ -56,8 +56,10 @@ export const Conversation = recordBase.extend({
 });
 export type Conversation = z.infer<typeof Conversation>;
 
-/** A search by message text says which message matched. */
+/** A search by message text says which message, or note, matched. */
 export const FoundConversation = Conversation.extend({
-  match: z.object({ message_id: z.string(), position: z.string(), body: z.string() }).optional(),
+  match: z
+    .object({ message_id: z.string(), position: z.string(), body: z.string(), is_note: z.boolean() })
+    .optional(),
 });
 export type FoundConversation = z.infer<typeof FoundConversation>;

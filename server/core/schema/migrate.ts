@@ -11,6 +11,7 @@ import { channelHealthSchema } from './v2/channels.sql';
 import { creationsSchema } from './v2/creations.sql';
 import { lifecycleSchema } from './v2/lifecycle.sql';
 import { removalsSchema } from './v2/removals.sql';
+import { searchSchema } from './v2/search.sql';
 
 const MIGRATIONS: readonly string[] = [
   [teamSchema, conversationsSchema, botsSchema, outreachSchema].join('\n'),
@@ -20,6 +21,7 @@ const MIGRATIONS: readonly string[] = [
     removalsSchema,
     channelHealthSchema,
     creationsSchema,
+    searchSchema,
     broadcastPacingSchema,
   ].join('\n'),
 ];

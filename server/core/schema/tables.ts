@@ -11,9 +11,10 @@ import {
   Template,
 } from '@team-inbox/contract';
 import { z } from 'zod';
-import { foldText, searchVector } from '../searchText';
+import { foldText } from '../searchText';
 import { phoneKey } from './derived';
 import type * as Rows from './rows';
+import { contactSearch, messageSearch, noteSearch } from './searched';
 import { defineTable } from './table';
 
 const SORT_NAME_CHARS = 40;
@@ -53,7 +54,7 @@ export const contacts = defineTable<Rows.ContactRow>({
   derived: {
     phone_key: ({ phone }) => phone && phoneKey(phone),
     sort_name: ({ name }) => [...foldText(name)].slice(0, SORT_NAME_CHARS).join(''),
-    search: ({ name, handle, phone }) => searchVector(`${name} ${handle ?? ''}`, phone),
+    search: contactSearch,
   },
   announce: (row) => ({ type: 'contact.updated', data: PUBLIC.contact.parse(row) }),
   announceDeletion: ({ id }) => ({ type: 'contact.deleted', data: { id } }),
@@ -63,12 +64,6 @@ export const identities = defineTable<Rows.IdentityRow>({
   name: 'contact_identities',
   columns: ['id', 'contact_id'],
 });
-
-function messageSearch({ body, meta }: Rows.MessageRow): string | null {
-  // One broadcast would otherwise match in every chat it went to.
-  if (meta.source === 'broadcast') return null;
-  return searchVector([body, ...(meta.files ?? []).map((file) => file.filename)].join(' ')) || null;
-}
 
 export const messages = defineTable<Rows.MessageRow>({
   name: 'messages',
@@ -105,6 +100,7 @@ export const mediaFiles = defineTable<Rows.MediaRow>({
 export const notes = defineTable<Note>({
   name: 'notes',
   columns: Note.keyof().options,
+  derived: { search: noteSearch },
   announce: (row) => ({ type: 'note.created', data: Note.parse(row) }),
 });
 

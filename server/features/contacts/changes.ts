@@ -2,6 +2,7 @@
 import { type api, type CheckedInput, LIMITS } from '@team-inbox/contract';
 import { sql } from '../../core/database/reader';
 import { invalid, Refusal } from '../../core/errors';
+import { withoutTrunkPrefix } from '../../core/phones';
 import { phoneKey } from '../../core/schema/derived';
 import type { ContactRow } from '../../core/schema/rows';
 import { contacts } from '../../core/schema/tables';
@@ -35,6 +36,7 @@ async function checkedFields(
 ): Promise<Partial<ContactRow>> {
   if (assignee_id && assignee_id !== contact?.assignee_id) checkAssignable(write, assignee_id, 'assignee_id');
   if (fields.phone && contact?.is_group) throw invalid('A group has no phone number.', 'phone');
+  fields.phone &&= withoutTrunkPrefix(fields.phone);
   if (fields.phone) await refuseDuplicate(write, fields.phone, contact?.id);
   return custom
     ? { ...fields, custom: await withCustomValues(write, contact?.custom ?? {}, custom) }
@@ -42,9 +44,9 @@ async function checkedFields(
 }
 
 export async function createContact(write: Write, input: ContactInput, by: string): Promise<ContactRow> {
-  const name = input.name ?? input.phone ?? input.handle;
-  if (!name) throw invalid('Give the contact a name.', 'name');
   const fields = await checkedFields(write, input);
+  const name = fields.name ?? fields.phone ?? fields.handle;
+  if (!name) throw invalid('Give the contact a name.', 'name');
   const contact = insertContact(write, { ...fields, name, has_name: input.name !== undefined });
   return input.assignee_id ? setUsualPerson(write, contact, { to: input.assignee_id, by }) : contact;
 }
@@ -65,7 +67,7 @@ export async function updateContact(
   by: string,
 ): Promise<ContactRow> {
   const fields = await checkedFields(write, input, contact);
-  if (input.phone !== undefined && input.phone !== contact.phone) await forgetTypedAddress(write, contact);
+  if (fields.phone !== undefined && fields.phone !== contact.phone) await forgetTypedAddress(write, contact);
   const renamed = input.name !== undefined && input.name !== contact.name;
   write.update(contacts, contact, { ...fields, has_name: contact.has_name || renamed });
   const to = input.assignee_id;

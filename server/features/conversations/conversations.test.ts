@@ -15,6 +15,23 @@ describe('search', async () => {
     ivan: await shop.write({ name: 'Иван', phone: '+79161112233' }, "Где мой ЗАКАЗ? O'Brien & co: 100%"),
     somchai: await shop.write({ name: 'Somchai', phone: '+66812229999' }, 'สวัสดีครับ'),
   };
+  const from = (phone, content = 'Hi') => shop.write({ name: 'Someone', phone }, content);
+  const place = { latitude: 1, longitude: 2, name: 'Central Station', address: '2 Elm Street' };
+  const card = { name: 'Jo Tailor', phones: ['+1 303 555 0188'], emails: [] };
+  Object.assign(chats, {
+    brazil: await from('+551185550142', 'About INV20458 and PO-77310'),
+    argentina: await from('+5491155550142', 'Do you sell espresso machines?'),
+    london: await from('+442079460123'),
+    baker: await from('+12025550142'),
+  });
+  await shop.reply(shop.agent, chats.london, '', { kind: 'location', location: place });
+  await shop.reply(shop.agent, chats.london, '', { kind: 'contact', contacts: [card] });
+  const note = await shop.do(shop.agent, api.addNote, chats.baker, { body: 'Refund agreed' });
+  await shop.admin.call(api.createCustomField, { body: { label: 'Company' } });
+  await shop.do(shop.admin, api.updateContact, chats.baker.contact, {
+    tags: ['wholesale'],
+    custom: { company: 'Corner Bakery' },
+  });
   await shop.write(chats.zoe.contact, 'A later message');
   await shop.do(shop.admin, api.archive, chats.ivan);
 
@@ -33,11 +50,47 @@ describe('search', async () => {
     ['заказ', 'ivan'],
     ["o'brien & co:", 'ivan'],
     ['ครับ', 'somchai'],
+    ['20458', 'brazil'],
+    ['045', 'brazil'],
+    ['inv-204', 'brazil'],
+    ['PO77310', 'brazil'],
+    ['machine espresso', 'argentina'],
+    ['station', 'london'],
+    ['elm', 'london'],
+    ['tailor', 'london'],
+    ['3035550188', 'london'],
+    ['refund', 'baker'],
   ])('"%s" finds %s', async (q, who) => {
     expect((await shop.chats({ q })).map(({ id }) => id)).toEqual([chats[who].id]);
   });
 
-  test.each(['cafe later', '%', "' | !(", '单订'])('"%s" finds nothing', async (q) => {
+  test.each([
+    ['bakery', 'baker'],
+    ['wholesale', 'baker'],
+    ['(11) 98555-0142', 'brazil'],
+    ['011 98555-0142', 'brazil'],
+    ['+541155550142', 'argentina'],
+    ['011 15-5555-0142', 'argentina'],
+    ['+44 020 7946 0123', 'london'],
+    ['011 44 20 7946 0123', 'london'],
+    ['8 (916) 111-22-33', 'ivan'],
+  ])('"%s" finds the chat and the contact of %s', async (q, who) => {
+    expect(await shop.chats({ q })).toMatchObject([{ id: chats[who].id }]);
+    expect(await allPages(shop.admin, api.listContacts, { query: { q } })).toMatchObject([
+      { id: chats[who].contact_id },
+    ]);
+  });
+
+  test('a hit in a note or a place shows what matched', async () => {
+    expect((await shop.chats({ q: 'agreed' }))[0].match).toMatchObject({
+      position: note.position,
+      body: 'Refund agreed',
+      is_note: true,
+    });
+    expect((await shop.chats({ q: 'elm' }))[0].match.body).toBe('Central Station · 2 Elm Street');
+  });
+
+  test.each(['cafe later', '+1 312 555 0142', '%', "' | !(", '单订'])('"%s" finds nothing', async (q) => {
     expect(await shop.chats({ q })).toEqual([]);
   });
 

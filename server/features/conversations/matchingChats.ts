@@ -1,11 +1,12 @@
-// The newest chats whose contact, or one of whose messages, has some words. There are two ways to the same
-// answer: common words are found soonest by trying each chat in turn, and rare ones through the search index.
-import { type Reader, type Sql, sql } from '../../core/database/reader';
+// The newest chats whose contact, or one of whose messages or notes, has some words. There are two ways to the
+// same answer: common words are found soonest by trying each chat in turn, and rare ones through the search index.
+import { empty, join, type Reader, type Sql, sql } from '../../core/database/reader';
 import { NEWEST_FIRST } from './inboxQueries';
 
 interface Source {
-  table: Sql;
-  /** A row of the table belongs to the chat whose `chatKey` equals its `key`. */
+  /** The first is by far the largest. */
+  tables: [Sql, ...Sql[]];
+  /** A row of a table belongs to the chat whose `chatKey` equals its `key`. */
   key: Sql;
   chatKey: Sql;
   /** How many of the newest rows are read to tell whether words are common. */
@@ -20,13 +21,13 @@ interface Scope {
 }
 
 export const BY_CONTACT: Source = {
-  table: sql`contacts`,
+  tables: [sql`contacts`],
   key: sql`id`,
   chatKey: sql`contact_id`,
   sample: sql`300`,
 };
-export const BY_MESSAGE: Source = {
-  table: sql`messages`,
+export const BY_THREAD: Source = {
+  tables: [sql`messages`, sql`notes`],
   key: sql`conversation_id`,
   chatKey: sql`id`,
   sample: sql`3000`,
@@ -47,7 +48,11 @@ async function areCommon(
   words: string,
   { workspaceId }: Scope,
 ): Promise<boolean> {
-  const { table, key, sample } = source;
+  const {
+    tables: [table],
+    key,
+    sample,
+  } = source;
   const owners = await db.rows(sql`
     select distinct owner from (
       select ${key} as owner, workspace_id, search from ${table} order by id desc limit ${sample}) newest
@@ -62,7 +67,7 @@ async function tryEachChat(
   words: string,
   scope: Scope,
 ): Promise<string[] | null> {
-  const { table, key, chatKey } = source;
+  const { tables, key, chatKey } = source;
   const { condition, count } = scope;
   const depth = count * CHATS_TRIED_PER_HIT;
   // The inbox's indexes lead with the status.
@@ -70,23 +75,27 @@ async function tryEachChat(
     where ${condition} and status = ${status} ${NEWEST_FIRST} limit ${depth})`;
   const newest = sql`(select * from (${ofStatus(sql`'open'`)} union all ${ofStatus(sql`'archived'`)}) either
     ${NEWEST_FIRST} limit ${depth}) chat`;
+  const holdsWords = tables.map(
+    (table) => sql`(select true from ${table} where ${key} = chat.${chatKey} and ${hasWords(words)} limit 1)`,
+  );
   const hits = await db.planned<{ id: string }>(sql`
-    select id from ${newest}
-    where (select true from ${table} where ${key} = chat.${chatKey} and ${hasWords(words)} limit 1)
-    ${NEWEST_FIRST} limit ${count}`);
+    select id from ${newest} where ${join(holdsWords, ' or ')} ${NEWEST_FIRST} limit ${count}`);
   const gaveUp =
     hits.length < count && (await db.planned(sql`select from ${newest} offset ${depth - 1}`)).length > 0;
   return gaveUp ? null : hits.map((hit) => hit.id);
 }
 
 async function askIndex(db: Reader, source: Source, words: string, scope: Scope): Promise<string[]> {
-  const { table, key, chatKey } = source;
+  const { tables, key, chatKey } = source;
+  // Only the largest is worth narrowing to the workspace here. The chats' own condition does the rest.
+  const owners = tables.map(
+    (table, index) => sql`select ${key} from ${table} where search @@ (select ${words}::tsquery)
+      ${index === 0 ? sql`and (workspace_id = ${scope.workspaceId}) is true` : empty}`,
+  );
   // Hiding the words from the planner keeps it on the index, and `offset 0` keeps it off the inbox's.
   const hits = await db.planned<{ id: string }>(sql`
     select id from (
-      select * from conversations where ${chatKey} = any(array(
-        select ${key} from ${table}
-        where search @@ (select ${words}::tsquery) and (workspace_id = ${scope.workspaceId}) is true))
+      select * from conversations where ${chatKey} = any(array(${join(owners, ' union all ')}))
       offset 0) conversations
     where ${scope.condition} ${NEWEST_FIRST} limit ${scope.count}`);
   return hits.map((hit) => hit.id);
