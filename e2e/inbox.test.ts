@@ -150,6 +150,29 @@ test('search finds a name, a phone however typed and an old message, and opens a
   await page.getByText('Later message 0', { exact: true }).waitFor();
 });
 
+test('search says when the chosen channel hides matches, and a hit in a note opens there', async () => {
+  const { owner, agent, write } = await busyTeam();
+  const { id, credential } = system.standins.meta.addWhatsAppNumber();
+  await owner.call(api.connectChannel, { body: { label: 'Sales', external_id: id, credential } });
+  await write(OMAR, 'مرحبا\nOrder 12 is ready.');
+  const [chat] = (await agent.call(api.listConversations, { query: { q: OMAR.name } })).items;
+  await agent.call(api.addNote, { params: { id: chat.id }, body: { body: 'Refund agreed' } });
+  const { page } = await system.open(agent, { size: 'desktop' });
+  await page.getByText('Sales', { exact: true }).first().click();
+  await fill(page, 'Search chats', 'agreed');
+  await page.getByText('Other channels have matches').waitFor();
+  await screenshot(page, 'inbox-hidden-matches');
+  await press(page, 'Search all');
+  await row(page, OMAR).filter({ hasText: 'Refund agreed' }).click();
+  const directionOf = (text) =>
+    page
+      .getByText(text, { exact: true })
+      .last()
+      .evaluate((line) => getComputedStyle(line).direction);
+  expect([await directionOf('مرحبا'), await directionOf('Order 12 is ready.')]).toEqual(['rtl', 'ltr']);
+  await screenshot(page, 'inbox-note-hit');
+});
+
 test('scrolling pages to the last chat', async () => {
   const { agent, number } = await system.createTeam();
   const write = (index) =>

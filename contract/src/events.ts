@@ -50,7 +50,7 @@ interface EventData {
   'segment.deleted': Gone;
   'custom_field.updated': CustomField;
   /** Its values go from every contact, with no event for each. */
-  'custom_field.deleted': Gone;
+  'custom_field.deleted': Gone & { key: string };
   /** For admins. Progress comes at most once a second. */
   'broadcast.updated': Broadcast;
   'broadcast.deleted': Gone;

@@ -20,6 +20,19 @@ export function putContact(next: StateDraft, contact: Contact): void {
   }
 }
 
+/** The server erases a deleted field's values without an event for each contact. */
+export function dropCustomValues(next: StateDraft, key: string, deletedAtSeq: number): void {
+  for (const held of next.state.contacts.values()) {
+    if (held.seq > deletedAtSeq || !Object.hasOwn(held.custom, key)) continue;
+    const { [key]: _, ...custom } = held.custom;
+    next.edit('contacts').set(held.id, { ...held, custom });
+  }
+  for (const chat of next.state.chats.values()) {
+    const contact = next.state.contacts.get(chat.contact_id);
+    if (contact && contact !== chat.contact) next.edit('chats').set(chat.id, { ...chat, contact });
+  }
+}
+
 /** A new tag can bring chats that are not held into a tag's list, which must then be fetched again. */
 export function unloadListsGaining(next: StateDraft, contact: Contact): void {
   const had = next.state.contacts.get(contact.id)?.tags ?? [];

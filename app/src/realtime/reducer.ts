@@ -2,7 +2,15 @@
 import type { Change, Conversation, InboxFilter, Page } from '@team-inbox/contract';
 import { type Counts, filterKey, type Guess } from '../stores/slices/inbox';
 import type { AppState } from '../stores/state';
-import { eraseChats, markDeleted, putChat, putContact, putListPage, unloadListsGaining } from './reduceChats';
+import {
+  dropCustomValues,
+  eraseChats,
+  markDeleted,
+  putChat,
+  putContact,
+  putListPage,
+  unloadListsGaining,
+} from './reduceChats';
 import {
   type Listing,
   outdateDirectory,
@@ -59,6 +67,9 @@ function apply(next: StateDraft, update: Update): void {
       eraseChats(next, update.seq ?? 0, (chat) => chat.contact_id === update.data.id);
       markDeleted(next, update.data.id, update.seq ?? 0);
       next.remove('contacts', update.data.id);
+      break;
+    case 'custom_field.deleted':
+      dropCustomValues(next, update.data.key, update.seq ?? 0);
       break;
     case 'member.updated':
       putMember(next, update.data);

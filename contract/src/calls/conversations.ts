@@ -33,12 +33,10 @@ export const conversationCalls = {
     access: 'member',
     summary:
       'Chats, newest first. `q` searches names, phones, tags, fields, messages and notes, on all channels but `except_channel_id`',
-    query: inboxFilterQuery
-      .extend(pageQuery.shape)
-      .extend({
-        q: z.string().trim().max(LIMITS.searchChars).optional(),
-        except_channel_id: idField.optional(),
-      }),
+    query: inboxFilterQuery.extend(pageQuery.shape).extend({
+      q: z.string().trim().max(LIMITS.searchChars).optional(),
+      except_channel_id: idField.optional(),
+    }),
     response: pageOf(FoundConversation),
   },
   countConversations: {

@@ -30,7 +30,7 @@ const customFields = defineTable<CustomField>({
   name: 'custom_fields',
   columns: CustomField.keyof().options,
   announce: (data) => ({ type: 'custom_field.updated', data }),
-  announceDeletion: ({ id }) => ({ type: 'custom_field.deleted', data: { id } }),
+  announceDeletion: ({ id, key }) => ({ type: 'custom_field.deleted', data: { id, key } }),
 });
 
 export function loadCustomFields(write: Write): Promise<CustomField[]> {

@@ -1,6 +1,7 @@
 // Choosing contacts by their tags, for the list, segments and broadcasts.
 import { api, type Segment } from '@team-inbox/contract';
-import type { ReactNode } from 'react';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { type ReactNode, useState } from 'react';
 import { useCall } from '../../hooks/data/useCall';
 import { t } from '../../locales';
 import { Chip, TagInput } from '../ui';
@@ -33,37 +34,56 @@ export function useSegments(): { segments: Segment[]; refetch: () => Promise<voi
   return { segments: data?.items ?? [], refetch };
 }
 
-/** Goes inside a ChipRow. */
-export function SegmentChips({
-  segments,
-  value,
-  onChange,
-}: FilterProps & { segments: Segment[] }): ReactNode {
-  return segments.map(({ id, name, include_tags, exclude_tags }) => {
-    const filter = { include_tags, exclude_tags };
-    const selected = isSameFilter(filter, value);
-    return (
-      <Chip key={id} label={name} selected={selected} onPress={() => onChange(selected ? NO_TAGS : filter)} />
-    );
-  });
+interface SegmentChipsProps extends FilterProps {
+  segments: Segment[];
+  /** Adds a chip that edits the chosen segment. */
+  onEdit?: (segment: Segment) => void;
+}
+
+/** Goes inside a ChipRow. Of segments with the same tags, the one that was pressed is the chosen one. */
+export function SegmentChips({ segments, value, onChange, onEdit }: SegmentChipsProps): ReactNode {
+  const [pressedId, setPressedId] = useState<string>();
+  const alike = segments.filter((segment) => isSameFilter(segment, value));
+  const chosen = alike.find(({ id }) => id === pressedId) ?? alike[0];
+
+  function press({ id, include_tags, exclude_tags }: Segment): void {
+    setPressedId(id);
+    onChange(id === chosen?.id ? NO_TAGS : { include_tags, exclude_tags });
+  }
+
+  return (
+    <>
+      {segments.map((segment) => (
+        <Chip
+          key={segment.id}
+          label={segment.name}
+          selected={segment === chosen}
+          onPress={() => press(segment)}
+        />
+      ))}
+      {chosen && onEdit && (
+        <Chip icon={Pencil} label={t('contacts.segments.edit')} onPress={() => onEdit(chosen)} />
+      )}
+    </>
+  );
 }
 
 export function TagFilterFields({ value: { include_tags, exclude_tags }, onChange }: FilterProps): ReactNode {
-  const unused = useTagSuggestions().filter(
-    (tag) => !include_tags.includes(tag) && !exclude_tags.includes(tag),
-  );
+  const inUse = useTagSuggestions();
   return (
     <>
       <TagInput
         label={t('contacts.filter.include')}
         value={include_tags}
-        suggestions={unused}
+        inForm
+        suggestions={inUse.filter((tag) => !exclude_tags.includes(tag))}
         onChange={(tags) => onChange({ include_tags: tags, exclude_tags })}
       />
       <TagInput
         label={t('contacts.filter.exclude')}
         value={exclude_tags}
-        suggestions={unused}
+        inForm
+        suggestions={inUse.filter((tag) => !include_tags.includes(tag))}
         onChange={(tags) => onChange({ include_tags, exclude_tags: tags })}
       />
     </>

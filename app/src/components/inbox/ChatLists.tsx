@@ -22,6 +22,7 @@ import { t } from '../../locales';
 import { filterKey } from '../../stores/slices/inbox';
 import { EmptyState, PagedList, Text } from '../ui';
 import { ChatRow } from './ChatRow';
+import { HiddenMatches } from './HiddenMatches';
 import { InboxEmpty } from './InboxEmpty';
 import type { RowHandlers } from './rowActions';
 import { closeSwipedRow } from './SwipeRow';
@@ -115,6 +116,7 @@ export function FoundChats({ typed, ...rows }: RowsProps & { typed: string }): R
   );
   return (
     <>
+      {!offline && <HiddenMatches q={source.q} />}
       {offline && (
         <Text variant="small" color="muted" style={{ paddingHorizontal: 16, paddingBottom: 8 }}>
           {t('inbox.searchOffline')}

@@ -1,10 +1,10 @@
-// A message's text with its formatting, links and mentions, in its own direction.
+// A message's text with its formatting, links and mentions, each line in its own direction.
 import { memo, type ReactNode } from 'react';
-import { Linking, Text as NativeText, Platform, type TextProps, type TextStyle } from 'react-native';
+import { Linking, Text as NativeText, Platform, type TextProps, type TextStyle, View } from 'react-native';
 import { toast } from '../../services/toast';
 import { fontOf, usePalette } from '../../theme';
 import { Text } from '../ui';
-import { isRightToLeft, type Mark, spansOf } from './spans';
+import { type Mark, passagesOf, spansOf } from './spans';
 
 const STYLES: Record<Mark, TextStyle> = {
   bold: fontOf(700),
@@ -34,9 +34,12 @@ interface RichTextProps {
 export const RichText = memo(function RichText({ text, ...options }: RichTextProps): ReactNode {
   const palette = usePalette();
   const link: TextStyle = { color: palette.accent, textDecorationLine: 'underline' };
-  return (
-    <Text style={[{ flexShrink: 1 }, isRightToLeft(text) && { writingDirection: 'rtl', textAlign: 'right' }]}>
-      {spansOf(text, options).map(({ start, text: part, marks, href }) =>
+  const passages = passagesOf(text, spansOf(text, options)).map((passage) => (
+    <Text
+      key={passage.start}
+      style={[{ flexShrink: 1 }, passage.rightToLeft && { writingDirection: 'rtl', textAlign: 'right' }]}
+    >
+      {passage.spans.map(({ start, text: part, marks, href }) =>
         marks.length === 0 && !href ? (
           part
         ) : (
@@ -50,5 +53,6 @@ export const RichText = memo(function RichText({ text, ...options }: RichTextPro
         ),
       )}
     </Text>
-  );
+  ));
+  return passages.length > 1 ? <View style={{ flexShrink: 1 }}>{passages}</View> : passages;
 });

@@ -1,4 +1,4 @@
-import { isRightToLeft, spansOf } from './spans';
+import { isRightToLeft, passagesOf, spansOf } from './spans';
 
 const drawn = (text, options = {}) =>
   spansOf(text, { styled: true, ...options })
@@ -25,4 +25,28 @@ test('other channels keep their asterisks, and the longest mention wins', () => 
 
 test('direction follows the first letter', () => {
   expect(['12 שלום', 'مرحبا ok', 'ok مرحبا', '123'].map(isRightToLeft)).toEqual([true, true, false, false]);
+});
+
+test.each([
+  ['“https://example.com/menu”', 'https://example.com/menu'],
+  ['https://example.com/menu…', 'https://example.com/menu'],
+  ['https://example.com/menu؟', 'https://example.com/menu'],
+  ['请看https://example.com/menu。谢谢', 'https://example.com/menu'],
+  ['🎂 https://example.com/menu🙏', 'https://example.com/menu'],
+  ['https://example.com/menú_(2020–2030)', 'https://example.com/menú_(2020–2030)'],
+  ['my_file is at https://example.com/a_', 'https://example.com/a_'],
+  ['_see https://example.com/a_', 'https://example.com/a'],
+])('the link in %s is %s', (text, link) => {
+  expect(spansOf(text, { styled: true }).filter(({ href }) => href)).toMatchObject([
+    { text: link, href: link },
+  ]);
+});
+
+test('each line has its own direction, and one without letters keeps the last', () => {
+  const text = 'مرحبا\n12\nOrder *12* is ready.';
+  const passages = passagesOf(text, spansOf(text, { styled: true }));
+  expect(passages.map(({ rightToLeft, spans }) => [rightToLeft, ...spans.map((span) => span.text)])).toEqual([
+    [true, 'مرحبا\n12'],
+    [false, 'Order ', '12', ' is ready.'],
+  ]);
 });

@@ -17,6 +17,9 @@ const MARKED =
 const SAFE_LINK = /^(https?:\/\/|mailto:)/i;
 const RIGHT_TO_LEFT = /^\P{L}*[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFC]/u;
 
+/** Punctuation outside ASCII, emoji and direction marks end a link. The few that page titles use do not. */
+const ENDS_LINK = /(?![!-~–·・])[\p{P}\p{Bidi_Control}\p{Extended_Pictographic}]/gu;
+
 interface Island {
   start: number;
   end: number;
@@ -27,14 +30,22 @@ interface Island {
 function withoutClosingMarker(text: string, link: Required<Island>): Island {
   const marker = text.charAt(link.end - 1);
   const line = text.slice(text.lastIndexOf('\n', link.start) + 1, link.start);
-  const closes = marker in MARKS && line.split(marker).length % 2 === 0;
+  const opener = line.lastIndexOf(marker);
+  const closes =
+    marker in MARKS &&
+    opener >= 0 &&
+    !/[\p{L}\p{N}]$/u.test(line.slice(0, opener)) &&
+    !/^\s/.test(line.slice(opener + 1));
   return closes ? { start: link.start, end: link.end - 1, href: link.href.slice(0, -1) } : link;
 }
 
 /** Links and mentions, whose own characters are never markers. */
 function islandsOf(text: string, mentions: readonly string[]): Island[] {
   const found: Island[] = /[.:]\S/.test(text)
-    ? find(text, { defaultProtocol: 'https' })
+    ? find(
+        text.replace(ENDS_LINK, (mark) => ' '.repeat(mark.length)),
+        { defaultProtocol: 'https' },
+      )
         .filter(({ href }) => SAFE_LINK.test(href))
         .map((link) => withoutClosingMarker(text, link))
     : [];
@@ -92,4 +103,29 @@ export function isSafeLink(href: string): boolean {
 /** By its first letter, as the Unicode algorithm decides. */
 export function isRightToLeft(text: string): boolean {
   return RIGHT_TO_LEFT.test(text);
+}
+
+interface Passage {
+  start: number;
+  rightToLeft: boolean;
+  spans: Span[];
+}
+
+/** Cuts the spans wherever a line runs the other way from the last. A line without letters follows the one before. */
+export function passagesOf(text: string, spans: readonly Span[]): Passage[] {
+  const turns = [{ start: 0, rightToLeft: isRightToLeft(text) }];
+  for (const { 0: line, index: start } of text.matchAll(/[^\n]+/g)) {
+    const rightToLeft = isRightToLeft(line);
+    if (rightToLeft !== turns.at(-1)?.rightToLeft && /\p{L}/u.test(line)) turns.push({ start, rightToLeft });
+  }
+  return turns.map((turn, index) => {
+    const lineBreak = (turns[index + 1]?.start ?? Number.POSITIVE_INFINITY) - 1;
+    const within = spans
+      .filter((span) => span.start < lineBreak && span.start + span.text.length > turn.start)
+      .map((span) => ({
+        ...span,
+        text: span.text.slice(Math.max(0, turn.start - span.start), lineBreak - span.start),
+      }));
+    return { ...turn, spans: within };
+  });
 }

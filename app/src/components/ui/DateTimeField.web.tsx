@@ -17,18 +17,30 @@ const INPUTS = {
   },
 };
 
+/** With no limit, a browser takes six digits for the year. */
+const LAST_DAY = new Date(9999, 11, 31);
+
 export function DateTimeField({
   mode = 'datetime',
   value,
   onChange,
+  onUnreadable,
   min,
-  max,
+  max = mode === 'time' ? undefined : LAST_DAY,
   ...field
 }: DateTimeFieldProps): ReactNode {
   const palette = usePalette();
   const [focused, setFocused] = useState(false);
   const { type, pattern, read } = INPUTS[mode];
   const write = (date: Date | null | undefined): string => (date ? lightFormat(date, pattern) : '');
+
+  function report(input: HTMLInputElement): void {
+    const date = new Date(read(input.value));
+    if (!Number.isNaN(date.getTime())) onChange(date);
+    else if (input.validity.badInput && onUnreadable) onUnreadable();
+    else onChange(null);
+  }
+
   return (
     <Field {...field}>
       <View style={fieldBox(palette, field.error, focused)}>
@@ -41,10 +53,9 @@ export function DateTimeField({
           max={write(max)}
           onFocus={() => setFocused(true)}
           onBlur={() => setFocused(false)}
-          onChange={(event) => {
-            const date = new Date(read(event.target.value));
-            onChange(Number.isNaN(date.getTime()) ? null : date);
-          }}
+          onChange={({ currentTarget }) => report(currentTarget)}
+          // Empty and half typed are one value to a browser, so it reports no change between them.
+          onKeyUp={({ currentTarget }) => currentTarget.value === '' && report(currentTarget)}
           style={{
             flex: 1,
             minWidth: 0,

@@ -1,11 +1,11 @@
 // What every form field shares: its label above, its hint or error beneath, and the box.
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
-import type { ViewStyle } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 import { t } from '../../locales';
 import { type Palette, RADIUS, usePalette } from '../../theme';
+import { useShownWhenFaulty } from './FormScrollView';
 import { type Glyph, Icon } from './Icon';
-import { YStack } from './Stack';
 import { Tappable } from './Tappable';
 import { ErrorText, Text } from './Text';
 
@@ -16,8 +16,9 @@ export interface FieldProps {
 }
 
 export function Field({ label, hint, error, children }: FieldProps & { children: ReactNode }): ReactNode {
+  const ref = useShownWhenFaulty(Boolean(error));
   return (
-    <YStack gap={6}>
+    <View ref={ref} collapsable={false} style={{ gap: 6 }}>
       <Text variant="small" weight={600}>
         {label}
       </Text>
@@ -28,7 +29,7 @@ export function Field({ label, hint, error, children }: FieldProps & { children:
           {hint}
         </Text>
       ) : null}
-    </YStack>
+    </View>
   );
 }
 

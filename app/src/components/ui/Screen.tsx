@@ -5,8 +5,9 @@ import { Platform, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePalette, useScheme, WIDTH } from '../../theme';
 import { ConnectionBanner } from './ConnectionBanner';
+import { FormScrollView } from './FormScrollView';
 import { HEADER_HEIGHT, Header, type HeaderProps } from './Header';
-import { KeyboardAvoidingView, KeyboardAwareScrollView } from './keyboard';
+import { KeyboardAvoidingView } from './keyboard';
 
 interface ScreenProps extends HeaderProps {
   /** A padded page that scrolls and keeps the focused field above the keyboard. Leave it off around a list. */
@@ -53,7 +54,7 @@ export function Screen({ scroll, fullWidth, footer, children, ...header }: Scree
         bar
       )}
       {scroll ? (
-        <KeyboardAwareScrollView
+        <FormScrollView
           bottomOffset={48}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[
@@ -68,7 +69,7 @@ export function Screen({ scroll, fullWidth, footer, children, ...header }: Scree
           ]}
         >
           {children}
-        </KeyboardAwareScrollView>
+        </FormScrollView>
       ) : (
         <View style={[column, { flex: 1 }]}>{children}</View>
       )}

@@ -1,13 +1,14 @@
 // The one sheet: it rises from the bottom on a phone and is a centred dialog on a wide screen.
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useEffect } from 'react';
-import { Pressable, ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
+import { Pressable, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '../../locales';
 import { FLOATING_SHADOW, RADIUS, SPRING, useIsWide, usePalette, WIDTH } from '../../theme';
 import { IconButton } from './Button';
+import { FormScrollView } from './FormScrollView';
 import { KeyboardAvoidingView } from './keyboard';
 import { Overlay } from './Overlay';
 import { XStack, YStack } from './Stack';
@@ -105,7 +106,7 @@ function Panel({ onClose, title, header, footer, body = 'form', children }: Shee
         {body === 'list' ? (
           <View style={{ flex: 1 }}>{children}</View>
         ) : (
-          <ScrollView
+          <FormScrollView
             keyboardShouldPersistTaps="handled"
             style={{ flexGrow: 0 }}
             contentContainerStyle={
@@ -113,7 +114,7 @@ function Panel({ onClose, title, header, footer, body = 'form', children }: Shee
             }
           >
             {children}
-          </ScrollView>
+          </FormScrollView>
         )}
         {footer && (
           <YStack gap={8} padding={16} paddingTop={8}>

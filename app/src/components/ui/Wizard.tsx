@@ -7,7 +7,7 @@ import { t } from '../../locales';
 import { useIsWide, usePalette, WIDTH } from '../../theme';
 import { Banner } from './Banner';
 import { IconButton } from './Button';
-import { KeyboardAwareScrollView } from './keyboard';
+import { FormScrollView } from './FormScrollView';
 import { XStack, YStack } from './Stack';
 import { Text } from './Text';
 
@@ -85,7 +85,7 @@ export function Wizard({
           {corner}
         </XStack>
       </XStack>
-      <KeyboardAwareScrollView
+      <FormScrollView
         key={progress?.step}
         bottomOffset={96}
         keyboardShouldPersistTaps="handled"
@@ -118,7 +118,7 @@ export function Wizard({
             </YStack>
           </>
         )}
-      </KeyboardAwareScrollView>
+      </FormScrollView>
       {pinFooter && (
         <YStack borderTopWidth={1} borderColor="divider" paddingBottom={insets.bottom}>
           <YStack {...COLUMN} gap={8} paddingHorizontal={24} paddingVertical={12}>

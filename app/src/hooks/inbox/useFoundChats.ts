@@ -21,8 +21,8 @@ function heldMatches(typed: string, channel_id: string | undefined): readonly Fo
   );
 }
 
-/** Searches the selected channel, archived chats too, whatever the tab and filters. */
-export function useFoundChats(typed: string): ListSource<FoundConversation> {
+/** Searches the selected channel, archived chats too, whatever the tab and filters. `q` is what was asked for. */
+export function useFoundChats(typed: string): ListSource<FoundConversation> & { q: string } {
   const channel_id = useSelectedChannelId() ?? undefined;
   const offline = useConnection() === 'offline';
   const [q, setQ] = useState('');
@@ -37,5 +37,5 @@ export function useFoundChats(typed: string): ListSource<FoundConversation> {
     refetchOn: ['contact.deleted', 'channel.deleted'],
   });
   const held = useMemo(() => (offline ? heldMatches(typed, channel_id) : []), [offline, typed, channel_id]);
-  return offline ? { items: held } : { ...found, loading: found.loading || q !== typed };
+  return offline ? { items: held, q } : { ...found, q, loading: found.loading || q !== typed };
 }

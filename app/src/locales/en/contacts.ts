@@ -19,6 +19,7 @@ export const contacts = {
   stoppedHint: 'They asked to stop, so broadcasts leave them out whatever this says.',
   openExisting: 'Open that contact',
   notSet: 'Not set',
+  unreadableDate: 'This date is incomplete or does not exist',
   clearNamed: 'Clear {{name}}',
   group: 'Group',
   details: 'Details',

@@ -10,6 +10,8 @@ export const inbox = {
   incognitoOff: 'Incognito is off',
   connection: { online: 'Connected', connecting: 'Connecting', offline: 'Not connected' },
   search: 'Search chats',
+  hiddenMatches: 'Other channels have matches.',
+  searchEverywhere: 'Search all',
   searchOffline: 'Offline, only the chats saved on this device are searched.',
   tabs: {
     label: 'Whose chats',
@@ -114,7 +116,7 @@ export const inbox = {
     unassignedMessage: 'New chats wait here until they are assigned.',
     filtered: 'No chats match these filters',
     search: 'No chats found',
-    searchMessage: 'Try a name, a phone number or a word from a message.',
+    searchMessage: 'Try a name, a phone number, a tag, or a word from a message or note.',
     notSaved: 'Nothing saved for this list',
     notSavedMessage: 'Its chats appear when you are back online.',
     pickChat: 'Choose a chat',

@@ -5,11 +5,14 @@ import {
   type Contact,
   type CustomField,
   contactBody,
+  customValueOf,
   nameField,
   phoneField,
+  readCustomValue,
+  writeCustomValue,
 } from '@team-inbox/contract';
 import { type ReactNode, useState } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { Controller, useController, useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { ApiError } from '../../api/errors';
 import { useTagSuggestions } from '../../components/contacts/tagFilter';
@@ -27,7 +30,7 @@ import { t } from '../../locales';
 import { call } from '../../services/call';
 import { navigate } from '../../services/navigate';
 import { emptyAsAbsent } from '../../utils/emptyAsAbsent';
-import { CustomValueField } from './CustomValueField';
+import { CustomValueField, UNREADABLE_DATE } from './CustomValueField';
 
 const schema = contactBody
   .pick({ tags: true, opted_in: true })
@@ -36,9 +39,26 @@ const schema = contactBody
     name: nameField,
     phone: emptyAsAbsent(phoneField.optional()),
     handle: emptyAsAbsent(nameField.optional()),
-    custom: z.record(z.string(), z.string().optional()),
+    /** The edited values, by field id: a key such as `constructor` cannot be a form's path. */
+    edits: z.record(z.string(), z.string()),
   });
 type Values = z.output<typeof schema>;
+
+function valueProblem(field: CustomField, typed = ''): string | undefined {
+  if (typed === UNREADABLE_DATE) return t('contacts.unreadableDate');
+  const read = readCustomValue(field, typed);
+  return typed.trim() !== '' && 'problem' in read ? read.problem : undefined;
+}
+
+function schemaFor(fields: CustomField[]): typeof schema {
+  const edits = schema.shape.edits.superRefine((typed, context) => {
+    for (const field of fields) {
+      const message = valueProblem(field, typed[field.id]);
+      if (message) context.addIssue({ code: 'custom', message, path: [field.id] });
+    }
+  });
+  return schema.extend({ edits });
+}
 
 export type ContactStart = Partial<Pick<Contact, 'name' | 'phone'>>;
 
@@ -56,10 +76,12 @@ function typedValues(contact: Partial<Contact>): z.input<typeof schema> {
     handle: contact.handle ?? '',
     tags: contact.tags ?? [],
     opted_in: contact.opted_in ?? false,
-    custom: Object.fromEntries(
-      Object.entries(contact.custom ?? {}).map(([key, value]) => [key, String(value)]),
-    ),
+    edits: {},
   };
+}
+
+function editedValues(edits: Values['edits'], fields: CustomField[]): Record<string, string> {
+  return Object.fromEntries(fields.flatMap(({ id, key }) => (id in edits ? [[key, edits[id] ?? '']] : [])));
 }
 
 /** Only what this person changed, so that a colleague's or a bot's change meanwhile is kept. */
@@ -70,15 +92,12 @@ function changedFields(
 ): z.input<typeof contactBody> {
   const ifChanged = <Value,>(value: Value, before: Value): Value | undefined =>
     value === before ? undefined : value;
-  const custom = fields
-    .map(({ key }) => [key, values.custom[key] ?? ''] as const)
-    .filter(([key, typed]) => typed !== String(opened.custom?.[key] ?? ''));
   return {
     name: ifChanged(values.name, opened.name),
     phone: ifChanged(values.phone ?? null, opened.phone ?? null),
     handle: ifChanged(values.handle ?? null, opened.handle ?? null),
     opted_in: ifChanged(values.opted_in, opened.opted_in),
-    custom: Object.fromEntries(custom),
+    custom: editedValues(values.edits, fields),
   };
 }
 
@@ -95,8 +114,12 @@ export function ContactEditor({ contact, start, onClose }: ContactEditorProps): 
   const [holderId, setHolderId] = useState<string>();
   const fields = useCustomFields().data?.items ?? [];
   const suggestions = useTagSuggestions();
-  const form = useForm({ resolver: zodResolver(schema), defaultValues: typedValues(opened ?? start ?? {}) });
+  const form = useForm({
+    resolver: zodResolver(schemaFor(fields)),
+    defaultValues: typedValues(opened ?? start ?? {}),
+  });
   const { control } = form;
+  const edited = useController({ control, name: 'edits' }).field;
 
   function show(contactId: string): void {
     onClose();
@@ -106,7 +129,8 @@ export function ContactEditor({ contact, start, onClose }: ContactEditorProps): 
   const submit = useSubmit(form, async (values, once) => {
     try {
       if (opened) return await saveChanges(opened, values, fields).then(onClose);
-      const body = { ...changedFields({}, values, fields), tags: values.tags, ...once };
+      const { edits, phone = null, handle = null, ...rest } = values;
+      const body = { ...rest, phone, handle, custom: editedValues(edits, fields), ...once };
       show((await call(api.createContact, { body })).id);
     } catch (error) {
       if (error instanceof ApiError && error.code === 'duplicate_contact')
@@ -141,6 +165,7 @@ export function ContactEditor({ contact, start, onClose }: ContactEditorProps): 
         name="tags"
         render={({ field }) => (
           <TagInput
+            inForm
             label={t('contacts.tags')}
             value={field.value}
             onChange={field.onChange}
@@ -148,20 +173,13 @@ export function ContactEditor({ contact, start, onClose }: ContactEditorProps): 
           />
         )}
       />
-      {fields.map((customField) => (
-        <Controller
-          key={customField.id}
-          control={control}
-          name={`custom.${customField.key}`}
-          defaultValue=""
-          render={({ field, fieldState }) => (
-            <CustomValueField
-              field={customField}
-              value={field.value ?? ''}
-              error={fieldState.error?.message}
-              onChange={field.onChange}
-            />
-          )}
+      {fields.map((field) => (
+        <CustomValueField
+          key={field.id}
+          field={field}
+          value={edited.value[field.id] ?? writeCustomValue((opened && customValueOf(opened, field)) ?? '')}
+          error={form.formState.errors.edits?.[field.id]?.message}
+          onChange={(typed) => edited.onChange({ ...edited.value, [field.id]: typed })}
         />
       ))}
       <Controller

@@ -1,5 +1,5 @@
 // The line of chips under the search field: tag filters and saved segments.
-import Pencil from 'lucide-react-native/icons/pencil';
+import type { Segment } from '@team-inbox/contract';
 import Plus from 'lucide-react-native/icons/plus';
 import Tag from 'lucide-react-native/icons/tag';
 import { type ReactNode, useState } from 'react';
@@ -22,9 +22,9 @@ interface ContactFiltersProps {
 }
 
 export function ContactFilters({ value, onChange }: ContactFiltersProps): ReactNode {
-  const [sheet, setSheet] = useState<'tags' | 'segment' | null>(null);
+  const [sheet, setSheet] = useState<'tags' | { segment?: Segment } | null>(null);
   const { segments, refetch } = useSegments();
-  const segment = segments.find((saved) => isSameFilter(saved, value));
+  const isSaved = segments.some((saved) => isSameFilter(saved, value));
   const close = (): void => setSheet(null);
   const tagChips = (side: keyof TagFilter): ReactNode =>
     value[side].map((tag) => (
@@ -45,15 +45,17 @@ export function ContactFilters({ value, onChange }: ContactFiltersProps): ReactN
         contentContainerStyle={{ gap: 8, paddingHorizontal: 16 }}
       >
         <Chip icon={Tag} label={t('contacts.tags')} onPress={() => setSheet('tags')} />
-        {!segment && tagChips('include_tags')}
-        {!segment && tagChips('exclude_tags')}
-        {!segment && !isSameFilter(value, NO_TAGS) && (
-          <Chip icon={Plus} label={t('contacts.segments.save')} onPress={() => setSheet('segment')} />
+        {!isSaved && tagChips('include_tags')}
+        {!isSaved && tagChips('exclude_tags')}
+        {!isSaved && !isSameFilter(value, NO_TAGS) && (
+          <Chip icon={Plus} label={t('contacts.segments.save')} onPress={() => setSheet({})} />
         )}
-        <SegmentChips segments={segments} value={value} onChange={onChange} />
-        {segment && (
-          <Chip icon={Pencil} label={t('contacts.segments.edit')} onPress={() => setSheet('segment')} />
-        )}
+        <SegmentChips
+          segments={segments}
+          value={value}
+          onChange={onChange}
+          onEdit={(segment) => setSheet({ segment })}
+        />
       </ScrollView>
       {sheet === 'tags' && (
         <Sheet
@@ -64,9 +66,9 @@ export function ContactFilters({ value, onChange }: ContactFiltersProps): ReactN
           <TagFilterFields value={value} onChange={onChange} />
         </Sheet>
       )}
-      {sheet === 'segment' && (
+      {sheet && sheet !== 'tags' && (
         <SegmentEditor
-          segment={segment}
+          segment={sheet.segment}
           filter={value}
           onClose={close}
           onDone={(filter) => {

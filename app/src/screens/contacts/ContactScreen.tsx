@@ -1,5 +1,5 @@
 // One contact's profile.
-import { api, type Contact, type CustomField } from '@team-inbox/contract';
+import { api, type Contact, type CustomField, customValueOf } from '@team-inbox/contract';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -31,9 +31,9 @@ import { openSection, type ScreenProps } from '../../services/navigate';
 import { ContactChats, MessageButton } from './ContactChats';
 import { ContactEditor } from './ContactEditor';
 
-function valueText(field: CustomField, { custom }: Contact): string {
-  const value = Object.hasOwn(custom, field.key) ? String(custom[field.key]) : null;
-  if (value === null) return t('contacts.notSet');
+function valueText(field: CustomField, contact: Contact): string {
+  const value = customValueOf(contact, field)?.toString();
+  if (value === undefined) return t('contacts.notSet');
   return field.type === 'date' ? format(parseISO(value), 'PP') : value;
 }
 
@@ -74,7 +74,11 @@ function Details({ contact }: { contact: Contact }): ReactNode {
       />
       <ListRow title={t('contacts.broadcasts')} subtitle={t(`contacts.consent.${consent}`)} />
       {fields.map((field) => (
-        <ListRow key={field.id} title={field.label} subtitle={valueText(field, contact)} />
+        <ListRow key={field.id} title={field.label}>
+          <Text variant="small" color="muted" selectable>
+            {valueText(field, contact)}
+          </Text>
+        </ListRow>
       ))}
       {assigning && <UsualPersonSheet contactId={contact.id} onClose={() => setAssigning(false)} />}
     </Card>

@@ -21,29 +21,39 @@ const FIGURES = Platform.select({
   default: 'default',
 } as const);
 
-export function CustomValueField({ field, value, error, onChange }: CustomValueFieldProps): ReactNode {
+/** The value of a date field that holds something, but no date. */
+export const UNREADABLE_DATE = '\0';
+
+function DateValueField({ field: { label }, value, error, onChange }: CustomValueFieldProps): ReactNode {
+  // Only drawing it anew clears what is half typed in a browser's field.
+  const [timesCleared, setTimesCleared] = useState(0);
+  function clear(): void {
+    setTimesCleared(timesCleared + 1);
+    onChange('');
+  }
+  return (
+    <YStack>
+      <DateTimeField
+        key={timesCleared}
+        mode="date"
+        label={label}
+        error={error}
+        value={value && value !== UNREADABLE_DATE ? parseISO(value) : null}
+        onChange={(date) => onChange(date ? format(date, 'yyyy-MM-dd') : '')}
+        onUnreadable={() => onChange(UNREADABLE_DATE)}
+      />
+      {value !== '' && (
+        <Button kind="quiet" label={t('contacts.clearNamed', { name: label })} onPress={clear} />
+      )}
+    </YStack>
+  );
+}
+
+export function CustomValueField(props: CustomValueFieldProps): ReactNode {
+  const { field, value, error, onChange } = props;
   const [picking, setPicking] = useState(false);
   const { label, type, options } = field;
-  if (type === 'date') {
-    return (
-      <YStack>
-        <DateTimeField
-          mode="date"
-          label={label}
-          error={error}
-          value={value ? parseISO(value) : null}
-          onChange={(date) => onChange(date ? format(date, 'yyyy-MM-dd') : '')}
-        />
-        {value !== '' && (
-          <Button
-            kind="quiet"
-            label={t('contacts.clearNamed', { name: label })}
-            onPress={() => onChange('')}
-          />
-        )}
-      </YStack>
-    );
-  }
+  if (type === 'date') return <DateValueField {...props} />;
   if (type !== 'select') {
     return (
       <TextField
