@@ -73,7 +73,11 @@ export function createHttp(
         url: route.path.replace(/:(\w+)/g, (_, name: string) => encodeURIComponent(params[name] ?? '')),
         params: query,
         paramsSerializer: { indexes: null },
-        data: route.method === 'GET' ? undefined : body,
+        // Given an object, axios drops keys such as `constructor`, which a custom field may have.
+        ...(route.method !== 'GET' && {
+          data: JSON.stringify(body),
+          headers: { 'Content-Type': 'application/json' },
+        }),
         timeout: TIMEOUT_MS,
       };
       return request(route, config, credentials);

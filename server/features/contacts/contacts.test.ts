@@ -83,7 +83,9 @@ test('custom values match their type, and go with their field', async () => {
   const changePlan = (body) => admin.call(api.updateCustomField, { params: { id: plan.id }, body });
   await expect(changePlan({ options: ['Free'] })).rejects.toThrow(/still chosen for Ana/);
   await expect(changePlan({ type: 'text' })).rejects.toThrow(/cannot change/);
+  expect(await names(agent, { q: '12' })).toEqual(['Ana']);
   await admin.call(api.deleteCustomField, { params: { id: size.id } });
+  expect(await names(agent, { q: '12' })).toEqual([]);
   const { name, custom } = await agent.call(api.getContact, { params });
   expect({ name, custom }).toEqual({ name: 'Ana', custom: { plan: 'Pro' } });
 });

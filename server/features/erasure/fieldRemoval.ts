@@ -1,23 +1,25 @@
 // Taking a deleted custom field's values from every contact.
 import { sql } from '../../core/database/reader';
 import type { RemovalPlan } from '../../core/jobs/removals';
+import { contacts } from '../../core/schema/tables';
 import type { Write } from '../../core/writes/write';
 
-const CONTACTS_PER_STEP = 1000;
+const CONTACTS_PER_STEP = 200;
 
 export const fieldRemoval: RemovalPlan<{ key: string; after: string }> = {
   kind: 'custom_field',
   remaining: ({ after }, workspaceId) => sql`contacts where workspace_id = ${workspaceId} and id > ${after}`,
 
   async step(write, { key, after }) {
-    const passed = await write.execute<{ id: string }>(sql`
-      with passed as (
-        select id from contacts where workspace_id = ${write.workspace.id} and id > ${after}
-        order by id limit ${CONTACTS_PER_STEP}),
-      cleared as (
-        update contacts set custom = custom - ${key}::text
-        where id = any(array(select id from passed)) and custom ? ${key}::text)
-      select id from passed order by id`);
+    const passed = await write.select(
+      contacts,
+      sql`workspace_id = ${write.workspace.id} and id > ${after} order by id limit ${CONTACTS_PER_STEP}`,
+    );
+    // Saved as rows, so that search forgets the values too.
+    for (const contact of passed.filter(({ custom }) => Object.hasOwn(custom, key))) {
+      const { [key]: _, ...custom } = contact.custom;
+      write.update(contacts, contact, { custom }, { quiet: true });
+    }
     const last = passed[CONTACTS_PER_STEP - 1];
     return { done: passed.length, next: last ? { key, after: last.id } : null };
   },
