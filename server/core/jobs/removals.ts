@@ -7,11 +7,13 @@ import { type Sql, sql } from '../database/reader';
 import { newId } from '../ids';
 import { defineTable } from '../schema/table';
 import type { Write } from '../writes/write';
-import { defineJob } from './job';
+import { defineJob, type JobKind } from './job';
 
 /** The call stops at whichever comes first, and the job starts after that time. */
 const IN_CALL = { steps: 15, ms: 5000 };
 const LONGEST_PAUSE_MS = 500;
+
+export const CHATS_PER_STEP = 200;
 
 /** `next` is null when nothing is left. */
 export interface Progress<State> {
@@ -19,7 +21,7 @@ export interface Progress<State> {
   next: State | null;
 }
 
-/** A state is stored as JSON between steps. Each step has a write `alone`, and what it names may be gone by then. */
+/** A state is stored as JSON between steps, and what it names may be gone by the next. */
 export interface RemovalPlan<State> {
   kind: Removal['kind'];
   step(write: Write, state: State): Promise<Progress<State>>;
@@ -29,10 +31,15 @@ export interface RemovalPlan<State> {
   hide?(write: Write, state: State): Promise<string>;
 }
 
-/** `begin` checks the request and does what must hold at once. Resolves to whether the rest is finished too. */
+interface Start<State> {
+  label: string;
+  state: State;
+}
+
+/** In a write `alone`, `begin` checks the request and does what must hold at once. Resolves to whether all is finished. */
 export type Remover<State> = (
   workspaceId: string,
-  begin: (write: Write) => Promise<{ label: string; state: State }>,
+  begin: (write: Write) => Promise<Start<State>>,
 ) => Promise<boolean>;
 
 interface RemovalRow extends Removal {
@@ -48,64 +55,76 @@ export const removals = defineTable<RemovalRow>({
   announceDeletion: ({ id }) => ({ type: 'removal.finished', data: { id } }),
 });
 
-/** Call it once for a plan, as its feature is installed. */
-export function remover<State>({ writes, jobs }: Context, plan: RemovalPlan<State>): Remover<State> {
-  const { kind } = plan;
-  const job = defineJob<{ id: string }>(`remove_${kind}`, { concurrency: 1, maxAttempts: Infinity });
+function jobOf({ kind }: Pick<Removal, 'kind'>): JobKind<{ id: string }> {
+  return defineJob(`remove_${kind}`, { concurrency: 1, maxAttempts: Infinity });
+}
 
-  /** Each of these three resolves to the removal's id while more is left. */
-  async function firstStep(write: Write, label: string, state: State): Promise<string | null> {
-    const { done, next } = await plan.step(write, state);
-    if (!next) return null;
-    const [id, workspace_id] = [newId(), write.workspace.id];
-    const hidden_id = (await plan.hide?.(write, next)) ?? null;
-    const [left] = await write.query<{ count: number }>(
-      sql`select count(*) from ${plan.remaining(next, workspace_id)}`,
-    );
-    const total = done + (left?.count ?? 0);
-    write.insert(removals, { id, seq: 0, workspace_id, kind, label, done, total, state: next, hidden_id });
-    write.enqueue(job, { id }, { at: write.now + IN_CALL.ms });
-    return id;
-  }
+/** Takes the first step in this write, and leaves any more to the job. Resolves to null if there are none. */
+export async function startRemoval<State>(
+  write: Write,
+  plan: RemovalPlan<State>,
+  { label, state }: Start<State>,
+  jobDelayMs = 0,
+): Promise<Removal | null> {
+  const { done, next } = await plan.step(write, state);
+  if (!next) return null;
+  const [id, workspace_id] = [newId(), write.workspace.id];
+  const hidden_id = (await plan.hide?.(write, next)) ?? null;
+  const [left] = await write.query<{ count: number }>(
+    sql`select count(*) from ${plan.remaining(next, workspace_id)}`,
+  );
+  const progress = { kind: plan.kind, label, done, total: done + (left?.count ?? 0) };
+  write.enqueue(jobOf(plan), { id }, { at: write.now + jobDelayMs });
+  return write.insert(removals, { id, seq: 0, workspace_id, ...progress, state: next, hidden_id });
+}
 
-  async function nextStep(write: Write, id: string): Promise<string | null> {
-    const removal = await write.get(removals, id);
-    if (!removal) return null;
-    const { done, next } = await plan.step(write, removal.state as State);
-    if (next)
-      write.update(removals, removal, { state: next, done: Math.min(removal.done + done, removal.total) });
-    else write.delete(removals, removal);
-    return next ? id : null;
-  }
+async function nextStep<State>(write: Write, plan: RemovalPlan<State>, id: string): Promise<Removal | null> {
+  const removal = await write.get(removals, id);
+  if (!removal) return null;
+  const { done, next } = await plan.step(write, removal.state as State);
+  if (next)
+    return write.update(removals, removal, {
+      state: next,
+      done: Math.min(removal.done + done, removal.total),
+    });
+  write.delete(removals, removal);
+  return null;
+}
 
-  async function commitStep(
-    workspaceId: string,
-    step: (write: Write) => Promise<string | null>,
-  ): Promise<string | null> {
-    const started = performance.now();
-    const unfinished = await writes.run(workspaceId, step, { alone: true });
-    // The embedded database has one connection. With no pause, each query of another call would wait out a step.
-    if (unfinished) await sleep(Math.min(performance.now() - started, LONGEST_PAUSE_MS));
-    return unfinished;
-  }
+async function commitStep(
+  { writes }: Context,
+  workspaceId: string,
+  step: (write: Write) => Promise<Removal | null>,
+): Promise<Removal | null> {
+  const started = performance.now();
+  const unfinished = await writes.run(workspaceId, step, { alone: true });
+  // The embedded database has one connection. With no pause, each query of another call would wait out a step.
+  if (unfinished) await sleep(Math.min(performance.now() - started, LONGEST_PAUSE_MS));
+  return unfinished;
+}
 
-  jobs.handle(job, async ({ workspaceId, payload }) => {
-    await commitStep(workspaceId, async (write) => {
-      const unfinished = await nextStep(write, payload.id);
-      if (unfinished) write.enqueue(job, payload);
+/** Runs the plan's job. Call this or `remover` once for each plan, as its feature is installed. */
+export function finishRemovals<State>(context: Context, plan: RemovalPlan<State>): void {
+  context.jobs.handle(jobOf(plan), async ({ workspaceId, payload }) => {
+    await commitStep(context, workspaceId, async (write) => {
+      const unfinished = await nextStep(write, plan, payload.id);
+      if (unfinished) write.enqueue(jobOf(plan), payload);
       return unfinished;
     });
   });
+}
 
+export function remover<State>(context: Context, plan: RemovalPlan<State>): Remover<State> {
+  finishRemovals(context, plan);
   return async (workspaceId, begin) => {
     const deadline = performance.now() + IN_CALL.ms;
-    const id = await commitStep(workspaceId, async (write) => {
-      const { label, state } = await begin(write);
-      return firstStep(write, label, state);
-    });
-    if (!id) return true;
+    const removal = await commitStep(context, workspaceId, async (write) =>
+      startRemoval(write, plan, await begin(write), IN_CALL.ms),
+    );
+    if (!removal) return true;
     for (let steps = 1; steps < IN_CALL.steps && performance.now() < deadline; steps++) {
-      if (!(await commitStep(workspaceId, (write) => nextStep(write, id)))) return true;
+      if (!(await commitStep(context, workspaceId, (write) => nextStep(write, plan, removal.id))))
+        return true;
     }
     return false;
   };

@@ -12,9 +12,7 @@ import { conflict, invalid } from '../../core/errors';
 import { newId } from '../../core/ids';
 import type { Write } from '../../core/writes/write';
 import { loadCustomFields } from '../contacts/customFields';
-import { selectChats } from '../conversations/chats';
-import { abandonFlow, pauseOf } from './botState';
-import { pausedNode } from './step';
+import { releaseChats } from './release';
 import { botFlows } from './tables';
 
 type FlowFields = Pick<BotFlow, 'name' | 'trigger' | 'nodes' | 'active'>;
@@ -51,13 +49,6 @@ function rememberTrigger(write: Write, { id, trigger }: BotFlow, active: boolean
   write.updateWorkspace({ flow_triggers: all.sort((a, b) => (a.id < b.id ? -1 : 1)) });
 }
 
-async function releaseChats(write: Write, flowId: string, remaining: readonly FlowNode[]): Promise<void> {
-  for (const chat of await selectChats(write, sql`bot_flow_id = ${flowId}`)) {
-    const pause = pauseOf(chat);
-    if (!pause || !pausedNode(remaining, pause)) abandonFlow(write, chat);
-  }
-}
-
 export async function createFlow(write: Write, fields: FlowFields): Promise<BotFlow> {
   const workspace_id = write.workspace.id;
   const existing = await write.query(sql`select 1 from bot_flows where workspace_id = ${workspace_id}`);
@@ -79,12 +70,12 @@ export async function updateFlow(
   const nodes = patch.nodes && (await checkedAgainstFields(write, patch.nodes));
   write.update(botFlows, flow, { ...patch, nodes });
   rememberTrigger(write, flow, flow.active);
-  await releaseChats(write, flow.id, flow.active ? flow.nodes : []);
+  await releaseChats(write, flow);
   return flow;
 }
 
 export async function deleteFlow(write: Write, flow: BotFlow): Promise<void> {
   write.delete(botFlows, flow);
   rememberTrigger(write, flow, false);
-  await releaseChats(write, flow.id, []);
+  await releaseChats(write, flow);
 }

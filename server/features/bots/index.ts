@@ -5,6 +5,7 @@ import type { Context } from '../../core/context';
 import { sql } from '../../core/database/reader';
 import { conflict, found, invalid } from '../../core/errors';
 import { OK } from '../../core/http/routes';
+import { finishRemovals } from '../../core/jobs/removals';
 import { fitting, splitCursor, toPage } from '../../core/paging';
 import { readOwn } from '../../core/records';
 import { createOnce } from '../../core/writes/createOnce';
@@ -15,6 +16,7 @@ import { applyEvent } from '../conversations/lifecycle/applyEvent';
 import { answerWithAi } from './aiAnswers';
 import { abandonFlow, stopFlow } from './botState';
 import { createFlow, deleteFlow, updateFlow } from './flows';
+import { flowRelease } from './release';
 import { FlowRunner } from './runner';
 import { botFlows } from './tables';
 
@@ -110,4 +112,5 @@ export function botsFeature(context: Context): void {
   addRoutes(context);
   answerWithAi(context);
   giveUpOnSilentChats(context);
+  finishRemovals(context, flowRelease);
 }

@@ -4,17 +4,19 @@ import type { Context } from '../../core/context';
 import { empty, sql } from '../../core/database/reader';
 import { found } from '../../core/errors';
 import { OK } from '../../core/http/routes';
+import { remover } from '../../core/jobs/removals';
 import { splitCursor, toPage } from '../../core/paging';
-import { readOwn } from '../../core/records';
+import { isNotHidden, readOwn } from '../../core/records';
 import { readChannel } from '../providers/account';
 import { countAudience } from './audience';
 import { spreadOverDays } from './dailyLimit';
 import { advance } from './feed';
 import { listFailures } from './recipients';
+import { broadcastRemoval } from './removal';
 import {
   cancelBroadcast,
+  checkDeletable,
   createDraft,
-  deleteBroadcast,
   editBroadcast,
   resume,
   sendOrSchedule,
@@ -39,7 +41,7 @@ export function broadcastsFeature(context: Context): void {
 
   route(api.listBroadcasts, async ({ workspaceId, query: { cursor, limit } }) => {
     const rows = await db.rows<BroadcastRow>(sql`select ${broadcasts.all} from broadcasts
-      where workspace_id = ${workspaceId} ${cursor ? sql`and id < ${splitCursor(cursor).id}` : empty}
+      where workspace_id = ${workspaceId} and ${isNotHidden('id')} ${cursor ? sql`and id < ${splitCursor(cursor).id}` : empty}
       order by id desc limit ${limit + 1}`);
     return toPage(rows, limit, (broadcast) => broadcast.id);
   });
@@ -62,7 +64,15 @@ export function broadcastsFeature(context: Context): void {
   route(api.updateBroadcast, (input) =>
     change(input, (write, broadcast) => editBroadcast(write, broadcast, input.body)),
   );
-  route(api.deleteBroadcast, (input) => change(input, deleteBroadcast).then(() => OK));
+  const removeBroadcast = remover(context, broadcastRemoval);
+  route(api.deleteBroadcast, async ({ workspaceId, params }) => {
+    await removeBroadcast(workspaceId, async (write) => {
+      const broadcast = found(await write.get(broadcasts, params.id), 'broadcast');
+      await checkDeletable(write, broadcast);
+      return { label: broadcast.template_name, state: { id: broadcast.id } };
+    });
+    return OK;
+  });
   route(api.cancelBroadcast, (input) => change(input, cancelBroadcast));
 
   for (const [call, setGoing] of [

@@ -154,7 +154,7 @@ export async function cancelBroadcast(write: Write, broadcast: BroadcastRow): Pr
   if (broadcast.status !== 'cancelled') await halt(write, broadcast, { status: 'cancelled', error: null });
 }
 
-export async function deleteBroadcast(write: Write, broadcast: BroadcastRow): Promise<void> {
+export async function checkDeletable(write: Write, broadcast: BroadcastRow): Promise<void> {
   if (broadcast.status === 'sending')
     throw conflict('still_sending', 'Cancel this broadcast before deleting it.');
   const followUps = await write.query(sql`select 1 from broadcasts
@@ -165,5 +165,4 @@ export async function deleteBroadcast(write: Write, broadcast: BroadcastRow): Pr
       'A re-targeting of this broadcast has not gone out yet. Send or delete that first.',
     );
   }
-  write.delete(broadcasts, broadcast);
 }

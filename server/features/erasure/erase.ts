@@ -5,7 +5,7 @@ import { deleteFilesJob } from '../media/jobs';
 import { dropFromGroups } from '../notifications/groupAlerts';
 
 const CHATS_PER_STEP = 200;
-const ROWS_PER_STEP = 2000;
+export const ROWS_PER_STEP = 2000;
 
 function deletion(table: string, condition: Sql): Sql {
   return sql`delete from ${raw(table)} where ctid = any(array(

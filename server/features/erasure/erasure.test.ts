@@ -1,6 +1,7 @@
 // What grows with the data: removals that take several steps, and answers that would be too large.
 import { api, MINUTE } from '@team-inbox/contract';
 import { afterAll, expect, test, vi } from 'vitest';
+import { approvedTemplate } from '../../../e2e/support/outreach';
 import { startSystem } from '../../../e2e/support/system';
 import { allPages, customer, openShop, textWebhook, times } from '../../testing/shop';
 
@@ -112,6 +113,40 @@ test('a custom field’s values go in steps, and a new field of that name neithe
   await finish();
   expect(await count(`contacts where custom ? 'city'`)).toBe(0);
   expect((await shop.do(admin, api.getContact, contact)).custom).toEqual({ [key]: 7 });
+});
+
+test('a broadcast with many recipients is gone at once, and its list follows', async () => {
+  const shop = await openShop(system);
+  const { admin } = shop;
+  const template = await approvedTemplate(system, shop, 'Our sale is on.');
+  const broadcast = await admin.call(api.createBroadcast, { body: { template_id: template.id } });
+  await pool.query(
+    `insert into broadcast_recipients (broadcast_id, contact_id) select $1, gen_random_uuid() from generate_series(1, 2100)`,
+    [broadcast.id],
+  );
+  const finish = await cutShort(shop, () => shop.do(admin, api.deleteBroadcast, broadcast));
+
+  expect(await progress(shop)).toMatchObject([{ kind: 'broadcast', done: 2000, total: 2100 }]);
+  expect(await allPages(admin, api.listBroadcasts)).toEqual([]);
+  await finish();
+  expect(await count('broadcasts where id = $1', broadcast.id)).toBe(0);
+});
+
+test('a deleted flow lets go of every chat, however many wait in it', async () => {
+  const shop = await openShop(system);
+  const { admin } = shop;
+  await admin.call(api.createCustomField, { body: { key: 'town' } });
+  const nodes = [{ type: 'question', text: 'Which town?', field: 'town' }];
+  const flow = await admin.call(api.createBotFlow, { body: { name: 'Survey', nodes } });
+  await shop.writeMany(times(210, customer));
+  await pool.query('update conversations set bot_flow_id = $1 where workspace_id = $2', [
+    flow.id,
+    shop.workspace.id,
+  ]);
+  await shop.do(admin, api.deleteBotFlow, flow);
+  await shop.settle();
+  expect(await count('conversations where bot_flow_id = $1', flow.id)).toBe(0);
+  expect(await progress(shop)).toEqual([]);
 });
 
 test('a large workspace lets go of its people and its number at once, and is erased after a restart', async () => {

@@ -33,7 +33,7 @@ export const account = {
   welcome: {
     title: 'Welcome to Team Inbox',
     chooseTitle: 'Choose a workspace',
-    chooseHint: 'Join only one whose sender you know. The others stay in the menu for later.',
+    chooseHint: 'Accept an invitation only if you know who sent it. You can join more later, from the menu.',
     invited: 'Invited as {{role}}',
     invitedBy: 'Invited by {{email}} ({{name}}) as {{role}}',
     create: 'Create my own workspace',

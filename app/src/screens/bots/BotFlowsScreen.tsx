@@ -5,6 +5,7 @@ import CreditCard from 'lucide-react-native/icons/credit-card';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
 import { flowSummary, useFlows } from '../../components/bots/flowSummary';
+import { RemovalProgress } from '../../components/RemovalProgress';
 import { EmptyState, IconButton, ListRow, PagedList, Screen, SwitchRow } from '../../components/ui';
 import { t } from '../../locales';
 import { call } from '../../services/call';
@@ -58,6 +59,7 @@ export function BotFlowsScreen(): ReactNode {
         </>
       }
     >
+      <RemovalProgress strip kind="flow" />
       <PagedList
         source={{ ...state, items: data?.items ?? [] }}
         contentContainerStyle={{ paddingTop: 12 }}

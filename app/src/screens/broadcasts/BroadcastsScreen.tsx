@@ -3,6 +3,7 @@ import { api, type Broadcast } from '@team-inbox/contract';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement, ReactNode } from 'react';
+import { RemovalProgress } from '../../components/RemovalProgress';
 import { EmptyState, IconButton, ListRow, PagedList, Screen, Text } from '../../components/ui';
 import { usePagedCall } from '../../hooks/data/usePagedCall';
 import { t } from '../../locales';
@@ -43,6 +44,7 @@ export function BroadcastsScreen(): ReactNode {
   const add = { label: t('broadcasts.add'), onPress: () => navigate('BroadcastBuilder') };
   return (
     <Screen title={t('common.screens.Broadcasts')} actions={<IconButton icon={Plus} {...add} />}>
+      <RemovalProgress strip kind="broadcast" />
       <PagedList
         source={source}
         contentContainerStyle={{ paddingTop: 12 }}
