@@ -240,3 +240,12 @@ test('an agent opens a long quick reply in full', async () => {
   await page.getByTestId('quick-reply-row').click();
   await page.getByRole('dialog').getByText('The last term.').waitFor();
 });
+
+test('after a phone edit, the old chat’s header names the number that it writes to', async () => {
+  const { agent, number } = await system.createTeam();
+  await system.standins.meta.write(number, { name: 'Ana', phone: '+12025550142' }, 'Hello');
+  const [{ id, contact }] = (await agent.call(api.listConversations)).items;
+  const { page } = await system.open(agent, { path: `/app/chats/${id}` });
+  await agent.call(api.updateContact, { params: contact, body: { name: 'Ana Lima', phone: '+12025550177' } });
+  await expect.poll(() => page.getByTestId('chat-contact').innerText()).toMatch(/Ana Lima[^+]*\+12025550142/);
+});

@@ -26,6 +26,8 @@ export const Conversation = recordBase.extend({
   channel_id: z.string(),
   contact_id: z.string(),
   contact: Contact,
+  /** The number that replies go to, whatever the contact's phone becomes. While null, they go to that phone. */
+  customer_phone: z.string().nullable(),
   assignee_id: z.string().nullable(),
   assignment_version: z.number(),
   /** Handed to the assignee by someone else, and not opened by them since. */

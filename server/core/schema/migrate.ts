@@ -8,6 +8,7 @@ import { teamSchema } from './team.sql';
 import { accessSchema } from './v2/access.sql';
 import { broadcastPacingSchema } from './v2/broadcasts.sql';
 import { channelHealthSchema } from './v2/channels.sql';
+import { contactsSchema } from './v2/contacts.sql';
 import { creationsSchema } from './v2/creations.sql';
 import { lifecycleSchema } from './v2/lifecycle.sql';
 import { removalsSchema } from './v2/removals.sql';
@@ -21,6 +22,7 @@ const MIGRATIONS: readonly string[] = [
     removalsSchema,
     channelHealthSchema,
     creationsSchema,
+    contactsSchema,
     searchSchema,
     broadcastPacingSchema,
   ].join('\n'),

@@ -42,6 +42,8 @@ export interface ChannelRow extends Records.Channel {
 export interface ContactRow extends Records.Contact {
   /** False while `name` is a stand-in that the provider's name may replace. */
   has_name: boolean;
+  /** Null until it is known, as for a name from before this was kept. */
+  named_by: 'team' | 'profile' | null;
   marketing_changed_at: string | null;
 }
 
@@ -49,6 +51,8 @@ export interface ContactRow extends Records.Contact {
 export interface IdentityRow {
   id: string;
   contact_id: string;
+  /** The user id, or else the phone, that the provider said has taken its place. */
+  replaced_by: string | null;
 }
 
 export interface MessageRow extends Records.Message, InWorkspace {

@@ -31,7 +31,7 @@ function verdict({ exclude_tags }: Targeting, isReachable: Sql): Sql {
 function verdictOnContact(targeting: Targeting): Sql {
   return verdict(
     targeting,
-    sql`(phone is not null or (select customer_user_id is not null from conversations
+    sql`(phone is not null or (select bool_or(customer_user_id is not null) from conversations
       where contact_id = contacts.id and channel_id = ${targeting.channel_id}))`,
   );
 }

@@ -4,6 +4,7 @@ import { sql } from '../../core/database/reader';
 import type { ContactRow, MessageRow, TemplateRow } from '../../core/schema/rows';
 import { contacts, messages } from '../../core/schema/tables';
 import type { Write } from '../../core/writes/write';
+import { currentChat } from '../conversations/chatNumbers';
 import type { ChatRow } from '../conversations/chatRow';
 import { insertChat, selectChats } from '../conversations/chats';
 import { queueAgain, queueMessage } from '../sending/queue';
@@ -27,7 +28,6 @@ export async function nextTurns(write: Write, broadcast: BroadcastRow, count: nu
     write,
     sql`contact_id = any(${contactIds}) and channel_id = ${broadcast.channel_id}`,
   );
-  const chatOf = new Map(chats.map((chat) => [chat.contact_id, chat]));
   const people = await write.load(contacts, contactIds);
   const earlier = await write.load(
     messages,
@@ -36,7 +36,7 @@ export async function nextTurns(write: Write, broadcast: BroadcastRow, count: nu
   return next.map(({ contact_id, message_id }) => ({
     contactId: contact_id,
     contact: people.get(contact_id),
-    chat: chatOf.get(contact_id),
+    chat: currentChat(chats.filter((chat) => chat.contact_id === contact_id)),
     earlier: earlier.get(message_id ?? ''),
   }));
 }

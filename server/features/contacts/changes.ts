@@ -9,12 +9,13 @@ import { contacts } from '../../core/schema/tables';
 import type { Write } from '../../core/writes/write';
 import { checkAssignable } from '../assignment/assignable';
 import { setUsualPerson } from '../assignment/usualPerson';
-import { selectChats } from '../conversations/chats';
-import { conversations } from '../conversations/chatTable';
 import { withCustomValues } from './customFields';
 import { insertContact } from './insertContact';
+import { leaveOldNumber } from './phoneEdit';
 
 type ContactInput = CheckedInput<typeof api.updateContact>['body'];
+
+const TYPED_NAME = { has_name: true, named_by: 'team' } as const;
 
 async function refuseDuplicate(write: Write, phone: string, ownId?: string): Promise<void> {
   const [holder] = await write.select(
@@ -47,17 +48,18 @@ export async function createContact(write: Write, input: ContactInput, by: strin
   const fields = await checkedFields(write, input);
   const name = fields.name ?? fields.phone ?? fields.handle;
   if (!name) throw invalid('Give the contact a name.', 'name');
-  const contact = insertContact(write, { ...fields, name, has_name: input.name !== undefined });
+  const contact = insertContact(write, {
+    ...fields,
+    name,
+    ...(input.name ? TYPED_NAME : { has_name: false }),
+  });
   return input.assignee_id ? setUsualPerson(write, contact, { to: input.assignee_id, by }) : contact;
 }
 
-/** Until the customer has written, a chat's address is only the number that was typed, which may have been wrong. */
-async function forgetTypedAddress(write: Write, contact: ContactRow): Promise<void> {
-  for (const chat of await selectChats(write, sql`contact_id = ${contact.id} and last_inbound_at is null`)) {
-    write.update(conversations, chat, { customer_phone: null, customer_user_id: null }, { quiet: true });
-  }
-  await write.execute(sql`delete from contact_identities where contact_id = ${contact.id}
-    and not exists (select 1 from conversations where contact_id = ${contact.id} and last_inbound_at is not null)`);
+/** A phone that only stands in for a name changes with the phone. */
+function naming(contact: ContactRow, { name, phone }: Partial<ContactRow>): Partial<ContactRow> {
+  if (name !== undefined && name !== contact.name) return TYPED_NAME;
+  return phone && !contact.has_name && contact.name === contact.phone ? { name: phone } : {};
 }
 
 export async function updateContact(
@@ -67,9 +69,8 @@ export async function updateContact(
   by: string,
 ): Promise<ContactRow> {
   const fields = await checkedFields(write, input, contact);
-  if (fields.phone !== undefined && fields.phone !== contact.phone) await forgetTypedAddress(write, contact);
-  const renamed = input.name !== undefined && input.name !== contact.name;
-  write.update(contacts, contact, { ...fields, has_name: contact.has_name || renamed });
+  if (fields.phone !== undefined && fields.phone !== contact.phone) await leaveOldNumber(write, contact);
+  write.update(contacts, contact, { ...fields, ...naming(contact, fields) });
   const to = input.assignee_id;
   return to === undefined || to === contact.assignee_id
     ? contact

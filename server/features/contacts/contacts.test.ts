@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { api } from '@team-inbox/contract';
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, expect, test, vi } from 'vitest';
+import { approvedTemplate, eventually } from '../../../e2e/support/outreach';
 import { startSystem } from '../../../e2e/support/system';
+import { openShop, textWebhook } from '../../testing/shop';
 
 const system = await startSystem();
 afterAll(() => system.close());
@@ -157,4 +159,72 @@ test('a blank name, a broken variable and input past a limit are refused in plai
   );
   const body = { name: 'hello', body: 'Hello {{first name}}, welcome.' };
   await expect(admin.call(api.createTemplate, { body })).rejects.toThrow(/422 .*like \{\{first_name\}\}/);
+});
+
+test('a name follows the profile until the team types one, and a blank one is none', async () => {
+  const shop = await openShop(system);
+  const phone = '+12025550142';
+  const named = async (name, options) => (await shop.write({ name, phone }, 'Hi', options)).contact;
+  expect((await named('\u3164')).name).toBe(phone);
+  expect((await named('Sam')).name).toBe('Sam');
+  expect((await named('Sam Sample')).name).toBe('Sam Sample');
+  expect((await named('\u200b')).name).toBe('Sam Sample');
+  const contact = await named('Sam', { at: system.clock.now() - 60_000 });
+  expect(contact.name).toBe('Sam Sample');
+  await shop.do(shop.agent, api.updateContact, contact, { name: 'Samuel' });
+  await named('Samuel');
+  expect((await named('Sammy')).name).toBe('Samuel');
+});
+
+test.each([true, false])('after a phone edit each number has its own chat (user ids: %s)', async (hasIds) => {
+  const shop = await openShop(system);
+  const { meta } = system.standins;
+  const [first, second] = [
+    { name: 'Ana', phone: '+12025550142' },
+    { name: 'Ana Lima', phone: '+12025550177' },
+  ];
+  const write = (from, body) =>
+    hasIds
+      ? shop.write(from, body)
+      : meta.postWebhook(textWebhook(shop.number, [{ from, body }], system.clock.now()));
+  await write(first, 'One');
+  const [old] = await shop.chats();
+  await shop.do(shop.agent, api.updateContact, old.contact, { phone: second.phone });
+  await write(second, 'Two');
+  await write(first, 'Three');
+
+  const chats = await shop.chats();
+  const fresh = chats.find(({ id }) => id !== old.id);
+  expect(chats.map(({ contact }) => [contact.id, contact.name])).toEqual(
+    Array(2).fill([old.contact_id, 'Ana Lima']),
+  );
+  expect((await shop.messages(old)).map(({ body }) => body)).toEqual(['One', 'Three']);
+  const sends = vi.spyOn(system.server().context.adapters.messaging.whatsapp, 'send');
+  for (const [chat, { phone }] of [
+    [old, first],
+    [fresh, second],
+  ]) {
+    expect((await shop.fresh(chat)).customer_phone).toBe(phone);
+    await shop.reply(shop.agent, chat);
+    await shop.settle();
+    expect(JSON.stringify(sends.mock.lastCall)).toContain(phone);
+  }
+  const body = { contact_id: old.contact_id, channel_id: old.channel_id };
+  expect((await shop.agent.call(api.openConversation, { body })).id).toBe(fresh.id);
+  await shop.do(shop.agent, api.updateContact, old.contact, { phone: first.phone });
+  expect((await shop.agent.call(api.openConversation, { body })).id).toBe(old.id);
+});
+
+test('after a phone edit a broadcast goes to the new number, and not into the old chat', async () => {
+  const shop = await openShop(system);
+  const old = await shop.write({ name: 'Ana', phone: '+12025550142' });
+  await shop.do(shop.agent, api.updateContact, old.contact, { phone: '+12025550177', opted_in: true });
+  const template = await approvedTemplate(system, shop, 'Our sale starts today.');
+  const broadcast = await shop.admin.call(api.createBroadcast, { body: { template_id: template.id } });
+  await shop.do(shop.admin, api.sendBroadcast, broadcast, {});
+  await eventually(async () => {
+    const { items } = await shop.do(shop.agent, api.listContactConversations, old.contact);
+    expect(items.map((chat) => chat.customer_phone)).toEqual(['+12025550142', '+12025550177']);
+  });
+  expect(await shop.messages(old)).toHaveLength(1);
 });

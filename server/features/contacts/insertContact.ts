@@ -14,6 +14,7 @@ export function insertContact(
     seq: 0,
     workspace_id: write.workspace.id,
     has_name: true,
+    named_by: null,
     phone: null,
     handle: null,
     is_group: false,

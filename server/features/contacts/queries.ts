@@ -15,7 +15,7 @@ type ListedContact = ContactRow & { sort_name: string; channel_ids: string[] };
 
 function readInOrder(db: Reader, condition: Sql, count: number): Promise<ListedContact[]> {
   return db.planned(
-    sql`select page.*, array(select channel_id::text from conversations where contact_id = page.id) as channel_ids
+    sql`select page.*, array(select distinct channel_id::text from conversations where contact_id = page.id) as channel_ids
       from (select ${contacts.all}, sort_name from contacts where ${condition} ${BY_NAME} limit ${count}) page ${BY_NAME}`,
   );
 }

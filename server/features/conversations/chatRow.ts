@@ -9,7 +9,6 @@ export type AlertSlot = 'call' | Alarm | 'moved_away' | 'summary';
 export interface ChatRow extends Conversation, ChatState, InWorkspace {
   contact: ContactRow;
   customer_user_id: string | null;
-  customer_phone: string | null;
   /** The newest customer message for which no read mark has gone out. */
   unmarked_external_id: string | null;
   /** The alerts about several chats that count this one. */

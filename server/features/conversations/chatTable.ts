@@ -16,7 +16,6 @@ export const conversations = defineTable<ChatRow, keyof ChatState>({
     ...new Set([...Conversation.keyof().exclude(['contact']).options, ...STATE_FIELDS]),
     'workspace_id',
     'customer_user_id',
-    'customer_phone',
     'unmarked_external_id',
     'group_alerts',
   ],

@@ -9,6 +9,7 @@ import type { MessageRow } from '../../core/schema/rows';
 import { contacts, messages, notes } from '../../core/schema/tables';
 import type { Write } from '../../core/writes/write';
 import { addChatCommands } from './chatCommands';
+import { currentChat } from './chatNumbers';
 import type { ChatRow } from './chatRow';
 import { getChat, insertChat, readChat, readChats, selectChats } from './chats';
 import { countTabs, readInboxPage } from './inboxQueries';
@@ -19,7 +20,9 @@ import { AFTER_EVERY_POSITION, readThread } from './thread';
 async function findOrStartChat(write: Write, contactId: string, channelId: string): Promise<ChatRow> {
   const contact = found(await write.get(contacts, contactId), 'contact');
   const channel = found(write.channels.get(channelId), 'channel');
-  const [existing] = await selectChats(write, sql`contact_id = ${contact.id} and channel_id = ${channel.id}`);
+  const existing = currentChat(
+    await selectChats(write, sql`contact_id = ${contact.id} and channel_id = ${channel.id}`),
+  );
   if (existing) return existing;
   if (channel.kind !== 'whatsapp')
     throw invalid('On this channel the customer has to write first.', 'channel_id');

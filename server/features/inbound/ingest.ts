@@ -15,6 +15,7 @@ import { applyTemplateReview } from '../templates/review';
 import { amend, applyWatermark } from './amend';
 import { Customers } from './customers';
 import { KnownMessages } from './knownMessages';
+import { followProfileName } from './profileName';
 import { eventPosition, eventTime, type MessageEvent, setMarketingStopped, storeMessage } from './receive';
 
 export interface ChannelEvent {
@@ -84,6 +85,7 @@ async function applyMessage(ingest: Ingest, event: MessageEvent): Promise<void> 
   const { write, channel, customers, known } = ingest;
   if (known.get(channel.id, event.externalId) || known.isErased(channel.id, event.externalId)) return;
   const chat = customers.chatFor(channel, counterpart(event), event.groupId !== null);
+  if (event.direction === 'in') followProfileName(write, chat, counterpart(event), eventTime(write, event));
   const mayBeOurs = event.direction === 'out' && channel.kind !== 'whatsapp';
   const ours = mayBeOurs
     ? (known.referencedBy(channel.id, event) ?? (await sendInFlight(write, chat, event)))
@@ -120,7 +122,7 @@ function applyIdentity(
   const contact = customers.contact(channel, event.previous);
   if (!contact || known.get(channel.id, event.externalId)) return;
   const chat = customers.chat(channel, event.previous);
-  customers.readdress(channel, contact, event.current);
+  customers.readdress(channel, contact, event.previous, event.current);
   if (!chat) return;
   const notice = insertMessage(write, chat, {
     direction: 'in',

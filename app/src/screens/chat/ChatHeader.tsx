@@ -31,9 +31,13 @@ import { closeChat, navigate } from '../../services/navigate';
 import { RADIUS, TARGET } from '../../theme';
 import { type HeaderSheet, HeaderSheets } from './HeaderSheets';
 
-function ContactTitle({ chat: { contact, channel_id, is_group } }: { chat: Conversation }): ReactNode {
+function ContactTitle({
+  chat: { contact, customer_phone, channel_id, is_group },
+}: {
+  chat: Conversation;
+}): ReactNode {
   const channel = useChannel(channel_id);
-  const address = is_group ? t('chat.header.group') : (contact.phone ?? contact.handle);
+  const address = is_group ? t('chat.header.group') : (customer_phone ?? contact.phone ?? contact.handle);
   const corner = channel && <Icon icon={CHANNEL_KINDS[channel.kind].icon} size={12} color="muted" />;
   return (
     <Tappable

@@ -1,4 +1,4 @@
-// A contact's conversations, one a channel, and the button that starts one.
+// A contact's conversations, one for each channel and number, and the button that starts one.
 import { api, type Contact, type Conversation, type Page } from '@team-inbox/contract';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { type ReactNode, useState } from 'react';
@@ -30,7 +30,7 @@ function PastChat({ chat }: { chat: Conversation }): ReactNode {
     <ListRow
       chevron
       icon={icon}
-      title={`${channel.label} · ${label}`}
+      title={`${channel.label} · ${chat.customer_phone ?? label}`}
       subtitle={
         at ? [formatListTime(at), preview?.body].filter(Boolean).join(' · ') : t('contacts.noMessages')
       }

@@ -79,6 +79,7 @@ export const aChat = (id, { contact = aContact(`contact-${id}`), ...rest } = {})
   preview: null,
   bot_flow_id: null,
   bot_node_id: null,
+  customer_phone: null,
   ...rest,
 });
 
