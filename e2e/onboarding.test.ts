@@ -90,7 +90,7 @@ test('a newcomer with two invitations chooses between them', async () => {
   await system.signInOnScreen(page, 'lea@twice.example');
   await page.getByText('Choose a workspace').waitFor();
   expect(await accessibilityFaults(page)).toEqual([]);
-  await press(page, /Corner Shop/);
+  await press(page, new RegExp(`Corner Shop.*Invited by ${first.admin.email}`));
   await page.getByText('No conversations yet').waitFor();
   const statusIn = async ({ owner }) => (await owner.call(api.listMembers)).items.at(-1).status;
   expect([await statusIn(first), await statusIn(second)]).toEqual(['active', 'invited']);

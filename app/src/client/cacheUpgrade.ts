@@ -31,7 +31,12 @@ export function fromFormat1(old: Partial<AppState>): Partial<AppState> {
     cursor: null,
     routing: old.routing && { ...DEFAULT_ROUTING, ...old.routing },
     chats: withFields(old.chats, newChatFields),
-    members: withFields(old.members, () => ({ off_until: null, shifts: null, not_responding: false })),
+    members: withFields(old.members, () => ({
+      invited_by: null,
+      off_until: null,
+      shifts: null,
+      not_responding: false,
+    })),
     lists: new Map(Array.from(old.lists?.values() ?? [], (list) => [filterKey(list.filter), list])),
     counts: new Map(),
   };

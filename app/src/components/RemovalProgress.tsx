@@ -10,7 +10,7 @@ export function RemovalProgress({
   kind,
   strip,
 }: {
-  kind: Exclude<Removal['kind'], 'workspace'>;
+  kind: Exclude<Removal['kind'], 'workspace' | 'cover'>;
   strip?: boolean;
 }): ReactNode {
   const { data } = useCall(api.listRemovals, {}, { refetchOn: ['removal.updated', 'removal.finished'] });

@@ -3,7 +3,18 @@ import { z } from 'zod';
 import { recordBase } from '../fields';
 
 export const Removal = recordBase.extend({
-  kind: z.enum(['member', 'channel', 'contact', 'custom_field', 'broadcast', 'flow', 'workspace']),
+  /** The last two concern a member's waiting chats, when they are handed over, or the member goes off or returns. */
+  kind: z.enum([
+    'member',
+    'channel',
+    'contact',
+    'custom_field',
+    'broadcast',
+    'flow',
+    'workspace',
+    'hand_over',
+    'cover',
+  ]),
   /** The name of what is going. A contact's is erased at once, so it is empty. */
   label: z.string(),
   done: z.number(),

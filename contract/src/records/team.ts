@@ -36,6 +36,8 @@ export const Member = recordBase.extend({
   has_name: z.boolean(),
   role: Role,
   status: z.enum(['invited', 'active', 'removed']),
+  /** The member who sent the invitation. */
+  invited_by: z.string().nullable(),
   availability: Availability,
   break_until: z.string().nullable(),
   off_until: z.string().nullable(),

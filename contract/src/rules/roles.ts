@@ -13,8 +13,15 @@ export function roleAllows(role: Role, access: Access): boolean {
   return access !== 'admin' || role !== 'agent';
 }
 
-/** Removing someone or changing their role: admins manage agents, and only the owner manages admins. */
-export function mayManage(actor: Pick<Member, 'role'>, target: Pick<Member, 'role'>): boolean {
-  if (target.role === 'owner') return false;
-  return target.role === 'admin' ? actor.role === 'owner' : isAdmin(actor);
+/**
+ * Removing someone or changing their role. Admins manage agents, and their own invitations until they are accepted.
+ * Only the owner manages admins.
+ */
+export function mayManage(
+  actor: Pick<Member, 'id' | 'role'>,
+  target: Pick<Member, 'role' | 'status' | 'invited_by'>,
+): boolean {
+  if (target.role === 'owner' || !isAdmin(actor)) return false;
+  const isOwnInvitation = target.status === 'invited' && target.invited_by === actor.id;
+  return target.role === 'agent' || actor.role === 'owner' || isOwnInvitation;
 }

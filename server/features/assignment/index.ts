@@ -2,6 +2,7 @@
 import { api, type CallResult } from '@team-inbox/contract';
 import type { Context } from '../../core/context';
 import { found, Refusal } from '../../core/errors';
+import { fitting } from '../../core/paging';
 import { contacts } from '../../core/schema/tables';
 import type { Write } from '../../core/writes/write';
 import type { ChatRow } from '../conversations/chatRow';
@@ -33,7 +34,11 @@ async function inBulk(
     const error = outcome instanceof Refusal ? { code: outcome.code, message: outcome.message } : null;
     return { id, moved: conversation?.assignment_version !== version, conversation, error };
   });
-  return { results };
+  // Chats that would make the answer too large come only as events.
+  const { length: whole } = fitting(results);
+  return {
+    results: results.map((result, index) => (index < whole ? result : { ...result, conversation: null })),
+  };
 }
 
 export function assignmentFeature(context: Context): void {

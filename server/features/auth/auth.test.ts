@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { api, HOUR, MINUTE } from '@team-inbox/contract';
+import { api, DAY, HOUR, MINUTE } from '@team-inbox/contract';
 import { afterAll, expect, test, vi } from 'vitest';
 import { callerFor } from '../../../e2e/support/person';
 import { startSystem } from '../../../e2e/support/system';
@@ -127,10 +127,49 @@ test('a newcomer with two invitations chooses, and a later one does not pull the
   const finn = await system.signIn(email);
   expect((await finn.call(api.me)).member).toBeNull();
   expect((await finn.call(api.listWorkspaces)).items).toMatchObject(
-    [first, second].map(({ workspace }) => ({ id: workspace.id, status: 'invited' })),
+    [first, second].map(({ workspace, admin }) => ({
+      id: workspace.id,
+      status: 'invited',
+      invited_by: { display_name: admin.name, email: admin.email },
+    })),
   );
   await finn.call(api.switchWorkspace, { body: { workspace_id: first.workspace.id } });
   expect((await (await system.signIn(email)).call(api.me)).workspace).toEqual(first.workspace);
+});
+
+test('an admin withdraws their own invitation of an admin until it is accepted, and nobody else’s', async () => {
+  const { owner, admin } = await system.createTeam();
+  const invite = (by, email) => by.call(api.inviteMember, { body: { email, role: 'admin' } });
+  const withdraw = ({ id }) => admin.call(api.removeMember, { params: { id } });
+  expect(await withdraw(await invite(admin, 'typo@example.com'))).toMatchObject({ status: 'removed' });
+  expect((await system.signIn('typo@example.com')).id).toBe('');
+
+  await invite(owner, 'ida@example.com');
+  await expect(withdraw(await invite(admin, 'ida@example.com'))).rejects.toMatchObject({ status: 403 });
+  await expect(withdraw(await system.invite(admin, 'Jo Joined', 'admin'))).rejects.toMatchObject({
+    status: 403,
+  });
+});
+
+test('inviting again takes a new name, and keeps the old one if none is given', async () => {
+  const { admin } = await system.createTeam();
+  const invite = (display_name) =>
+    admin.call(api.inviteMember, { body: { email: 'kim@example.com', display_name } });
+  await invite('Kmi');
+  for (const name of ['Kim', undefined])
+    expect(await invite(name)).toMatchObject({ display_name: 'Kim', has_name: true });
+});
+
+test('on a server that is open to anyone, a workspace mails 300 invitations a day, repeats included', async () => {
+  const { admin, workspace } = await system.createTeam();
+  const invite = () => admin.call(api.inviteMember, { body: { email: 'lou@example.com' } });
+  await system.database.pool.query('update workspaces set invitations = invitations + 297 where id = $1', [
+    workspace.id,
+  ]);
+  await invite();
+  await expect(invite()).rejects.toMatchObject({ status: 429 });
+  system.advanceClock(DAY);
+  expect(await invite()).toMatchObject({ status: 'invited' });
 });
 
 test('repeating a request for a workspace makes one, and only for its sender', async () => {

@@ -1,10 +1,10 @@
 // Erases chats from everywhere the server keeps them, a bounded number of rows at a time. Each needs a write `alone`.
 import { empty, raw, type Sql, sql } from '../../core/database/reader';
+import { CHATS_PER_STEP } from '../../core/jobs/removals';
 import type { Write } from '../../core/writes/write';
 import { deleteFilesJob } from '../media/jobs';
 import { dropFromGroups } from '../notifications/groupAlerts';
 
-const CHATS_PER_STEP = 200;
 export const ROWS_PER_STEP = 2000;
 
 function deletion(table: string, condition: Sql): Sql {

@@ -34,9 +34,10 @@ async function cutShort(shop, remove) {
       : run(id, work, options),
   );
   await expect(remove()).rejects.toMatchObject({ status: 500 });
-  return async () => {
+  return async (meanwhile = () => {}) => {
     await system.stopServer();
     await system.startServer();
+    await meanwhile();
     await shop.settle(6 * MINUTE);
     expect(await count('removals')).toBe(0);
   };
@@ -51,6 +52,55 @@ test('a removal of a few steps finishes in its own call', async () => {
   expect(await count('channels where id = $1', shop.channel.id)).toBe(0);
   expect(await count('messages where workspace_id = $1', shop.workspace.id)).toBe(0);
   expect(await progress(shop)).toEqual([]);
+});
+
+/** A shop whose agent holds this many waiting chats. */
+async function shopHolding(chats) {
+  const shop = await openShop(system);
+  await shop.route({ enabled: true, limit: null });
+  await shop.writeMany(times(chats, customer));
+  await expect
+    .poll(() => count('conversations where assignee_id = $1', shop.agent.id), { timeout: 60_000 })
+    .toBe(chats);
+  await shop.route({ enabled: false });
+  await shop.settle();
+  return shop;
+}
+
+test('a member with many chats is cut off at once, and each chat moves once, though the heir goes midway', async () => {
+  const shop = await shopHolding(250);
+  const { owner, agent, workspace } = shop;
+  const heir = await system.invite(owner, 'Hal Heir', 'agent');
+  const finish = await cutShort(shop, () =>
+    shop.do(owner, api.removeMember, agent, { hand_over_to: heir.id }),
+  );
+
+  await expect(agent.call(api.me)).rejects.toMatchObject({ code: 'member_removed' });
+  expect(await progress(shop)).toMatchObject([{ kind: 'member', label: agent.name, done: 200, total: 250 }]);
+  expect(await shop.alerts(heir)).toMatchObject([{ count: 200 }]);
+
+  await pool.query(`update jobs set run_at = $1 where kind = 'remove_member'`, [
+    new Date(system.clock.now() + 5 * MINUTE),
+  ]);
+  await finish(() => shop.do(owner, api.removeMember, heir));
+  expect(
+    await count('conversations where workspace_id = $1 and assignee_id is null and queued', workspace.id),
+  ).toBe(250);
+  expect(await count(`assignments where from_member_id = $1 and reason = 'member_removed'`, agent.id)).toBe(
+    250,
+  );
+  expect(await count('notifications where member_id = any($1)', [agent.id, heir.id])).toBe(0);
+});
+
+test('very many waiting chats are covered, and handed over, in steps', async () => {
+  const shop = await shopHolding(510);
+  const { agent, admin } = shop;
+  await shop.set(agent, 'off');
+  await shop.settle();
+  expect(await count('conversations where assignee_id = $1 and queued', agent.id)).toBe(510);
+  expect(await shop.do(agent, api.handOverWaiting, agent, { member_id: admin.id })).toEqual({ moved: 510 });
+  await shop.settle();
+  expect(await count('conversations where assignee_id = $1', admin.id)).toBe(510);
 });
 
 test('a large channel is gone at once, shows its progress, and is erased after a restart', async () => {

@@ -23,7 +23,12 @@ const workspaceRemoval: RemovalPlan<{ channelIds: string[] }> = {
       if (!finished) return { done, next: { channelIds: channelIds.slice(index) } };
     }
     const isOurs = sql`workspace_id = ${write.workspace.id}`;
-    const finished = await deleteSome(write, { assignments: isOurs, contacts: isOurs, media_files: isOurs });
+    const finished = await deleteSome(write, {
+      assignments: isOurs,
+      contacts: isOurs,
+      media_files: isOurs,
+      waits: isOurs,
+    });
     if (finished) write.enqueue(dropWorkspaceJob, {});
     return { done, next: finished ? null : { channelIds: [] } };
   },
@@ -31,7 +36,12 @@ const workspaceRemoval: RemovalPlan<{ channelIds: string[] }> = {
 
 async function cutOff(write: Write): Promise<void> {
   for (const member of write.members.values())
-    write.update(members, member, { status: 'removed' }, { quiet: true });
+    write.update(
+      members,
+      member,
+      { status: 'removed', break_until: null, off_until: null, shift_turn_at: null },
+      { quiet: true },
+    );
   for (const channel of write.channels.values()) await detachChannel(write, channel);
   await write.execute(sql`delete from devices where member_id = any(${[...write.members.keys()]})`);
   write.updateRouting({ enabled: false });

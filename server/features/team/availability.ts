@@ -1,18 +1,15 @@
 // Available, on a break or off. A person or their shift sets it, and it never follows the socket.
 import type { Availability, LeavingChoice } from '@team-inbox/contract';
-import { sql } from '../../core/database/reader';
 import { invalid } from '../../core/errors';
 import type { MemberRow } from '../../core/schema/rows';
 import { members } from '../../core/schema/tables';
 import { perWrite, type Write } from '../../core/writes/write';
-import { checkAssignable, reasonFor } from '../assignment/assignable';
-import type { ChatRow } from '../conversations/chatRow';
-import { selectChats } from '../conversations/chats';
-import { applyEvent } from '../conversations/lifecycle/applyEvent';
+import { checkAssignable } from '../assignment/assignable';
 import { returnedMembers } from '../notifications/raise';
+import { startCovering, startHandOver } from './waitingChats';
 
 /** Members who have gone off or come back in this write, and whether each keeps their chats. */
-const coverChanges = perWrite(() => new Map<string, boolean | undefined>());
+const coverChanges = perWrite(() => new Map<string, boolean | null>());
 
 export function setAvailability(
   write: Write,
@@ -29,26 +26,16 @@ export function setAvailability(
     not_responding: member.not_responding && availability === member.availability,
   });
   if (wasOff === isOff) return;
-  coverChanges(write).set(member.id, undefined);
+  coverChanges(write).set(member.id, null);
   if (wasOff) returnedMembers(write).add(member.id);
   else returnedMembers(write).delete(member.id);
-}
-
-function waitingChatsOf(write: Write, memberIds: string[]): Promise<ChatRow[]> {
-  return selectChats(
-    write,
-    sql`assignee_id = any(${memberIds}) and waiting_since is not null and wait_stage <> 'lapsed'`,
-  );
 }
 
 /** A last step, so that a thousand shifts ending together cost one read. */
 export async function coverChats(write: Write): Promise<void> {
   const changes = coverChanges(write);
   if (changes.size === 0) return;
-  const occasion = { continuing: false };
-  for (const chat of await waitingChatsOf(write, [...changes.keys()])) {
-    applyEvent(write, chat, { type: 'coverChanged', keep: changes.get(chat.assignee_id ?? '') }, occasion);
-  }
+  await startCovering(write, Object.fromEntries(changes));
 }
 
 export function checkHeir(
@@ -61,20 +48,6 @@ export function checkHeir(
   if (heir === member.id) throw invalid('Choose someone else.', field);
 }
 
-/** Returns how many moved. */
-export async function handOverWaiting(
-  write: Write,
-  member: MemberRow,
-  to: string | null,
-  by: string,
-): Promise<number> {
-  const chats = await waitingChatsOf(write, [member.id]);
-  const move = { type: 'moved', to, by, reason: reasonFor(to, by), manner: 'leaving' } as const;
-  const occasion = { continuing: false };
-  for (const chat of chats) applyEvent(write, chat, move, occasion);
-  return chats.length;
-}
-
 /** For a member who is off. */
 export async function followChoice(
   write: Write,
@@ -82,7 +55,8 @@ export async function followChoice(
   choice: LeavingChoice,
   by: string,
 ): Promise<void> {
-  if (choice.hand_over_to !== undefined) await handOverWaiting(write, member, choice.hand_over_to, by);
+  if (choice.hand_over_to !== undefined)
+    await startHandOver(write, { from: member.id, to: choice.hand_over_to, by });
   else if (choice.keep_chats !== undefined) coverChanges(write).set(member.id, choice.keep_chats);
 }
 

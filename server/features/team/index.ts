@@ -1,40 +1,28 @@
-// Routes for members, and the invitation mail.
+// Routes for members.
 import { api, type CallResult } from '@team-inbox/contract';
 import type { Context } from '../../core/context';
 import { sql } from '../../core/database/reader';
 import { found } from '../../core/errors';
 import { OK } from '../../core/http/routes';
+import { finishRemovals, remover } from '../../core/jobs/removals';
 import { splitCursor, toPage } from '../../core/paging';
+import { readOwn } from '../../core/records';
 import type { MemberRow } from '../../core/schema/rows';
 import { members } from '../../core/schema/tables';
+import { addInvitations } from './invitations';
 import { changeMember, handOverFor } from './memberChanges';
-import { invitationJob, invite, removeMember } from './membership';
+import { endMembership, memberRemoval } from './memberRemoval';
 import { addHoursRoutes } from './timetable';
+import { covering, handingOver } from './waitingChats';
 import { addWorkspaceRoutes } from './workspaces';
-
-function mailInvitations({ jobs, db, adapters, config }: Context): void {
-  jobs.handle(invitationJob, async ({ payload }) => {
-    const invitation = await db.row<{ email: string; name: string }>(sql`
-      select email, name from members join workspaces on workspaces.id = workspace_id
-      where members.id = ${payload.memberId} and status <> 'removed'`);
-    if (!invitation) return;
-    await adapters.mail.send({
-      to: invitation.email,
-      subject: `Join ${invitation.name} on Team Inbox`,
-      text: [
-        `${payload.invitedBy} has invited you to answer customers with ${invitation.name}.`,
-        `Open ${config.publicUrl} and sign in with this e-mail address.`,
-        `In the phone app, enter this as the server address: ${config.publicUrl}`,
-      ].join('\n\n'),
-    });
-  });
-}
 
 export function teamFeature(context: Context): void {
   const { route, db, writes } = context;
   addWorkspaceRoutes(context);
-  mailInvitations(context);
+  addInvitations(context);
   addHoursRoutes(context);
+  finishRemovals(context, handingOver);
+  finishRemovals(context, covering);
 
   // Routing notes every call that is not a read, so this one has nothing more to do.
   route(api.markActive, async () => OK);
@@ -46,14 +34,6 @@ export function teamFeature(context: Context): void {
       order by id limit ${limit + 1}`);
     return toPage(rows, limit, (member) => member.id);
   });
-
-  route(
-    api.inviteMember,
-    ({ workspaceId, member, body }) => writes.run(workspaceId, (write) => invite(write, member.id, body)),
-    {
-      perMinute: 2000,
-    },
-  );
 
   route(api.updateMember, ({ workspaceId, member, params, body }) =>
     writes.run(workspaceId, (write) => changeMember(write, member.id, { params, body })),
@@ -78,9 +58,13 @@ export function teamFeature(context: Context): void {
     moved: await writes.run(workspaceId, (write) => handOverFor(write, member.id, params.id, body.member_id)),
   }));
 
-  route(api.removeMember, ({ workspaceId, member, params, body }) =>
-    writes.run(workspaceId, (write) => removeMember(write, member.id, params.id, body.hand_over_to), {
-      alone: true,
-    }),
-  );
+  const removeMember = remover(context, memberRemoval);
+  route(api.removeMember, async (input) => {
+    const handOver = { from: input.params.id, to: input.body.hand_over_to, by: input.member.id };
+    await removeMember(input.workspaceId, async (write) => {
+      const { display_name } = await endMembership(write, handOver);
+      return { label: display_name, state: { ...handOver, continuing: false } };
+    });
+    return readOwn(db, members, input, 'member');
+  });
 }

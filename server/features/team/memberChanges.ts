@@ -4,9 +4,10 @@ import { forbidden, invalid } from '../../core/errors';
 import type { MemberRow } from '../../core/schema/rows';
 import { members } from '../../core/schema/tables';
 import type { Write } from '../../core/writes/write';
-import { checkHeir, followChoice, handOverWaiting, setAvailability } from './availability';
+import { checkHeir, followChoice, setAvailability } from './availability';
 import { checkManages, currentMember } from './membership';
 import { followShifts } from './timetable';
+import { startHandOver } from './waitingChats';
 
 type Change = CheckedInput<typeof api.updateMember>['body'];
 
@@ -73,5 +74,5 @@ export function handOverFor(
   }
   const member = currentMember(write, memberId);
   checkHeir(write, member, to, 'member_id');
-  return handOverWaiting(write, member, to, actorId);
+  return startHandOver(write, { from: member.id, to, by: actorId });
 }

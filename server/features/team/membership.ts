@@ -1,22 +1,11 @@
-// Joining and leaving the team.
+// A new member's row, and the checks that changes to the team share.
 import { isAdmin, mayManage, type Role } from '@team-inbox/contract';
-import { sql } from '../../core/database/reader';
-import { forbidden, found, invalid } from '../../core/errors';
+import { forbidden, found } from '../../core/errors';
 import { newId } from '../../core/ids';
-import { defineJob } from '../../core/jobs/job';
 import type { MemberRow } from '../../core/schema/rows';
-import { contacts, members, messages, notifications } from '../../core/schema/tables';
 import type { Write } from '../../core/writes/write';
-import { checkAssignable } from '../assignment/assignable';
-import { moveContact } from '../assignment/usualPerson';
-import { heldChat, loadChats, selectChats } from '../conversations/chats';
-import { applyEvent } from '../conversations/lifecycle/applyEvent';
-import { updateMessage } from '../conversations/messageRows';
-import { upsertUser } from './users';
 
-export const invitationJob = defineJob<{ memberId: string; invitedBy: string }>('mail_invitation');
-
-interface Person {
+export interface Person {
   email: string;
   role: Role;
   display_name?: string;
@@ -33,6 +22,7 @@ export function newMember(workspaceId: string, userId: string, person: Person): 
     has_name: person.display_name !== undefined,
     role: person.role,
     status: person.role === 'owner' ? 'active' : 'invited',
+    invited_by: null,
     availability: 'available',
     break_until: null,
     off_until: null,
@@ -59,60 +49,4 @@ export function checkManages(actor: MemberRow, target: MemberRow): void {
       ? 'The owner stays the owner.'
       : 'Only the owner can remove an admin or change their role.',
   );
-}
-
-export async function invite(write: Write, actorId: string, person: Person): Promise<MemberRow> {
-  const actor = write.actor(actorId);
-  const known = [...write.members.values()].find(
-    ({ email, status }) => email === person.email && status !== 'removed',
-  );
-  if (known?.status === 'active')
-    throw invalid(`${known.display_name} is already on the team.`, 'email', 'already_member');
-  if (known && known.role !== person.role) checkManages(actor, known);
-  const [user] = await write.execute<{ id: string }>(upsertUser(person.email));
-  const member = known
-    ? write.update(members, known, { role: person.role })
-    : write.insert(members, newMember(write.workspace.id, found(user, 'user').id, person));
-  write.enqueue(invitationJob, { memberId: member.id, invitedBy: actor.display_name });
-  return member;
-}
-
-export async function removeMember(
-  write: Write,
-  actorId: string,
-  memberId: string,
-  heir: string | null,
-): Promise<MemberRow> {
-  const member = currentMember(write, memberId);
-  checkManages(write.actor(actorId), member);
-  checkAssignable(write, heir, 'hand_over_to');
-  if (heir === member.id) throw invalid('Choose someone who is staying.', 'hand_over_to');
-
-  const move = { to: heir, by: actorId, reason: 'member_removed', manner: 'leaving' } as const;
-  const occasion = { continuing: false };
-  const scheduled = await write.select(messages, sql`author_id = ${member.id} and status = 'scheduled'`);
-  await loadChats(
-    write,
-    scheduled.map((message) => message.conversation_id),
-  );
-  const chats = await selectChats(write, sql`assignee_id = ${member.id}`);
-  const theirContacts = await write.select(contacts, sql`assignee_id = ${member.id}`);
-  const theirAlerts = await write.select(notifications, sql`member_id = ${member.id}`);
-  await write.execute(sql`delete from devices where member_id = ${member.id}`);
-  write.update(members, member, {
-    status: 'removed',
-    break_until: null,
-    off_until: null,
-    shift_turn_at: null,
-  });
-  for (const message of scheduled) {
-    const chat = heldChat(write, message.conversation_id);
-    updateMessage(write, chat, message, { status: 'cancelled' });
-    applyEvent(write, chat, { type: 'needsReply', by: null }, occasion);
-  }
-  for (const chat of chats) applyEvent(write, chat, { type: 'moved', ...move }, occasion);
-  for (const contact of theirContacts) moveContact(write, contact, move);
-  for (const notification of theirAlerts) write.delete(notifications, notification);
-  write.notify({ topic: 'callers', memberId: member.id });
-  return member;
 }

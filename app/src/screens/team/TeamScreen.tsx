@@ -6,6 +6,7 @@ import { type ReactNode, useState } from 'react';
 import { MemberAvatar } from '../../components/assignment/MemberAvatar';
 import { MemberSheet } from '../../components/assignment/MemberSheet';
 import { availabilityText } from '../../components/assignment/memberFacts';
+import { RemovalProgress } from '../../components/RemovalProgress';
 import {
   Badge,
   Button,
@@ -69,6 +70,8 @@ export function TeamScreen(): ReactNode {
         />
       }
     >
+      <RemovalProgress strip kind="member" />
+      <RemovalProgress strip kind="hand_over" />
       <YStack paddingHorizontal={16} paddingTop={12} paddingBottom={8}>
         <SearchField label={t('assignment.searchPeople')} value={typed} onChangeText={setTyped} />
       </YStack>

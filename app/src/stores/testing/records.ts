@@ -18,6 +18,7 @@ export const aMember = (id, rest = {}) => ({
   off_until: null,
   shifts: null,
   not_responding: false,
+  invited_by: null,
   chat_limit: null,
   ...rest,
 });
