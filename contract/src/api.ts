@@ -12,6 +12,7 @@ import { hoursCalls } from './calls/hours';
 import { messageCalls } from './calls/messages';
 import { notificationCalls } from './calls/notifications';
 import { paymentCalls } from './calls/payments';
+import { reportCalls } from './calls/reports';
 import { teamCalls } from './calls/team';
 import { templateCalls } from './calls/templates';
 
@@ -24,6 +25,7 @@ export const api = {
   ...assignmentCalls,
   ...departmentCalls,
   ...hoursCalls,
+  ...reportCalls,
   ...notificationCalls,
   ...contactCalls,
   ...customFieldCalls,

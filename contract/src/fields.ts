@@ -64,6 +64,8 @@ export const phoneField = z
 export const queryFlag = z.union([z.boolean(), z.stringbool()]);
 export const queryTags = z.union([tagField.transform((tag) => [tag]), tagsField]);
 
+export const formatField = z.enum(['json', 'csv']).optional();
+
 export const byId = z.object({ id: idField });
 
 export const pageQuery = z.object({

@@ -35,6 +35,8 @@ export const LIMITS = {
   staleMs: DAY,
   lapseMs: 7 * DAY,
   snoozeMaxMs: 90 * DAY,
+  reportDays: 366,
+  exportRows: 50_000,
   departments: 50,
   spansPerDay: 6,
   closedDates: 366,

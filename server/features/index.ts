@@ -19,9 +19,11 @@ import { decideAlerts } from './notifications/decide';
 import { startPushes } from './notifications/pushes';
 import { paymentsFeature } from './payments';
 import { realtimeFeature } from './realtime';
+import { reportsFeature } from './reports';
 import { routingFeature } from './routing';
 import { startRouting } from './routing/tick';
 import { sendingFeature } from './sending';
+import { sendAwayMessages } from './sending/awayMessage';
 import { teamFeature } from './team';
 import { coverChats } from './team/availability';
 import { keepTime, planTurns } from './team/timetable';
@@ -45,6 +47,7 @@ const FEATURES: readonly Feature[] = [
   contactsFeature,
   routingFeature,
   notificationsFeature,
+  reportsFeature,
 ];
 
 export async function installFeatures(context: Context): Promise<void> {
@@ -55,6 +58,7 @@ export async function installFeatures(context: Context): Promise<void> {
       planTurns,
       coverChats,
       runBots,
+      sendAwayMessages,
       tallyBroadcasts,
       keepCustomers,
       copyTagsToChats,

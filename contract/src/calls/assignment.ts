@@ -1,6 +1,6 @@
 // Assigning, its history, and routing.
 import { z } from 'zod';
-import { byId, idField, pageOf, pageQuery, timeField } from '../fields';
+import { byId, formatField, idField, pageOf, pageQuery, timeField } from '../fields';
 import { LIMITS } from '../limits';
 import { Assignment, AssignmentReason } from '../records/assignments';
 import { Contact } from '../records/contacts';
@@ -120,6 +120,7 @@ export const assignmentCalls = {
       reason: AssignmentReason.optional(),
       since: timeField.optional(),
       until: timeField.optional(),
+      format: formatField,
     }),
     response: pageOf(Assignment.extend({ contact_name: z.string(), channel_id: z.string().nullable() })),
   },

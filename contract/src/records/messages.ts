@@ -91,7 +91,7 @@ export const MessageMeta = z
     /** Who wrote, in a group. */
     sender_name: z.string(),
     /** What sent an outgoing message that has no author. */
-    source: z.enum(['bot', 'broadcast', 'provider_app']),
+    source: z.enum(['bot', 'broadcast', 'away', 'provider_app']),
     /** Sent as "Still needs reply". */
     holding: z.boolean(),
     broadcast_id: z.string(),

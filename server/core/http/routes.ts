@@ -4,6 +4,7 @@ import { type Access, type Call, type CallResult, type CheckedInput, roleAllows 
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { Caller, Callers, Membership } from '../callers';
 import { forbidden, Refusal } from '../errors';
+import { CsvFile } from './csvFile';
 import type { WrittenJson } from './writtenJson';
 
 declare module 'fastify' {
@@ -26,7 +27,7 @@ type Identified<Level extends Access> = Level extends 'public'
 
 type Handler<C extends Call> = (
   input: CheckedInput<C> & Identified<C['access']>,
-) => Promise<CallResult<C> | WrittenJson>;
+) => Promise<CallResult<C> | WrittenJson | CsvFile>;
 
 /** `perMinute` counts by workspace for a member's call, and otherwise by client address. */
 export type AddRoute = <C extends Call>(call: C, handler: Handler<C>, limits?: { perMinute: number }) => void;
@@ -86,11 +87,23 @@ export function routeAdder(http: FastifyInstance): AddRoute {
         ...(call.body && { body: call.body }),
         response: { 200: call.response },
       },
-      handler: (request) => {
+      handler: async (request, reply) => {
         const { params, query, body, caller } = request;
         if (!caller) return handler({ params, query, body, client: clientOf(request) } as never);
         const member = caller?.member;
-        return handler({ params, query, body, caller, member, workspaceId: member?.workspace_id } as never);
+        const answer = await handler({
+          params,
+          query,
+          body,
+          caller,
+          member,
+          workspaceId: member?.workspace_id,
+        } as never);
+        if (!(answer instanceof CsvFile)) return answer;
+        reply
+          .type('text/csv; charset=utf-8')
+          .header('content-disposition', `attachment; filename="${answer.name}"`);
+        return answer.content();
       },
     });
   };

@@ -84,7 +84,10 @@ export interface MediaRow
   created_at: string;
 }
 
-export interface AssignmentRow extends Records.Assignment, InWorkspace {}
+export interface AssignmentRow extends Records.Assignment, InWorkspace {
+  /** For reports, which count no move without one. */
+  channel_id: string | null;
+}
 
 export interface NotificationRow extends Records.Notification, InWorkspace {
   /** What the title says, and whom it names besides the actor, so that a group's can be worded again. */

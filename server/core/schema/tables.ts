@@ -106,7 +106,7 @@ export const notes = defineTable<Note>({
 
 export const assignments = defineTable<Rows.AssignmentRow>({
   name: 'assignments',
-  columns: [...Assignment.keyof().options, 'workspace_id'],
+  columns: [...Assignment.keyof().options, 'workspace_id', 'channel_id'],
   announce: (row) => ({ type: 'assignment.created', data: PUBLIC.assignment.parse(row) }),
 });
 

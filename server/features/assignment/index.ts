@@ -9,6 +9,7 @@ import type { ChatRow } from '../conversations/chatRow';
 import { chatBatch, heldChat, loadChats } from '../conversations/chats';
 import { conversations } from '../conversations/chatTable';
 import { addHistoryRoutes } from './history';
+import { addLogRoute } from './log';
 import { type AssignRequest, assignChat, checkDestination, takeNextChat, undoMove } from './requests';
 import { setUsualPerson } from './usualPerson';
 
@@ -44,6 +45,7 @@ async function inBulk(
 export function assignmentFeature(context: Context): void {
   const { route, writes } = context;
   addHistoryRoutes(context);
+  addLogRoute(context);
 
   route(api.assign, ({ workspaceId, member, params, body }) =>
     writes.batch(workspaceId, assignChats, { ...body, chatId: params.id, actorId: member.id }),

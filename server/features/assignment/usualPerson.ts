@@ -16,6 +16,7 @@ export function moveContact(write: Write, contact: ContactRow, move: Move): Cont
     from_member_id: contact.assignee_id,
     member_id: move.to,
     department_id: null,
+    channel_id: null,
   };
   insertAssignment(write, subject, move);
   return write.update(contacts, contact, { assignee_id: move.to });

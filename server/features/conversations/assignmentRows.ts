@@ -11,7 +11,7 @@ export function insertAssignment(
   write: Write,
   subject: Pick<
     AssignmentRow,
-    'conversation_id' | 'contact_id' | 'from_member_id' | 'member_id' | 'department_id'
+    'conversation_id' | 'contact_id' | 'from_member_id' | 'member_id' | 'department_id' | 'channel_id'
   >,
   cause: MoveCause,
 ): void {

@@ -95,6 +95,7 @@ export function insertChat(
     unmarked_external_id: null,
     last_message_at: null,
     preview: null,
+    away_sent_at: null,
     group_alerts: null,
   };
   return write.insert(conversations, chat, options);

@@ -24,7 +24,8 @@ function syncPreview(write: Write, chat: ChatRow, message: MessageRow): void {
   const isShown = chat.preview?.message_id === message.id;
   const isUnsent = message.status === 'scheduled' || message.status === 'cancelled';
   const isNewest = message.position > (chat.preview?.position ?? '');
-  if (!isShown && (isUnsent || !isNewest || isQuiet(message) || message.kind === 'notice')) return;
+  const isAside = isQuiet(message) || message.kind === 'notice' || message.meta.source === 'away';
+  if (!isShown && (isUnsent || !isNewest || isAside)) return;
   const { id, position, direction, author_id, kind, status, meta } = message;
   const body = excerpt(message.body || meta.files?.[0]?.filename || meta.location?.name || '');
   const deleted = meta.deleted ?? false;

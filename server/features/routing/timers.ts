@@ -5,6 +5,7 @@ import { type Reader, raw, type Sql, sql } from '../../core/database/reader';
 import type { Write } from '../../core/writes/write';
 import type { ChatRow } from '../conversations/chatRow';
 import { selectChats } from '../conversations/chats';
+import { conversations } from '../conversations/chatTable';
 import { applyEvent } from '../conversations/lifecycle/applyEvent';
 import type { EventOf } from '../conversations/lifecycle/events';
 import { markNotResponding } from './appUse';
@@ -71,6 +72,8 @@ export async function fireTimers(write: Write, continuing: boolean): Promise<boo
     // One that has just timed out may be about to move, and is then no longer unopened by this assignee.
     for (const chat of chats.filter((due) => !(due.routed && timedOut.has(due)))) {
       applyEvent(write, chat, { type: 'timerFired', timer }, occasion);
+      // Even if nothing else changed, it must not stay due.
+      write.saveAgain(conversations, chat);
       if (timer === 'unanswered') timedOut.add(chat);
     }
   }

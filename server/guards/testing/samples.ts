@@ -145,6 +145,16 @@ function inputs(ids, { spare, number, checkout }) {
     listDepartments: {},
     createDepartment: { body: department },
     updateDepartment: at('department', { body: { ...department, name: 'Sales' } }),
+    getReport: {
+      query: {
+        since: new Date().toISOString(),
+        until: inAnHour(),
+        by: 'day',
+        time_zone: 'UTC',
+        format: 'csv',
+      },
+    },
+    getArrivals: { query: { until: inAnHour() } },
     getHours: {},
     updateHours: {
       body: { time_zone: 'Europe/Oslo', week, closed_dates: ['2030-12-25'], away_message: 'We are closed.' },

@@ -7,6 +7,7 @@ import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import Forward from 'lucide-react-native/icons/forward';
 import LayoutTemplate from 'lucide-react-native/icons/layout-template';
 import Megaphone from 'lucide-react-native/icons/megaphone';
+import Moon from 'lucide-react-native/icons/moon';
 import Pointer from 'lucide-react-native/icons/pointer';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactNode } from 'react';
@@ -28,7 +29,7 @@ import { senderName } from './wording';
 
 type MessageEntry = Extract<Written, { type: 'message' }>;
 
-const SOURCE_ICONS = { bot: Bot, broadcast: Megaphone, provider_app: Smartphone };
+const SOURCE_ICONS = { away: Moon, bot: Bot, broadcast: Megaphone, provider_app: Smartphone };
 
 function isOnWhatsApp({ chats, channels }: AppState, chatId: string): boolean {
   return channels.get(chats.get(chatId)?.channel_id ?? '')?.kind === 'whatsapp';

@@ -46,7 +46,7 @@ export const chat = {
     failed: 'Failed',
     cancelled: 'Cancelled',
   },
-  source: { bot: 'Bot', broadcast: 'Broadcast', provider_app: 'Sent from Meta’s app' },
+  source: { bot: 'Bot', broadcast: 'Broadcast', away: 'Away message', provider_app: 'Sent from Meta’s app' },
   message: {
     deleted: 'This message was deleted',
     unsupported: 'This kind of message cannot be shown here. Ask the customer to send it another way.',

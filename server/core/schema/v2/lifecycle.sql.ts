@@ -4,8 +4,10 @@ const isoText = (time: string): string =>
   `to_char((${time}) at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 
 const team = `
-alter table workspaces add due_at timestamptz, add closed_since timestamptz, add hours_turn_at timestamptz;
+alter table workspaces add due_at timestamptz, add closed_since timestamptz, add hours_turn_at timestamptz,
+  add reports_since timestamptz;
 update workspaces set
+  reports_since = now(),
   due_at = (select min(break_until) from members where workspace_id = workspaces.id),
   routing = routing || '{"unopened_minutes": 60, "sticky": false, "departments": [],
       "hours": {"time_zone": "UTC", "week": null, "closed_dates": [], "away_message": null}}'
@@ -22,7 +24,7 @@ create table member_use (
   at timestamptz not null
 ) with (fillfactor = 50);
 
-alter table assignments add department_id uuid;
+alter table assignments add department_id uuid, add channel_id uuid;
 alter table notes add snooze jsonb;
 create index messages_scheduled on messages (author_id) where status = 'scheduled';
 
@@ -59,7 +61,7 @@ alter table conversations
   add snoozed_until timestamptz, add wait_stage text, add is_load boolean not null default false,
   add active_at timestamptz, add wait jsonb, add hand_over jsonb, add news jsonb, add undo jsonb,
   add group_alerts jsonb, add group_alert_ids uuid[], add line_id uuid, add wait_rank smallint,
-  add unopened_from timestamptz, add due_at timestamptz,
+  add away_sent_at timestamptz, add unopened_from timestamptz, add due_at timestamptz,
   alter passed_over drop not null,
   -- These three concern most rows, and one rewrite of the table is far quicker than updating them.
   alter needed_cover type boolean using routed,

@@ -23,6 +23,7 @@ function keepHistory(write: Write, chat: ChatRow, { before, event }: Entry): voi
   if (before.assignment_version === chat.assignment_version) return;
   const subject = {
     conversation_id: chat.id,
+    channel_id: chat.channel_id,
     contact_id: null,
     from_member_id: before.assignee_id,
     member_id: chat.assignee_id,
