@@ -19,6 +19,8 @@ const WORD = new RegExp(
   'gu',
 );
 const MAX_WORD_CHARS = 40;
+/** A `tsvector` holds at most a megabyte. */
+const MAX_SEARCHED_CHARS = 120_000;
 const MIN_TAIL_CHARS = 3;
 /** Keeps a pasted table of figures from filling the index. */
 const MAX_TAILS = 1000;
@@ -59,7 +61,8 @@ function tailsOf(code: string): string[] {
 }
 
 /** A code is a word with a digit in it, or digits written in groups. */
-export function storedWords(text: string): string[] {
+export function storedWords(fullText: string): string[] {
+  const text = fullText.slice(0, MAX_SEARCHED_CHARS);
   const whole = words(text, true);
   const codes = whole.filter((word) => /\d/.test(word));
   if (codes.length === 0) return whole;
@@ -83,9 +86,8 @@ function dialledForms(typed: string): string[] {
   return [...new Set(forms)].filter((form) => form.length >= MIN_TAIL_CHARS);
 }
 
-function queryFor(typed: string, minPrefixLetters: number): string | null {
+function termsOf(typed: string, minPrefixLetters: number): string[] {
   const wanted = words(typed, false);
-  if (wanted.length === 0) return null;
   const term = (word: string, isLast: boolean): string => {
     const isLongEnough = word.length >= (/^\d+$/.test(word) ? MIN_TAIL_CHARS : minPrefixLetters);
     return (isLast || isLongEnough) && !PAIR.test(word) ? `${word}:*` : word;
@@ -96,18 +98,24 @@ function queryFor(typed: string, minPrefixLetters: number): string | null {
     const parts = word.match(DIGITS_OR_LETTERS) ?? [];
     return parts.length > 1 ? `(${whole} | ${parts.map((part) => term(part, false)).join(' & ')})` : whole;
   });
-  return [...new Set([terms.join(' & '), ...dialledForms(typed).map((digits) => `${digits}:*`)])].join(' | ');
+  const dialled = dialledForms(typed).map((digits) => `${digits}:*`);
+  return dialled.length > 0 ? [`(${[...new Set([terms.join(' & '), ...dialled])].join(' | ')})`] : terms;
 }
 
 /**
- * A `tsquery` literal that needs every word or its beginning, in any order. Null when nothing in it can be searched.
- * One letter begins too many messages' words, so it counts as a beginning only while it is being typed.
+ * `tsquery` literals that must all match: every word or its beginning, in any order. One letter begins too many
+ * words of messages, so it counts as a beginning only while it is being typed.
  */
-export function searchQuery(typed: string): string | null {
-  return queryFor(typed, 2);
+export function threadTerms(typed: string): string[] {
+  return termsOf(typed, 2);
 }
 
 /** The same for contacts, where an initial may stand for a name. */
+export function contactTerms(typed: string): string[] {
+  return termsOf(typed, 1);
+}
+
+/** Null when nothing in it can be searched. */
 export function contactQuery(typed: string): string | null {
-  return queryFor(typed, 1);
+  return contactTerms(typed).join(' & ') || null;
 }

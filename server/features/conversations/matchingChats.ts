@@ -36,28 +36,43 @@ export const BY_THREAD: Source = {
 /** With this many chats in the sample, both ways take about as long at a million messages. */
 const COMMON_FROM = 6;
 const CHATS_TRIED_PER_HIT = 100;
+const TERMS_COUNTED = 5;
+/** Checking a row costs about as much as reading this many entries of the index. */
+const INDEX_ENTRIES_PER_ROW_READ = 5;
 
 /** Written so that the search index cannot answer it, which would read every match to check one row. */
 export function hasWords(words: string): Sql {
   return sql`(search @@ ${words}::tsquery) is true`;
 }
 
-async function areCommon(
+interface Survey {
+  areCommon: boolean;
+  /** The terms that the index is asked for. It reads every entry of each, so the rest are checked on the rows. */
+  rarest: string;
+}
+
+async function surveyNewest(
   db: Reader,
   source: Source,
-  words: string,
+  terms: string[],
   { workspaceId }: Scope,
-): Promise<boolean> {
-  const {
-    tables: [table],
-    key,
-    sample,
-  } = source;
-  const owners = await db.rows(sql`
-    select distinct owner from (
-      select ${key} as owner, workspace_id, search from ${table} order by id desc limit ${sample}) newest
-    where workspace_id = ${workspaceId} and ${hasWords(words)}`);
-  return owners.length >= COMMON_FROM;
+): Promise<Survey> {
+  const { tables, key, sample } = source;
+  const longest = terms.toSorted((a, b) => b.length - a.length).slice(0, TERMS_COUNTED);
+  const counted =
+    terms.length > 1 ? longest.map((term) => sql`count(*) filter (where ${hasWords(term)})`) : [sql`0`];
+  const { owners, counts } = (await db.row(sql`
+    select count(distinct owner) filter (where ${hasWords(terms.join(' & '))}) as owners,
+      array[${join(counted)}]::int[] as counts
+    from (select ${key} as owner, workspace_id, search from ${tables[0]} order by id desc limit ${sample}) newest
+    where workspace_id = ${workspaceId}`)) as { owners: number; counts: number[] };
+  const mostRows = (Math.min(...counts) + 1) * INDEX_ENTRIES_PER_ROW_READ;
+  const rarest = longest
+    .map((term, index) => ({ term, rows: counts[index] ?? 0 }))
+    .filter(({ rows }) => rows < mostRows)
+    .sort((a, b) => a.rows - b.rows)
+    .slice(0, 2);
+  return { areCommon: owners >= COMMON_FROM, rarest: rarest.map(({ term }) => term).join(' & ') };
 }
 
 /** Null when it gave up before it had enough. */
@@ -85,11 +100,18 @@ async function tryEachChat(
   return gaveUp ? null : hits.map((hit) => hit.id);
 }
 
-async function askIndex(db: Reader, source: Source, words: string, scope: Scope): Promise<string[]> {
+async function askIndex(
+  db: Reader,
+  source: Source,
+  words: string,
+  rarest: string,
+  scope: Scope,
+): Promise<string[]> {
   const { tables, key, chatKey } = source;
   // Only the largest is worth narrowing to the workspace here. The chats' own condition does the rest.
   const owners = tables.map(
-    (table, index) => sql`select ${key} from ${table} where search @@ (select ${words}::tsquery)
+    (table, index) => sql`select ${key} from ${table}
+      where search @@ (select ${rarest}::tsquery) and ${hasWords(words)}
       ${index === 0 ? sql`and (workspace_id = ${scope.workspaceId}) is true` : empty}`,
   );
   // Hiding the words from the planner keeps it on the index, and `offset 0` keeps it off the inbox's.
@@ -104,9 +126,11 @@ async function askIndex(db: Reader, source: Source, words: string, scope: Scope)
 export async function newestMatchingChats(
   db: Reader,
   source: Source,
-  words: string,
+  terms: string[],
   scope: Scope,
 ): Promise<string[]> {
-  const found = (await areCommon(db, source, words, scope)) && (await tryEachChat(db, source, words, scope));
-  return found || askIndex(db, source, words, scope);
+  const words = terms.join(' & ');
+  const { areCommon, rarest } = await surveyNewest(db, source, terms, scope);
+  const found = areCommon && (await tryEachChat(db, source, words, scope));
+  return found || askIndex(db, source, words, rarest, scope);
 }

@@ -4,7 +4,7 @@ import type { Membership } from '../../core/callers';
 import { empty, type Reader, type Sql, sql } from '../../core/database/reader';
 import { badCursor } from '../../core/paging';
 import { messageText } from '../../core/schema/searched';
-import { contactQuery, searchQuery } from '../../core/searchText';
+import { contactTerms, threadTerms } from '../../core/searchText';
 import { inboxCondition } from './inboxQueries';
 import { readListedChats } from './listedChats';
 import { BY_CONTACT, BY_THREAD, hasWords, newestMatchingChats } from './matchingChats';
@@ -47,8 +47,8 @@ export async function searchChats(
   { cursor = '0', limit, except_channel_id, ...filter }: SearchOptions,
 ): Promise<Page<FoundConversation>> {
   if (!/^\d{1,3}$/.test(cursor)) throw badCursor();
-  const [forContacts, forMessages] = [contactQuery(typed), searchQuery(typed)];
-  if (!forContacts || !forMessages) return { items: [], next_cursor: null };
+  const [forContacts, forMessages] = [contactTerms(typed), threadTerms(typed)];
+  if (forContacts.length === 0) return { items: [], next_cursor: null };
   const end = Math.min(Number(cursor) + limit, MAX_RESULTS);
   const channels = except_channel_id ? await onOtherChannels(db, member, except_channel_id) : empty;
   const scope = {
@@ -66,7 +66,7 @@ export async function searchChats(
   const unnamed = page.filter((id) => !named.includes(id));
   const [chats, matches] = await Promise.all([
     readListedChats(db, sql`id = any(${page})`),
-    newestMatches(db, unnamed, forMessages),
+    newestMatches(db, unnamed, forMessages.join(' & ')),
   ]);
   return {
     items: page.flatMap((id) =>
