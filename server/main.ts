@@ -33,8 +33,7 @@ Optional:
   LOG_LEVEL           silent, error, warn, info (default) or debug`;
 
 const BACKUP_HELP = `
-Stop the server first if it uses the embedded database; on PostgreSQL it can keep running.
-SECRET_KEY is not in the backup, so keep it as well.
+The server can keep running. SECRET_KEY is not in the backup, so keep it as well.
 
 Settings, as for the server:${STORAGE_HELP}`;
 
@@ -106,6 +105,8 @@ program
     console.log('Start the server with the SECRET_KEY that it had then.');
   });
 
+// Whatever a command creates is private, whoever made the folder around it.
+process.umask(0o077);
 // A line that cannot be written, as on a full disk, is dropped.
 process.stdout.on('error', () => {});
 

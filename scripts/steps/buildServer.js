@@ -33,8 +33,8 @@ export async function bundleServer(outdir) {
     format: 'esm',
     platform: 'node',
     target: 'node20.20',
-    // PGlite reads its WebAssembly from its own folder.
-    external: ['@electric-sql/pglite', 'pg-native'],
+    // PGlite and the lock read their compiled code from their own folders.
+    external: ['@electric-sql/pglite', 'fs-native-extensions', 'pg-native'],
     banner: { js: COMMONJS_SCOPE },
     metafile: true,
     logLevel: 'error',

@@ -2,6 +2,7 @@
 import { join } from 'node:path';
 import { openDatabase } from '../core/database/open';
 import type { Database } from '../core/database/types';
+import { refuseIfMoved } from './moved';
 
 export interface Storage {
   DATA_DIR: string;
@@ -14,6 +15,7 @@ export async function withDatabase<Result>(
   { DATA_DIR: dataDir, DATABASE_URL: url = null }: Storage,
   work: (database: Database) => Promise<Result>,
 ): Promise<Result> {
+  if (!url) refuseIfMoved(dataDir);
   const database = await openDatabase({ url, dataDir }).catch((error: NodeJS.ErrnoException) => {
     throw url ? new Error(`Cannot connect to DATABASE_URL: ${error.message || error.code}`) : error;
   });

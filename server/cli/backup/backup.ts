@@ -1,79 +1,78 @@
-// `team-inbox backup`: streams one snapshot of every table, then the files, into a new folder.
-import { createWriteStream, existsSync } from 'node:fs';
-import { mkdir, readdir, writeFile } from 'node:fs/promises';
-import { dirname } from 'node:path';
-import { pipeline } from 'node:stream/promises';
-import { createGzip } from 'node:zlib';
-import pg, { type PoolClient } from 'pg';
-import { syncPath, syncTree } from '../../adapters/syncToDisk';
+// `team-inbox backup`: saves one snapshot of the database, then the files, in a new folder. The server may be running.
+import { existsSync } from 'node:fs';
+import { mkdir, readdir, rm, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { syncPath } from '../../adapters/syncToDisk';
+import { connectEngine, openEmbedded } from '../../core/database/embedded';
+import { copyRunningDatabase } from '../../core/database/embeddedCopy';
+import { FolderInUse } from '../../core/database/embeddedLock';
 import { embeddedFolder } from '../../core/database/open';
 import { onOneConnection } from '../../core/database/transaction';
+import type { Database } from '../../core/database/types';
+import { refuseIfMoved } from '../moved';
 import { filesFolder, type Storage, withDatabase } from '../storage';
-import { copyFiles, countFiles } from './files';
-import { listTables, type Manifest, manifestPath, NO_IDLE_LIMIT, schemaVersion, tablePath } from './format';
+import { type CopyOptions, copyFiles, countFiles } from './files';
+import { type Manifest, manifestPath, tablesFolder } from './format';
+import { type SavedTables, saveTables } from './tables';
 
-const ROWS_PER_FETCH = 1000;
-/** Only clients of the server that wrote it can use the event log, and they reload after a restore. */
-const LEFT_OUT = ['event_log'];
+const scratchFolder = (backup: string): string => join(backup, 'scratch');
 
-async function saveTable(client: PoolClient, name: string, path: string): Promise<number> {
-  let count = 0;
-  async function* lines(): AsyncGenerator<string> {
-    await client.query(
-      `declare saved no scroll cursor for select (t.*)::text from ${pg.escapeIdentifier(name)} t`,
-    );
-    for (;;) {
-      const { rows } = await client.query({ text: `fetch ${ROWS_PER_FETCH} from saved`, rowMode: 'array' });
-      if (rows.length === 0) break;
-      count += rows.length;
-      yield rows.map(([row]) => `${JSON.stringify(row)}\n`).join('');
-    }
-    await client.query('close saved');
+/** A snapshot would hold a running server's only connection for minutes, so it is taken from a copy. */
+async function openEmbeddedOrCopy(folder: string, copy: string, signal?: AbortSignal): Promise<Database> {
+  try {
+    return await openEmbedded(folder, 0);
+  } catch (error) {
+    if (!(error instanceof FolderInUse)) throw error;
+    await copyRunningDatabase(folder, copy, signal);
+    return connectEngine({ folder: copy, isScratch: true });
   }
-  await mkdir(dirname(path), { recursive: true });
-  await pipeline(lines, createGzip({ level: 3 }), createWriteStream(path));
-  return count;
 }
 
-async function saveSnapshot(client: PoolClient, backup: string): Promise<Omit<Manifest, 'files'>> {
-  await client.query(`begin isolation level repeatable read read only; ${NO_IDLE_LIMIT}`);
-  const createdAt = new Date().toISOString();
-  const version = await schemaVersion(client);
-  if (version === null)
-    throw new Error('That database holds no Team Inbox data. Check DATABASE_URL and DATA_DIR.');
+async function saveDatabase(storage: Storage, backup: string, signal?: AbortSignal): Promise<SavedTables> {
+  const save = ({ pool }: Database): Promise<SavedTables> =>
+    onOneConnection(pool, (client) => saveTables(client, backup, signal));
+  if (storage.DATABASE_URL) return withDatabase(storage, save);
 
-  await mkdir(backup, { recursive: true, mode: 0o700 });
-  const tables: Manifest['tables'] = [];
-  for (const { name, columns } of await listTables(client)) {
-    if (LEFT_OUT.includes(name)) continue;
-    tables.push({ name, columns, rows: await saveTable(client, name, tablePath(backup, name)) });
-  }
-  const { rows: sequences } = await client.query(`
-    select sequencename as name, last_value::text as value from pg_sequences
-    where schemaname = current_schema() and last_value is not null`);
-  await client.query('commit');
-  return { format: 1, created_at: createdAt, schema_version: version, tables, sequences };
-}
-
-export async function backUp(storage: Storage, backup: string): Promise<Manifest> {
-  if (existsSync(backup) && (await readdir(backup)).length > 0) {
-    throw new Error(`${backup} is not empty. Give each backup a new folder.`);
-  }
-  if (!storage.DATABASE_URL && !existsSync(embeddedFolder(storage.DATA_DIR))) {
+  refuseIfMoved(storage.DATA_DIR);
+  const folder = embeddedFolder(storage.DATA_DIR);
+  if (!existsSync(folder)) {
     throw new Error(
       `There is no database in ${storage.DATA_DIR}. Set DATA_DIR or DATABASE_URL as for the server.`,
     );
   }
-  return withDatabase(storage, async ({ pool }) => {
-    const snapshot = await onOneConnection(pool, (client) => saveSnapshot(client, backup));
-    // Files come second: a row is committed only after its file is stored.
-    await copyFiles(filesFolder(storage.DATA_DIR), filesFolder(backup));
-    const manifest = { ...snapshot, files: await countFiles(filesFolder(backup)) };
+  const database = await openEmbeddedOrCopy(folder, scratchFolder(backup), signal);
+  const saved = await save(database).finally(database.close);
+  await rm(scratchFolder(backup), { recursive: true, force: true });
+  return saved;
+}
 
-    // The manifest comes last, so a backup that has one is whole.
-    await syncTree(backup);
-    await writeFile(manifestPath(backup), `${JSON.stringify(manifest, null, 2)}\n`, { flush: true });
-    await syncPath(backup);
-    return manifest;
-  });
+async function fill(storage: Storage, backup: string, options: CopyOptions): Promise<Manifest> {
+  const created_at = new Date().toISOString();
+  const saved = await saveDatabase(storage, backup, options.signal);
+  // Files come second: a row is committed only after its file is stored.
+  await copyFiles(filesFolder(storage.DATA_DIR), filesFolder(backup), options);
+  const manifest: Manifest = { format: 1, created_at, ...saved, files: await countFiles(filesFolder(backup)) };
+
+  // The manifest comes last, so a backup that has one is whole.
+  await syncPath(backup);
+  await writeFile(manifestPath(backup), `${JSON.stringify(manifest, null, 2)}\n`, { mode: 0o600, flush: true });
+  await syncPath(backup);
+  await syncPath(join(backup, '..'));
+  return manifest;
+}
+
+/** One that fails leaves its folder empty. */
+export async function backUp(storage: Storage, backup: string, options: CopyOptions = {}): Promise<Manifest> {
+  await mkdir(backup, { recursive: true, mode: 0o700 });
+  if ((await readdir(backup)).length > 0)
+    throw new Error(`${backup} is not empty. Give each backup a new folder.`);
+  // Of two backups started into one folder, the second fails here, before it could clear away the first's work.
+  await mkdir(filesFolder(backup), { mode: 0o700 });
+  try {
+    return await fill(storage, backup, options);
+  } catch (error) {
+    for (const part of [manifestPath, scratchFolder, tablesFolder, filesFolder])
+      await rm(part(backup), { recursive: true, force: true });
+    throw error;
+  }
 }

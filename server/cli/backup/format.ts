@@ -16,7 +16,8 @@ export const manifestSchema = z.object({
 export type Manifest = z.infer<typeof manifestSchema>;
 
 export const manifestPath = (backup: string): string => join(backup, 'manifest.json');
-export const tablePath = (backup: string, name: string): string => join(backup, 'tables', `${name}.jsonl.gz`);
+export const tablesFolder = (backup: string): string => join(backup, 'tables');
+export const tablePath = (backup: string, name: string): string => join(tablesFolder(backup), `${name}.jsonl.gz`);
 
 export interface Table {
   name: string;
