@@ -30,6 +30,8 @@ Optional:
   APP_IDENTIFIER      The identifier that your phone app was built with
   AI_BASE_URL, AI_MODEL, AI_API_KEY
                       An OpenAI-compatible endpoint, for bots' FAQ answers
+  BACKUP_DIR          Where the daily backups go (default: backups in DATA_DIR)
+  BACKUPS_KEPT        How many are kept (default: 3; 0 makes none)
   LOG_LEVEL           silent, error, warn, info (default) or debug`;
 
 const BACKUP_HELP = `
@@ -39,7 +41,7 @@ Settings, as for the server:${STORAGE_HELP}`;
 
 const RESTORE_HELP = `
 A backup of the embedded database also restores into PostgreSQL, and the other way round.
-Messages that were waiting to go out are marked failed, as they may have been sent since.
+Everyone signs in again, and nothing that was waiting or scheduled goes out without a person.
 
 Settings, as for the server:${STORAGE_HELP}`;
 
@@ -102,6 +104,7 @@ program
     const { restore } = await import('./cli/backup/restore');
     const manifest = await restore(readSettings(storageSettings, loadEnvironment()), resolve(folder));
     console.log(`Restored ${contentsOf(manifest)} from ${manifest.created_at}.`);
+    console.log('Opt-outs and removals since then are missing. Everyone must sign in again.');
     console.log('Start the server with the SECRET_KEY that it had then.');
   });
 

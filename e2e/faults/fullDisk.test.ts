@@ -1,6 +1,17 @@
 // A full disk gives errors, never a false success, and the server carries on once there is room.
 import { spawnSync } from 'node:child_process';
-import { closeSync, cpSync, mkdtempSync, openSync, rmSync, statfsSync, writeFileSync } from 'node:fs';
+import {
+  closeSync,
+  cpSync,
+  mkdtempSync,
+  openSync,
+  readdirSync,
+  rmSync,
+  statfsSync,
+  statSync,
+  truncateSync,
+  writeFileSync,
+} from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { api, MINUTE } from '@team-inbox/contract';
@@ -29,8 +40,9 @@ async function smallDisk() {
     const { bavail, bsize } = statfsSync(dataDir);
     expect(() => writeFileSync(ballast, Buffer.alloc((bavail + 4096) * bsize))).toThrow('ENOSPC');
   }
+  const leave = (bytes) => truncateSync(ballast, statSync(ballast).size - bytes);
   return mounted
-    ? { dataDir, fill, free: () => rmSync(ballast) }
+    ? { dataDir, fill, leave, free: () => rmSync(ballast) }
     : { dataDir, fill: (server) => limit(server, 1), free: (server) => limit(server, 'unlimited') };
 }
 
@@ -42,7 +54,7 @@ test.skipIf(process.platform !== 'linux')(
     // The log has no room either.
     const stdout = openSync('/dev/full', 'w');
     onTestFinished(() => closeSync(stdout));
-    const { servers, front, meta, number, owner, skipTime } = await startSite({ ...disk, stdout });
+    const { servers, front, meta, number, owner, skipTime, command } = await startSite({ ...disk, stdout });
     const [server] = servers;
     const customer = { name: 'Maya', phone: '+15555550101' };
     await meta.write(number, customer, 'Before');
@@ -67,6 +79,15 @@ test.skipIf(process.platform !== 'linux')(
     });
     expect(upload.status).toBe(500);
     await meta.write(number, customer, 'During');
+    if (disk.leave) {
+      const backup = join(disk.dataDir, 'backup');
+      disk.leave(16 * 2 ** 20);
+      expect(await command(['backup', backup])).toEqual({
+        code: 1,
+        output: expect.stringContaining('not enough room'),
+      });
+      expect(readdirSync(backup)).toEqual([]);
+    }
 
     disk.free(server);
     await vi.waitFor(() => owner.call(api.addNote, { params, body: { body: 'Room again' } }), 60_000);

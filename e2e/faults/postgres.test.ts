@@ -1,5 +1,5 @@
 // Nothing is lost or sent twice when two servers, their database, the network and the provider fail under load.
-import { api } from '@team-inbox/contract';
+import { api, MINUTE } from '@team-inbox/contract';
 import { expect, test, vi } from 'vitest';
 import { connect } from '../../server/guards/testing/socket';
 import { callerFor } from '../support/person';
@@ -29,9 +29,22 @@ test.skipIf(!postgresPrograms)(
     expect(await servers[0].stop('SIGTERM')).toBe(0);
     report('postgres', await finishAndCheck());
 
+    const [logBefore, downAt] = [site.log().length, performance.now()];
     await postgres.stop('fast');
     const health = () => callerFor(servers[1].url)(api.health);
     await expect(health()).rejects.toMatchObject({ status: 503, code: 'database_down' });
+    for (let tries = 0; tries < 50; tries += 1)
+      await expect(callerFor(servers[1].url, owner.token)(api.listConversations)).rejects.toMatchObject({
+        status: 500,
+      });
+    const refusals =
+      site
+        .log()
+        .slice(logBefore)
+        .match(/^.*ECONNREFUSED.*$/gm) ?? [];
+    // One warning and one error for each minute begun.
+    expect(refusals.length).toBeLessThanOrEqual(2 * Math.ceil((performance.now() - downAt) / MINUTE));
+    await expect.poll(site.log).toContain('ECONNREFUSED');
     await postgres.start();
     await vi.waitFor(health, 30_000);
 

@@ -17,6 +17,9 @@ interface SystemOptions {
   standins?: Partial<StandinOptions>;
   /** In place of an empty database. Closing the system drops it. */
   home?: TestDatabase;
+  /** The server's time at its start. */
+  startsAt?: number;
+  port?: number;
 }
 
 export type System = Awaited<ReturnType<typeof startSystem>>;
@@ -25,13 +28,13 @@ export async function startSystem(options: SystemOptions = {}) {
   const webRoot = findWebApp(process.env.WEB_ROOT);
   const home = options.home ?? (await createTestDatabase());
   const database = await home.open();
-  let skew = 0;
+  let skew = options.startsAt ? options.startsAt - Date.now() : 0;
   const clock = { now: () => Date.now() + skew };
   const local = await startLocalSystem({
     database,
     dataDir: home.dataDir,
     host: '127.0.0.1',
-    port: await checkPort('127.0.0.1', 0, 'try again'),
+    port: await checkPort('127.0.0.1', options.port ?? 0, 'try again'),
     clock,
     config: { secretKey: 'k'.repeat(32), webRoot, logLevel: 'error', ...options.config },
     standins: { appSecret: 'test-app-secret', ...options.standins },

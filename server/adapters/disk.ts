@@ -11,7 +11,8 @@ export class NoRoom extends Error {}
 export async function ensureRoom(folder: string, bytes: number): Promise<void> {
   const { bavail, blocks, bsize } = await statfs(folder);
   const reserve = Math.min(RESERVE_BYTES, blocks * bsize * RESERVE_SHARE_OF_SMALL_DISK);
-  if (bavail * bsize - bytes < reserve) throw new NoRoom(`There is not enough room on the disk of ${folder}.`);
+  if (bavail * bsize - bytes < reserve)
+    throw new NoRoom(`There is not enough room on the disk of ${folder}.`);
 }
 
 export function unlessGone(error: NodeJS.ErrnoException): undefined {

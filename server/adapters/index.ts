@@ -18,7 +18,7 @@ export interface AdapterSettings {
   /** Apple delivers a push only to the app that it names. */
   iosBundleId?: string;
   ai: AiSettings | null;
-  /** How long Meta or the AI endpoint may stay silent. */
+  /** How long an outside service may stay silent. */
   timeoutMs?: number;
 }
 
@@ -29,7 +29,7 @@ export function createAdapters(settings: AdapterSettings): Adapters {
   return {
     messaging: { whatsapp: createWhatsApp(graph), facebook: messenger, instagram: messenger },
     templates: createWhatsAppTemplates(graph),
-    mail: createMailer(settings.smtpUrl, settings.mailFrom),
+    mail: createMailer(settings.smtpUrl, settings.mailFrom, settings.timeoutMs),
     files: createFileStore(settings.filesDir),
     push: pushGatewayUrl ? createPushGateway(pushGatewayUrl, iosBundleId) : null,
     ai: ai && createFaqAnswerer(ai, timeoutMs),

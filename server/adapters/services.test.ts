@@ -1,10 +1,13 @@
+import { once } from 'node:events';
 import { readdir } from 'node:fs/promises';
+import { createServer } from 'node:net';
 import { join } from 'node:path';
+import { createInterface } from 'node:readline';
 import { Readable } from 'node:stream';
 import { text } from 'node:stream/consumers';
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { startStandins } from '../../standins';
-import { startOutside } from './testing/outside';
+import { listen, startOutside } from './testing/outside';
 
 const outside = await startOutside();
 afterAll(() => outside.close());
@@ -19,6 +22,59 @@ test('mail arrives with its accents, and a subject cannot add a recipient', asyn
   expect(outside.mailbox.mails).toMatchObject([
     { to: 'ana@example.com', subject: expect.stringContaining('Café') },
   ]);
+});
+
+test('a mail server that never finishes its answer times out, and holds up no other mail', async () => {
+  const tarpit = createServer((socket) => {
+    socket.on('error', () => {}).write('220 Hello\r\n');
+    let isInText = false;
+    createInterface(socket)
+      .on('error', () => {})
+      .on('line', (line) => {
+        if (line.includes('stuck@')) {
+          const trickle = setInterval(() => socket.write('250-Wait\r\n'), 50);
+          socket.on('close', () => clearInterval(trickle));
+        } else if (!isInText || line === '.') {
+          isInText = line === 'DATA';
+          socket.write(isInText ? '354 Go on\r\n' : '250 Fine\r\n');
+        }
+      });
+  }).listen(0, '127.0.0.1');
+  const connections = [];
+  tarpit.on('connection', (socket) => connections.push(socket));
+  await once(tarpit, 'listening');
+  const smtpUrl = `smtp://127.0.0.1:${tarpit.address().port}`;
+  const [hasty, patient] = [300, 100_000].map(
+    (timeoutMs) => outside.adaptersWith({ smtpUrl, timeoutMs }).mail,
+  );
+  onTestFinished(() => {
+    for (const closable of [hasty, patient, tarpit]) closable.close();
+    for (const socket of connections) socket.destroy();
+  });
+  const mailTo = (to) => ({ to, subject: 'Hello', text: 'Hello' });
+
+  await expect(hasty.send(mailTo('stuck@example.com'))).rejects.toThrow('The mail server took too long.');
+  await expect.poll(() => connections.every(({ destroyed }) => destroyed)).toBe(true);
+  const invitations = Array.from({ length: 16 }, () =>
+    patient.send(mailTo('stuck@example.com')).catch(() => {}),
+  );
+  const code = patient.send(mailTo('ana@example.com')).then(() => 'code');
+  expect(await Promise.race([...invitations, code])).toBe('code');
+});
+
+test('a download that trickles times out, and leaves nothing', async () => {
+  const host = await listen((_request, response) => {
+    const trickle = setInterval(() => response.write('.'), 20);
+    response.on('close', () => clearInterval(trickle));
+  });
+  onTestFinished(host.close);
+  const { messaging, files } = outside.adaptersWith({ metaGraphUrl: host.url, timeoutMs: 1000 });
+  onTestFinished(() => files.removeWorkspace('slow'));
+  const copying = messaging.facebook
+    .download({}, host.url)
+    .then(({ stream }) => files.save('slow', 'a', stream));
+  await expect(copying).rejects.toThrow(/aborted|Too slow|cannot be reached/);
+  expect(await readdir(join(outside.filesDir, 'slow')).catch(() => [])).toEqual([]);
 });
 
 test('pushes go in batches that gorush takes, and a failing gateway rejects', async () => {

@@ -1,7 +1,10 @@
 // `team-inbox serve`: the production server. Nothing here may import a stand-in.
 import { type AdapterSettings, createAdapters } from '../adapters';
 import type { Config } from '../core/config';
+import { hasWorkspace } from '../core/records';
 import { buildServer } from '../server';
+import { startDailyBackups } from './backup/daily';
+import { markAsMoved } from './moved';
 import { checkPort, findWebApp, stopRequested } from './running';
 import type { ServeSettings } from './settings';
 import { filesFolder, withDatabase } from './storage';
@@ -40,8 +43,10 @@ export async function serve(settings: ServeSettings): Promise<void> {
   await withDatabase(settings, async (database) => {
     const config = configFrom(settings);
     const adapters = createAdapters(adapterSettingsFrom(settings));
-    const { http, close } = await buildServer({ config, database, clock: Date, adapters });
+    const { http, context, close } = await buildServer({ config, database, clock: Date, adapters });
+    const stopBackups = startDailyBackups(context, settings);
     try {
+      if (settings.DATABASE_URL && (await hasWorkspace(context.db))) await markAsMoved(settings.DATA_DIR);
       await http.listen({ host, port });
       if (!config.webRoot) http.log.warn('The web app is not built, so only the API is served');
       const kind = settings.DATABASE_URL ? 'postgres' : 'embedded';
@@ -52,7 +57,7 @@ export async function serve(settings: ServeSettings): Promise<void> {
       await stopping;
       http.log.info('Stopping: finishing the work under way');
     } finally {
-      await close();
+      await Promise.all([close(), stopBackups()]);
       adapters.mail.close();
     }
   });

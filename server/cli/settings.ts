@@ -99,6 +99,15 @@ export const serveSettings = storageSettings.extend({
       'must list e-mail addresses or domains, such as ana@example.com, @example.org, or be anyone.',
     )
     .optional(),
+  BACKUP_DIR: z
+    .string()
+    .transform((path) => resolve(path))
+    .optional(),
+  BACKUPS_KEPT: z
+    .string()
+    .regex(/^\d{1,3}$/, 'must be a number from 0 to 999.')
+    .transform(Number)
+    .default(3),
   LOG_LEVEL: z
     .string()
     .toLowerCase()

@@ -23,3 +23,7 @@ export async function readOwn<Row extends TableRow & { workspace_id: string }>(
   );
   return found(row?.workspace_id === workspaceId ? row : null, what);
 }
+
+export async function hasWorkspace(db: Reader): Promise<boolean> {
+  return Boolean(await db.row(sql`select 1 from workspaces limit 1`));
+}

@@ -1,6 +1,6 @@
 // One HTTP exchange. It uses node:http because fetch cannot tell whether a failed request ever left.
 import { randomUUID } from 'node:crypto';
-import { request as httpRequest, type IncomingMessage } from 'node:http';
+import { type ClientRequest, request as httpRequest, type IncomingMessage } from 'node:http';
 import { request as httpsRequest } from 'node:https';
 import { pipeline } from 'node:stream';
 import { type OutgoingFile, ProviderError } from '../messaging';
@@ -21,10 +21,27 @@ interface Exchange {
   once?: boolean;
 }
 
+const MIN_BYTES_PER_PERIOD = 128 * 1024;
+const MAX_PERIODS = 45;
+
 export function unanswered(mayHaveActed: boolean): ProviderError {
   return mayHaveActed
     ? new ProviderError('uncertain', 'Meta did not answer, so this may have been sent.')
     : new ProviderError('retry', 'Meta cannot be reached at the moment.');
+}
+
+/** An answer that trickles is never silent, so it must also keep a pace, and end. */
+function dropIfTrickling(request: ClientRequest, periodMs: number): void {
+  let read = request.socket?.bytesRead ?? 0;
+  let periods = 0;
+  const timer = setInterval(() => {
+    const before = read;
+    read = request.socket?.bytesRead ?? 0;
+    periods += 1;
+    if (read - before < MIN_BYTES_PER_PERIOD || periods >= MAX_PERIODS)
+      request.destroy(new Error('Too slow'));
+  }, periodMs).unref();
+  request.once('close', () => clearInterval(timer));
 }
 
 export function exchange(url: URL, options: Exchange): Promise<IncomingMessage> {
@@ -50,6 +67,7 @@ export function exchange(url: URL, options: Exchange): Promise<IncomingMessage> 
       });
     });
     request.once('timeout', () => request.destroy(new Error('Timed out')));
+    request.once('finish', () => request.destroyed || dropIfTrickling(request, timeoutMs));
     request.on('error', () => reject(unanswered(once && connected && request.writableEnded)));
     if (!payload || Buffer.isBuffer(payload.content)) request.end(payload?.content);
     else {

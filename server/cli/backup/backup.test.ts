@@ -2,8 +2,11 @@ import { mkdir, mkdtemp, readFile, rm, truncate, writeFile } from 'node:fs/promi
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
+import { Bus } from '../../core/bus';
+import { lockFolder } from '../../core/database/embeddedLock';
+import { embeddedFolder } from '../../core/database/open';
 import { migrate } from '../../core/schema/migrate';
-import { createTestDatabase, type TestDatabase } from '../../testing/databases';
+import { createTestDatabase, type TestDatabase, testDatabaseKind } from '../../testing/databases';
 import { withDatabase } from '../storage';
 import { backUp } from './backup';
 import { listTables, manifestPath, tablePath } from './format';
@@ -12,6 +15,7 @@ import { restore } from './restore';
 const ID = '00000000-0000-4000-8000-000000000001';
 const ODD_TEXT = 'a,"b" \\ (c) {d}\n\t\u2028é😀 \'NULL\' ';
 const MESSAGES = 9000;
+const REWRITTEN = ['event_log', 'sessions', 'devices', 'sign_in_codes', 'restore_gaps'];
 
 const SAMPLES = {
   uuid: `'${ID}'`,
@@ -30,7 +34,7 @@ async function fillEveryTable(pool) {
     select relname as name, json_object_agg(attname, atttypid::regtype) as columns
     from pg_class join pg_attribute on attrelid = pg_class.oid and attnum > 0 and not attisdropped
     where relkind = 'r' and relnamespace = 'public'::regnamespace and relname <> 'schema_versions'
-      and attidentity = '' and (relname, attname) <> ('assignments', 'contact_id')
+      and attidentity = '' and attgenerated = '' and (relname, attname) <> ('assignments', 'contact_id')
     group by relname`);
   const inserts = tables.map(({ name, columns }) => {
     const values = Object.values(columns).map((type) => SAMPLES[type] ?? '7');
@@ -57,7 +61,7 @@ function contentsOf(home) {
     };
     for (const { name } of await listTables(pool)) {
       const row = name === 'workspaces' ? `to_jsonb(t.*) - 'seq'` : 'to_jsonb(t.*)';
-      if (name !== 'event_log') contents[name] = await read(`select md5((${row})::text) from ${name} t`);
+      if (!REWRITTEN.includes(name)) contents[name] = await read(`select md5((${row})::text) from ${name} t`);
     }
     return contents;
   });
@@ -106,7 +110,8 @@ test('every row, key, index and file comes back, also after a second round', asy
 
 test('numbering carries on above anything seen before, with an empty event log', async () => {
   const target = await newTarget();
-  await withDatabase(storageOf(target), ({ pool }) => migrate(pool));
+  const signIn = `insert into users (id, email) values ('${ID}', 'early@example.com')`;
+  await withDatabase(storageOf(target), ({ pool }) => migrate(pool).then(() => pool.query(signIn)));
   await restore(storageOf(target), backup);
   const [after] = await rowsOf(
     target,
@@ -123,6 +128,25 @@ test('a target that holds data is refused', async () => {
   await rowsOf(foreign, 'create table someone_elses (id int)');
   await expect(restore(storageOf(foreign), backup)).rejects.toThrow('The target already holds data');
 });
+
+test.runIf(testDatabaseKind === 'postgres')(
+  'a database that was moved to PostgreSQL refuses to start',
+  async () => {
+    const [old, postgres] = [await newTarget('embedded'), await newTarget()];
+    const move = () => restore({ DATA_DIR: old.dataDir, DATABASE_URL: postgres.url }, backup);
+    const unlock = await lockFolder(embeddedFolder(old.dataDir));
+    await expect(move()).rejects.toThrow('Another Team Inbox process is using');
+    await unlock();
+    const running = await postgres.open();
+    await new Bus(running).start();
+    await expect(move()).rejects.toThrow('A Team Inbox server is using that database');
+    await running.close();
+
+    await move();
+    await expect(rowsOf(old, 'select 1')).rejects.toThrow('was moved to PostgreSQL');
+    await expect(backUp(storageOf(old), join(scratch, 'stale'))).rejects.toThrow('was moved to PostgreSQL');
+  },
+);
 
 test('a damaged, newer or unfinished backup is refused, and leaves the target empty', async () => {
   const damaged = join(scratch, 'damaged');

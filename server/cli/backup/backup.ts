@@ -51,11 +51,19 @@ async function fill(storage: Storage, backup: string, options: CopyOptions): Pro
   const saved = await saveDatabase(storage, backup, options.signal);
   // Files come second: a row is committed only after its file is stored.
   await copyFiles(filesFolder(storage.DATA_DIR), filesFolder(backup), options);
-  const manifest: Manifest = { format: 1, created_at, ...saved, files: await countFiles(filesFolder(backup)) };
+  const manifest: Manifest = {
+    format: 1,
+    created_at,
+    ...saved,
+    files: await countFiles(filesFolder(backup)),
+  };
 
   // The manifest comes last, so a backup that has one is whole.
   await syncPath(backup);
-  await writeFile(manifestPath(backup), `${JSON.stringify(manifest, null, 2)}\n`, { mode: 0o600, flush: true });
+  await writeFile(manifestPath(backup), `${JSON.stringify(manifest, null, 2)}\n`, {
+    mode: 0o600,
+    flush: true,
+  });
   await syncPath(backup);
   await syncPath(join(backup, '..'));
   return manifest;

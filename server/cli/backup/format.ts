@@ -17,7 +17,8 @@ export type Manifest = z.infer<typeof manifestSchema>;
 
 export const manifestPath = (backup: string): string => join(backup, 'manifest.json');
 export const tablesFolder = (backup: string): string => join(backup, 'tables');
-export const tablePath = (backup: string, name: string): string => join(tablesFolder(backup), `${name}.jsonl.gz`);
+export const tablePath = (backup: string, name: string): string =>
+  join(tablesFolder(backup), `${name}.jsonl.gz`);
 
 export interface Table {
   name: string;

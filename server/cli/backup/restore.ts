@@ -4,8 +4,11 @@ import { readFile } from 'node:fs/promises';
 import { pipeline } from 'node:stream/promises';
 import { createGunzip } from 'node:zlib';
 import pg, { type PoolClient } from 'pg';
+import { lockFolder } from '../../core/database/embeddedLock';
+import { embeddedFolder } from '../../core/database/open';
 import { onOneConnection } from '../../core/database/transaction';
 import { applyMigrations, SCHEMA_VERSION } from '../../core/schema/migrate';
+import { markAsMoved } from '../moved';
 import { filesFolder, type Storage, withDatabase } from '../storage';
 import { copyFiles, countFiles } from './files';
 import {
@@ -22,6 +25,8 @@ import { settleRestoredData } from './settle';
 
 const BATCH_CHARACTERS = 2_000_000;
 const quote = pg.escapeIdentifier;
+/** Signing in to an empty server, and finding nothing there, writes only to these. */
+const SIGN_IN_TABLES = ['users', 'sessions', 'sign_in_codes'].map((name) => quote(name));
 
 async function readManifest(backup: string): Promise<Manifest> {
   if (!existsSync(manifestPath(backup))) {
@@ -38,13 +43,24 @@ async function readManifest(backup: string): Promise<Manifest> {
   return manifest;
 }
 
-/** A server that was started once leaves empty tables, perhaps of a later version than the backup's. */
-async function dropEmptyTables(client: PoolClient): Promise<void> {
+/** It would go on answering from what it has cached. */
+async function refuseRunningServer(client: PoolClient): Promise<void> {
+  const { rowCount } = await client.query(`select from pg_stat_activity
+    where datname = current_database() and application_name = 'team-inbox' and query like 'listen %'`);
+  if (rowCount) throw new Error('A Team Inbox server is using that database. Stop it first.');
+}
+
+/** A server that never had a workspace leaves tables, perhaps of a later version than the backup's. */
+async function dropUnusedTables(client: PoolClient): Promise<void> {
   const names = (await listTables(client)).map(({ name }) => quote(name));
   const isOurs = (await schemaVersion(client)) !== null;
   if (isOurs) await client.query(`lock table ${['schema_versions', ...names]}`);
   for (const name of names) {
-    if (isOurs && !(await client.query(`select from ${name} limit 1`)).rowCount) continue;
+    if (
+      isOurs &&
+      (SIGN_IN_TABLES.includes(name) || !(await client.query(`select from ${name} limit 1`)).rowCount)
+    )
+      continue;
     throw new Error(
       'The target already holds data. Restore into a new DATA_DIR or an empty PostgreSQL database.',
     );
@@ -108,20 +124,32 @@ async function loadTables(client: PoolClient, backup: string, manifest: Manifest
     await client.query('select setval($1, $2)', [quote(name), value]);
 }
 
+async function load(client: PoolClient, dataDir: string, backup: string, manifest: Manifest): Promise<void> {
+  await client.query(`begin; ${NO_IDLE_LIMIT}`);
+  await refuseRunningServer(client);
+  await dropUnusedTables(client);
+  await applyMigrations(client, manifest.schema_version);
+  await withoutKeysAndIndexes(client, () => loadTables(client, backup, manifest));
+  await applyMigrations(client, SCHEMA_VERSION);
+  await client.query(`analyze ${(await listTables(client)).map(({ name }) => quote(name))}`);
+  await settleRestoredData(client, manifest.created_at);
+  await copyFiles(filesFolder(backup), filesFolder(dataDir));
+  await client.query('commit');
+}
+
 export async function restore(storage: Storage, backup: string): Promise<Manifest> {
+  const { DATA_DIR: dataDir, DATABASE_URL: url } = storage;
   const manifest = await readManifest(backup);
-  await withDatabase(storage, ({ pool }) =>
-    onOneConnection(pool, async (client) => {
-      await client.query(`begin; ${NO_IDLE_LIMIT}`);
-      await dropEmptyTables(client);
-      await applyMigrations(client, manifest.schema_version);
-      await withoutKeysAndIndexes(client, () => loadTables(client, backup, manifest));
-      await applyMigrations(client, SCHEMA_VERSION);
-      await client.query(`analyze ${(await listTables(client)).map(({ name }) => quote(name))}`);
-      await settleRestoredData(client, Date.now());
-      await copyFiles(filesFolder(backup), filesFolder(storage.DATA_DIR));
-      await client.query('commit');
-    }),
-  );
+  const isMove = Boolean(url) && existsSync(embeddedFolder(dataDir));
+  // A server still running on the old database would acknowledge messages that never reach the new one.
+  const unlock = isMove ? await lockFolder(embeddedFolder(dataDir)) : undefined;
+  try {
+    await withDatabase(storage, ({ pool }) =>
+      onOneConnection(pool, (client) => load(client, dataDir, backup, manifest)),
+    );
+    if (isMove) await markAsMoved(dataDir);
+  } finally {
+    await unlock?.();
+  }
   return manifest;
 }

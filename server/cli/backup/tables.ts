@@ -16,7 +16,12 @@ const CHARACTERS_PER_FETCH = 500_000;
 /** Only clients of the server that wrote it can use the event log, and they reload after a restore. */
 const LEFT_OUT = ['event_log'];
 
-async function saveTable(client: PoolClient, name: string, path: string, signal?: AbortSignal): Promise<number> {
+async function saveTable(
+  client: PoolClient,
+  name: string,
+  path: string,
+  signal?: AbortSignal,
+): Promise<number> {
   let count = 0;
   async function* lines(): AsyncGenerator<string> {
     await client.query(
@@ -37,7 +42,11 @@ async function saveTable(client: PoolClient, name: string, path: string, signal?
   return count;
 }
 
-export async function saveTables(client: PoolClient, backup: string, signal?: AbortSignal): Promise<SavedTables> {
+export async function saveTables(
+  client: PoolClient,
+  backup: string,
+  signal?: AbortSignal,
+): Promise<SavedTables> {
   await client.query(`begin isolation level repeatable read read only; ${NO_IDLE_LIMIT}`);
   const version = await schemaVersion(client);
   if (version === null)

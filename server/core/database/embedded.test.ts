@@ -40,7 +40,10 @@ function startWriter(dataDir, shellPrefix = '') {
 
 describe.runIf(testDatabaseKind === 'embedded')('the embedded database', () => {
   test('syncs its log to disk for every commit', async () => {
-    const engine = await startEngine({ folder: embeddedFolder((await newHome()).dataDir) }, expect.unreachable);
+    const engine = await startEngine(
+      { folder: embeddedFolder((await newHome()).dataDir) },
+      expect.unreachable,
+    );
     await engine.exec('create table synced (id int)');
     vi.mocked(fdatasyncSync).mockClear();
     for (let id = 0; id < 20; id++) await engine.exec(`insert into synced values (${id})`);
@@ -120,7 +123,9 @@ describe.runIf(testDatabaseKind === 'embedded')('the embedded database', () => {
 
     const opened = connectEngine({ folder: copy, isScratch: true });
     onTestFinished(opened.close);
-    expect(await value(opened, 'select array[count(*), sum(balance)]::int[] from accounts')).toEqual([5000, 0]);
+    expect(await value(opened, 'select array[count(*), sum(balance)]::int[] from accounts')).toEqual([
+      5000, 0,
+    ]);
     expect(await value(opened, 'select sum(moves) / 2 from accounts')).toBeGreaterThan(0);
   });
 

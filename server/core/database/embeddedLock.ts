@@ -55,7 +55,9 @@ export async function lockFolder(folder: string, waitMs = PATIENCE_MS): Promise<
   const oldLock = `${folder}.lock`;
   try {
     if (await isHeldByFirstRelease(folder, oldLock)) {
-      throw new Error(`Another Team Inbox process is using ${dirname(folder)}: version 0.1.0. Stop it first.`);
+      throw new Error(
+        `Another Team Inbox process is using ${dirname(folder)}: version 0.1.0. Stop it first.`,
+      );
     }
     // 0.1.0 cannot clear a lock that is a file, so this keeps it out too.
     await rm(oldLock, { recursive: true, force: true });

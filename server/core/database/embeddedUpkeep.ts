@@ -59,6 +59,7 @@ export function createUpkeepStep(pool: Pool, folder: string): () => Promise<void
     const isDue = !checkpointedLast && logBytes > limits.logBytes;
     checkpointedLast = isDue && (await checkpointUnlessCopying(pool, folder, logBytes));
     previousLogBytes = checkpointedLast ? 0 : logBytes;
-    if (!checkpointedLast && !(await analyzeGrownTable(pool))) await tidyChangedTable(pool, limits.changedShare);
+    if (!checkpointedLast && !(await analyzeGrownTable(pool)))
+      await tidyChangedTable(pool, limits.changedShare);
   };
 }

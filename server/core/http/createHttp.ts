@@ -16,6 +16,7 @@ import helmet from 'helmet';
 import type { Config } from '../config';
 import { Refusal } from '../errors';
 import { hangUpWhenDrained } from './hangUp';
+import { quietRepeats } from './quietRepeats';
 import { validateWithSchemas } from './validation';
 
 const MAX_SOCKET_FRAME_BYTES = 4096;
@@ -62,7 +63,12 @@ export function createHttp(config: Config): FastifyInstance {
   const addHeaders = securityHeaders(config);
   const http = Fastify({
     // The logger's own stream tries a failed write for ever, which freezes a server whose log is on a full disk.
-    logger: { level: config.logLevel, serializers: { err: describeError }, stream: process.stdout },
+    logger: {
+      level: config.logLevel,
+      serializers: { err: describeError },
+      hooks: { logMethod: quietRepeats() },
+      stream: process.stdout,
+    },
     // Addresses hold search words and signed links.
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: config.trustProxy,

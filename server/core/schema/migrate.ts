@@ -10,6 +10,7 @@ import { broadcastPacingSchema } from './v2/broadcasts.sql';
 import { channelHealthSchema } from './v2/channels.sql';
 import { contactsSchema } from './v2/contacts.sql';
 import { creationsSchema } from './v2/creations.sql';
+import { dataSchema } from './v2/data.sql';
 import { lifecycleSchema } from './v2/lifecycle.sql';
 import { removalsSchema } from './v2/removals.sql';
 import { searchSchema } from './v2/search.sql';
@@ -23,6 +24,7 @@ const MIGRATIONS: readonly string[] = [
     channelHealthSchema,
     creationsSchema,
     contactsSchema,
+    dataSchema,
     searchSchema,
     broadcastPacingSchema,
   ].join('\n'),

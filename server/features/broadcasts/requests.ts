@@ -15,6 +15,7 @@ import { reachesAnyone } from './audience';
 import { halt, run } from './lifecycle';
 import { approvalProblem, NOBODY, obstacle } from './obstacles';
 import { giveAnotherTurn } from './recipients';
+import { holdAfterRestore } from './restoreGap';
 import { type BroadcastRow, broadcasts, NO_COUNTS } from './table';
 
 type Changes = z.output<typeof broadcastBody>;
@@ -114,6 +115,7 @@ async function launch(write: Write, broadcast: BroadcastRow, changes: Changes): 
   await checkSendable(write, edited);
   if (!edited.send_at && !(await reachesAnyone(write, edited))) throw invalid(NOBODY, 'include_tags');
   save(write, broadcast, { ...edited, status: 'scheduled', error: null });
+  if (await holdAfterRestore(write, broadcast)) return;
   if (!edited.send_at) run(write, broadcast);
 }
 
@@ -143,7 +145,7 @@ export async function resume(write: Write, broadcast: BroadcastRow, changes: Cha
   refuseCancelled(broadcast);
   if (broadcast.status === 'draft')
     throw conflict('not_paused', 'This broadcast is a draft. Send it instead.');
-  if (broadcast.status !== 'paused') return;
+  if (broadcast.status !== 'paused' || (await holdAfterRestore(write, broadcast))) return;
   if (broadcast.started_at !== null) return sendToRest(write, broadcast, changes);
   const isAhead = (broadcast.send_at ?? '') > write.nowIso;
   await launch(write, broadcast, { send_at: isAhead ? broadcast.send_at : null, ...changes });

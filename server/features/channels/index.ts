@@ -13,6 +13,7 @@ import type { ChannelRow } from '../../core/schema/rows';
 import { channels } from '../../core/schema/tables';
 import type { Write } from '../../core/writes/write';
 import { channelRemoval } from '../erasure/channelRemoval';
+import { copyMissedFiles } from '../media/missed';
 import { noteChannelWorks, readChannel } from '../providers/account';
 import { reportCheck, UNCHECKED } from '../providers/health';
 import { syncTemplatesJob } from '../templates/review';
@@ -124,7 +125,7 @@ export async function channelsFeature(context: Context): Promise<void> {
     async ({ workspaceId, params, body: { label, credential, app_secret } }) => {
       const { kind, external_id } = found(await readChannel(db, workspaceId, params.id), 'channel');
       const account = credential && (await testCall(context, { kind, externalId: external_id, credential }));
-      return writes.run(workspaceId, (write) => {
+      return writes.run(workspaceId, async (write) => {
         const channel = found(write.channels.get(params.id), 'channel');
         write.update(channels, channel, { label, app_secret_ref: app_secret && secrets.encrypt(app_secret) });
         if (credential && account) {
@@ -135,6 +136,7 @@ export async function channelsFeature(context: Context): Promise<void> {
           });
           reportCheck(write, channel, account.state, write.now);
           noteChannelWorks(write, channel.id);
+          await copyMissedFiles(write, channel.id);
         }
         reportLostSecrets(write, secrets, channel);
         return announceConnection(write, channel);

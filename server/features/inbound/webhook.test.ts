@@ -1,5 +1,5 @@
-import { api, DAY } from '@team-inbox/contract';
-import { afterAll, expect, test, vi } from 'vitest';
+import { api, DAY, LIMITS } from '@team-inbox/contract';
+import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
 import { startSystem } from '../../../e2e/support/system';
 import { Reader } from '../../core/database/reader';
 import { customer, openShop, textWebhook, times } from '../../testing/shop';
@@ -14,6 +14,49 @@ function aboutMessage(number, from, message) {
   Object.assign(body.entry[0].changes[0].value.messages[0], message);
   return body;
 }
+
+test('a server with no workspace has Meta repeat its webhooks', async () => {
+  const empty = await startSystem();
+  onTestFinished(() => empty.close());
+  const body = webhook({ id: '1', ownerId: '2' }, [{ from: customer(1) }]);
+  expect(await empty.standins.meta.postWebhook(body)).toBe(503);
+  await empty.createTeam();
+  expect(await empty.standins.meta.postWebhook(body)).toBe(200);
+});
+
+test('a text of 1.5 MB is stored whole, and a body past the limit is refused', async () => {
+  const shop = await openShop(system);
+  const body = times(200_000, (index) => `w${index}x`).join(' ');
+  expect(await meta.postWebhook(webhook(shop.number, [{ from: customer(1), body }]))).toBe(200);
+  const [stored] = await shop.messages((await shop.chats())[0]);
+  expect(stored.body === body).toBe(true);
+
+  // Each of these letters folds to four words.
+  await shop.write(customer(2), '\ufdfa'.repeat(200_000));
+  expect(await shop.chats()).toHaveLength(2);
+  const tooLarge = await system.server().http.inject({
+    method: 'POST',
+    url: '/webhooks/meta',
+    payload: webhook(shop.number, [{ from: customer(3), body: 'a'.repeat(LIMITS.webhookBytes) }]),
+  });
+  expect(tooLarge.statusCode).toBe(413);
+});
+
+test('every message is stored, after any number of other numbers’ entries and unknown fields', async () => {
+  const shop = await openShop(system);
+  const body = webhook(
+    shop.number,
+    times(1100, (index) => ({ from: customer(1), body: `${index}` })),
+  );
+  const others = times(3000, (index) =>
+    webhook({ id: `7${index}`, ownerId: `8${index}` }, [{ from: customer(2) }]),
+  );
+  body.entry.unshift(...others.flatMap(({ entry }) => entry), { id: '9', changes: [{ field: 'new' }] });
+  expect(await meta.postWebhook(body)).toBe(200);
+  const chats = await shop.chats();
+  expect(chats).toHaveLength(1);
+  expect((await shop.messages(chats[0])).map(({ body }) => body)).toEqual(times(1100, String));
+});
 
 test('the handshake needs the verify token that the app shows', async () => {
   const { admin } = await openShop(system);
@@ -44,7 +87,7 @@ test('a signature vouches only for the channels whose secret made it', async () 
   await mine.do(mine.admin, api.updateChannel, mine.channel, { app_secret: 'my-own-secret' });
   const both = webhook(mine.number, [{ from: customer(1) }]);
   both.entry.push(...webhook(theirs.number, [{ from: customer(2) }]).entry);
-  await meta.postWebhook(both, 'my-own-secret');
+  expect(await meta.postWebhook(both, 'my-own-secret')).toBe(401);
   expect([(await mine.chats()).length, (await theirs.chats()).length]).toEqual([1, 0]);
   expect(await meta.postWebhook(webhook(mine.number, [{ from: customer(3) }]))).toBe(401);
 });

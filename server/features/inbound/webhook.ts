@@ -6,24 +6,29 @@ import type { ProviderEvent } from '../../adapters/messaging';
 import { isSignedWith, parseMetaWebhook } from '../../adapters/metaWebhook';
 import { iso } from '../../core/clock';
 import type { Context } from '../../core/context';
-import { sql } from '../../core/database/reader';
+import { type Sql, sql } from '../../core/database/reader';
 import { Refusal } from '../../core/errors';
 import { OK } from '../../core/http/routes';
 import { defineJob } from '../../core/jobs/job';
+import { hasWorkspace } from '../../core/records';
 import type { ChannelRow } from '../../core/schema/rows';
 import { channels } from '../../core/schema/tables';
 import { verifyToken, WEBHOOK_PATH } from '../channels/webhookSetup';
 import { type ChannelEvent, ingestEvents } from './ingest';
 
-/** An item that could not be applied, kept whole. The tries last about a week. */
+/** An item that could not be applied, kept whole. It was acknowledged, so the tries never end. */
 export const retryEventJob = defineJob<ChannelEvent>('retry_provider_event', {
   concurrency: 2,
-  maxAttempts: 2000,
+  maxAttempts: Infinity,
 });
 
 type Recipient = ChannelRow & { appSecret: string | null };
+type Delivery = { channel: Recipient; event: ProviderEvent };
 
-const MAX_ACCOUNTS = 1000;
+/** For more ids than this, which anyone can send, all channels are read once instead. */
+const FEW_IDS = 8;
+/** Well short of the writes that may wait, or a very full body would be refused every time. */
+const STORED_AT_ONCE = 1000;
 const Entries = z.object({
   entry: z.array(
     z
@@ -40,35 +45,49 @@ const unsigned = (): Refusal =>
   new Refusal(401, 'bad_signature', 'The signature is missing or does not match.');
 
 /** Finds the channels that these ids name, as the account itself or as its owner. */
-function recipientFinder({ db, bus, secrets, config }: Context): (ids: string[]) => Promise<Recipient[]> {
+function recipientFinder({ db, bus, secrets, config }: Context): (ids: Set<string>) => Promise<Recipient[]> {
   const cache = new LRUCache<string, Promise<Recipient[]>>({ max: 5000, ttl: MINUTE });
   bus.on('channels', () => cache.clear());
   bus.on('gap', () => cache.clear());
-  const lookUp = async (ids: string[]): Promise<Recipient[]> =>
-    (
-      await db.rows<ChannelRow>(
-        sql`select ${channels.all} from channels where external_id = any(${ids}) or owner_id = any(${ids})`,
-      )
-    ).map((channel) => ({
-      ...channel,
-      appSecret: channel.app_secret_ref ? secrets.decrypt(channel.app_secret_ref) : config.metaAppSecret,
-    }));
-  return (ids) => {
-    if (ids.length > 8) return lookUp(ids);
-    const key = ids.join(' ');
+  const lookUp = async (condition: Sql): Promise<Recipient[]> =>
+    (await db.rows<ChannelRow>(sql`select ${channels.all} from channels where ${condition}`)).map(
+      (channel) => ({
+        ...channel,
+        appSecret: channel.app_secret_ref ? secrets.decrypt(channel.app_secret_ref) : config.metaAppSecret,
+      }),
+    );
+  function lookUpOnce(key: string, condition: Sql): Promise<Recipient[]> {
     const cached = cache.get(key);
     if (cached) return cached;
-    const recipients = lookUp(ids);
+    const recipients = lookUp(condition);
     cache.set(key, recipients);
     recipients.catch(() => cache.delete(key));
     return recipients;
+  }
+  return async (named) => {
+    if (named.size > FEW_IDS)
+      return (await lookUpOnce('all', sql`true`)).filter((channel) =>
+        idsOf(channel).some((id) => named.has(id)),
+      );
+    const ids = [...named];
+    return lookUpOnce(JSON.stringify(ids), sql`(external_id = any(${ids}) or owner_id = any(${ids}))`);
   };
 }
 
-function isFor(channel: ChannelRow, event: ProviderEvent): boolean {
-  return (
-    channel.kind === event.channelKind &&
-    (event.accountId === channel.external_id || event.accountId === channel.owner_id)
+function idsOf({ external_id, owner_id }: ChannelRow): string[] {
+  return external_id === owner_id ? [external_id] : [external_id, owner_id];
+}
+
+/** Each event with each channel that it is for, in the body's order. */
+function address(events: ProviderEvent[], recipients: Recipient[]): Delivery[] {
+  const byAccount = new Map<string, Recipient[]>();
+  for (const channel of recipients) {
+    for (const id of idsOf(channel)) byAccount.set(id, [...(byAccount.get(id) ?? []), channel]);
+  }
+  return events.flatMap((event) =>
+    (byAccount.get(event.accountId) ?? [])
+      .filter((channel) => channel.kind === event.channelKind)
+      .map((channel) => ({ channel, event })),
   );
 }
 
@@ -105,8 +124,18 @@ async function store({ writes, log }: Context, workspaceId: string, item: Channe
   }
 }
 
+async function storeAll(context: Context, deliveries: Delivery[]): Promise<void> {
+  for (let from = 0; from < deliveries.length; from += STORED_AT_ONCE) {
+    await Promise.all(
+      deliveries
+        .slice(from, from + STORED_AT_ONCE)
+        .map(({ channel, event }) => store(context, channel.workspace_id, { channelId: channel.id, event })),
+    );
+  }
+}
+
 export async function addWebhookRoutes(context: Context): Promise<void> {
-  const { http, config, secrets } = context;
+  const { http, db, config, secrets } = context;
   const findRecipients = recipientFinder(context);
 
   const handshake = { summary: 'Meta’s verification handshake', security: [], querystring: Handshake };
@@ -141,8 +170,11 @@ export async function addWebhookRoutes(context: Context): Promise<void> {
         const events = parseMetaWebhook(body);
         const entryIds = (Entries.safeParse(body).data?.entry ?? []).flatMap((entry) => entry?.id ?? []);
         const recipients = await findRecipients(
-          [...new Set([...events.map((event) => event.accountId), ...entryIds])].slice(0, MAX_ACCOUNTS),
+          new Set([...events.map((event) => event.accountId), ...entryIds]),
         );
+        // Probably started with the wrong data. Meta repeats the webhook until the right one is back.
+        if (recipients.length === 0 && !(await hasWorkspace(db)))
+          throw new Refusal(503, 'not_set_up', 'This server has no workspace yet.');
 
         // A signature vouches only for the channels whose secret made it.
         const candidates = new Set([
@@ -150,21 +182,15 @@ export async function addWebhookRoutes(context: Context): Promise<void> {
           ...recipients.map((recipient) => recipient.appSecret),
         ]);
         const signer = [...candidates].find((secret) => secret && isSignedWith(raw, signature, secret));
-        const addressed = recipients.filter((recipient) => events.some((event) => isFor(recipient, event)));
-        const vouched = addressed.filter((recipient) => signer && recipient.appSecret === signer);
-        await noteBadSignature(
-          context,
-          addressed.filter((recipient) => !vouched.includes(recipient)),
+        const deliveries = address(events, recipients);
+        const isVouched = ({ channel }: Delivery): boolean => channel.appSecret === signer;
+        const doubted = new Set(
+          deliveries.flatMap((delivery) => (isVouched(delivery) ? [] : delivery.channel)),
         );
-        if (!signer || (addressed.length > 0 && vouched.length === 0)) throw unsigned();
-
-        await Promise.all(
-          events.flatMap((event) =>
-            vouched
-              .filter((channel) => isFor(channel, event))
-              .map((channel) => store(context, channel.workspace_id, { channelId: channel.id, event })),
-          ),
-        );
+        await noteBadSignature(context, [...doubted]);
+        await storeAll(context, deliveries.filter(isVouched));
+        // Even if only some were doubted, so that Meta brings them again once their app secret is put right.
+        if (!signer || doubted.size > 0) throw unsigned();
         return OK;
       },
     );

@@ -1,5 +1,6 @@
 // Copies a customer's file on arrival, since the provider keeps it only for days.
-import { LIMITS } from '@team-inbox/contract';
+import { addAbortSignal } from 'node:stream';
+import { HOUR, LIMITS } from '@team-inbox/contract';
 import { ProviderError } from '../../adapters/messaging';
 import type { Context } from '../../core/context';
 import { sql } from '../../core/database/reader';
@@ -9,10 +10,11 @@ import { channels, mediaFiles, messages } from '../../core/schema/tables';
 import type { Write } from '../../core/writes/write';
 import { getChat } from '../conversations/chats';
 import { updateMessage } from '../conversations/messageRows';
-import { providerAccount } from '../providers/account';
+import { noteChannelFailure, providerAccount } from '../providers/account';
 import { limited } from './content';
 import { readMedia } from './download';
-import { deleteFilesJob } from './jobs';
+import { copyMediaJob, deleteFilesJob } from './jobs';
+import { PROVIDER_KEEPS_MS } from './missed';
 
 /** After this many tries the chat shows the file as failed, while the tries go on. */
 const PATIENT_ATTEMPTS = 4;
@@ -31,10 +33,13 @@ async function record(write: Write, mediaId: string, outcome: Outcome): Promise<
   updateMessage(write, chat, message, { meta: { ...message.meta, files } });
 }
 
-async function fetchFile({ db, adapters, secrets }: Context, file: MediaRow): Promise<Outcome> {
-  const channel = await db.row<ChannelRow>(sql`select ${channels.all} from channels
-    where id = (select channel_id from conversations where id = ${file.conversation_id})`);
-  if (!channel || !file.source) return { state: 'failed' };
+async function fetchFile(
+  { adapters, secrets }: Context,
+  channel: ChannelRow,
+  file: MediaRow,
+  stopping: AbortSignal,
+): Promise<Outcome> {
+  if (!file.source) return { state: 'failed' };
   const { stream, mimeType } = await adapters.messaging[channel.kind].download(
     providerAccount(secrets, channel),
     file.source,
@@ -44,21 +49,46 @@ async function fetchFile({ db, adapters, secrets }: Context, file: MediaRow): Pr
     LIMITS.mediaBytes.document,
     new ProviderError('rejected', 'The file is too large.'),
   );
+  addAbortSignal(stopping, stream);
   const size = await adapters.files.save(file.workspace_id, file.id, content).finally(() => stream.destroy());
   return { state: 'ready', size, mime_type: mimeType };
+}
+
+/** Replacing the credential fetches the file at once. The hourly try is for one that is mended at the provider. */
+async function awaitCredential(
+  write: Write,
+  file: MediaRow,
+  tried: ChannelRow,
+  error: ProviderError,
+): Promise<void> {
+  const tryAgainAt = (at: number): void =>
+    write.enqueue(copyMediaJob, { mediaId: file.id }, { at, lane: file.id });
+  const channel = write.channels.get(tried.id);
+  if (!channel) return;
+  if (channel.credential_ref !== tried.credential_ref) return tryAgainAt(write.now);
+  noteChannelFailure(write, tried.id, error);
+  if (file.state === 'copying') await record(write, file.id, { state: 'failed' });
+  if (write.now - Date.parse(file.created_at) < PROVIDER_KEEPS_MS) tryAgainAt(write.now + HOUR);
 }
 
 export async function copyMedia(
   context: Context,
   { workspaceId, payload, attempt }: Job<{ mediaId: string }>,
+  stopping: AbortSignal,
 ): Promise<void> {
-  const file = await readMedia(context.db, payload.mediaId);
+  const { db, writes } = context;
+  const file = await readMedia(db, payload.mediaId);
   if (!file || file.state === 'ready') return;
+  const channel = await db.row<ChannelRow>(sql`select ${channels.all} from channels
+    where id = (select channel_id from conversations where id = ${file.conversation_id})`);
+  if (!channel) return;
   const settle = (outcome: Outcome): Promise<void> =>
-    context.writes.run(workspaceId, (write) => record(write, file.id, outcome));
+    writes.run(workspaceId, (write) => record(write, file.id, outcome));
   try {
-    await settle(await fetchFile(context, file));
+    await settle(await fetchFile(context, channel, file, stopping));
   } catch (error) {
+    if (error instanceof ProviderError && error.failure === 'credential')
+      return writes.run(workspaceId, (write) => awaitCredential(write, file, channel, error));
     const isFinal = error instanceof ProviderError && error.failure === 'rejected';
     if (file.state === 'copying' && (isFinal || attempt >= PATIENT_ATTEMPTS))
       await settle({ state: 'failed' });

@@ -1,4 +1,5 @@
 // Files: uploads, signed downloads, copies from the provider, and removal.
+import { setMaxListeners } from 'node:events';
 import { DAY, HOUR } from '@team-inbox/contract';
 import { iso } from '../../core/clock';
 import type { Context, Feature } from '../../core/context';
@@ -34,7 +35,11 @@ export const mediaFeature: Feature = async (context) => {
   const { jobs, chores, adapters } = context;
   await addUpload(context);
   addDownload(context);
-  jobs.handle(copyMediaJob, (job) => copyMedia(context, job));
+  // A stop waits for jobs, and a large download can take minutes.
+  const stopping = new AbortController();
+  setMaxListeners(copyMediaJob.concurrency, stopping.signal);
+  context.http.addHook('preClose', async () => stopping.abort());
+  jobs.handle(copyMediaJob, (job) => copyMedia(context, job, stopping.signal));
   jobs.handle(deleteFilesJob, async ({ workspaceId, payload }) => {
     for (const id of payload.mediaIds) await adapters.files.remove(workspaceId, id);
   });

@@ -10,7 +10,7 @@ const system = await startSystem();
 afterAll(() => system.close());
 const { meta } = system.standins;
 const { jobs, chores, adapters } = system.server().context;
-const { agent, number, workspace } = await system.createTeam();
+const { owner, agent, number, channel, workspace } = await system.createTeam();
 const png = crackedMugPng();
 const mp4 = Buffer.from('\0\0\0\x18ftypmp42\0\0\0\0mp42isom', 'latin1');
 const HALF_A_FORM =
@@ -179,6 +179,20 @@ describe('a customer’s file', () => {
     meta.failNext({ status: 503 }, { action: 'download' });
     const { newest } = await receive('Bianca', { kind: 'image', bytes: png, mimeType: 'image/png' });
     system.advanceClock(MINUTE);
+    await jobs.idle();
+    expect((await newest()).meta.files).toMatchObject([{ state: 'ready', size: png.length }]);
+  });
+
+  test('that came while the credential was expired is copied once that is replaced', async () => {
+    const credential = meta.revokeCredential(number);
+    const { newest } = await receive('Edda', { kind: 'image', bytes: png, mimeType: 'image/png' });
+    for (let day = 0; day < 6; day++) {
+      system.advanceClock(DAY);
+      await jobs.idle();
+    }
+    expect((await newest()).meta.files).toMatchObject([{ state: 'failed' }]);
+    expect((await owner.call(api.listChannels)).items).toMatchObject([{ status: 'error' }]);
+    await owner.call(api.updateChannel, { params: { id: channel.id }, body: { credential } });
     await jobs.idle();
     expect((await newest()).meta.files).toMatchObject([{ state: 'ready', size: png.length }]);
   });

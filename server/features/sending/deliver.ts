@@ -31,6 +31,11 @@ const TEMPLATE_CHANGED = {
   message: 'The template’s text has changed since this was written. Send the template anew.',
 } as const;
 
+const RESTORED = {
+  failure: 'uncertain',
+  message: 'This came back with a backup, and may have been sent or cancelled since. Check before retrying.',
+} as const;
+
 export const giveUpJob = defineJob<SendOrder>('give_up_on_send', { maxAttempts: 300 });
 
 interface StartedSend {
@@ -191,9 +196,10 @@ export async function deliver(
   if (await context.writes.batch(workspaceId, finishSends, outcome)) throw result;
 }
 
+/** Only a restore gives up on a message that is still scheduled. */
 export const giveUpOnSends: Batch<SendOrder, void> = async (write, orders) =>
-  (await loadOrdered(write, orders)).map((message) =>
-    message?.status === 'queued'
-      ? failMessage(write, heldChat(write, message.conversation_id), message, MAY_HAVE_BEEN_SENT)
-      : undefined,
-  );
+  (await loadOrdered(write, orders)).map((message) => {
+    if (message?.status !== 'queued' && message?.status !== 'scheduled') return undefined;
+    const reason = message.status === 'queued' ? MAY_HAVE_BEEN_SENT : RESTORED;
+    return failMessage(write, heldChat(write, message.conversation_id), message, reason);
+  });

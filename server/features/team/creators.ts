@@ -3,12 +3,9 @@ import type { Caller } from '../../core/callers';
 import { type Config, isOnLoopback, OPEN_SERVER_LIMITS } from '../../core/config';
 import type { Context } from '../../core/context';
 import { type Reader, sql } from '../../core/database/reader';
+import { hasWorkspace } from '../../core/records';
 
 const NOT_A_CREATOR = 'This server does not let your address create a workspace. Ask an admin to invite you.';
-
-async function hasWorkspace(db: Reader): Promise<boolean> {
-  return Boolean(await db.row(sql`select 1 from workspaces limit 1`));
-}
 
 /** Null when they may. */
 export async function whyNotCreator(
