@@ -62,11 +62,12 @@ function tailsOf(code: string): string[] {
 
 /** A code is a word with a digit in it, or digits written in groups. */
 export function storedWords(fullText: string): string[] {
-  const text = fullText.slice(0, MAX_SEARCHED_CHARS);
+  // Folding can make a text 18 times longer.
+  const text = foldText(fullText.slice(0, MAX_SEARCHED_CHARS)).slice(0, MAX_SEARCHED_CHARS);
   const whole = words(text, true);
   const codes = whole.filter((word) => /\d/.test(word));
   if (codes.length === 0) return whole;
-  const grouped = (foldText(text).match(GROUPED_DIGITS) ?? []).map(digitsOf);
+  const grouped = (text.match(GROUPED_DIGITS) ?? []).map(digitsOf);
   return [...whole, ...[...codes, ...grouped].slice(0, MAX_TAILS).flatMap(tailsOf).slice(0, MAX_TAILS)];
 }
 
