@@ -1,6 +1,7 @@
 // Every REST call, by name.
 import { accountCalls } from './calls/account';
 import { assignmentCalls } from './calls/assignment';
+import { bookingCalls } from './calls/bookings';
 import { botCalls } from './calls/bots';
 import { broadcastCalls } from './calls/broadcasts';
 import { channelCalls } from './calls/channels';
@@ -32,5 +33,6 @@ export const api = {
   ...templateCalls,
   ...broadcastCalls,
   ...botCalls,
+  ...bookingCalls,
   ...paymentCalls,
 } as const;

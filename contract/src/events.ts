@@ -56,6 +56,8 @@ interface EventData {
   'broadcast.deleted': Gone;
   'bot_flow.updated': BotFlow;
   'bot_flow.deleted': Gone;
+  /** It was made, freed or cancelled. */
+  'booking.updated': { id: string };
   'removal.updated': Removal;
   'removal.finished': Gone;
 }

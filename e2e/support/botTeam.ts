@@ -22,11 +22,11 @@ export async function botTeam(system: System) {
       return items.find(({ contact }) => contact.phone === who.phone);
     }
     const params = async () => ({ id: (await chat()).id });
-    const write = (content) => meta.write(number, who, content);
+    const write = (content, options?) => meta.write(number, who, content, options);
     /** Returns what the business wrote back. */
-    async function say(content) {
+    async function say(content, options?) {
       const before = heard().length;
-      await write(content);
+      await write(content, options);
       await settle();
       return heard()
         .slice(before)

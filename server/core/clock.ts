@@ -4,6 +4,9 @@ export interface Clock {
   now(): number;
 }
 
+/** WhatsApp gives its times in whole seconds. */
+export const TIME_GRAIN_MS = 1000;
+
 export function iso(time: number): string {
   return new Date(time).toISOString();
 }

@@ -24,6 +24,7 @@ import { routingFeature } from './routing';
 import { startRouting } from './routing/tick';
 import { sendingFeature } from './sending';
 import { sendAwayMessages } from './sending/awayMessage';
+import { followConsent } from './sending/consent';
 import { teamFeature } from './team';
 import { coverChats } from './team/availability';
 import { keepTime, planTurns } from './team/timetable';
@@ -57,6 +58,7 @@ export async function installFeatures(context: Context): Promise<void> {
     last: [
       planTurns,
       coverChats,
+      followConsent,
       runBots,
       sendAwayMessages,
       tallyBroadcasts,

@@ -19,6 +19,7 @@ export const SCREENS: { [Name in RouteName]?: ComponentType<ScreenProps<Name>> }
   ),
   Team: lazyScreen(async () => (await import('../screens/team/TeamScreen')).TeamScreen),
   BotFlows: lazyScreen(async () => (await import('../screens/bots')).BotFlowsScreen),
+  Bookings: lazyScreen(async () => (await import('../screens/bots')).BookingsScreen),
   BotFlow: lazyScreen(async () => (await import('../screens/bots')).BotFlowScreen),
   Contacts: lazyScreen(async () => (await import('../screens/contacts/ContactsScreen')).ContactsScreen),
   Contact: lazyScreen(async () => (await import('../screens/contacts/ContactScreen')).ContactScreen),

@@ -19,6 +19,7 @@ export type RouteParams = {
   BroadcastBuilder: { broadcastId?: string; parentId?: string } | undefined;
   BotFlows: undefined;
   BotFlow: { flowId?: string } | undefined;
+  Bookings: undefined;
   Settings: undefined;
   Channels: undefined;
   CustomFields: undefined;
@@ -48,6 +49,7 @@ export const ROUTES: Record<RouteName, Route> = {
   BroadcastBuilder: { path: 'broadcast-builder/:broadcastId?', access: 'admin', parent: 'Broadcasts' },
   BotFlows: { path: 'bot-flows', access: 'admin' },
   BotFlow: { path: 'bot-flow/:flowId?', access: 'admin', parent: 'BotFlows' },
+  Bookings: { path: 'bookings', access: 'admin', parent: 'BotFlows' },
   Settings: { path: 'settings', access: 'member' },
   Channels: { path: 'settings/channels', access: 'admin', parent: 'Settings' },
   CustomFields: { path: 'settings/custom-fields', access: 'admin', parent: 'Settings' },

@@ -1,6 +1,6 @@
 // The extra facts that a workspace keeps about its contacts.
 import { z } from 'zod';
-import { byId, nameField, pageOf, repeatable, slugOf, textField } from '../fields';
+import { byId, nameField, pageOf, queryFlag, repeatable, slugOf, textField } from '../fields';
 import { CustomField } from '../records/contacts';
 import type { Call } from './call';
 import { deleteCall, readCall } from './crud';
@@ -50,5 +50,12 @@ export const customFieldCalls = {
     body: customFieldBody,
     response: CustomField,
   },
-  deleteCustomField: deleteCall('/custom-fields/:id', 'admin', 'Delete a custom field and its values'),
+  deleteCustomField: {
+    ...deleteCall(
+      '/custom-fields/:id',
+      'admin',
+      'Delete a custom field and its values. One that a live flow uses needs `confirmed`',
+    ),
+    query: z.object({ confirmed: queryFlag.optional() }),
+  },
 } as const satisfies Record<string, Call>;

@@ -95,7 +95,17 @@ export const MessageMeta = z
     /** Sent as "Still needs reply". */
     holding: z.boolean(),
     broadcast_id: z.string(),
-    failure: z.enum(['window_closed', 'uncertain', 'credential', 'blocked', 'template', 'rejected']),
+    /** On the first message of a bot's turn: its flow, and the step at which that had been waiting. */
+    bot_turn: z.string(),
+    failure: z.enum([
+      'window_closed',
+      'uncertain',
+      'credential',
+      'blocked',
+      'template',
+      'marketing_stopped',
+      'rejected',
+    ]),
   })
   .partial();
 export type MessageMeta = z.infer<typeof MessageMeta>;

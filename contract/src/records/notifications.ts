@@ -7,6 +7,8 @@ export const NotificationKind = z.enum([
   'assignment',
   'moved_away',
   'handoff',
+  'payment',
+  'broadcast',
   'mention',
   'send_failed',
   'unanswered',

@@ -1,6 +1,7 @@
 // Reading what a person typed as a custom field's value.
 import { z } from 'zod';
 import type { Contact, CustomField } from '../records/contacts';
+import { plainDigits } from './digits';
 
 type CustomValue = { value: string | number } | { problem: string };
 
@@ -15,8 +16,7 @@ export function writeCustomValue(value: string | number): string {
 }
 
 function readNumber(typed: string): CustomValue {
-  const text = typed
-    .normalize('NFKC')
+  const text = plainDigits(typed)
     .replace(/(?<=\d)[ '’](?=\d{3}\b)/g, '')
     .replace('−', '-');
   if (THOUSANDS_OR_DECIMALS.test(text)) {
@@ -35,7 +35,7 @@ function readNumber(typed: string): CustomValue {
 }
 
 function readDate(typed: string): CustomValue {
-  const parts = /^(\d{1,4})[-./ ]+(\d{1,2})[-./ ]+(\d{1,4})$/.exec(typed.normalize('NFKC')) ?? [];
+  const parts = /^(\d{1,4})[-./ ]+(\d{1,2})[-./ ]+(\d{1,4})$/.exec(plainDigits(typed)) ?? [];
   const [first = '', second = '', third = ''] = parts.slice(1).map((part) => part.padStart(2, '0'));
   const readings = [
     `${first}-${second}-${third}`,

@@ -32,7 +32,7 @@ const WHATSAPP: Row[] = [
   [[131026], 'rejected', 'This person cannot be reached on WhatsApp.'],
   [[131030], 'rejected', 'This is a test number, and the customer is not on its list of recipients.'],
   [[131049], 'rejected', 'Meta is limiting marketing messages to this person. Wait at least 24 hours.'],
-  [[131050], 'rejected', 'This person has stopped marketing messages from you.'],
+  [[131050], 'marketing_stopped', 'This person has stopped marketing messages from you.'],
   [[130472], 'rejected', 'Meta is keeping marketing messages from this person as part of an experiment.'],
   [[130497], 'rejected', 'This account may not write to people in that country.'],
   [[131051], 'rejected', 'WhatsApp does not support this kind of message.'],

@@ -6,8 +6,10 @@ import { conversationsSchema } from './conversations.sql';
 import { outreachSchema } from './outreach.sql';
 import { teamSchema } from './team.sql';
 import { accessSchema } from './v2/access.sql';
+import { bookingsSchema } from './v2/bookings.sql';
 import { broadcastPacingSchema } from './v2/broadcasts.sql';
 import { channelHealthSchema } from './v2/channels.sql';
+import { consentSchema } from './v2/consent.sql';
 import { contactsSchema } from './v2/contacts.sql';
 import { creationsSchema } from './v2/creations.sql';
 import { dataSchema } from './v2/data.sql';
@@ -27,6 +29,8 @@ const MIGRATIONS: readonly string[] = [
     dataSchema,
     searchSchema,
     broadcastPacingSchema,
+    bookingsSchema,
+    consentSchema,
   ].join('\n'),
 ];
 const MIGRATION_LOCK = 7_310_001;

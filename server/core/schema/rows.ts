@@ -44,7 +44,6 @@ export interface ContactRow extends Records.Contact {
   has_name: boolean;
   /** Null until it is known, as for a name from before this was kept. */
   named_by: 'team' | 'profile' | null;
-  marketing_changed_at: string | null;
 }
 
 /** The id is the provider's user id, scoped as `identityKey` says. */

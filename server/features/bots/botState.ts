@@ -6,11 +6,12 @@ import type { ChatRow } from '../conversations/chatRow';
 import { applyEvent } from '../conversations/lifecycle/applyEvent';
 import type { EventOf } from '../conversations/lifecycle/events';
 import { insertNote } from '../conversations/notes';
+import { chosenFrom, type Reply } from './matching';
 import type { Pause } from './stepTypes';
 
 const HANDOFF_NOTE = 'Bot handoff';
 
-/** What decides whether a flow that finishes has answered the customer. */
+/** What a flow has done so far, which decides whether it has answered the customer when it finishes. */
 export interface Progress {
   /** It started from a keyword or a person, or the customer chose one of its buttons. */
   isWanted: boolean;
@@ -18,6 +19,8 @@ export interface Progress {
   leftSomething: boolean;
   /** It has sent something since the customer's last message. */
   hasSpoken: boolean;
+  /** The booking that each of its steps last made. */
+  bookings?: Record<string, string>;
 }
 
 export const NO_PROGRESS: Progress = { isWanted: false, leftSomething: false, hasSpoken: false };
@@ -35,6 +38,12 @@ function stateOf(chat: ChatRow): BotState {
 
 export function pauseOf(chat: ChatRow): Pause | null {
   return stateOf(chat).pause ?? null;
+}
+
+/** Whether the reply picks one of the choices that the chat's flow is offering. */
+export function isChoice(chat: ChatRow, reply: Reply): boolean {
+  const pause = pauseOf(chat);
+  return pause !== null && chosenFrom(pause, reply) !== undefined;
 }
 
 export function progressOf(chat: ChatRow): Progress {

@@ -268,6 +268,132 @@ test.each([
   await expectHandedOff(maya);
 });
 
+const question = (field, more = {}) => ({ type: 'question', text: `${field}?`, field, ...more });
+const customOf = async (customer) => (await customer.chat()).contact.custom;
+
+test('STOP starts no flow, and at a question it saves nothing and hands off', async () => {
+  const team = await botTeam(system);
+  await team.addField('city', 'text');
+  await team.addFlow([question('city')], { trigger: { type: 'first_message' } });
+  expect(await team.customer().say('STOP')).toEqual([]);
+  const noor = team.customer('Noor');
+  await noor.say('Hello');
+  expect(await noor.say('Stop!')).toEqual([]);
+  await expectHandedOff(noor);
+  expect((await noor.chat()).contact.marketing_stopped).toBe(true);
+  expect(await customOf(noor)).toEqual({});
+});
+
+const UNTIL_CODE = [
+  question('code'),
+  { type: 'condition', field: 'code', value: '1234', otherwise: 'step1' },
+  message('Welcome.'),
+];
+
+test.each([
+  [
+    'repeats its keyword',
+    [message('Soup.'), message('Bread.')],
+    () => 'We are away. Reply MENU for options.',
+  ],
+  ['never has the code', UNTIL_CODE, (count) => `Auto-reply ${count}`],
+])('the bot gives up on a machine that %s', async (_what, nodes, autoReply) => {
+  const team = await botTeam(system);
+  await team.addField('code', 'text');
+  await team.addFlow(nodes);
+  const machine = team.customer();
+  let answers = await machine.say('menu');
+  for (let count = 1; answers.length > 0 && count < 25; count++)
+    answers = await machine.say(autoReply(count));
+  expect(machine.heard().length).toBeLessThan(20);
+  await expectHandedOff(machine);
+});
+
+test('eight wrong answers, and a long flow asked for three times, are no loop', async () => {
+  const team = await botTeam(system);
+  await team.addField('code', 'text');
+  await team.addFlow(UNTIL_CODE);
+  await team.addFlow(Array(7).fill(message('More.')), { trigger: { type: 'keyword', keywords: ['story'] } });
+  const [maya, noor] = [team.customer(), team.customer('Noor')];
+  for (const text of ['menu', ...'abcdefgh']) await maya.say(text);
+  expect(await maya.say('1234')).toEqual(['Welcome.']);
+  for (let times = 0; times < 3; times++) expect(await noor.say('story')).toHaveLength(7);
+});
+
+test('keywords are found in scripts without spaces, and digits of any script are read', async () => {
+  const team = await botTeam(system);
+  await team.addField('age', 'number');
+  await team.addField('day', 'date');
+  await team.addField('plan', 'select', ['Basic', 'Pro']);
+  await team.addFlow(
+    ['age', 'day', 'plan'].map((field) => question(field)),
+    {
+      trigger: { type: 'keyword', keywords: ['价格', '予約', 'ราคา'] },
+    },
+  );
+  for (const [opening, age] of [
+    ['请问价格是多少', '٢٥'],
+    ['明日の予約をお願いします', '۲۵'],
+    ['ขอทราบราคาครับ', '२५'],
+  ]) {
+    const one = team.customer();
+    for (const text of [opening, age, '٢٠٣٠-٠١-٣١', '٢']) await one.say(text);
+    expect(await customOf(one)).toEqual({ age: 25, day: '2030-01-31', plan: 'Pro' });
+  }
+});
+
+test('a message from before the question left does not answer it', async () => {
+  const team = await botTeam(system);
+  await team.addField('city', 'text');
+  await team.addFlow([question('city')], { trigger: { type: 'first_message' } });
+  const maya = team.customer();
+  const at = system.clock.now() - 3000;
+  await maya.say('hello', { at });
+  expect(await maya.say('one more thing', { at })).toEqual([]);
+  await maya.say('Lima');
+  expect(await customOf(maya)).toEqual({ city: 'Lima' });
+});
+
+test.each([
+  [['Delivery', 'Pickup'], 'text', undefined],
+  [['Yes', 'No'], 'select', ['Yes', 'No']],
+])('a tap on an earlier message’s %j answers nothing', async (titles, type, options) => {
+  const team = await botTeam(system);
+  await team.addField('gift', type, options);
+  await team.addFlow([
+    { type: 'buttons', text: 'Which?', options: titles.map((title) => ({ title })) },
+    question('gift'),
+  ]);
+  const maya = team.customer();
+  await maya.say('menu');
+  const [, other] = maya.choices();
+  await maya.tap(0);
+  await maya.say({ kind: 'choice', ...other });
+  await maya.say('Yes');
+  expect(await customOf(maya)).toEqual({ gift: 'Yes' });
+});
+
+test('among choices that are amounts, a number is not a place in the list', async () => {
+  const team = await botTeam(system);
+  await team.addField('seats', 'select', ['2', '4', '6']);
+  await team.addField('bag', 'select', ['2 kg', '5 kg']);
+  await team.addFlow([question('seats'), question('bag')]);
+  const maya = team.customer();
+  await maya.say('menu');
+  expect(await maya.say('3')).toEqual(['Please choose one of these.']);
+  await maya.say('4');
+  await maya.say('2');
+  expect(await customOf(maya)).toEqual({ seats: '4', bag: '2 kg' });
+});
+
+test('deleting a field that a live flow uses names the flow first', async () => {
+  const team = await botTeam(system);
+  const params = { id: (await team.addField('city', 'text')).id };
+  await team.addFlow([question('city')]);
+  await expect(team.admin.call(api.deleteCustomField, { params })).rejects.toThrow(/409.*“Front desk”/);
+  await team.admin.call(api.deleteCustomField, { params, query: { confirmed: true } });
+});
+
 test('a message that starts no flow reads nothing for bots', async () => {
   const team = await botTeam(system);
   await team.addFlow(MENU);

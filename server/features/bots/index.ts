@@ -14,6 +14,7 @@ import type { ChatRow } from '../conversations/chatRow';
 import { getChat, selectChats } from '../conversations/chats';
 import { applyEvent } from '../conversations/lifecycle/applyEvent';
 import { answerWithAi } from './aiAnswers';
+import { addBookingRoutes } from './bookings';
 import { abandonFlow, stopFlow } from './botState';
 import { createFlow, deleteFlow, updateFlow } from './flows';
 import { flowRelease } from './release';
@@ -110,6 +111,7 @@ function giveUpOnSilentChats({ chores, db, writes, clock }: Context): void {
 
 export function botsFeature(context: Context): void {
   addRoutes(context);
+  addBookingRoutes(context);
   answerWithAi(context);
   giveUpOnSilentChats(context);
   finishRemovals(context, flowRelease);

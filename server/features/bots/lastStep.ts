@@ -1,16 +1,22 @@
 // What bots do at the end of a write, before routing. It reads nothing unless a flow has to run.
 import { DAY } from '@team-inbox/contract';
-import { iso } from '../../core/clock';
-import type { WorkspaceRow } from '../../core/schema/rows';
+import { iso, TIME_GRAIN_MS } from '../../core/clock';
+import type { MessageRow, WorkspaceRow } from '../../core/schema/rows';
 import { messages } from '../../core/schema/tables';
 import type { Write } from '../../core/writes/write';
 import type { ChatRow } from '../conversations/chatRow';
 import { heldChat } from '../conversations/chats';
 import { type Arrival, journals, unansweredArrivals } from '../conversations/lifecycle/journal';
 import { payments } from '../payments/payments';
-import { handOff, noteUnusedMessage, pauseOf } from './botState';
+import { consentWordIn } from '../sending/consentWords';
+import { followPayments } from './bookings';
+import { handOff, isChoice, noteUnusedMessage, pauseOf } from './botState';
 import { firstWithKeyword } from './matching';
 import { FlowRunner } from './runner';
+
+function isStop(chat: ChatRow, message: MessageRow): boolean {
+  return !chat.is_group && consentWordIn(message) === 'stop';
+}
 
 /** A keyword is more particular than a first message, so it wins. Among equals, the oldest flow does. */
 function triggeredFlow(
@@ -21,6 +27,7 @@ function triggeredFlow(
   const isWithPerson = before.status === 'open' && (chat.last_reply_at ?? '') > iso(write.now - DAY);
   // A keyword must not take a customer back from the people to whom a bot or a colleague passed them.
   if (isWithPerson || chat.wait?.from_bot || chat.handed_over_by.length > 0) return undefined;
+  if (isStop(chat, message)) return undefined;
   const flows = write.workspace.flow_triggers;
   return (
     firstWithKeyword(flows, message.body) ??
@@ -28,15 +35,36 @@ function triggeredFlow(
   );
 }
 
+function isOlderThanQuestion(write: Write, chat: ChatRow, { created_at }: MessageRow): boolean {
+  const question = write.peek(messages, pauseOf(chat)?.ticket ?? '');
+  return (
+    question !== undefined &&
+    Date.parse(created_at) + TIME_GRAIN_MS <= Date.parse(question.started_at ?? write.nowIso)
+  );
+}
+
+function answerInFlow(
+  write: Write,
+  runner: FlowRunner,
+  chat: ChatRow,
+  message: MessageRow,
+  moreFollow: boolean,
+): void {
+  const reply = { type: 'reply', text: message.body, choiceId: message.meta.choice_id } as const;
+  // The flow's own button is followed whatever it says, and its id shows that the question had arrived.
+  const isOwnButton = reply.choiceId !== undefined && isChoice(chat, reply);
+  if (!isOwnButton && isStop(chat, message)) handOff(write, chat);
+  else if (!isOwnButton && isOlderThanQuestion(write, chat, message)) noteUnusedMessage(write, chat);
+  else runner.run(chat, chat.bot_flow_id as string, reply, { moreFollow });
+}
+
 function answerArrivals(write: Write, runner: FlowRunner, chat: ChatRow, arrivals: Arrival[]): void {
   for (const arrival of arrivals) {
     const { message, standby, before } = arrival;
     const moreFollow = arrival !== arrivals.at(-1);
     if (standby) noteUnusedMessage(write, chat);
-    else if (chat.bot_flow_id) {
-      const reply = { type: 'reply', text: message.body, choiceId: message.meta.choice_id } as const;
-      runner.run(chat, chat.bot_flow_id, reply, { moreFollow });
-    } else {
+    else if (chat.bot_flow_id) answerInFlow(write, runner, chat, message, moreFollow);
+    else {
       const flow = triggeredFlow(write, chat, arrival);
       const known = {
         isWanted: flow?.trigger.type === 'keyword',
@@ -59,6 +87,7 @@ function handOffFailedSends(write: Write): void {
 
 export async function runBots(write: Write): Promise<void> {
   handOffFailedSends(write);
+  await followPayments(write);
 
   const settled = write
     .changes(payments)
@@ -80,7 +109,12 @@ export async function runBots(write: Write): Promise<void> {
   }
   if (flowIds.size === 0) return;
 
-  const runner = await FlowRunner.load(write, flowIds);
+  const answering = [...involved.keys()];
+  const runner = await FlowRunner.load(write, flowIds, answering);
+  await write.load(
+    messages,
+    answering.flatMap((chat) => pauseOf(chat)?.ticket ?? []),
+  );
   for (const [chat, arrivals] of involved) answerArrivals(write, runner, chat, arrivals);
   for (const { payment, chat } of settled) {
     if (chat.bot_flow_id && pauseOf(chat)?.ticket === payment.id) {

@@ -11,11 +11,13 @@ import { applyEvent } from '../conversations/lifecycle/applyEvent';
 import { readCheckout } from '../payments/checkout';
 import { openPayment } from '../payments/payments';
 import { queueMessage } from '../sending/queue';
-import { handOff, NO_PROGRESS, type Progress, pauseFlow, pauseOf, progressOf } from './botState';
-import { chosenFrom } from './matching';
+import { handOff, isChoice, NO_PROGRESS, type Progress, pauseFlow, pauseOf, progressOf } from './botState';
+import { isLooping, loadSaid, type Said } from './loops';
 import { step } from './step';
 import type { BotAction, BotInput, Surroundings } from './stepTypes';
 import { bookings, botFlows, type Slot } from './tables';
+
+type Saying = Extract<BotAction, { type: 'say' }>;
 
 export const askAiJob = defineJob<{ chatId: string; ticket: string }>('ask_ai', { concurrency: 16 });
 
@@ -25,7 +27,8 @@ function progressAfter(chat: ChatRow, input: BotInput, decided: BotAction[]): Pr
   if (input.type !== 'reply') return { ...earlier, hasSpoken: earlier.hasSpoken || speaks };
   const last = decided.at(-1);
   return {
-    isWanted: earlier.isWanted || Boolean(chosenFrom(pauseOf(chat)?.choices ?? [], input)),
+    ...earlier,
+    isWanted: earlier.isWanted || isChoice(chat, input),
     leftSomething: earlier.leftSomething || (last?.type === 'pause' && last.pause.missed),
     hasSpoken: speaks,
   };
@@ -36,19 +39,27 @@ export class FlowRunner {
     private readonly write: Write,
     private readonly flows: ReadonlyMap<string, BotFlow>,
     private readonly known: Pick<Surroundings, 'fields' | 'checkoutUrl'> & { booked: Slot[] },
+    private readonly said: ReadonlyMap<string, Said>,
   ) {}
 
-  static async load(write: Write, flowIds: Iterable<string>): Promise<FlowRunner> {
+  /** `answering` are the chats whose customers have just written, where a loop can arise. */
+  static async load(write: Write, flowIds: Iterable<string>, answering: ChatRow[] = []): Promise<FlowRunner> {
     const flows = await write.load(botFlows, flowIds);
     const has = (type: FlowNode['type']): boolean =>
       [...flows.values()].some(({ nodes }) => nodes.some((node) => node.type === type));
     const { id } = write.workspace;
-    const upcoming = sql`select starts_at, ends_at from bookings where workspace_id = ${id} and ends_at > ${write.nowIso}`;
-    return new FlowRunner(write, flows, {
-      fields: has('question') ? await loadCustomFields(write) : [],
-      booked: has('book_slot') ? await write.query<Slot>(upcoming) : [],
-      checkoutUrl: has('payment_link') ? ((await readCheckout(write.stored, id))?.url ?? null) : null,
-    });
+    const upcoming = sql`select starts_at, ends_at from bookings
+      where workspace_id = ${id} and status = 'booked' and ends_at > ${write.nowIso}`;
+    return new FlowRunner(
+      write,
+      flows,
+      {
+        fields: has('question') ? await loadCustomFields(write) : [],
+        booked: has('book_slot') ? await write.query<Slot>(upcoming) : [],
+        checkoutUrl: has('payment_link') ? ((await readCheckout(write.stored, id))?.url ?? null) : null,
+      },
+      await loadSaid(write, answering),
+    );
   }
 
   /** `moreFollow` says that the customer has already written again, which a flow that finishes here has not answered. */
@@ -60,47 +71,69 @@ export class FlowRunner {
   ): void {
     const { write } = this;
     const flow = this.flows.get(flowId);
-    const surroundings = { ...this.known, now: write.now, custom: chat.contact.custom, ticket: newId() };
+    const surroundings = {
+      ...this.known,
+      now: write.now,
+      isGroup: chat.is_group,
+      custom: chat.contact.custom,
+      ticket: newId(),
+    };
     const decided = flow?.active ? step(flow.nodes, pauseOf(chat), input, surroundings) : null;
-    const speaks = decided?.some(({ type }) => type === 'say');
-    if (!decided || (speaks && !isWindowOpen(chat.last_inbound_at, write.now))) {
+    const sayings = decided?.filter(({ type }) => type === 'say') ?? [];
+    // No machine taps a button.
+    const isTap = input.type === 'reply' && input.choiceId !== undefined;
+    const goesRound = !isTap && isLooping(this.said.get(chat.id) ?? [], sayings.length);
+    if (!decided || goesRound || (sayings.length > 0 && !isWindowOpen(chat.last_inbound_at, write.now))) {
       handOff(write, chat);
       return;
     }
     const progress = { ...progressAfter(chat, input, decided), ...known };
-    for (const action of decided) this.perform(chat, flowId, action, progress, moreFollow);
+    const turn = `${flowId} ${chat.bot_node_id ?? ''}`;
+    for (const action of decided) {
+      if (action.type === 'say') this.say(chat, action, action === sayings[0] ? turn : undefined);
+      else this.perform(chat, flowId, action, progress, moreFollow);
+    }
+  }
+
+  private say(chat: ChatRow, { id = newId(), text, choices }: Saying, bot_turn: string | undefined): void {
+    queueMessage(this.write, chat, {
+      id,
+      kind: 'text',
+      body: text,
+      meta: { source: 'bot', choices, bot_turn },
+    });
+    this.said.get(chat.id)?.push(bot_turn ?? null);
   }
 
   private perform(
     chat: ChatRow,
     flowId: string,
-    action: BotAction,
+    action: Exclude<BotAction, Saying>,
     progress: Progress,
     moreFollow: boolean,
   ): void {
     const { write } = this;
     switch (action.type) {
-      case 'say': {
-        const meta = { source: 'bot' as const, ...(action.choices && { choices: action.choices }) };
-        queueMessage(write, chat, { kind: 'text', body: action.text, meta });
-        break;
-      }
       case 'save':
         write.update(contacts, chat.contact, {
           custom: { ...chat.contact.custom, [action.key]: action.value },
         });
         break;
-      case 'book':
-        write.insert(bookings, {
+      case 'book': {
+        const { id } = write.insert(bookings, {
           id: newId(),
           workspace_id: chat.workspace_id,
           conversation_id: chat.id,
+          time_zone: action.timeZone,
+          status: 'booked',
           ...action.slot,
         });
         this.known.booked.push(action.slot);
+        progress.bookings = { ...progress.bookings, [action.nodeId]: id };
         break;
+      }
       case 'charge':
-        openPayment(write, chat, action.charge);
+        openPayment(write, chat, action.charge, Object.values(progress.bookings ?? {}));
         break;
       case 'ask_ai':
         write.enqueue(askAiJob, { chatId: chat.id, ticket: action.ticket });

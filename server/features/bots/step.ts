@@ -8,6 +8,7 @@ import {
   readCustomValue,
   resolveTarget,
 } from '@team-inbox/contract';
+import { titlesFit } from '../../adapters/graph/choices';
 import { checkoutLink } from '../../adapters/payments';
 import { type Choice, chosenFrom, holds, type Reply } from './matching';
 import { freeSlots, slotTitle } from './slots';
@@ -17,16 +18,19 @@ type Scene = Surroundings & { nodes: readonly FlowNode[] };
 
 const HAND_OFF: BotAction[] = [{ type: 'hand_off' }];
 const LATER: Choice = { id: 'later', title: 'Later times' };
+/** Beyond this, some channel shows the choices as a numbered list. */
+const BUTTON_CHARS = 20;
 
 const WORDS = {
   choose: 'Please choose one of these.',
   taken: 'Sorry, that time is no longer free. Please choose another.',
   pay: 'Please use the link above to pay, or write again to reach our team.',
+  earlier: 'That button belongs to an earlier message. Please answer the last question.',
   write: 'Please answer in writing.',
 };
 
-function say(text: string, choices: Choice[] = []): BotAction {
-  return choices.length > 0 ? { type: 'say', text, choices } : { type: 'say', text };
+function say(text: string, choices: Choice[] = [], id?: string): BotAction {
+  return { type: 'say', id, text, ...(choices.length > 0 && { choices }) };
 }
 
 function pauseAt(node: FlowNode, waiting: Partial<Pause>): BotAction {
@@ -41,8 +45,20 @@ function pauseAt(node: FlowNode, waiting: Partial<Pause>): BotAction {
   return { type: 'pause', pause };
 }
 
-function ask(node: FlowNode, text: string, choices: Choice[] = []): BotAction[] {
-  return [say(text, choices), pauseAt(node, { choices })];
+/** Each question's buttons have ids of their own, so that a tap on an earlier one's answers nothing. */
+function stamped(choices: Choice[], ticket: string | null): Choice[] {
+  return choices.map(({ id, title }) => ({ id: ticket ? `${id}#${ticket.slice(-8)}` : id, title }));
+}
+
+function unstamped(choice: Choice | undefined): string {
+  return choice?.id.replace(/#\w{8}$/, '') ?? '';
+}
+
+function ask({ ticket, isGroup }: Scene, node: FlowNode, text: string, offered: Choice[] = []): BotAction[] {
+  const choices = stamped(offered, ticket);
+  const numbered =
+    isGroup || node.type === 'book_slot' || !titlesFit(choices, FLOW_LIMITS.choices, BUTTON_CHARS);
+  return [say(text, choices, ticket), pauseAt(node, { choices, numbered, ticket })];
 }
 
 /** A second unusable answer hands off. */
@@ -69,7 +85,9 @@ function offerSlots(scene: Scene, node: NodeOf<'book_slot'>, text: string, after
     }
     choices.push({ id: slot.starts_at, title: slotTitle(slot, node.time_zone) });
   }
-  return choices.length > 0 ? ask(node, `${text}\n\nTimes are for ${node.time_zone}.`, choices) : HAND_OFF;
+  return choices.length > 0
+    ? ask(scene, node, `${text}\n\nTimes are for ${node.time_zone}.`, choices)
+    : HAND_OFF;
 }
 
 /** Ends because a saved flow has no loop without a pause in it. */
@@ -86,16 +104,16 @@ function enter(scene: Scene, node: FlowNode): BotAction[] {
       return [say(node.text), ...follow(scene, node, node.next)];
     case 'question': {
       const field = scene.fields.find(({ key }) => key === node.field);
-      return field ? ask(node, node.text, asChoices(field.options)) : HAND_OFF;
+      return field ? ask(scene, node, node.text, asChoices(field.options)) : HAND_OFF;
     }
     case 'buttons':
-      return ask(node, node.text, asChoices(node.options.map(({ title }) => title)));
+      return ask(scene, node, node.text, asChoices(node.options.map(({ title }) => title)));
     case 'condition': {
       const stored = Object.hasOwn(scene.custom, node.field) ? scene.custom[node.field] : undefined;
       return follow(scene, node, holds(node, stored) ? node.next : node.otherwise);
     }
     case 'ai_answer':
-      return node.text ? ask(node, node.text) : askAi(scene, node);
+      return node.text ? ask(scene, node, node.text) : askAi(scene, node);
     case 'book_slot':
       return offerSlots(scene, node, node.text);
     case 'payment_link': {
@@ -115,7 +133,7 @@ function enter(scene: Scene, node: FlowNode): BotAction[] {
 function saveAnswer(scene: Scene, node: NodeOf<'question'>, pause: Pause, reply: Reply): BotAction[] {
   const field = scene.fields.find(({ key }) => key === node.field);
   if (!field) return HAND_OFF;
-  const typed = chosenFrom(pause.choices, reply)?.title ?? reply.text;
+  const typed = chosenFrom(pause, reply)?.title ?? reply.text;
   if (!typed) return askAgain(pause, WORDS.write);
   const read = readCustomValue(field, typed);
   if ('problem' in read) return askAgain(pause, field.type === 'select' ? WORDS.choose : `${read.problem}.`);
@@ -125,28 +143,31 @@ function saveAnswer(scene: Scene, node: NodeOf<'question'>, pause: Pause, reply:
 }
 
 function book(scene: Scene, node: NodeOf<'book_slot'>, pause: Pause, reply: Reply): BotAction[] {
-  const choice = chosenFrom(pause.choices, reply);
+  const choice = chosenFrom(pause, reply);
   if (!choice) return askAgain(pause, WORDS.choose);
-  if (choice.id === LATER.id)
-    return offerSlots(scene, node, node.text, Date.parse(pause.choices.at(-2)?.id ?? ''));
-  const [slot] = freeSlots(node, scene.booked, scene.now, Date.parse(choice.id) - 1);
-  if (slot?.starts_at !== choice.id) return offerSlots(scene, node, WORDS.taken);
+  const chosen = unstamped(choice);
+  if (chosen === LATER.id)
+    return offerSlots(scene, node, node.text, Date.parse(unstamped(pause.choices.at(-2))));
+  const [slot] = freeSlots(node, scene.booked, scene.now, Date.parse(chosen) - 1);
+  if (slot?.starts_at !== chosen) return offerSlots(scene, node, WORDS.taken);
   return [
-    { type: 'book', slot },
+    { type: 'book', nodeId: node.id, slot, timeZone: node.time_zone },
     say(`Booked: ${slotTitle(slot, node.time_zone)} (${node.time_zone}), ${node.minutes} minutes.`),
     ...follow({ ...scene, booked: [...scene.booked, slot] }, node, node.next),
   ];
 }
 
 function hear(scene: Scene, node: FlowNode, pause: Pause, reply: Reply): BotAction[] {
+  const isEarlierTap = reply.choiceId !== undefined && !chosenFrom(pause, reply);
+  if (isEarlierTap && node.type !== 'payment_link') return askAgain(pause, WORDS.earlier);
   switch (node.type) {
     case 'question':
       return saveAnswer(scene, node, pause, reply);
     case 'buttons': {
       // The flow may have been edited since the buttons were sent.
-      const title = chosenFrom(pause.choices, reply)?.title;
+      const title = chosenFrom(pause, reply)?.title;
       const option = node.options.find((other) => other.title === title);
-      const choices = asChoices(node.options.map((other) => other.title));
+      const choices = stamped(asChoices(node.options.map((other) => other.title)), pause.ticket);
       return option ? follow(scene, node, option.next) : askAgain({ ...pause, choices }, WORDS.choose);
     }
     case 'ai_answer':

@@ -14,7 +14,18 @@ export interface Slot {
   ends_at: string;
 }
 
-export const bookings = defineTable<Slot & { id: string; workspace_id: string; conversation_id: string }>({
+export interface BookingRow extends Slot {
+  id: string;
+  workspace_id: string;
+  conversation_id: string;
+  /** The one in which the customer was told the time. */
+  time_zone: string;
+  /** Only `booked` holds its time. An `unpaid` one can still be restored by a late payment. */
+  status: 'booked' | 'unpaid' | 'cancelled';
+}
+
+export const bookings = defineTable<BookingRow>({
   name: 'bookings',
-  columns: ['id', 'workspace_id', 'conversation_id', 'starts_at', 'ends_at'],
+  columns: ['id', 'workspace_id', 'conversation_id', 'starts_at', 'ends_at', 'time_zone', 'status'],
+  announce: ({ id }) => ({ type: 'booking.updated', data: { id } }),
 });

@@ -4,7 +4,7 @@ import { addContacts, approvedTemplate, eventually } from '../../../e2e/support/
 import { startSystem } from '../../../e2e/support/system';
 import { customer, textWebhook, times } from '../../testing/shop';
 
-const system = await startSystem({ standins: { autoStatuses: false } });
+const system = await startSystem({ config: { logLevel: 'silent' }, standins: { autoStatuses: false } });
 const { meta } = system.standins;
 afterEach(() => meta.clearFaults());
 afterAll(() => system.close());
@@ -98,6 +98,50 @@ test('START lifts an earlier STOP, and opts nobody in', async () => {
     recipients: 1,
     left_out: { not_opted_in: 1, stopped: 2 },
   });
+});
+
+test('a stop is known in the usual languages and spellings, as a whole message', async () => {
+  const { call, number, people } = await prepare(many(1));
+  async function isStoppedAfter(content) {
+    await meta.write(number, people[0], content);
+    return (await call(api.getContact, { params: { id: people[0].id } })).marketing_stopped;
+  }
+  const words = ['BAJA', 'sair', 'Parar.', 'ARRÊT', 'arret', 'STOPP', 'Opt out', 'opt-out'];
+  const dressed = [
+    '*STOP*',
+    '"stop"',
+    'Stop 🙏',
+    '\u200eSTOP',
+    { kind: 'choice', id: 'STOP', title: 'No more offers' },
+  ];
+  for (const content of [...words, ...dressed]) {
+    expect(await isStoppedAfter(content), JSON.stringify(content)).toBe(true);
+    expect(await isStoppedAfter('*START*')).toBe(false);
+  }
+  expect(await isStoppedAfter("don't stop my order")).toBe(false);
+});
+
+test('a stop stays with the number that sent it, through a phone edit and a deletion', async () => {
+  const { call, number, people } = await prepare(many(1));
+  const [{ id, name, phone }] = people;
+  const setPhone = (phone) => call(api.updateContact, { params: { id }, body: { phone } });
+  await meta.write(number, { name, phone }, 'STOP');
+  await setPhone('+12025550177');
+  await meta.write(number, { name, phone: '+12025550177' }, 'START');
+  expect(await setPhone(phone)).toMatchObject({ marketing_stopped: true });
+  await call(api.deleteContact, { params: { id } });
+  const again = await call(api.createContact, { body: { name, phone, opted_in: true } });
+  expect(again.marketing_stopped).toBe(true);
+});
+
+test('a send that fails because they stopped marketing counts as their stop', async () => {
+  const { call, channel, send, becomes, received } = await prepare(many(3));
+  meta.failNext({ code: 131050 });
+  await send();
+  await becomes({ status: 'done' });
+  await meta.sendStatus(received().flat()[0].id, 'failed', 131050);
+  const audience = await call(api.countAudience, { query: { channel_id: channel.id } });
+  expect(audience).toMatchObject({ recipients: 1, left_out: { stopped: 2 } });
 });
 
 test('a placeholder never reaches a customer as typed', async () => {
@@ -215,12 +259,15 @@ test('after its template is deleted, the rest can get another', async () => {
   await sendFirstFew();
   await call(api.deleteTemplate, { params: { id: template.id } });
   await becomes({ status: 'paused', error: expect.stringContaining('deleted') });
+  const alerts = async () => (await call(api.listNotifications)).items;
+  expect(await alerts()).toMatchObject([{ kind: 'broadcast', body: expect.stringContaining('deleted') }]);
   await expect(resume()).rejects.toMatchObject({ status: 422 });
   system.advanceClock(10 * MINUTE);
   const other = await approvedTemplate(system, prepared, 'Hi {{1}}, come and see us.');
   await expect(resume({ template_id: other.id, include_tags: [] })).rejects.toThrow('only its message');
   await resume({ template_id: other.id });
   await becomes({ status: 'done', counts: { sent: 20 } });
+  expect(await alerts()).toEqual([]);
   expect(received().map((messages) => messages.length)).toEqual(Array(20).fill(1));
 });
 

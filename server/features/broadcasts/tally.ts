@@ -1,6 +1,6 @@
 // The last step of every write: keeps broadcasts in step with their messages and the replies to them.
 import { HOUR, hasReached } from '@team-inbox/contract';
-import { iso } from '../../core/clock';
+import { iso, TIME_GRAIN_MS } from '../../core/clock';
 import { sql } from '../../core/database/reader';
 import type { MessageRow } from '../../core/schema/rows';
 import { messages, templates } from '../../core/schema/tables';
@@ -12,12 +12,11 @@ import { followLimits } from './dailyLimit';
 import { pause } from './lifecycle';
 import { templateProblem } from './obstacles';
 import { noteAnswered, noteSetback } from './outage';
+import { alertAboutPauses } from './pauseAlerts';
 import { SHARED_FAILURES } from './recipients';
 import { addToCount, type BroadcastRow, broadcasts } from './table';
 
 const REPLY_WINDOW_MS = 72 * HOUR;
-/** The provider's times are whole seconds. */
-const TIME_GRAIN_MS = 1000;
 
 function statusChanges(write: Write): RowChange<MessageRow>[] {
   return write
@@ -133,5 +132,6 @@ export async function tallyBroadcasts(write: Write): Promise<void> {
   await followLimits(write);
   await followSetbacks(write);
   await followStatuses(write);
+  await alertAboutPauses(write);
   write.beforeSeal(markReplies(write), (broadcastIds) => countReplies(write, broadcastIds));
 }

@@ -11,7 +11,7 @@ import {
 import { NIL } from 'uuid';
 import type { Context } from '../../core/context';
 import { sql } from '../../core/database/reader';
-import { found, invalid } from '../../core/errors';
+import { conflict, found, invalid } from '../../core/errors';
 import { OK } from '../../core/http/routes';
 import { newId } from '../../core/ids';
 import { remover } from '../../core/jobs/removals';
@@ -112,6 +112,15 @@ async function updateField(write: Write, id: string, input: FieldInput): Promise
   return write.update(customFields, field, changed);
 }
 
+async function refuseToBreakFlows(write: Write, { key }: CustomField): Promise<void> {
+  const flows = await write.query<{ name: string }>(sql`select name from bot_flows
+    where workspace_id = ${write.workspace.id} and active and nodes @> ${JSON.stringify([{ field: key }])} order by id`);
+  if (flows.length === 0) return;
+  const names = new Intl.ListFormat('en').format(flows.map(({ name }) => `“${name}”`));
+  const which = flows.length === 1 ? 'flow' : 'flows';
+  throw conflict('field_in_use', `The ${which} ${names} would stop working without this field.`);
+}
+
 export function addCustomFieldRoutes(context: Context): void {
   const { route, db, writes } = context;
   route(api.listCustomFields, async ({ workspaceId }) =>
@@ -136,9 +145,10 @@ export function addCustomFieldRoutes(context: Context): void {
   );
 
   const removeField = remover(context, fieldRemoval);
-  route(api.deleteCustomField, async ({ workspaceId, params }) => {
+  route(api.deleteCustomField, async ({ workspaceId, params, query }) => {
     await removeField(workspaceId, async (write) => {
       const field = found(await write.get(customFields, params.id), 'custom field');
+      if (!query.confirmed) await refuseToBreakFlows(write, field);
       write.delete(customFields, field);
       return { label: field.label, state: { key: field.key, after: NIL } };
     });

@@ -23,7 +23,6 @@ export function insertContact(
     custom: {},
     opted_in: false,
     marketing_stopped: false,
-    marketing_changed_at: null,
     created_at: write.nowIso,
   };
   return write.insert(contacts, { ...defaults, ...fields }, options);

@@ -21,7 +21,6 @@ export async function readChats(db: Reader, condition: Sql): Promise<ChatRow[]> 
   // Inside JSON the database spells a time its own way.
   for (const { contact } of chats) {
     contact.created_at = new Date(contact.created_at).toISOString();
-    contact.marketing_changed_at &&= new Date(contact.marketing_changed_at).toISOString();
   }
   return chats;
 }

@@ -10,13 +10,14 @@ import type { ChatRow } from '../conversations/chatRow';
 import { heldChat } from '../conversations/chats';
 import { insertMessage, updateMessage } from '../conversations/messageRows';
 import { applyAccountEvent } from '../providers/health';
+import { recordChoices } from '../sending/consent';
 import { reportDelivery } from '../sending/delivery';
 import { applyTemplateReview } from '../templates/review';
 import { amend, applyWatermark } from './amend';
 import { Customers } from './customers';
 import { KnownMessages } from './knownMessages';
 import { followProfileName } from './profileName';
-import { eventPosition, eventTime, type MessageEvent, setMarketingStopped, storeMessage } from './receive';
+import { eventPosition, eventTime, type MessageEvent, storeMessage } from './receive';
 
 export interface ChannelEvent {
   channelId: string;
@@ -115,14 +116,18 @@ async function applyStatus(ingest: Ingest, event: Extract<ProviderEvent, { type:
   }
 }
 
-function applyIdentity(
+async function applyIdentity(
   { write, channel, customers, known }: Ingest,
   event: Extract<ProviderEvent, { type: 'identity' }>,
-): void {
+): Promise<void> {
   const contact = customers.contact(channel, event.previous);
   if (!contact || known.get(channel.id, event.externalId)) return;
   const chat = customers.chat(channel, event.previous);
   customers.readdress(channel, contact, event.previous, event.current);
+  if (contact.marketing_stopped)
+    await recordChoices(write, [
+      { contact, address: event.current, stopped: true, at: eventTime(write, event) },
+    ]);
   if (!chat) return;
   const notice = insertMessage(write, chat, {
     direction: 'in',
@@ -155,7 +160,8 @@ async function apply(ingest: Ingest, event: ProviderEvent): Promise<void> {
     }
     case 'marketing': {
       const contact = customers.contact(channel, event.customer);
-      return contact && setMarketingStopped(write, contact, event.stopped, eventTime(write, event));
+      const { customer: address, stopped } = event;
+      return recordChoices(write, [{ contact, address, stopped, at: eventTime(write, event) }]);
     }
     default: {
       const message = known.get(channel.id, event.targetId);

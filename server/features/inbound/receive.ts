@@ -4,7 +4,7 @@ import type { ProviderEvent } from '../../adapters/messaging';
 import { iso } from '../../core/clock';
 import { newId } from '../../core/ids';
 import type { MessageRow } from '../../core/schema/rows';
-import { contacts, mediaFiles } from '../../core/schema/tables';
+import { mediaFiles } from '../../core/schema/tables';
 import type { Write } from '../../core/writes/write';
 import type { ChatRow } from '../conversations/chatRow';
 import { conversations } from '../conversations/chatTable';
@@ -14,9 +14,6 @@ import { copyMediaJob } from '../media/jobs';
 import { mediaPath } from '../media/links';
 
 export type MessageEvent = Extract<ProviderEvent, { type: 'message' }>;
-
-const STOP_WORD = /^\s*(stop|unsubscribe|stop promotions)[\s.!]*$/i;
-const START_WORD = /^\s*(start|unstop|resume promotions)[\s.!]*$/i;
 
 /** The provider's time, unless that is ahead of ours. */
 export function eventTime(write: Write, event: ProviderEvent): string {
@@ -51,16 +48,6 @@ function requestCopies(
   });
 }
 
-export function setMarketingStopped(
-  write: Write,
-  contact: ChatRow['contact'],
-  stopped: boolean,
-  at: string,
-): void {
-  if (at < (contact.marketing_changed_at ?? '')) return;
-  write.update(contacts, contact, { marketing_stopped: stopped, marketing_changed_at: at });
-}
-
 function customerWrote(write: Write, chat: ChatRow, message: MessageRow, standby: boolean): void {
   const at = message.created_at;
   const isLatest = at >= (chat.last_inbound_at ?? '') || chat.unmarked_external_id === null;
@@ -69,9 +56,6 @@ function customerWrote(write: Write, chat: ChatRow, message: MessageRow, standby
     unmarked_external_id: isLatest && !chat.is_group ? message.external_id : chat.unmarked_external_id,
   });
   applyEvent(write, chat, { type: 'customerWrote', message, standby });
-  if (chat.is_group) return;
-  if (STOP_WORD.test(message.body)) setMarketingStopped(write, chat.contact, true, at);
-  if (START_WORD.test(message.body)) setMarketingStopped(write, chat.contact, false, at);
 }
 
 export function storeMessage(

@@ -32,6 +32,7 @@ export const SLOT_OF_KIND: Partial<Record<NotificationKind, AlertSlot>> = {
   message: 'call',
   assignment: 'call',
   handoff: 'call',
+  payment: 'call',
   unanswered: 'unanswered',
   unopened: 'unopened',
   closing: 'closing',

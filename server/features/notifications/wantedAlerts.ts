@@ -23,6 +23,7 @@ const TOPICS: Record<NewsCause, { held: Topic; queued: Topic }> = {
   handoff: { held: 'handoff', queued: 'handoff' },
   woke: { held: 'woke', queued: 'woke' },
   flagged: { held: 'waiting', queued: 'waiting' },
+  paid: { held: 'paid', queued: 'paid' },
   resumed: { held: 'waiting', queued: 'returned' },
 };
 

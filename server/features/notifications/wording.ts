@@ -55,6 +55,7 @@ function movedAway({ what, by, about }: Names): string {
 const TOPICS = {
   message: ['message', ({ what }) => what],
   waiting: ['message', ({ what }) => `Needs a reply: ${what}`],
+  paid: ['payment', ({ what }) => `Payment received: ${what}`],
   woke: ['message', ({ what }) => `Snooze ended: ${what}`],
   returned: [
     'message',

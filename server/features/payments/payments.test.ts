@@ -60,6 +60,52 @@ test('a failure hands off, and paying afterwards still counts', async () => {
   expect(said()).toEqual([]);
 });
 
+test('a payment in an archived chat reopens it and tells its assignee', async () => {
+  const { team, maya, report } = await askedToPay();
+  const { agent } = team;
+  const params = await maya.params();
+  await agent.call(api.assign, { params, body: { member_id: agent.id } });
+  await agent.call(api.archive, { params });
+  await report('paid');
+  expect(await maya.chat()).toMatchObject({ status: 'open', assignee_id: agent.id });
+  expect((await agent.call(api.listNotifications)).items).toMatchObject([
+    { conversation_id: params.id, title: 'Payment received: Maya Chen' },
+  ]);
+});
+
+test('a slot is freed when its payment fails or it is cancelled, and a late payment takes it back if it can', async () => {
+  const team = await botTeam(system);
+  await team.connectCheckout();
+  await team.addFlow([
+    { type: 'book_slot', text: 'When?', time_zone: 'UTC', days: [(new Date().getDay() + 3) % 7] },
+    { type: 'buttons', text: 'Pay now?', options: [{ title: 'Yes' }] },
+    { type: 'payment_link', text: 'Your deposit:', amount_cents: 500, currency: 'EUR' },
+  ]);
+  const listed = async () => (await team.admin.call(api.listBookings)).items;
+  async function bookFirst(name) {
+    const one = team.customer(name);
+    await one.say('menu');
+    await one.tap(0);
+    await one.tap(0);
+    return { ...one, report: (outcome) => checkout.report(one.link(), outcome).then(team.settle) };
+  }
+  const maya = await bookFirst('Maya');
+  const [{ starts_at }] = await listed();
+  await maya.report('failed');
+  expect(maya.heard().at(-1).body).toContain('No longer booked');
+
+  const noor = await bookFirst('Noor');
+  await noor.report('failed');
+  await noor.report('paid');
+  await maya.report('paid');
+  expect((await maya.notices()).at(-1)).toContain('someone else had booked');
+  expect(await listed()).toMatchObject([{ starts_at, contact_name: 'Noor' }]);
+
+  await team.admin.call(api.cancelBooking, { params: { id: (await listed())[0].id } });
+  await bookFirst('Omar');
+  expect(await listed()).toMatchObject([{ starts_at, contact_name: 'Omar' }]);
+});
+
 test('a wrong amount, a bad or old signature and another workspace’s report change nothing', async () => {
   const { team, maya, payment, report } = await askedToPay();
   expect(await report('paid', maya.link().replace('amount_cents=1250', 'amount_cents=1'))).toBe(422);

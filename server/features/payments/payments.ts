@@ -6,10 +6,13 @@ import { defineTable } from '../../core/schema/table';
 import type { Write } from '../../core/writes/write';
 import type { ChatRow } from '../conversations/chatRow';
 import { getChat } from '../conversations/chats';
+import { applyEvent } from '../conversations/lifecycle/applyEvent';
 import { insertMessage } from '../conversations/messageRows';
 
 export interface PaymentRow extends Payment {
   workspace_id: string;
+  /** The bookings that its flow had made, which hold only if it is paid. */
+  booking_ids: string[];
 }
 export type PaymentOutcome = Exclude<Payment['status'], 'open'>;
 
@@ -24,16 +27,17 @@ const NOTICES: Record<PaymentOutcome, string> = {
 
 export const payments = defineTable<PaymentRow>({
   name: 'payments',
-  columns: [...Payment.keyof().options, 'workspace_id'],
+  columns: [...Payment.keyof().options, 'workspace_id', 'booking_ids'],
 });
 
 export const expirePaymentJob = defineJob<{ paymentId: string }>('expire_payment');
 
-export function openPayment(write: Write, chat: ChatRow, charge: Charge): void {
+export function openPayment(write: Write, chat: ChatRow, charge: Charge, bookingIds: string[]): void {
   write.insert(payments, {
     ...charge,
     workspace_id: chat.workspace_id,
     conversation_id: chat.id,
+    booking_ids: bookingIds,
     provider_id: null,
     status: 'open',
     created_at: write.nowIso,
@@ -53,4 +57,5 @@ export async function settlePayment(
   write.update(payments, payment, { status, provider_id: providerId });
   const body = `${NOTICES[status]}: ${formatMoney(payment)}`;
   insertMessage(write, chat, { direction: 'in', kind: 'notice', body, status: 'delivered' });
+  if (status === 'paid' && chat.bot_flow_id === null) applyEvent(write, chat, { type: 'paid' });
 }

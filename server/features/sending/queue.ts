@@ -18,7 +18,7 @@ const maxAttempts = 300;
 
 export const sendJob = defineJob<SendOrder>('send', { concurrency: 32, maxAttempts });
 /** A kind of its own, outside the chat's lane, so that no reply ever waits for a broadcast. */
-export const broadcastSendJob = defineJob<SendOrder>('send_broadcast', { concurrency: 32, maxAttempts });
+export const broadcastSendJob = defineJob<SendOrder>('send_broadcast', { concurrency: 500, maxAttempts });
 export const releaseScheduledJob = defineJob<{ messageId: string }>('release_scheduled', {
   concurrency: 32,
   maxAttempts,

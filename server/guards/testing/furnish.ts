@@ -42,6 +42,10 @@ export async function furnish(system, word = 'sample') {
   const sentBroadcast = await make(api.createBroadcast, draft);
   await make(api.sendBroadcast, {}, { id: sentBroadcast });
   await make(api.cancelBroadcast, undefined, { id: sentBroadcast });
+  const booked = await system.database.pool.query(
+    `insert into bookings values (gen_random_uuid(), $1, $2, now() + '24 hours', now() + '25 hours') returning id`,
+    [workspace.id, chat.id],
+  );
 
   const ids = {
     workspace: workspace.id,
@@ -59,6 +63,7 @@ export async function furnish(system, word = 'sample') {
     segment: await make(api.createSegment, { name: word }),
     broadcast: await make(api.createBroadcast, draft),
     sentBroadcast,
+    booking: booked.rows[0].id,
     flow: await make(api.createBotFlow, {
       name: word,
       nodes: [{ type: 'question', text: word, field: 'city' }],

@@ -225,6 +225,8 @@ function inputs(ids, { spare, number, checkout }) {
     updateQuickReply: at('quickReply', { body: { shortcut: 'hey', body: 'Hey' } }),
 
     listBotFlows: { query: page },
+    listBookings: { query: page },
+    cancelBooking: at('booking'),
     getBotFlow: at('flow'),
     createBotFlow: { body: flow },
     runBotFlow: chat({ flow_id: ids.flow }),
@@ -237,7 +239,7 @@ function inputs(ids, { spare, number, checkout }) {
     deleteQuickReply: at('quickReply'),
     deleteTemplate: at('template'),
     deleteSegment: at('segment'),
-    deleteCustomField: at('field'),
+    deleteCustomField: at('field', { query: { confirmed: true } }),
     deleteContact: at('contact'),
     removeMember: at('member', { body: { hand_over_to: ids.colleague } }),
     removeChannel: at('channel'),

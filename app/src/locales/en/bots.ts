@@ -101,6 +101,13 @@ export const bots = {
     wholeAmount: 'Enter a whole amount in {{currency}}, with no separators',
     decimalAmount: 'Enter an amount with at most {{decimals}} decimals and no thousands separator',
   },
+  bookings: {
+    empty: 'No bookings to come',
+    emptyHint: 'Times that customers book in a flow’s Book slot step show here.',
+    cancelTitle: 'Cancel this booking?',
+    cancelMessage: '{{when}} becomes free. {{name}} is not told, so write to them if they do not know.',
+    cancelConfirm: 'Free this time',
+  },
   payments: {
     title: 'Payments',
     missing: 'No checkout is set, so a payment step hands off.',

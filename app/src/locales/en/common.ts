@@ -87,6 +87,7 @@ export const common = {
     BroadcastBuilder: 'New broadcast',
     BotFlows: 'Bot flows',
     BotFlow: 'Bot flow',
+    Bookings: 'Bookings',
     Settings: 'Settings',
     Channels: 'Channels',
     CustomFields: 'Custom fields',

@@ -65,6 +65,8 @@ export const contacts = {
     optionsHint: 'One on each line',
     delete: 'Delete field',
     deleteTitle: 'Delete {{name}}?',
+    inUseTitle: 'A flow uses this field',
+    deleteAnyway: 'Delete anyway',
     deleteMessage: 'Its value is erased from every contact. This cannot be undone.',
   },
 } as const;

@@ -35,6 +35,8 @@ export const settings = {
       assignment: 'Chats assigned to me',
       moved_away: 'Chats moved away from me',
       handoff: 'Handoffs from a bot',
+      payment: 'Payments received',
+      broadcast: 'Broadcasts that have paused',
       mention: 'Mentions in notes',
       send_failed: 'Messages that failed to send',
       unopened: 'Chats that a colleague has not opened',

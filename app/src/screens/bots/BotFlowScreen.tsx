@@ -4,7 +4,6 @@ import { api, type BotFlow, type FlowNode, type FlowTrigger } from '@team-inbox/
 import Trash from 'lucide-react-native/icons/trash';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { type FieldError, get, useController, useForm } from 'react-hook-form';
-import { ApiError } from '../../api/errors';
 import {
   Banner,
   Button,
@@ -25,6 +24,7 @@ import { useSubmit } from '../../hooks/ui/useSubmit';
 import { t } from '../../locales';
 import { call } from '../../services/call';
 import { confirm } from '../../services/confirm';
+import { insistIfRefused } from '../../services/insist';
 import { goBack, type ScreenProps } from '../../services/navigate';
 import { toast } from '../../services/toast';
 import { StepList } from './StepList';
@@ -87,21 +87,21 @@ function TriggerFields({ trigger, error, onChange }: TriggerFieldsProps): ReactN
 }
 
 /** Resolves to false if someone else has saved meanwhile, and the person chose to leave their version. */
-async function saveOver(id: string, fields: FlowFields, expected_seq?: number): Promise<boolean> {
-  try {
-    await call(api.updateBotFlow, { params: { id }, body: { ...fields, expected_seq } });
-    return true;
-  } catch (error) {
-    if (!(error instanceof ApiError) || error.code !== 'flow_changed') throw error;
-    const replaces = await confirm({
+function saveOver(id: string, fields: FlowFields, seq: number | undefined): Promise<boolean> {
+  return insistIfRefused(
+    'flow_changed',
+    (insisting) =>
+      call(api.updateBotFlow, {
+        params: { id },
+        body: { ...fields, expected_seq: insisting ? undefined : seq },
+      }),
+    {
       title: t('bots.editor.changedTitle'),
       message: t('bots.editor.changedMessage'),
       confirmLabel: t('bots.editor.replace'),
       cancelLabel: t('common.discard.keep'),
-      destructive: true,
-    });
-    return replaces && saveOver(id, fields);
-  }
+    },
+  );
 }
 
 function FlowEditor({ flow, onSaved }: { flow?: BotFlow; onSaved: () => Promise<void> }): ReactNode {

@@ -1,6 +1,7 @@
 // The workspace's flows, each with its switch.
 import { api, type BotFlow } from '@team-inbox/contract';
 import Bot from 'lucide-react-native/icons/bot';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useState } from 'react';
@@ -50,6 +51,11 @@ export function BotFlowsScreen(): ReactNode {
       title={t('common.screens.BotFlows')}
       actions={
         <>
+          <IconButton
+            icon={CalendarClock}
+            label={t('common.screens.Bookings')}
+            onPress={() => navigate('Bookings')}
+          />
           <IconButton
             icon={CreditCard}
             label={t('bots.payments.title')}

@@ -24,12 +24,21 @@ import {
 import { useSubmit } from '../../hooks/ui/useSubmit';
 import { t } from '../../locales';
 import { call } from '../../services/call';
+import { insistIfRefused } from '../../services/insist';
 
 const schema = z.object({
   label: nameField,
   type: CustomField.shape.type,
   options: z.string().transform((lines) => lines.split('\n').filter((line) => line.trim() !== '')),
 });
+
+function deleteField({ id }: CustomField): Promise<boolean> {
+  return insistIfRefused(
+    'field_in_use',
+    (confirmed) => call(api.deleteCustomField, { params: { id }, query: { confirmed } }),
+    { title: t('contacts.fields.inUseTitle'), confirmLabel: t('contacts.fields.deleteAnyway') },
+  );
+}
 
 function FieldEditor({ field, onClose }: { field: CustomField | undefined; onClose: () => void }): ReactNode {
   const form = useForm({
@@ -87,7 +96,7 @@ function FieldEditor({ field, onClose }: { field: CustomField | undefined; onClo
           label={t('contacts.fields.delete')}
           title={t('contacts.fields.deleteTitle', { name: field.label })}
           message={t('contacts.fields.deleteMessage')}
-          onConfirmed={() => call(api.deleteCustomField, { params: { id: field.id } }).then(onClose)}
+          onConfirmed={() => deleteField(field).then((isGone) => isGone && onClose())}
         />
       )}
     </EditorSheet>

@@ -4,8 +4,10 @@ import AtSign from 'lucide-react-native/icons/at-sign';
 import Bell from 'lucide-react-native/icons/bell';
 import Bot from 'lucide-react-native/icons/bot';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CreditCard from 'lucide-react-native/icons/credit-card';
 import Forward from 'lucide-react-native/icons/forward';
 import ListChecks from 'lucide-react-native/icons/list-checks';
+import Megaphone from 'lucide-react-native/icons/megaphone';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Timer from 'lucide-react-native/icons/timer';
 import UserPlus from 'lucide-react-native/icons/user-plus';
@@ -38,6 +40,8 @@ const KINDS: Record<NotificationKind, { icon: Glyph; tone: Tone; filter?: InboxF
   assignment: { icon: UserPlus, tone: 'accent', filter: { assignee: 'me' } },
   moved_away: { icon: Forward, tone: 'neutral', filter: {} },
   handoff: { icon: Bot, tone: 'warning', filter: { assignee: 'unassigned' } },
+  payment: { icon: CreditCard, tone: 'accent', filter: { needs_reply: true } },
+  broadcast: { icon: Megaphone, tone: 'danger' },
   mention: { icon: AtSign, tone: 'accent', filter: {} },
   send_failed: { icon: CircleAlert, tone: 'danger', filter: {} },
   unopened: { icon: Timer, tone: 'warning', filter: { needs_reply: true } },
@@ -57,6 +61,7 @@ function open({ id, kind, conversation_id }: Notification): void {
     return;
   }
   dismiss([id]);
+  if (kind === 'broadcast') openSection('Broadcasts');
   const { filter } = KINDS[kind];
   if (!filter) return;
   selectChannel(null);

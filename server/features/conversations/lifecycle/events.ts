@@ -25,6 +25,8 @@ export type ChatEvent =
   | { type: 'replyFailed'; message: MessageRow }
   | { type: 'replyCancelled'; message: MessageRow }
   | { type: 'needsReply'; by: string | null }
+  /** The customer has paid, and no flow is there to answer that. */
+  | { type: 'paid' }
   | { type: 'noReplyNeeded'; by: string }
   | ({ type: 'moved' } & Move)
   | { type: 'undone'; by: string }

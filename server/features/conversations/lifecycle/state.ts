@@ -7,7 +7,7 @@ export interface Signal {
   seen_by: string[];
 }
 
-export type NewsCause = 'message' | 'moved' | 'cover' | 'handoff' | 'woke' | 'flagged' | 'resumed';
+export type NewsCause = 'message' | 'moved' | 'cover' | 'handoff' | 'woke' | 'flagged' | 'paid' | 'resumed';
 
 export interface News extends Signal {
   cause: NewsCause;

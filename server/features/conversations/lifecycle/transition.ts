@@ -74,6 +74,8 @@ function react(state: ChatState, event: ChatEvent, moment: Moment): ChatState {
       return withdrawReply(state, event.message.id, moment);
     case 'needsReply':
       return needsReply(state, event.by, moment);
+    case 'paid':
+      return withNews(needsReply(state, null, moment), 'paid', null, moment);
     case 'noReplyNeeded':
       return { ...endWait(state, 'no_reply_needed', event.by), busy_until: null };
     case 'moved':
