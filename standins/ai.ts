@@ -41,6 +41,9 @@ export function serveAi(app: FastifyInstance): AiStandin {
     const { model, messages } = completionRequest.parse(request.body);
     const question = messages.findLast(({ role }) => role === 'user')?.content ?? '';
     ai.questions.push(question);
+    // As reasoning models do.
+    const param = ['max_tokens', 'temperature'].find((name) => name in (request.body as object));
+    if (param) return reply.code(400).send({ error: { message: `Unsupported parameter: ${param}`, param } });
     if (ai.mode === 'dead') return reply.hijack();
     if (ai.mode === 'failing') return reply.code(500).send({ error: { message: 'Failed on request' } });
     const instructions = messages.find(({ role }) => role === 'system')?.content ?? '';

@@ -22,12 +22,11 @@ export function createFaqAnswerer({ baseUrl, model, apiKey }: AiSettings, timeou
         import('@ai-sdk/openai-compatible'),
       ]);
       const endpoint = createOpenAICompatible({ name: 'faq', baseURL: baseUrl, apiKey: apiKey || undefined });
+      // Reasoning models refuse a temperature and the usual token limit, so the timeout is the only bound.
       const { text } = await generateText({
         model: endpoint(model),
         system: `${INSTRUCTIONS}\n\n<faq>\n${faq}\n</faq>`,
         prompt: question,
-        temperature: 0,
-        maxOutputTokens: 400,
         maxRetries: 0,
         abortSignal: AbortSignal.timeout(timeoutMs),
       });

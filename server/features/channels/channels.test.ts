@@ -194,3 +194,16 @@ describe('checks', () => {
     await expect.poll(now).toMatchObject(warned(/subscribed again/));
   });
 });
+
+test('a name that Meta would not give is asked for again at the next message', async () => {
+  const { account, now } = await connect(meta.addPage());
+  const noor = { name: 'Noor Aziz' };
+  meta.failNext({ code: 100, subcode: 2018218 }, { action: 'lookup' });
+  const chat = await shop.write(noor, 'Hello', { to: account });
+  await shop.settle();
+  expect((await shop.fresh(chat)).contact.name).toBe('Messenger customer');
+  await shop.write(noor, 'Anyone there?', { to: account });
+  await shop.settle();
+  expect((await shop.fresh(chat)).contact.name).toBe('Noor Aziz');
+  expect(await now()).toMatchObject(HEALTHY);
+});

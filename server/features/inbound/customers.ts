@@ -42,6 +42,7 @@ export class Customers {
   private readonly byPhone = new Map<string, ContactRow>();
   private readonly successors = new Map<string, string>();
   private readonly chats = new Map<string, Set<ChatRow>>();
+  private readonly lookedUp = new Set<ChatRow>();
 
   constructor(private readonly write: Write) {}
 
@@ -100,12 +101,15 @@ export class Customers {
     if (name && !contact.has_name) write.update(contacts, contact, { name, has_name: true });
     write.update(contacts, contact, { handle: customer.handle ?? undefined });
 
-    const known = this.chat(channel, customer);
-    const chat = known ?? insertChat(write, contact, channel.id);
+    const chat = this.chat(channel, customer) ?? insertChat(write, contact, channel.id);
     this.chatsOf(contact.id, channel.id).add(chat);
     this.link(channel, chat, customer);
     const providerHasName = isGroup || channel.kind !== 'whatsapp';
-    if (!known && !contact.has_name && providerHasName) write.enqueue(lookUpNameJob, { chatId: chat.id });
+    // A look-up that failed before may work now, so each new message asks again.
+    if (!contact.has_name && providerHasName && !this.lookedUp.has(chat)) {
+      this.lookedUp.add(chat);
+      write.enqueue(lookUpNameJob, { chatId: chat.id });
+    }
     return chat;
   }
 
