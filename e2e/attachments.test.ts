@@ -1,5 +1,6 @@
 // Video, audio, HEIC, pasting, dropping and slow uploads, in the browser.
 import { readFile } from 'node:fs/promises';
+import { api } from '@team-inbox/contract';
 import { afterAll, afterEach, beforeAll, expect, test } from 'vitest';
 import { attach, chip, fromCustomer, pictureWidths, SAMPLES, stage } from './support/attaching';
 import { accessibilityFaults, screenshot } from './support/browser';
@@ -128,3 +129,22 @@ test('an upload shows its progress, can be discarded, and starts again after a s
     .poll(() => received().map(({ kind }) => kind), { timeout: 40_000 })
     .toEqual(['document', 'text']);
 }, 90_000);
+
+test('on Instagram a photo shows until its link dies, and Ogg audio is refused before upload', async () => {
+  const { meta } = system.standins;
+  const { admin } = await system.createTeam();
+  const account = meta.addInstagramAccount();
+  await admin.call(api.connectChannel, {
+    body: { kind: 'instagram', external_id: account.id, credential: account.credential },
+  });
+  const { id } = await meta.write(account, maya, fromCustomer('image', SAMPLES.photo));
+  const [chat] = (await admin.call(api.listConversations, { query: {} })).items;
+  const { page } = await system.open(admin, { path: `/app/chats/${chat.id}` });
+  await expect.poll(async () => (await pictureWidths(page))[0]).toBeGreaterThan(0);
+  await attach(page, 'Audio', SAMPLES.audio);
+  await page.getByText('Use M4A or AAC.').waitFor();
+
+  meta.expireMedia(id);
+  await page.reload();
+  await bubble(page, 'This has expired or was deleted on Instagram').waitFor();
+});

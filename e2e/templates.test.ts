@@ -1,8 +1,10 @@
-import { api } from '@team-inbox/contract';
+import { api, HOUR } from '@team-inbox/contract';
 import { afterAll, afterEach, expect, test } from 'vitest';
-import { accessibilityFaults } from './support/browser';
+import { pictureWidths, SAMPLES } from './support/attaching';
+import { accessibilityFaults, screenshot } from './support/browser';
+import { bubble, teamWithChat } from './support/chatting';
 import { fill, press } from './support/controls';
-import { approvedTemplate } from './support/outreach';
+import { addContacts, approvedTemplate, headerTemplate } from './support/outreach';
 import { startSystem } from './support/system';
 
 const system = await startSystem();
@@ -53,4 +55,58 @@ test('acceptance check 11: agent limits', async () => {
   for (const refused of [api.createTemplate, api.updateTemplate, api.deleteTemplate]) {
     await expect(team.agent.call(refused, input)).rejects.toMatchObject({ status: 403 });
   }
+});
+
+test('the composer and the builder both ask for a template’s file and button value', async () => {
+  const team = await teamWithChat(system, { ago: 25 * HOUR });
+  const button = { type: 'URL', text: 'Track', url: 'https://shop.example/t/{{1}}' };
+  const components = [
+    { type: 'HEADER', format: 'IMAGE' },
+    { type: 'FOOTER', text: 'Corner Shop' },
+    { type: 'BUTTONS', buttons: [button] },
+  ];
+  await headerTemplate(system, team, { name: 'ready', components });
+  const [ana] = await addContacts(team, [{ name: 'Ana' }]);
+  const { page } = await system.open(team.admin, { path: team.path });
+  const arrival = (name) => [
+    {
+      body: `Hello ${name}, it is ready.\nCorner Shop\n[Track] https://shop.example/t/A17`,
+      media: { size: SAMPLES.photo.buffer.length },
+    },
+  ];
+  async function completeForm(goOn, picture) {
+    await goOn();
+    await page.getByText('This template needs a file').waitFor();
+    await screenshot(page, picture);
+    const choosing = page.waitForEvent('filechooser');
+    await fill(page, 'End of the link for “Track”', 'A17');
+    await press(page, 'Photo at the top: Choose');
+    await (await choosing).setFiles(SAMPLES.photo);
+    await page.getByRole('button', { name: 'Photo at the top: mug.png' }).waitFor();
+    await goOn();
+  }
+
+  await press(page, 'Choose a template');
+  await page.getByRole('radio', { name: /ready/ }).click();
+  await fill(page, 'Variable 1', 'Maya');
+  await completeForm(
+    () => page.getByRole('dialog').getByRole('button', { name: 'Send' }).click(),
+    'template-values',
+  );
+  await expect.poll(team.received).toMatchObject(arrival('Maya'));
+  await bubble(page, 'Track: https://shop.example/t/A17').waitFor();
+  await expect.poll(async () => (await pictureWidths(page))[0]).toBeGreaterThan(0);
+  await screenshot(page, 'template-sent');
+
+  await page.goto('/app/broadcasts');
+  await page.getByRole('button', { name: 'New broadcast' }).first().click();
+  await press(page, 'Template: Choose');
+  await page.getByRole('radio', { name: /ready/ }).click();
+  await press(page, 'Continue');
+  await page.getByText('1 contact will get it').waitFor();
+  await press(page, 'Continue');
+  await fill(page, 'Value for {{1}}', '{{name}}');
+  await completeForm(() => press(page, 'Continue'), 'template-builder');
+  await press(page, 'Send now');
+  await expect.poll(() => system.standins.meta.received(team.number, ana)).toMatchObject(arrival('Ana'));
 });

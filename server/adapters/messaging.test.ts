@@ -263,7 +263,7 @@ describe('templates', () => {
     );
   });
 
-  test('the list has every page, and says which cannot be filled in', async () => {
+  test('the list has every page, with Meta’s own state', async () => {
     const { account } = await openChat('whatsapp');
     for (let n = 0; n < 120; n++) outside.meta.addTemplate(account, { name: `t${n}`, body: 'Hello' });
     outside.meta.addTemplate(account, {
@@ -274,8 +274,8 @@ describe('templates', () => {
     const listed = await outside.adapters.templates.list(account);
     expect(listed).toHaveLength(121);
     expect(listed.at(-1)).toMatchObject({
-      approval: 'rejected',
-      rejection_reason: expect.stringContaining('header'),
+      approval: 'approved',
+      parts: { header: { format: 'image' } },
     });
   });
 });

@@ -110,10 +110,12 @@ export type ProviderEvent = ProviderEventBase &
         externalId: string;
         customer: Customer;
         groupId: string | null;
+        /** No webhook gives it; it is looked up. */
+        groupName?: string | null;
         content: ReceivedContent;
         /** Our own message id, when an echo carries it. */
         localId: string | null;
-        /** Another app owns the thread, so bots keep quiet. */
+        /** Bots keep quiet: another app owns the thread, or this is a call. */
         standby: boolean;
       }
     | {
@@ -157,6 +159,7 @@ type Detail<Event> = Event extends unknown ? Omit<Event, keyof ProviderEventBase
 export type EventDetail = Detail<ProviderEvent>;
 
 export interface OutgoingFile {
+  id: string;
   mimeType: string;
   filename: string;
   size: number;
@@ -165,13 +168,31 @@ export interface OutgoingFile {
   publicUrl: string;
 }
 
+export interface TemplateValue {
+  name: string;
+  value: string;
+}
+
+export type TemplateHeader =
+  | { kind: 'text'; variables: TemplateValue[] }
+  | { kind: MediaKind; file: OutgoingFile }
+  | { kind: 'location'; location: Place };
+
 /** There is no variant for a note, so none can reach a provider. */
 export type OutgoingContent =
   | { kind: 'text'; body: string; choices: { id: string; title: string }[] }
   | { kind: MediaKind; caption: string; file: OutgoingFile }
   | { kind: 'location'; location: Place }
   | { kind: 'contact'; contacts: ContactCard[] }
-  | { kind: 'template'; name: string; language: string; variables: { name: string; value: string }[] };
+  | {
+      kind: 'template';
+      name: string;
+      language: string;
+      variables: TemplateValue[];
+      header?: TemplateHeader;
+      /** Only those that take a value. `index` counts all of the template's buttons. */
+      buttons?: { type: 'url' | 'copy_code'; index: number; value: string }[];
+    };
 
 export interface OutgoingMessage {
   to: CustomerAddress;
@@ -180,6 +201,14 @@ export interface OutgoingMessage {
   quotedExternalId: string | null;
   /** Comes back in statuses and echoes, which can overtake the call's answer. */
   reference: string;
+}
+
+export interface Download {
+  stream: Readable;
+  mimeType: string;
+  /** The provider's Content-Length and Content-Range, where it gave them. */
+  length: string | undefined;
+  range: string | undefined;
 }
 
 /** Every method rejects with a `ProviderError`. */
@@ -194,14 +223,15 @@ export interface MessagingProvider {
   /** Resolves to the provider's id for the message. */
   send(account: ProviderAccount, message: OutgoingMessage): Promise<string>;
   markRead(account: ProviderAccount, customer: CustomerAddress, externalId: string): Promise<void>;
-  download(account: ProviderAccount, source: string): Promise<{ stream: Readable; mimeType: string }>;
+  /** `range` is an HTTP Range header. */
+  download(account: ProviderAccount, source: string, range?: string): Promise<Download>;
   /** The name of a customer or group that webhooks leave out. */
   lookUpName(account: ProviderAccount, id: string): Promise<{ name: string | null; handle: string | null }>;
 }
 
 export type TemplateDraft = Pick<Template, 'name' | 'language' | 'category' | 'body'>;
 export type ProviderTemplate = TemplateDraft &
-  Pick<Template, 'approval' | 'rejection_reason'> & { externalId: string };
+  Pick<Template, 'parts' | 'approval' | 'rejection_reason'> & { externalId: string };
 
 export interface TemplateProvider {
   list(account: ProviderAccount): Promise<ProviderTemplate[]>;

@@ -3,7 +3,7 @@ import { randomBytes } from 'node:crypto';
 import type { Traffic } from './routes';
 import { readChat, reportStatus } from './statuses';
 import { digitsOf, identify, newId } from './store';
-import { reviewTemplate } from './templates';
+import { editElsewhere, reviewTemplate } from './templates';
 import type {
   Account,
   AccountKind,
@@ -21,7 +21,13 @@ import type {
   StoredTemplate,
 } from './types';
 import { announceAccountChange, announceEnforcement, type World } from './world';
-import { type WriteOptions, type Written, writeAsCustomer, writeFromBusinessApp } from './writing';
+import {
+  callAsCustomer,
+  type WriteOptions,
+  type Written,
+  writeAsCustomer,
+  writeFromBusinessApp,
+} from './writing';
 
 type AccountOptions = Partial<Omit<Account, 'kind'>>;
 
@@ -102,6 +108,16 @@ export class MetaStandin {
     return writeAsCustomer(this.world, this.world.store.account(account), customer, typed, options);
   }
 
+  call(account: AccountRef, customer: Customer, answeredSeconds?: number): Promise<void> {
+    return callAsCustomer(this.world, this.world.store.account(account), customer, answeredSeconds);
+  }
+
+  /** The link to a message's file dies. */
+  expireMedia(messageId: string): void {
+    const { store } = this.world;
+    store.media.delete(store.messages.get(messageId)?.message.media?.id ?? '');
+  }
+
   /** The business answers from Meta's own app, which reaches the product as an echo. */
   echo(
     account: AccountRef,
@@ -139,6 +155,11 @@ export class MetaStandin {
     explanation?: string,
   ): Promise<number> {
     return reviewTemplate(this.world, id, event, explanation);
+  }
+
+  /** Replaces all of a template's components, as an edit in WhatsApp Manager does. */
+  editTemplate(id: string, components: StoredTemplate['components']): Promise<number> {
+    return editElsewhere(this.world, id, components);
   }
 
   callsOf(action: RecordedCall['action']): RecordedCall[] {

@@ -7,6 +7,7 @@ import type { Account, StoredMedia } from './types';
 import { isWindowClosed, type World } from './world';
 
 const MAX_FILE_BYTES = 25 * 1024 * 1024;
+const NOT_ON_INSTAGRAM = /^(audio\/(mpeg|ogg|amr)|video\/3gpp)$/;
 
 const addressed = z.object({ recipient: z.object({ id: z.string() }), sender_action: z.string().optional() });
 const sentMessage = z.object({
@@ -68,6 +69,8 @@ export async function sendOnPage(
     attachment && ((!isInstagram && upload) || (await fetchAttachment(world, attachment.payload.url)));
   if (media && media.size > MAX_FILE_BYTES)
     throw new Refusal(100, 'Attachment size exceeds the limit', 2018109);
+  if (media && isInstagram && NOT_ON_INSTAGRAM.test(media.mimeType))
+    throw new Refusal(100, 'This attachment format is not supported', 2534080);
 
   const shown = {
     kind: attachment?.type === 'file' ? 'document' : (attachment?.type ?? 'text'),

@@ -1,5 +1,6 @@
 // The Meta stand-in over HTTP: it records each call and applies the faults that it was told to have.
 import type { Readable } from 'node:stream';
+import { buffer } from 'node:stream/consumers';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { accountsOf, answerCall } from './graph';
@@ -119,7 +120,12 @@ export function serveMeta(app: FastifyInstance, world: World, traffic: Traffic):
       if (request.params.access !== 'open') accountsOf(world, credential);
       const media = world.store.media.get(request.params.id);
       if (!media) throw unknownObject(request.params.id);
-      return mediaBody(world, reply, media);
+      const [, first, last] = /^bytes=(\d+)-(\d+)$/.exec(request.headers.range ?? '') ?? [];
+      if (!last) return mediaBody(world, reply, media);
+      const part = (await buffer(world.store.openMedia(media))).subarray(Number(first), Number(last) + 1);
+      const range = `bytes ${first}-${Number(first) + part.length - 1}/${media.size}`;
+      reply.code(206).type(media.mimeType).header('content-range', range);
+      return part;
     }),
   );
 }

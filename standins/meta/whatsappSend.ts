@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { Refusal } from './refusal';
 import { acceptFromBusiness, markCustomerRead } from './statuses';
 import { digitsOf } from './store';
-import { renderTemplate, sentTemplate } from './templates';
+import { renderTemplate } from './templateSend';
 import type { Account, Chat, Shown, StoredMedia } from './types';
 import { isWindowClosed, type World } from './world';
 
@@ -100,7 +100,7 @@ function shownOf(world: World, account: Account, type: string, part: unknown): S
       return { kind: 'text', body: body.text, choices };
     }
     case 'template':
-      return { kind: type, body: renderTemplate(world, account, sentTemplate.parse(part)) };
+      return renderTemplate(world, account, part);
     default:
       throw new Refusal(131051, 'Unsupported message type');
   }

@@ -1,5 +1,5 @@
 // A customer writes, or the business answers from Meta's own app: the message is kept and announced.
-import { digitsOf, identify } from './store';
+import { digitsOf, identify, newId } from './store';
 import type { Account, Customer, CustomerContent, Group, Shown, StoredMedia } from './types';
 import { announceOnNumber, announceOnPage, mediaUrl, seconds, type World, whatsappContact } from './world';
 
@@ -160,4 +160,21 @@ export async function writeFromBusinessApp(
     id,
     status: await announceOnNumber(world, account, 'smb_message_echoes', { message_echoes: [echo] }),
   };
+}
+
+/** A customer rings a WhatsApp number. With no `duration`, in seconds, nobody answers. */
+export async function callAsCustomer(
+  world: World,
+  account: Account,
+  person: Customer,
+  duration: number | undefined,
+): Promise<void> {
+  const chat = world.store.chatWith(account, person);
+  chat.lastInboundAt = world.now();
+  const { phone: from, userId: from_user_id } = chat.customer;
+  const call = { id: `wacid.${newId()}`, from, from_user_id, direction: 'USER_INITIATED' };
+  for (const stage of [{ event: 'connect' }, { event: 'terminate', duration }]) {
+    const calls = [{ ...call, ...stage, timestamp: seconds(world.now()) }];
+    await announceOnNumber(world, account, 'calls', { contacts: [whatsappContact(chat.customer)], calls });
+  }
 }

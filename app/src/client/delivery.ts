@@ -1,8 +1,8 @@
 // Takes one outbox entry to the server: its file first, then the message or note.
-import { api } from '@team-inbox/contract';
-import type { Attachment, Outgoing } from '../stores/slices/outbox';
+import { api, mediaKindOf } from '@team-inbox/contract';
+import type { Attachment, Outgoing, StagedFile } from '../stores/slices/outbox';
 import type { Context } from './context';
-import { fileMissing } from './fileCopies';
+import { fileMissing, keepCopy } from './fileCopies';
 
 /** Returns the id that the message then names as `media_id`. */
 export async function uploadAttachment(
@@ -18,13 +18,21 @@ export async function uploadAttachment(
   }
 
   const form = new FormData();
-  form.append('kind', kind);
+  form.append('kind', kind === 'template' ? mediaKindOf(file.mime_type) : kind);
   if (!(await platform.storage.files.attach(file.copy_id ?? client_id, file, form))) throw fileMissing();
   try {
     return (await http.upload(form, showProgress, abort)).id;
   } finally {
     showProgress(null);
   }
+}
+
+/** Uploads at once, outside the outbox. */
+export async function uploadFile(context: Context, { kind, file: picked }: StagedFile): Promise<string> {
+  const file = await keepCopy(context, picked);
+  return uploadAttachment(context, { client_id: file.copy_id, kind, file }, new AbortController()).finally(
+    () => context.platform.storage.files.remove(file.copy_id),
+  );
 }
 
 /** Safe to repeat: the server knows the entry by its `client_id`. */

@@ -23,6 +23,7 @@ export const broadcastBody = z
     include_tags: tagsField,
     exclude_tags: tagsField,
     vars: varsField,
+    media_id: idField.nullable(),
     name_fallback: z
       .string()
       .trim()

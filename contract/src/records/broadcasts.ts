@@ -24,6 +24,8 @@ export const Broadcast = recordBase.extend({
   include_tags: z.array(z.string()),
   exclude_tags: z.array(z.string()),
   vars: z.record(z.string(), z.string()),
+  /** The upload for the template's header, if it has a file. */
+  media_id: z.string().nullable(),
   /** What stands for the name of a contact who has none. */
   name_fallback: z.string(),
   send_at: z.string().nullable(),

@@ -6,7 +6,7 @@ import { Assignment } from './assignments';
 export const MediaKind = z.enum(['image', 'video', 'audio', 'document']);
 export type MediaKind = z.infer<typeof MediaKind>;
 
-/** A `notice` is a line about the chat, such as a changed number; nobody sent it. */
+/** A `notice` is a line about the chat, such as a changed number; nobody sent it. A `call` was missed. */
 export const MessageKind = z.enum([
   'text',
   ...MediaKind.options,
@@ -16,6 +16,7 @@ export const MessageKind = z.enum([
   'template',
   'order',
   'form',
+  'call',
   'unsupported',
   'notice',
 ]);
@@ -39,6 +40,8 @@ export const MediaFile = z.object({
   filename: z.string().optional(),
   size: z.number().optional(),
   voice: z.boolean().optional(),
+  /** It may not be stored, so it stays with the provider, and fails once its link there has died. */
+  linked: z.boolean().optional(),
   state: z.enum(['copying', 'ready', 'failed']),
 });
 export type MediaFile = z.infer<typeof MediaFile>;
@@ -68,6 +71,9 @@ export const MessageMeta = z
       name: z.string(),
       language: z.string(),
       variables: z.array(z.string()),
+      header: z.string().optional(),
+      footer: z.string().optional(),
+      buttons: z.array(z.object({ text: z.string(), value: z.string().optional() })).optional(),
     }),
     /** Offered to the customer as buttons or a list. */
     choices: z.array(z.object({ id: z.string(), title: z.string() })),
@@ -83,6 +89,10 @@ export const MessageMeta = z
     reply_to_id: z.string(),
     forwarded: z.boolean(),
     story_reply: z.boolean(),
+    /** Our story that it answers, or the customer's own that mentions us. */
+    story: z.object({ url: z.string(), mention: z.boolean() }),
+    /** What it asks about. */
+    products: z.array(z.object({ id: z.string(), title: z.string().optional() })),
     ad: z.object({ headline: z.string(), url: z.string().optional() }),
     /** Emoji by who reacted. */
     reactions: z.record(z.string(), z.string()),

@@ -1,6 +1,6 @@
 // A broadcast's values and rates.
 import type { Broadcast, BroadcastCounts } from '../records/broadcasts';
-import { templateVariableNames } from './templates';
+import { type TemplateContent, templateSlots } from './templates';
 
 /** In a value, this stands for each recipient's name. */
 export const NAME_PLACEHOLDER = '{{name}}';
@@ -13,11 +13,15 @@ export function isPersonalName(name: string): boolean {
   return /\p{L}/u.test(name) && !/(\p{Nd}[\s().-]*){7}/u.test(name);
 }
 
-/** In the template's order, with '' for a missing one. A variable goes by its name or its place from 1. */
-export function broadcastValues(body: string, vars: Broadcast['vars'], contactName?: string): string[] {
+/** In the template's order, with '' for a missing one. A variable goes by its slot's key or its place from 1. */
+export function broadcastValues(
+  template: TemplateContent,
+  vars: Broadcast['vars'],
+  contactName?: string,
+): string[] {
   const given = new Map(Object.entries(vars));
-  return templateVariableNames(body).map((variable, index) => {
-    const value = given.get(variable) ?? given.get(String(index + 1)) ?? '';
+  return templateSlots(template).map(({ key }, index) => {
+    const value = given.get(key) ?? given.get(String(index + 1)) ?? '';
     const filled = contactName === undefined ? value : value.replace(NAME_AS_TYPED, () => contactName);
     return filled.replace(/\s+/g, ' ').trim();
   });

@@ -62,6 +62,17 @@ export const SENDABLE_TYPES: Record<MediaKind, readonly string[]> = {
   ],
 };
 
+const INSTAGRAM_TYPES: typeof SENDABLE_TYPES = {
+  image: SENDABLE_TYPES.image,
+  video: ['video/mp4'],
+  audio: ['audio/aac', 'audio/mp4'],
+  document: ['application/pdf'],
+};
+
+export function mediaKindOf(mimeType: string): MediaKind {
+  return (['image', 'video', 'audio'] as const).find((kind) => mimeType.startsWith(`${kind}/`)) ?? 'document';
+}
+
 const TYPE_ALIASES: Record<string, string> = {
   'image/jpg': 'image/jpeg',
   'audio/mp3': 'audio/mpeg',
@@ -87,8 +98,7 @@ export function mediaProblem(
   channel: ChannelKind,
   file: { kind: MediaKind; mime_type: string; size: number },
 ): 'too_large' | 'wrong_type' | 'empty' | null {
-  const types =
-    channel === 'instagram' && file.kind === 'document' ? ['application/pdf'] : SENDABLE_TYPES[file.kind];
+  const types = (channel === 'instagram' ? INSTAGRAM_TYPES : SENDABLE_TYPES)[file.kind];
   if (!types.includes(canonicalMediaType(file.mime_type))) return 'wrong_type';
   if (file.size === 0) return 'empty';
   return file.size > maxMediaBytes(channel, file.kind) ? 'too_large' : null;

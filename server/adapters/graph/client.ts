@@ -1,7 +1,6 @@
 // The Graph API client that WhatsApp, Messenger and Instagram share.
-import type { Readable } from 'node:stream';
 import { text } from 'node:stream/consumers';
-import { type ProviderAccount, ProviderError } from '../messaging';
+import { type Download, type ProviderAccount, ProviderError } from '../messaging';
 import { exchange, type Payload, unanswered } from './exchange';
 import { knownFailure, unlistedFailure } from './failures';
 import { type Fields, fieldsOf, jsonFieldsOf, mimeTypeOf } from './loose';
@@ -23,7 +22,7 @@ interface GraphCall {
 
 export interface Graph {
   call(caller: Caller, call: GraphCall): Promise<Fields>;
-  download(link: string, credential: string | null): Promise<{ stream: Readable; mimeType: string }>;
+  download(link: string, credential: string | null, range?: string): Promise<Download>;
 }
 
 function refusal(caller: Caller, status: number, error: Fields, once: boolean): ProviderError {
@@ -66,18 +65,29 @@ export function createGraph(graphUrl: string, timeoutMs: number): Graph {
       return answer;
     },
 
-    async download(link, credential) {
+    async download(link, credential, range) {
       let url = URL.parse(link);
       const firstOrigin = url?.origin;
       for (let hop = 0; hop <= MAX_REDIRECTS && url && isMediaAddress(url, graphOrigin); hop++) {
         const response = await exchange(url, {
           method: 'GET',
           credential: url.origin === firstOrigin ? credential : null,
+          range,
           timeoutMs,
         });
         const { statusCode: status = 0, headers } = response;
-        if (status === 200) return { stream: response, mimeType: mimeTypeOf(headers['content-type']) };
+        if (status === 200 || (range && status === 206)) {
+          const mimeType = mimeTypeOf(headers['content-type']);
+          return {
+            stream: response,
+            mimeType,
+            length: headers['content-length'],
+            range: headers['content-range'],
+          };
+        }
         response.destroy();
+        // The file is still there, and HTTP lets a range be ignored.
+        if (range && status === 416) return this.download(link, credential);
         // A WhatsApp link lasts five minutes, and the next try asks for a new one.
         if (status >= 500 || status === 429 || (status === 404 && credential)) throw unanswered(false);
         if (status >= 400) throw new ProviderError('rejected', 'Meta no longer has this file.');

@@ -15,6 +15,7 @@ interface Exchange {
   method: string;
   credential: string | null;
   payload?: Payload;
+  range?: string;
   /** How long the connection may stay silent. */
   timeoutMs: number;
   /** Doing it twice would show, so an unanswered request is `uncertain`. */
@@ -45,11 +46,12 @@ function dropIfTrickling(request: ClientRequest, periodMs: number): void {
 }
 
 export function exchange(url: URL, options: Exchange): Promise<IncomingMessage> {
-  const { method, credential, payload, timeoutMs, once = false } = options;
+  const { method, credential, payload, range, timeoutMs, once = false } = options;
   const secure = url.protocol === 'https:';
   const headers = {
     'user-agent': 'team-inbox',
     ...(credential && { authorization: `Bearer ${credential}` }),
+    ...(range && { range }),
     ...(payload && { 'content-type': payload.type, 'content-length': payload.length }),
   };
   return new Promise((resolve, reject) => {

@@ -82,7 +82,7 @@ export function createMessenger(graph: Graph): MessagingProvider {
       });
     },
 
-    download: (_account, link) => graph.download(link, null),
+    download: (_account, link, range) => graph.download(link, null, range),
 
     async lookUpName(account, id) {
       const fields = account.kind === 'instagram' ? 'name,username' : 'first_name,last_name';

@@ -1,58 +1,15 @@
 // Turns one entry of a Messenger or Instagram webhook into events.
-
-import querystring from 'node:querystring';
-import type { MessageMeta } from '@team-inbox/contract';
-import { type Fields, fieldsOf, idOf, itemsOf, labelOf, textOf, timeOf, webLinkOf } from '../graph/loose';
-import type { EventDetail, ProviderEvent, ReceivedContent, RemoteFile } from '../messaging';
+import { type Fields, fieldsOf, idOf, itemsOf, labelOf, textOf, timeOf } from '../graph/loose';
+import type { EventDetail, ProviderEvent } from '../messaging';
 import { enforcementDetails } from './enforcement';
-
-const FILE_KINDS = new Map<unknown, RemoteFile['kind']>([
-  ['image', 'image'],
-  ['video', 'video'],
-  ['audio', 'audio'],
-  ['file', 'document'],
-  ['sticker', 'sticker'],
-]);
-
-/** The real type is known only once the file is downloaded. */
-function remoteFile(kind: RemoteFile['kind'], source: string): RemoteFile {
-  const path = querystring.unescape(URL.parse(source)?.pathname ?? '');
-  const filename = kind === 'document' && labelOf(path.split('/').at(-1), 255);
-  return { kind, source, mime_type: 'application/octet-stream', ...(filename && { filename }) };
-}
-
-function contentOf(message: Fields): ReceivedContent {
-  const files: RemoteFile[] = [];
-  const lines = [textOf(message.text)];
-  for (const attachment of itemsOf(message.attachments)) {
-    const payload = fieldsOf(attachment.payload);
-    const link = webLinkOf(payload.url ?? attachment.url);
-    const kind = FILE_KINDS.get(attachment.type);
-    if (kind && link) files.push(remoteFile(kind, link));
-    // A shared link, post or reel stays where it is. A link's preview repeats what the text says.
-    else if (attachment.type !== 'fallback' || !lines[0]) {
-      lines.push(textOf(payload.title ?? attachment.title), link ?? '');
-    }
-  }
-  const body = lines.filter(Boolean).join('\n');
-
-  const meta: MessageMeta = {};
-  const replyTo = fieldsOf(message.reply_to);
-  const choiceId = idOf(fieldsOf(message.quick_reply).payload);
-  const headline = labelOf(fieldsOf(fieldsOf(message.referral).ads_context_data).ad_title, 300);
-  if (choiceId) meta.choice_id = choiceId;
-  if (replyTo.story) meta.story_reply = true;
-  if (headline) meta.ad = { headline };
-  const kind = files[0]?.kind ?? (body ? 'text' : 'unsupported');
-  return { kind, body, files, meta, quotedExternalId: idOf(replyTo.mid) };
-}
+import { messengerContent } from './incoming';
 
 /** A tap on a button reads as a message that holds its title. */
 function postbackMessage(event: Fields, userId: string): Fields {
   const { mid, title, payload, referral } = fieldsOf(event.postback);
   return {
     mid: mid ?? `postback:${userId}:${textOf(event.timestamp)}`,
-    text: title ?? payload,
+    text: title || payload,
     quick_reply: { payload },
     referral,
   };
@@ -92,7 +49,7 @@ function detailsOf(event: Fields, standby: boolean): EventDetail[] {
         externalId: mid,
         customer: { userId, phone: null, name: null, handle: null },
         groupId: null,
-        content: contentOf(part),
+        content: messengerContent(part),
         localId: isEcho ? idOf(part.metadata) : null,
         standby,
       },

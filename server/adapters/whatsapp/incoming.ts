@@ -5,7 +5,6 @@ import {
   fieldsOf,
   idOf,
   itemsOf,
-  jsonFieldsOf,
   labelOf,
   mimeTypeOf,
   numberOf,
@@ -13,6 +12,7 @@ import {
   webLinkOf,
 } from '../graph/loose';
 import type { ReceivedContent, RemoteFile } from '../messaging';
+import { formAnswers } from './formAnswers';
 
 type Content = Pick<ReceivedContent, 'kind'> & Partial<ReceivedContent>;
 
@@ -59,20 +59,17 @@ function choice(id: unknown, title: unknown): Content {
   return { kind: 'text', body: textOf(title), meta: choiceId ? { choice_id: choiceId } : {} };
 }
 
-function answerText(value: unknown): string {
-  if (Array.isArray(value)) return value.map(textOf).join(', ');
-  return typeof value === 'boolean' ? String(value) : textOf(value);
-}
-
 function interactive(part: Fields): Content {
   const tapped = fieldsOf(part.button_reply ?? part.list_reply);
   if (tapped.title) return choice(tapped.id, tapped.title);
+  if (part.call_permission_reply) {
+    const allowed = fieldsOf(part.call_permission_reply).response === 'accept';
+    return { kind: 'notice', body: `The customer ${allowed ? 'allowed' : 'declined'} calls from you.` };
+  }
   if (!part.nfm_reply) return UNSUPPORTED;
   const reply = fieldsOf(part.nfm_reply);
-  const form = Object.entries(jsonFieldsOf(textOf(reply.response_json)))
-    .filter(([name]) => name !== 'flow_token')
-    .map(([name, value]) => ({ name: textOf(name), value: answerText(value) }));
-  return { kind: 'form', body: form.length > 0 ? '' : textOf(reply.body), meta: { form } };
+  const { form, files } = formAnswers(textOf(reply.response_json));
+  return { kind: 'form', body: form.length > 0 ? '' : textOf(reply.body), files, meta: { form } };
 }
 
 function order(part: Fields): Content {
@@ -115,6 +112,8 @@ function typedContent(message: Fields): Content {
       return choice(part.payload, part.text ?? part.payload);
     case 'order':
       return order(part);
+    case 'request_welcome':
+      return { kind: 'notice', body: 'The customer opened this chat.' };
     default:
       return UNSUPPORTED;
   }
@@ -125,10 +124,19 @@ export function whatsappContent(message: Fields): ReceivedContent {
   const context = fieldsOf(message.context);
   const meta: MessageMeta = { ...own };
   if (context.forwarded === true || context.frequently_forwarded === true) meta.forwarded = true;
+  const productId = labelOf(fieldsOf(context.referred_product).product_retailer_id);
+  if (productId) meta.products = [{ id: productId }];
   if (message.referral) {
     const ad = fieldsOf(message.referral);
     const url = webLinkOf(ad.source_url);
     meta.ad = { headline: labelOf(ad.headline ?? ad.body, 300) ?? '', ...(url && { url }) };
   }
   return { kind, body, files, meta, quotedExternalId: idOf(context.id) };
+}
+
+/** A call that other software answered is only noted. One that nobody answered needs a reply. */
+export function callContent({ duration }: Fields): ReceivedContent {
+  const wasAnswered = Boolean(numberOf(duration));
+  const body = wasAnswered ? 'The customer called, and was answered.' : 'Missed call';
+  return { kind: wasAnswered ? 'notice' : 'call', body, files: [], meta: {}, quotedExternalId: null };
 }

@@ -1,7 +1,7 @@
 // An outgoing message as the WhatsApp Cloud API wants it.
 import type { ContactCard, MediaKind } from '@team-inbox/contract';
 import { titlesFit, withNumberedChoices } from '../graph/choices';
-import type { OutgoingContent, OutgoingMessage } from '../messaging';
+import type { OutgoingContent, OutgoingMessage, TemplateHeader, TemplateValue } from '../messaging';
 
 type Content<Kind> = Extract<OutgoingContent, { kind: Kind }>;
 
@@ -44,14 +44,36 @@ function cardBody({ name, phones, emails }: ContactCard): object {
   };
 }
 
-function templateBody({ name, language, variables }: Content<'template'>): object {
-  const parameters = variables.map((variable) => ({
-    type: 'text',
-    text: variable.value,
-    ...(!/^\d+$/.test(variable.name) && { parameter_name: variable.name }),
-  }));
-  const components = parameters.length > 0 ? [{ type: 'body', parameters }] : undefined;
-  return { type: 'template', template: { name, language: { code: language }, components } };
+function textParameter({ name, value }: TemplateValue): object {
+  return { type: 'text', text: value, ...(!/^\d+$/.test(name) && { parameter_name: name }) };
+}
+
+function headerParameters(header: TemplateHeader, mediaId: string | null): object[] {
+  if (header.kind === 'text') return header.variables.map(textParameter);
+  if (header.kind === 'location') return [{ type: 'location', location: header.location }];
+  return [mediaBody({ ...header, caption: '' }, mediaId)];
+}
+
+function buttonParameter(type: 'url' | 'copy_code', value: string): object {
+  if (type === 'copy_code') return { type: 'coupon_code', coupon_code: value };
+  // A link cannot hold spaces or accents as they are.
+  return { type: 'text', text: value.toWellFormed().replace(/[^!-~]+/g, encodeURIComponent) };
+}
+
+function templateBody(content: Content<'template'>, mediaId: string | null): object {
+  const { name, language, variables, header, buttons = [] } = content;
+  const components = [
+    { type: 'header', parameters: header ? headerParameters(header, mediaId) : [] },
+    { type: 'body', parameters: variables.map(textParameter) },
+    ...buttons.map(({ type, index, value }) => ({
+      type: 'button',
+      sub_type: type,
+      index,
+      parameters: [buttonParameter(type, value)],
+    })),
+  ].filter(({ parameters }) => parameters.length > 0);
+  const template = { name, language: { code: language }, ...(components.length > 0 && { components }) };
+  return { type: 'template', template };
 }
 
 function contentBody({ content, isGroup }: OutgoingMessage, mediaId: string | null): object {
@@ -63,7 +85,7 @@ function contentBody({ content, isGroup }: OutgoingMessage, mediaId: string | nu
     case 'contact':
       return { type: 'contacts', contacts: content.contacts.map(cardBody) };
     case 'template':
-      return templateBody(content);
+      return templateBody(content, mediaId);
     default:
       return mediaBody(content, mediaId);
   }

@@ -1,11 +1,12 @@
 // Messaging through the WhatsApp Cloud API.
 import { type Caller, type Graph, ignoreRefusal } from '../graph/client';
-import { formPayload, jsonPayload, unanswered } from '../graph/exchange';
+import { jsonPayload, unanswered } from '../graph/exchange';
 import { fieldsOf, idOf, itemsOf, labelOf, mimeTypeOf, textOf } from '../graph/loose';
 import { renewSubscription, subscribe } from '../graph/subscription';
-import { type MessagingProvider, type OutgoingFile, type ProviderAccount, ProviderError } from '../messaging';
+import { type MessagingProvider, ProviderError } from '../messaging';
 import { inspectNumber } from './health';
 import { whatsappMessageBody } from './outgoing';
+import { createUploader } from './uploads';
 
 async function findBusinessAccount(graph: Graph, caller: Caller, phoneId: string): Promise<string> {
   const health = await graph
@@ -29,16 +30,8 @@ async function findBusinessAccount(graph: Graph, caller: Caller, phoneId: string
   );
 }
 
-async function upload(graph: Graph, account: ProviderAccount, file: OutgoingFile): Promise<string> {
-  const answer = await graph.call(account, {
-    method: 'POST',
-    path: [account.externalId, 'media'],
-    payload: formPayload({ messaging_product: 'whatsapp', type: file.mimeType }, 'file', file),
-  });
-  return idOf(answer.id) ?? Promise.reject(unanswered(false));
-}
-
 export function createWhatsApp(graph: Graph): MessagingProvider {
+  const uploadFileOf = createUploader(graph);
   return {
     async connect(account) {
       const number = await graph.call(account, {
@@ -57,7 +50,7 @@ export function createWhatsApp(graph: Graph): MessagingProvider {
     renewSubscription: (account) => renewSubscription(graph, account),
 
     async send(account, message) {
-      const mediaId = 'file' in message.content ? await upload(graph, account, message.content.file) : null;
+      const mediaId = await uploadFileOf(account, message.content);
       const answer = await graph.call(account, {
         method: 'POST',
         path: [account.externalId, 'messages'],
@@ -75,10 +68,10 @@ export function createWhatsApp(graph: Graph): MessagingProvider {
       });
     },
 
-    async download(account, mediaId) {
+    async download(account, mediaId, range) {
       const media = await graph.call(account, { path: [mediaId] });
-      const { stream, mimeType } = await graph.download(textOf(media.url), account.credential);
-      return { stream, mimeType: mimeTypeOf(media.mime_type ?? mimeType) };
+      const file = await graph.download(textOf(media.url), account.credential, range);
+      return { ...file, mimeType: mimeTypeOf(media.mime_type ?? file.mimeType) };
     },
 
     async lookUpName(account, groupId) {

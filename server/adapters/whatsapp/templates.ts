@@ -5,31 +5,11 @@ import { jsonPayload, unanswered } from '../graph/exchange';
 import { type Fields, fieldsOf, idOf, itemsOf, textOf } from '../graph/loose';
 import type { ProviderTemplate, TemplateDraft, TemplateProvider } from '../messaging';
 import { type Review, reviewOf } from './review';
+import { partsOf } from './templateParts';
 
 /** An account holds at most 6,000 templates. */
 const MAX_PAGES = 60;
 const PENDING: Review = { approval: 'pending', rejection_reason: null };
-const NEEDS_MORE: Review = {
-  approval: 'rejected',
-  rejection_reason: 'Its header or buttons need values that Team Inbox cannot fill in.',
-};
-
-function needsOwnValues(component: Fields): boolean {
-  switch (component.type) {
-    case 'BODY':
-    case 'FOOTER':
-      return false;
-    case 'HEADER':
-      return component.format !== 'TEXT' || textOf(component.text).includes('{{');
-    case 'BUTTONS':
-      return itemsOf(component.buttons).some(
-        ({ type, url }) =>
-          !/^(QUICK_REPLY|PHONE_NUMBER|URL)$/.test(textOf(type)) || textOf(url).includes('{{'),
-      );
-    default:
-      return true;
-  }
-}
 
 function categoryOf(value: unknown, fallback: Template['category']): Template['category'] {
   return Template.shape.category.catch(fallback).parse(textOf(value).toLowerCase());
@@ -37,14 +17,16 @@ function categoryOf(value: unknown, fallback: Template['category']): Template['c
 
 function templateOf(listed: Fields): ProviderTemplate {
   const components = itemsOf(listed.components);
+  const category = categoryOf(listed.category, 'marketing');
   const review = reviewOf(textOf(listed.status), '', textOf(listed.rejected_reason)) ?? PENDING;
   return {
     externalId: idOf(listed.id) ?? '',
     name: textOf(listed.name),
     language: textOf(listed.language),
-    category: categoryOf(listed.category, 'marketing'),
+    category,
     body: textOf(components.find((component) => component.type === 'BODY')?.text),
-    ...(review.approval !== 'rejected' && components.some(needsOwnValues) ? NEEDS_MORE : review),
+    parts: partsOf(components, category === 'authentication'),
+    ...review,
   };
 }
 
@@ -101,7 +83,15 @@ export function createWhatsAppTemplates(graph: Graph): TemplateProvider {
       const externalId = idOf(answer.id);
       if (!externalId) throw unanswered(false);
       const review = reviewOf(textOf(answer.status), '', '') ?? PENDING;
-      return { externalId, name, language, body, category: categoryOf(answer.category, category), ...review };
+      return {
+        externalId,
+        name,
+        language,
+        body,
+        parts: null,
+        category: categoryOf(answer.category, category),
+        ...review,
+      };
     },
 
     async edit(account, externalId, draft) {

@@ -4,7 +4,7 @@ import { knownFailure, unlistedFailure } from '../graph/failures';
 import { type Fields, fieldsOf, idOf, itemsOf, labelOf, phoneOf, textOf, timeOf } from '../graph/loose';
 import type { Customer, CustomerAddress, EventDetail, ProviderEvent } from '../messaging';
 import { accountDetail } from './accountEvents';
-import { whatsappContent } from './incoming';
+import { callContent, whatsappContent } from './incoming';
 import { reviewOf } from './review';
 
 /** The change's `contacts`, by user id and by phone. */
@@ -93,6 +93,13 @@ function messageDetail(message: Fields, direction: 'in' | 'out', profiles: Profi
   };
 }
 
+/** Only a call's end says whether it was answered. */
+function callDetail(call: Fields, profiles: Profiles): EventDetail | null {
+  if (call.event !== 'terminate' || call.direction !== 'USER_INITIATED') return null;
+  const detail = messageDetail(call, 'in', profiles);
+  return detail?.type === 'message' ? { ...detail, content: callContent(call), standby: true } : null;
+}
+
 function statusDetail(report: Fields): EventDetail | null {
   const externalId = idOf(report.id);
   const status = STATUSES.get(report.status);
@@ -151,6 +158,9 @@ export function whatsappEvents(entry: Fields, receivedAt: number): ProviderEvent
         for (const item of itemsOf(value.message_echoes)) {
           add(phoneId, item.timestamp, messageDetail(item, 'out', profiles));
         }
+        break;
+      case 'calls':
+        for (const item of itemsOf(value.calls)) add(phoneId, item.timestamp, callDetail(item, profiles));
         break;
       case 'user_preferences':
         for (const item of itemsOf(value.user_preferences))

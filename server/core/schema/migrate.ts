@@ -16,6 +16,7 @@ import { dataSchema } from './v2/data.sql';
 import { lifecycleSchema } from './v2/lifecycle.sql';
 import { removalsSchema } from './v2/removals.sql';
 import { searchSchema } from './v2/search.sql';
+import { templatePartsSchema } from './v2/templates.sql';
 
 const MIGRATIONS: readonly string[] = [
   [teamSchema, conversationsSchema, botsSchema, outreachSchema].join('\n'),
@@ -24,6 +25,7 @@ const MIGRATIONS: readonly string[] = [
     accessSchema,
     removalsSchema,
     channelHealthSchema,
+    templatePartsSchema,
     creationsSchema,
     contactsSchema,
     dataSchema,

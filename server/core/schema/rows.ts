@@ -70,9 +70,9 @@ export interface ParkedRow {
   at: string;
 }
 
-export interface MediaRow
-  extends InWorkspace,
-    Pick<Records.MediaFile, 'id' | 'kind' | 'mime_type' | 'state'> {
+export interface MediaRow extends InWorkspace, Pick<Records.MediaFile, 'id' | 'kind' | 'mime_type'> {
+  /** Of a `linked` file only the source is kept. */
+  state: Records.MediaFile['state'] | 'linked';
   /** Both null for an upload that has not been sent. */
   conversation_id: string | null;
   message_id: string | null;

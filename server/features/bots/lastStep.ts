@@ -22,7 +22,7 @@ function isStop(chat: ChatRow, message: MessageRow): boolean {
 function triggeredFlow(
   write: Write,
   chat: ChatRow,
-  { message, before }: Arrival,
+  { message, before, isFirst }: Arrival,
 ): WorkspaceRow['flow_triggers'][number] | undefined {
   const isWithPerson = before.status === 'open' && (chat.last_reply_at ?? '') > iso(write.now - DAY);
   // A keyword must not take a customer back from the people to whom a bot or a colleague passed them.
@@ -31,7 +31,7 @@ function triggeredFlow(
   const flows = write.workspace.flow_triggers;
   return (
     firstWithKeyword(flows, message.body) ??
-    flows.find(({ trigger }) => before.last_inbound_at === null && trigger.type === 'first_message')
+    flows.find(({ trigger }) => isFirst && trigger.type === 'first_message')
   );
 }
 

@@ -1,6 +1,12 @@
 import { api, DAY, HOUR, MINUTE } from '@team-inbox/contract';
 import { afterAll, afterEach, expect, test } from 'vitest';
-import { addContacts, approvedTemplate, eventually } from '../../../e2e/support/outreach';
+import {
+  addContacts,
+  approvedTemplate,
+  eventually,
+  headerTemplate,
+  uploadPhoto,
+} from '../../../e2e/support/outreach';
 import { startSystem } from '../../../e2e/support/system';
 import { customer, textWebhook, times } from '../../testing/shop';
 
@@ -454,4 +460,32 @@ test('recipients are found beyond the first thousand contacts', async () => {
   );
   await send();
   await becomes({ status: 'done', counts: { recipients: 11, sent: 11 } });
+});
+
+test('a header’s file and a button’s value are needed, outlast the sweep of uploads, and the file goes up once', async () => {
+  const team = await prepare([{ name: 'Ana' }, { name: 'Bo' }]);
+  const buttons = [{ type: 'COPY_CODE', text: 'Copy' }];
+  const components = [
+    { type: 'HEADER', format: 'IMAGE' },
+    { type: 'BUTTONS', buttons },
+  ];
+  const { id: template_id } = await headerTemplate(system, team, { name: 'offer', components });
+  const media_id = await uploadPhoto(system, team.admin);
+  const vars = { 1: '{{name}}', 'button:0': 'SAVE5' };
+  await expect(team.send({ template_id, vars })).rejects.toThrow(/422 Attach the image/);
+  await expect(team.send({ template_id, media_id })).rejects.toThrow(
+    /422 Give a value for the button “Copy”/,
+  );
+  await team.call(api.updateBroadcast, { params: team.params, body: { template_id, vars, media_id } });
+
+  const uploads = meta.callsOf('upload').length;
+  await team.send();
+  await team.becomes({ status: 'done', counts: { sent: 2 } });
+  expect(team.received().flat()).toMatchObject(
+    ['Ana', 'Bo'].map((name) => ({
+      body: `Hello ${name}, it is ready.\n[Copy] SAVE5`,
+      media: { mimeType: 'image/png' },
+    })),
+  );
+  expect(meta.callsOf('upload')).toHaveLength(uploads + 1);
 });

@@ -34,7 +34,7 @@ async function outlookOf(write: Write, { id }: BroadcastRow): Promise<Outlook> {
 async function feed(write: Write, broadcast: BroadcastRow, count: number): Promise<void> {
   if (count === 0) return;
   const template = await write.get(templates, broadcast.template_id);
-  const problem = obstacle(write, broadcast, template);
+  const problem = await obstacle(write, broadcast);
   if (problem) return pause(write, broadcast, problem.message);
   const turns = await nextTurns(write, broadcast, count);
   if (turns.length === 0 && broadcast.fed_up_to !== BEFORE_EVERY_ID) {

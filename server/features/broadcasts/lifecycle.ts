@@ -1,7 +1,7 @@
 // A broadcast's moves between scheduled, sending, paused and its end.
 import { HOUR } from '@team-inbox/contract';
 import { sql } from '../../core/database/reader';
-import { messages, templates } from '../../core/schema/tables';
+import { messages } from '../../core/schema/tables';
 import type { Write } from '../../core/writes/write';
 import { heldChat, loadChats } from '../conversations/chats';
 import { putBack } from '../sending/setbacks';
@@ -61,7 +61,7 @@ export function finish(write: Write, broadcast: BroadcastRow): void {
 async function reasonToWait(write: Write, broadcast: BroadcastRow): Promise<string | null> {
   if (write.now - Date.parse(broadcast.send_at ?? write.nowIso) > HOUR)
     return 'It would have started over an hour late, because the server was not running at its time.';
-  const problem = obstacle(write, broadcast, await write.get(templates, broadcast.template_id));
+  const problem = await obstacle(write, broadcast);
   if (problem) return problem.message;
   return (await reachesAnyone(write, broadcast)) ? null : NOBODY;
 }

@@ -3,12 +3,14 @@ import {
   broadcastValues,
   hasUnknownPlaceholder,
   NAME_PLACEHOLDER,
-  templateVariableNames,
+  templateSlots,
 } from '@team-inbox/contract';
 import { invalid, type Refusal } from '../../core/errors';
 import type { TemplateRow } from '../../core/schema/rows';
+import { mediaFiles, templates } from '../../core/schema/tables';
 import type { Write } from '../../core/writes/write';
 import { newChatsBarredBy } from '../providers/health';
+import { partsProblem, slotName, slotProblem } from '../templates/message';
 import type { BroadcastRow } from './table';
 
 export const NOBODY = 'Nobody would receive this: no contact who has opted in matches.';
@@ -28,28 +30,29 @@ export function templateProblem(broadcast: BroadcastRow, template: TemplateRow |
   return approvalProblem(template);
 }
 
-function valueProblem({ template_body, vars }: BroadcastRow): Refusal | null {
-  const values = broadcastValues(template_body, vars);
-  for (const [place, name] of templateVariableNames(template_body).entries()) {
-    const value = values[place];
-    if (!value) return invalid(`Give a value for {{${name}}}.`, `vars.${name}`);
-    if (hasUnknownPlaceholder(value))
+function valueProblem({ vars }: BroadcastRow, template: TemplateRow): Refusal | null {
+  const values = broadcastValues(template, vars);
+  for (const [place, slot] of templateSlots(template).entries()) {
+    const field = `vars.${slot.key}`;
+    if (hasUnknownPlaceholder(values[place] ?? ''))
       return invalid(
-        `Only ${NAME_PLACEHOLDER} can be filled in. Correct the value for {{${name}}}.`,
-        `vars.${name}`,
+        `Only ${NAME_PLACEHOLDER} can be filled in. Correct the value for ${slotName(slot)}.`,
+        field,
       );
+    const problem = slotProblem(slot, values[place], field);
+    if (problem) return problem;
   }
   return null;
 }
 
-/** Why the broadcast cannot go out now, if there is a reason. */
-export function obstacle(
-  write: Write,
-  broadcast: BroadcastRow,
-  template: TemplateRow | undefined,
-): Refusal | null {
+/** Why the broadcast cannot go out now, if there is a reason. It loads the template and the header's file. */
+export async function obstacle(write: Write, broadcast: BroadcastRow): Promise<Refusal | null> {
   const channel = write.channels.get(broadcast.channel_id);
   const barred = channel && newChatsBarredBy(channel, write.now);
   if (barred) return invalid(`${channel.label} needs attention. ${barred.message}`);
-  return templateProblem(broadcast, template) ?? valueProblem(broadcast);
+  const template = await write.get(templates, broadcast.template_id);
+  const upload = broadcast.media_id ? await write.get(mediaFiles, broadcast.media_id) : undefined;
+  const problem = templateProblem(broadcast, template);
+  if (problem || !template) return problem;
+  return partsProblem(template, upload) ?? valueProblem(broadcast, template);
 }

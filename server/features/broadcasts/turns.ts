@@ -1,13 +1,14 @@
 // A recipient's turn: their own message is queued, unless they can no longer be written to.
-import { broadcastValues, fillTemplate, isPersonalName } from '@team-inbox/contract';
+import { broadcastValues, isPersonalName } from '@team-inbox/contract';
 import { sql } from '../../core/database/reader';
 import type { ContactRow, MessageRow, TemplateRow } from '../../core/schema/rows';
-import { contacts, messages } from '../../core/schema/tables';
+import { contacts, mediaFiles, messages } from '../../core/schema/tables';
 import type { Write } from '../../core/writes/write';
 import { currentChat } from '../conversations/chatNumbers';
 import type { ChatRow } from '../conversations/chatRow';
 import { insertChat, selectChats } from '../conversations/chats';
 import { queueAgain, queueMessage } from '../sending/queue';
+import { templateMessage } from '../templates/message';
 import { addToCount, type BroadcastRow, broadcasts, QUIET } from './table';
 
 export interface Turn {
@@ -44,18 +45,15 @@ export async function nextTurns(write: Write, broadcast: BroadcastRow, count: nu
 function queueFor(
   write: Write,
   broadcast: BroadcastRow,
-  { id, name, language, body }: TemplateRow,
+  template: TemplateRow,
   chat: ChatRow,
   earlier: MessageRow | undefined,
 ): MessageRow {
   const { contact } = chat;
   const calledBy = contact.has_name && isPersonalName(contact.name) ? contact.name : broadcast.name_fallback;
-  const variables = broadcastValues(body, broadcast.vars, calledBy);
-  const content: Pick<MessageRow, 'kind' | 'body' | 'meta'> = {
-    kind: 'template',
-    body: fillTemplate(body, variables),
-    meta: { source: 'broadcast', broadcast_id: broadcast.id, template: { id, name, language, variables } },
-  };
+  const upload = write.peek(mediaFiles, broadcast.media_id ?? '');
+  const content = templateMessage(template, broadcastValues(template, broadcast.vars, calledBy), upload);
+  content.meta = { ...content.meta, source: 'broadcast', broadcast_id: broadcast.id };
   if (earlier?.conversation_id !== chat.id) return queueMessage(write, chat, content);
   const fresh = { error: null, external_id: null, started_at: null, created_at: write.nowIso };
   return queueAgain(write, chat, earlier, { ...content, ...fresh, resends: earlier.resends + 1 });
@@ -77,6 +75,10 @@ export async function takeTurns(
     const message = queueFor(write, broadcast, template, chat, earlier);
     return { contact_id, status: message.status, conversation_id: chat.id, message_id: message.id };
   });
+  // Once a message shows the header's file, it stays even if the broadcast is deleted.
+  const upload = write.peek(mediaFiles, broadcast.media_id ?? '');
+  if (upload?.message_id === null)
+    write.update(mediaFiles, upload, { message_id: taken.find((turn) => turn.message_id)?.message_id });
   write.update(broadcasts, broadcast, { fed_up_to: turns.at(-1)?.contactId, fed_at: write.nowIso }, QUIET);
   write.update(broadcasts, broadcast, { waits_until: null });
   await write.execute(sql`

@@ -1,4 +1,4 @@
-import { api, DAY, HOUR, MINUTE } from '@team-inbox/contract';
+import { api, DAY, HOUR, MINUTE, mediaProblem } from '@team-inbox/contract';
 import { afterAll, afterEach, describe, expect, test } from 'vitest';
 import { startSystem } from '../../../e2e/support/system';
 import { customer, openShop } from '../../testing/shop';
@@ -206,4 +206,41 @@ test('a name that Meta would not give is asked for again at the next message', a
   await shop.settle();
   expect((await shop.fresh(chat)).contact.name).toBe('Noor Aziz');
   expect(await now()).toMatchObject(HEALTHY);
+});
+
+describe('Instagram', () => {
+  test('a customer’s file is never stored, is passed through, and is shown as expired once it is', async () => {
+    const { account } = await connect(meta.addInstagramAccount());
+    const downloads = meta.callsOf('download').length;
+    const clip = { kind: 'video', mimeType: 'video/mp4', bytes: Buffer.from('0123456789') };
+    const chat = await shop.write(customer(++customers), clip, { to: account });
+    await shop.settle();
+    expect(meta.callsOf('download')).toHaveLength(downloads);
+    const [message] = await shop.messages(chat);
+    expect(message.meta.files).toMatchObject([{ linked: true, state: 'ready' }]);
+    const link = system.url + (await shop.do(agent, api.mediaLink, message.meta.files[0])).url;
+    const part = await fetch(link, { headers: { range: 'bytes=2-4' } });
+    expect([part.status, part.headers.get('content-range'), await part.text()]).toEqual([
+      206,
+      'bytes 2-4/10',
+      '234',
+    ]);
+    const whole = await fetch(link);
+    expect([whole.headers.get('cache-control'), await whole.text()]).toEqual(['no-store', '0123456789']);
+
+    meta.expireMedia(message.external_id);
+    expect((await fetch(link)).status).toBe(410);
+    expect((await shop.messages(chat))[0].meta.files).toMatchObject([{ linked: true, state: 'failed' }]);
+  });
+
+  test.each([
+    ['audio', 'audio/mpeg', 'wrong_type'],
+    ['audio', 'audio/ogg', 'wrong_type'],
+    ['audio', 'audio/amr', 'wrong_type'],
+    ['video', 'video/3gpp', 'wrong_type'],
+    ['audio', 'audio/x-m4a', null],
+  ])('%s of type %s: %s', (kind, mime_type, problem) => {
+    expect(mediaProblem('instagram', { kind, mime_type, size: 1 })).toBe(problem);
+    expect(mediaProblem('whatsapp', { kind, mime_type, size: 1 })).toBeNull();
+  });
 });

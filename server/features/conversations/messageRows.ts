@@ -20,23 +20,32 @@ function isQuiet(message: MessageRow): boolean {
   return message.meta.source === 'broadcast';
 }
 
-function syncPreview(write: Write, chat: ChatRow, message: MessageRow): void {
-  const isShown = chat.preview?.message_id === message.id;
-  const isUnsent = message.status === 'scheduled' || message.status === 'cancelled';
-  const isNewest = message.position > (chat.preview?.position ?? '');
-  const isAside = isQuiet(message) || message.kind === 'notice' || message.meta.source === 'away';
-  if (!isShown && (isUnsent || !isNewest || isAside)) return;
+export function showInPreview(write: Write, chat: ChatRow, message: MessageRow): void {
   const { id, position, direction, author_id, kind, status, meta } = message;
   const body = excerpt(message.body || meta.files?.[0]?.filename || meta.location?.name || '');
   const deleted = meta.deleted ?? false;
   const shown = chat.preview;
-  if (isShown && !isNewest && shown?.status === status && shown.body === body && shown.deleted === deleted)
+  if (
+    shown?.position === position &&
+    shown.status === status &&
+    shown.body === body &&
+    shown.deleted === deleted
+  )
     return;
   write.update(conversations, chat, {
     preview: { message_id: id, position, direction, author_id, kind, body, status, deleted },
     // A chat that has woken since stays where that put it in the list.
     last_message_at: later(chat.last_message_at, iso(Number.parseInt(position, 10))),
   });
+}
+
+function syncPreview(write: Write, chat: ChatRow, message: MessageRow): void {
+  const isShown = chat.preview?.message_id === message.id;
+  const isUnsent = message.status === 'scheduled' || message.status === 'cancelled';
+  const isNewest = message.position > (chat.preview?.position ?? '');
+  const isAside = isQuiet(message) || message.kind === 'notice' || message.meta.source === 'away';
+  if (!isShown && (isUnsent || !isNewest || isAside)) return;
+  showInPreview(write, chat, message);
 }
 
 export function insertMessage(write: Write, chat: ChatRow, fields: MessageFields): MessageRow {

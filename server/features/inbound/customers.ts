@@ -22,7 +22,7 @@ const UNNAMED = {
 };
 
 /** A WhatsApp user id holds across a business's numbers; the others are scoped to one account. */
-function identityKey(channel: ChannelRow, userId: string): string {
+export function identityKey(channel: ChannelRow, userId: string): string {
   return `${channel.workspace_id} ${channel.kind === 'whatsapp' ? 'whatsapp' : channel.external_id} ${userId}`;
 }
 

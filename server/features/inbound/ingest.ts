@@ -35,8 +35,8 @@ interface Ingest {
 const LAST_EVENT_PRECISION_MS = 30_000;
 
 /** A group's chat is with the group, whichever member wrote. */
-function counterpart({ groupId, customer }: MessageEvent): Customer {
-  return groupId ? { userId: groupId, phone: null, name: null, handle: null } : customer;
+function counterpart({ groupId, groupName = null, customer }: MessageEvent): Customer {
+  return groupId ? { userId: groupId, phone: null, name: groupName, handle: null } : customer;
 }
 
 function addressesIn(event: ProviderEvent): CustomerAddress[] {

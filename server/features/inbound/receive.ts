@@ -9,7 +9,8 @@ import type { Write } from '../../core/writes/write';
 import type { ChatRow } from '../conversations/chatRow';
 import { conversations } from '../conversations/chatTable';
 import { applyEvent } from '../conversations/lifecycle/applyEvent';
-import { insertMessage } from '../conversations/messageRows';
+import type { EventOf } from '../conversations/lifecycle/events';
+import { insertMessage, showInPreview } from '../conversations/messageRows';
 import { copyMediaJob } from '../media/jobs';
 import { mediaPath } from '../media/links';
 
@@ -29,12 +30,15 @@ function requestCopies(
   write: Write,
   chat: ChatRow,
   messageId: string,
-  { content }: MessageEvent,
+  { content, channelKind }: MessageEvent,
 ): MediaFile[] {
+  // Meta forbids storing what Instagram users send.
+  const linked = channelKind === 'instagram';
   return content.files.map(({ source, ...remote }) => {
     const file = { ...remote, id: newId(), state: 'copying' } as const;
     write.insert(mediaFiles, {
       ...file,
+      state: linked ? 'linked' : file.state,
       workspace_id: chat.workspace_id,
       conversation_id: chat.id,
       message_id: messageId,
@@ -43,19 +47,26 @@ function requestCopies(
       source,
       created_at: write.nowIso,
     });
+    if (linked) return { ...file, linked, state: 'ready' };
     write.enqueue(copyMediaJob, { mediaId: file.id });
     return file;
   });
 }
 
-function customerWrote(write: Write, chat: ChatRow, message: MessageRow, standby: boolean): void {
+function customerWrote(write: Write, chat: ChatRow, event: EventOf<'customerWrote'>): void {
+  const { message } = event;
   const at = message.created_at;
   const isLatest = at >= (chat.last_inbound_at ?? '') || chat.unmarked_external_id === null;
   write.update(conversations, chat, {
     unread_count: chat.unread_count + 1,
     unmarked_external_id: isLatest && !chat.is_group ? message.external_id : chat.unmarked_external_id,
   });
-  applyEvent(write, chat, { type: 'customerWrote', message, standby });
+  applyEvent(write, chat, event);
+}
+
+function customerCameBy(write: Write, chat: ChatRow, notice: MessageRow): void {
+  applyEvent(write, chat, { type: 'customerCameBy', at: notice.created_at });
+  if (!chat.preview) showInPreview(write, chat, notice);
 }
 
 export function storeMessage(
@@ -65,6 +76,7 @@ export function storeMessage(
   quoted: MessageRow | undefined,
 ): MessageRow {
   const { content, customer, direction } = event;
+  const isFirst = chat.last_inbound_at === null || chat.preview?.kind === 'notice';
   const id = newId();
   const files = requestCopies(write, chat, id, event);
   const sender = customer.name ?? customer.handle ?? customer.phone;
@@ -86,7 +98,8 @@ export function storeMessage(
       ...(direction === 'in' && chat.is_group && sender && { sender_name: sender }),
     },
   });
-  if (direction === 'in') customerWrote(write, chat, message, event.standby);
-  else applyEvent(write, chat, { type: 'replied', message });
+  if (direction === 'out') applyEvent(write, chat, { type: 'replied', message });
+  else if (content.kind === 'notice') customerCameBy(write, chat, message);
+  else customerWrote(write, chat, { type: 'customerWrote', message, isFirst, standby: event.standby });
   return message;
 }

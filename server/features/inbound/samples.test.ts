@@ -1,9 +1,9 @@
 // Each sample webhook body, posted in order, gives the result that it stands for.
 import { readdirSync, readFileSync } from 'node:fs';
 import { api } from '@team-inbox/contract';
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, describe, expect, test } from 'vitest';
 import { startSystem } from '../../../e2e/support/system';
-import { openShop } from '../../testing/shop';
+import { customer, openShop } from '../../testing/shop';
 
 const FIXTURES = new URL('../../adapters/fixtures/', import.meta.url);
 const system = await startSystem({ standins: { enforceWindow: false, autoStatuses: false } });
@@ -249,4 +249,106 @@ test('33, 34: an Instagram story reply is unsent under its own id, and a repeat 
     { direction: 'out' },
   ]);
   expect(await reply()).toMatchObject({ status: 'read' });
+});
+
+describe('what a message is about is kept', () => {
+  const page = { id: '300000000000001' };
+  const instagram = { id: '400000000000001' };
+  const story = 'https://stories.example/1';
+  const formAnswer = (answers) => ({
+    type: 'interactive',
+    interactive: { type: 'nfm_reply', nfm_reply: { body: 'Sent', response_json: JSON.stringify(answers) } },
+  });
+  let customers = 7000;
+  async function received(fields, to = number) {
+    const chat = await shop.write(customer(++customers), { kind: 'raw', fields }, { to });
+    await shop.settle();
+    return { chat: await shop.fresh(chat), message: (await shop.messages(chat))[0] };
+  }
+
+  test.each([
+    [
+      'an address',
+      number,
+      formAnswer({
+        values: { city: 'Pune', in_pin_code: 411001, gate: { code: '7' } },
+        gift: true,
+        days: ['Mon', 'Tue'],
+      }),
+      {
+        form: [
+          { name: 'city', value: 'Pune' },
+          { name: 'in_pin_code', value: '411001' },
+          { name: 'gate · code', value: '7' },
+          { name: 'gift', value: 'true' },
+          { name: 'days', value: 'Mon, Tue' },
+        ],
+      },
+    ],
+    [
+      'a product question on WhatsApp',
+      number,
+      {
+        type: 'text',
+        text: { body: 'In blue?' },
+        context: { referred_product: { product_retailer_id: 'mug-4' } },
+      },
+      { products: [{ id: 'mug-4' }] },
+    ],
+    [
+      'a product question on Messenger',
+      page,
+      {
+        attachments: [
+          {
+            type: 'template',
+            payload: { product: { elements: [{ id: '9', title: 'Mug', subtitle: '$9' }] } },
+          },
+        ],
+      },
+      { products: [{ id: '9', title: 'Mug · $9' }] },
+    ],
+    [
+      'a story reply',
+      instagram,
+      { text: 'Nice', reply_to: { story: { url: story } } },
+      { story: { url: story, mention: false } },
+    ],
+    [
+      'a story mention',
+      instagram,
+      { attachments: [{ type: 'story_mention', payload: { url: story } }] },
+      { story: { url: story, mention: true } },
+    ],
+  ])('%s', async (_name, to, fields, expected) => {
+    const { message } = await received(fields, to);
+    expect(message.meta).toMatchObject(expected);
+    expect(message.kind).not.toBe('unsupported');
+  });
+
+  test('a file uploaded in a form is copied', async () => {
+    const { id } = await meta.addMedia({ mimeType: 'application/pdf', bytes: Buffer.from('receipt') });
+    const { message } = await received(
+      formAnswer({ proof: [{ id, mime_type: 'application/pdf', file_name: 'r.pdf' }] }),
+    );
+    expect(message.meta.files).toMatchObject([
+      { kind: 'document', filename: 'r.pdf', state: 'ready', size: 7 },
+    ]);
+  });
+
+  test('a missed call shows once and needs a reply, and an answered one is a notice', async () => {
+    const [missed, answered] = [customer(++customers), customer(++customers)];
+    await meta.call(number, missed);
+    expect(await chatOf(missed.name)).toMatchObject({ waiting_since: expect.any(String), unread_count: 1 });
+    expect(await threadOf(missed.name)).toMatchObject([{ kind: 'call' }]);
+    await meta.call(number, answered, 40);
+    expect(await chatOf(answered.name)).toMatchObject({ waiting_since: null, unread_count: 0 });
+    expect(await threadOf(answered.name)).toMatchObject([{ kind: 'notice' }]);
+  });
+
+  test('opening the chat is a notice, which opens the window and needs no reply', async () => {
+    const { chat, message } = await received({ type: 'request_welcome' });
+    expect(message.kind).toBe('notice');
+    expect(chat).toMatchObject({ waiting_since: null, unread_count: 0, last_inbound_at: message.created_at });
+  });
 });

@@ -1,6 +1,7 @@
 // Gives members a signed link to a file, and serves it so that it cannot run as a page.
 import { once } from 'node:events';
 import { api, byId, MINUTE, SENDABLE_TYPES } from '@team-inbox/contract';
+import type { FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { iso } from '../../core/clock';
 import type { Context } from '../../core/context';
@@ -9,6 +10,7 @@ import { conflict, found, notFound, Refusal } from '../../core/errors';
 import type { MediaRow } from '../../core/schema/rows';
 import { mediaFiles } from '../../core/schema/tables';
 import { isSignedFile, LINK_LIFE_MS, signedFilePath } from './links';
+import { openRelayed } from './relay';
 
 /** Links made within one step are equal, so a cache can answer the second. */
 const LINK_STEP_MS = 5 * MINUTE;
@@ -60,7 +62,26 @@ function headersOf(file: MediaRow, download: boolean): Record<string, string> {
   };
 }
 
-export function addDownload({ route, http, db, clock, secrets, adapters }: Context): void {
+async function relay(
+  context: Context,
+  file: MediaRow,
+  { method, headers, query }: FastifyRequest<{ Querystring: z.infer<typeof linkQuery> }>,
+  reply: FastifyReply,
+): Promise<FastifyReply> {
+  const { stream, mimeType, length, range } = await openRelayed(context, file, headers.range);
+  reply.code(range ? 206 : 200).headers({
+    ...headersOf({ ...file, mime_type: mimeType }, query.download),
+    'cache-control': 'no-store',
+    ...(length && { 'content-length': length }),
+    ...(range && { 'content-range': range }),
+  });
+  if (method === 'GET') return reply.send(stream);
+  stream.destroy();
+  return reply.send();
+}
+
+export function addDownload(context: Context): void {
+  const { route, http, db, clock, secrets, adapters } = context;
   route(api.mediaLink, async ({ params, workspaceId }) => {
     const stored = await readMedia(db, params.id);
     const { id, state } = found(stored?.workspace_id === workspaceId ? stored : null, 'file');
@@ -80,7 +101,8 @@ export function addDownload({ route, http, db, clock, secrets, adapters }: Conte
       params: byId,
       querystring: linkQuery,
     },
-    async handler({ method, params, query, headers }, reply) {
+    async handler(request, reply) {
+      const { method, params, query, headers } = request;
       const secondsLeft = Math.floor((query.expires - clock.now()) / 1000);
       if (secondsLeft < 0 || !isSignedFile(secrets, params.id, query.expires, query.signature)) {
         throw new Refusal(
@@ -90,6 +112,7 @@ export function addDownload({ route, http, db, clock, secrets, adapters }: Conte
         );
       }
       const file = await readMedia(db, params.id);
+      if (file?.state === 'linked') return relay(context, file, request, reply);
       if (file?.state !== 'ready') throw notFound('file');
       const size = file.size ?? 0;
       const range = rangeOf(headers.range, size);

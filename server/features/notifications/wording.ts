@@ -16,6 +16,7 @@ const KIND_NAMES: Record<MessageKind, string> = {
   template: 'Template',
   order: 'Order',
   form: 'Form answer',
+  call: 'Missed call',
   unsupported: 'A message that cannot be shown here',
   notice: 'Notice',
 };

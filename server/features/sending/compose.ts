@@ -2,7 +2,6 @@
 import {
   type ChannelKind,
   exceededTextLimit,
-  fillTemplate,
   hasHandedOver,
   isWindowOpen,
   MediaKind,
@@ -10,12 +9,13 @@ import {
   mediaProblem,
   scheduleProblem,
   type sendMessageBody,
+  templateSlots,
 } from '@team-inbox/contract';
 import type { z } from 'zod';
 import { sql } from '../../core/database/reader';
 import { found, invalid } from '../../core/errors';
 import { newId } from '../../core/ids';
-import type { MessageRow, TemplateRow } from '../../core/schema/rows';
+import type { MediaRow, MessageRow, TemplateRow } from '../../core/schema/rows';
 import { mediaFiles, messages, templates } from '../../core/schema/tables';
 import type { Write } from '../../core/writes/write';
 import type { Batch } from '../../core/writes/writeQueue';
@@ -23,6 +23,7 @@ import type { ChatRow } from '../conversations/chatRow';
 import { heldChat, loadChats } from '../conversations/chats';
 import { applyEvent } from '../conversations/lifecycle/applyEvent';
 import { mediaPath } from '../media/links';
+import { partsProblem, slotProblem, templateMessage } from '../templates/message';
 import { WINDOW_CLOSED } from './delivery';
 import { type Outgoing, queueMessage } from './queue';
 
@@ -52,32 +53,32 @@ export function checkWindow(write: Write, chat: ChatRow, kind: MessageRow['kind'
   throw invalid(`${cause} ${advice}`, undefined, 'window_closed');
 }
 
-function templateContent(template: TemplateRow, variables: string[]): Outgoing {
+function unsentUpload(write: Write, mediaId = ''): MediaRow {
+  const upload = write.peek(mediaFiles, mediaId);
+  if (upload?.state === 'ready' && upload.message_id === null) return upload;
+  throw invalid('That upload is gone or was already sent. Attach the file again.', 'media_id', 'upload_gone');
+}
+
+function templateContent(write: Write, template: TemplateRow, { variables, media_id }: Draft): Outgoing {
   if (template.approval !== 'approved')
     throw invalid('Only an approved template can be sent.', 'template_id');
-  if (variables.length !== template.variables) {
+  const upload = media_id ? unsentUpload(write, media_id) : undefined;
+  const lacking = templateSlots(template).map((slot, place) =>
+    slotProblem(slot, variables[place], 'variables'),
+  );
+  const problem = partsProblem(template, upload) ?? lacking.find(Boolean);
+  if (problem) throw problem;
+  if (variables.length > template.variables) {
     throw invalid(
       `This template needs ${template.variables} values, and ${variables.length} were given.`,
       'variables',
     );
   }
-  const { id, name, language } = template;
-  return {
-    kind: 'template',
-    body: fillTemplate(template.body, variables),
-    meta: { template: { id, name, language, variables } },
-  };
+  return templateMessage(template, variables, upload);
 }
 
 function mediaContent(write: Write, channel: ChannelKind, kind: MediaKind, draft: Draft): Outgoing {
-  const upload = write.peek(mediaFiles, draft.media_id ?? '');
-  if (upload?.state !== 'ready' || upload.message_id !== null) {
-    throw invalid(
-      'That upload is gone or was already sent. Attach the file again.',
-      'media_id',
-      'upload_gone',
-    );
-  }
+  const upload = unsentUpload(write, draft.media_id);
   const { id, mime_type, filename } = upload;
   const size = upload.size ?? 0;
   const problem = mediaProblem(channel, { kind, mime_type, size });
@@ -85,7 +86,7 @@ function mediaContent(write: Write, channel: ChannelKind, kind: MediaKind, draft
   if (problem === 'too_large')
     throw invalid(`This channel takes such files up to ${megabytes} MB.`, 'media_id');
   if (problem) throw invalid(`This channel does not take this file as ${kind}.`, 'media_id');
-  const file = { id, kind, mime_type, size, filename: filename ?? undefined, state: upload.state };
+  const file = { id, kind, mime_type, size, filename: filename ?? undefined, state: 'ready' as const };
   return { kind, body: draft.body, media_url: mediaPath(id), meta: { files: [file] } };
 }
 
@@ -106,8 +107,9 @@ function contentOf(write: Write, chat: ChatRow, channel: ChannelKind, draft: Dra
       const template = write.peek(templates, draft.template_id ?? '');
       const onThisChannel = template?.channel_id === chat.channel_id ? template : undefined;
       return templateContent(
+        write,
         required(onThisChannel, 'template_id', 'Choose one of this channel’s templates.'),
-        draft.variables,
+        draft,
       );
     }
     default:

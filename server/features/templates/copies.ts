@@ -1,5 +1,6 @@
 // A template belongs to a business account, so each of that account's numbers holds a copy.
-import { templateVariableNames } from '@team-inbox/contract';
+import { isDeepStrictEqual } from 'node:util';
+import { templateSlots } from '@team-inbox/contract';
 import type { ProviderTemplate } from '../../adapters/messaging';
 import { sql } from '../../core/database/reader';
 import { newId } from '../../core/ids';
@@ -25,7 +26,7 @@ export function storedFields({
   externalId,
   ...template
 }: ProviderTemplate): Omit<TemplateRow, 'id' | 'seq' | 'workspace_id' | 'channel_id'> {
-  return { ...template, external_id: externalId, variables: templateVariableNames(template.body).length };
+  return { ...template, external_id: externalId, variables: templateSlots(template).length };
 }
 
 function insertCopy(write: Write, channelId: string, template: ProviderTemplate): TemplateRow {
@@ -64,6 +65,7 @@ export async function mirrorList(
       const keepsReason = template.approval === 'rejected' && copy.approval === 'rejected';
       write.update(templates, copy, {
         ...storedFields(template),
+        ...(isDeepStrictEqual(template.parts, copy.parts) && { parts: undefined }),
         ...(keepsReason && { rejection_reason: undefined }),
       });
     }

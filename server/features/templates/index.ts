@@ -1,6 +1,6 @@
 // Routes for templates. The provider holds the originals, so it is asked first and our copies follow.
 import { api, type CheckedInput } from '@team-inbox/contract';
-import { type ProviderAccount, ProviderError } from '../../adapters/messaging';
+import { type ProviderAccount, ProviderError, type TemplateDraft } from '../../adapters/messaging';
 import type { Context } from '../../core/context';
 import { empty, sql } from '../../core/database/reader';
 import { found, invalid, Refusal } from '../../core/errors';
@@ -39,6 +39,14 @@ async function whatsAppChannel({ db }: Context, workspaceId: string, id?: string
   return channel;
 }
 
+function refuseOwnWording({ category }: TemplateDraft): void {
+  if (category !== 'authentication') return;
+  throw invalid(
+    'WhatsApp words authentication templates itself. Make or change one in WhatsApp Manager, and it appears here.',
+    'category',
+  );
+}
+
 async function syncTemplates(context: Context, workspaceId: string, channelId: string): Promise<void> {
   const { db, adapters, writes } = context;
   const channel = await readChannel(db, workspaceId, channelId);
@@ -72,6 +80,7 @@ async function editTemplate(
   if (category !== template.category && template.approval === 'approved')
     throw invalid('An approved template’s category cannot change. Add a new one.', 'category');
   if (text === template.body && category === template.category) return template;
+  refuseOwnWording(draft);
   const channel = await whatsAppChannel(context, workspaceId, template.channel_id);
   const externalId = template.external_id;
   await askProvider(context, channel, (account) => adapters.templates.edit(account, externalId, draft));
@@ -80,7 +89,13 @@ async function editTemplate(
       write.update(
         templates,
         copy,
-        storedFields({ ...draft, externalId, approval: 'pending', rejection_reason: null }),
+        storedFields({
+          ...draft,
+          externalId,
+          parts: copy.parts,
+          approval: 'pending',
+          rejection_reason: null,
+        }),
       );
       // The review may have overtaken the provider's answer.
       write.enqueue(syncTemplatesJob, { channelId: copy.channel_id });
@@ -107,6 +122,7 @@ export function templatesFeature(context: Context): void {
 
   route(api.createTemplate, async ({ workspaceId, body }) => {
     const { channel_id, client_id: _, ...draft } = body;
+    refuseOwnWording(draft);
     // The provider is asked between two writes, so `createOnce` is taken in its halves.
     const earlier = await writes.run(workspaceId, (write) => earlierCreation(write, templates, body));
     if (earlier) return earlier.differs ? editTemplate(context, earlier.record, draft) : earlier.record;

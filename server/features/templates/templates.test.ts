@@ -1,7 +1,9 @@
-import { api } from '@team-inbox/contract';
-import { afterAll, expect, test } from 'vitest';
-import { eventually } from '../../../e2e/support/outreach';
+import { api, MINUTE } from '@team-inbox/contract';
+import { afterAll, describe, expect, test } from 'vitest';
+import { eventually, headerTemplate, uploadPhoto } from '../../../e2e/support/outreach';
 import { startSystem } from '../../../e2e/support/system';
+import { crackedMugPng } from '../../demo/sampleTeamFiles';
+import { customer, openShop } from '../../testing/shop';
 
 const system = await startSystem();
 const { meta } = system.standins;
@@ -88,4 +90,96 @@ test('admins keep quick replies, and agents read them', async () => {
   expect((await agent.call(api.listQuickReplies)).items).toMatchObject([{ shortcut, body: 'We open at 8.' }]);
   await admin.call(api.deleteQuickReply, { params: { id } });
   expect((await agent.call(api.listQuickReplies)).items).toEqual([]);
+});
+
+describe('headers and buttons', async () => {
+  const shop = await openShop(system);
+  const chat = await shop.write(customer(1));
+  const made = (name, components, more?) => headerTemplate(system, shop, { name, components, ...more });
+  const send = (template, variables, more = {}) =>
+    shop.reply(shop.agent, chat, '', { kind: 'template', template_id: template.id, variables, ...more });
+  const arrived = () => shop.settle().then(() => meta.received(shop.number, customer(1)).at(-1));
+  const buttons = (...listed) => ({ type: 'BUTTONS', buttons: listed });
+
+  test.each([
+    [
+      'text_header',
+      [
+        { type: 'HEADER', format: 'TEXT', text: 'Order {{1}}' },
+        { type: 'FOOTER', text: 'Corner Shop' },
+      ],
+      ['Ana', 'A-17'],
+      'Order A-17\nHello Ana, it is ready.\nCorner Shop',
+    ],
+    [
+      'place_header',
+      [{ type: 'HEADER', format: 'LOCATION' }],
+      ['Ana', 'Shop', '1 Quay', '52,5', '-3.25'],
+      '52.5, -3.25, Shop, 1 Quay\nHello Ana, it is ready.',
+    ],
+    [
+      'buttons',
+      [
+        buttons(
+          { type: 'QUICK_REPLY', text: 'Thanks' },
+          { type: 'URL', text: 'Track', url: 'https://shop.example/t/{{1}}' },
+          { type: 'COPY_CODE', text: 'Copy offer code' },
+        ),
+      ],
+      ['Ana', 'né 17', 'SAVE5'],
+      'Hello Ana, it is ready.\n[Thanks]\n[Track] https://shop.example/t/n%C3%A9%2017\n[Copy offer code] SAVE5',
+    ],
+  ])('%s is approved, needs every value, and arrives whole', async (name, components, values, shown) => {
+    const template = await made(name, components);
+    expect(template).toMatchObject({
+      approval: 'approved',
+      rejection_reason: null,
+      variables: values.length,
+    });
+    await expect(send(template, ['Ana'])).rejects.toThrow(/422 Give a value for the (header|place|button)/);
+    await send(template, values);
+    expect((await arrived()).body).toBe(shown);
+  });
+
+  test('a media header needs its file, of the right kind', async () => {
+    const photo = await made('photo', [{ type: 'HEADER', format: 'IMAGE' }]);
+    const video = await made('video', [{ type: 'HEADER', format: 'VIDEO' }]);
+    const media_id = await uploadPhoto(system, shop.agent);
+    await expect(send(photo, ['Ana'])).rejects.toThrow(/422 Attach the image/);
+    await expect(send(video, ['Ana'], { media_id })).rejects.toThrow(/422 Attach the video/);
+    expect((await send(photo, ['Ana'], { media_id })).meta.files).toMatchObject([{ id: media_id }]);
+    expect(await meta.mediaBytes((await arrived()).media)).toEqual(crackedMugPng());
+  });
+
+  test('one with a part that cannot be filled in keeps Meta’s state, and is refused by name', async () => {
+    const template = await made('cards', [{ type: 'CAROUSEL', cards: [] }]);
+    expect(template.approval).toBe('approved');
+    await expect(send(template, ['Ana'])).rejects.toThrow(/422.*carousel/);
+  });
+
+  test('an authentication template is sent with its code twice, and is not worded here', async () => {
+    const button = { type: 'URL', text: 'Copy code', url: 'https://otp.example/?code={{1}}' };
+    const template = await made('code', [buttons(button)], {
+      category: 'AUTHENTICATION',
+      body: '{{1}} is your code.',
+    });
+    await send(template, ['4821']);
+    expect((await arrived()).body).toBe('4821 is your code.\n[Copy code] https://otp.example/?code=4821');
+    const body = { name: 'mine', category: 'authentication', body: 'Your code is {{1}}, keep it safe.' };
+    await expect(shop.admin.call(api.createTemplate, { body })).rejects.toThrow(/422.*WhatsApp Manager/);
+  });
+
+  test('one changed at Meta is read again, and a send that waited fails with the reason', async () => {
+    const template = await made('changing', []);
+    const send_at = new Date(system.clock.now() + 2 * MINUTE).toISOString();
+    await send(template, ['Ana'], { send_at });
+    await meta.editTemplate(template.providerId, [
+      { type: 'HEADER', format: 'TEXT', text: 'Order {{1}}' },
+      { type: 'BODY', text: template.body },
+    ]);
+    await shop.settle();
+    expect(await shop.do(shop.agent, api.getTemplate, template)).toMatchObject({ variables: 2 });
+    await shop.settle(2 * MINUTE);
+    expect((await shop.messages(chat)).at(-1).error).toMatch(/needs other values/);
+  });
 });

@@ -1,76 +1,74 @@
-// Choosing a template, then filling its variables beside a preview.
-import { zodResolver } from '@hookform/resolvers/zod';
-import {
-  fillTemplate,
-  LIMITS,
-  sendMessageBody,
-  type Template,
-  templateVariableNames,
-} from '@team-inbox/contract';
-import type { ReactNode } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+// Choosing a template, then giving its values beside a preview.
+import { fillTemplate, LIMITS, type Template, templateFileKind, templateSlots } from '@team-inbox/contract';
+import { type ReactNode, useRef, useState } from 'react';
 import { useTemplates } from '../../hooks/selectors';
-import { useSubmit } from '../../hooks/ui/useSubmit';
+import { refusedSaves } from '../../hooks/ui/useSubmit';
 import { t } from '../../locales';
-import { RADIUS } from '../../theme';
-import { RichText } from '../thread/RichText';
-import {
-  Badge,
-  ControlledField,
-  EditorSheet,
-  GroupLabel,
-  type PickerOption,
-  PickerSheet,
-  YStack,
-} from '../ui';
+import type { Attachment } from '../../stores/slices/outbox';
+import { slotProblem, TemplateFields } from '../templates/TemplateFields';
+import { TemplatePreview } from '../templates/TemplatePreview';
+import { Badge, EditorSheet, GroupLabel, type PickerOption, PickerSheet, YStack } from '../ui';
 import type { ComposerSheetProps } from './sheetProps';
-
-const variablesForm = sendMessageBody.pick({ variables: true });
 
 export function TemplateSheet({
   composer,
   template,
   onClose,
 }: ComposerSheetProps & { template: Template }): ReactNode {
-  const names = templateVariableNames(template.body);
-  const form = useForm({
-    resolver: zodResolver(variablesForm),
-    defaultValues: { variables: names.map(() => '') },
-  });
-  const typed = useWatch({ control: form.control, name: 'variables' }) ?? [];
-  const submit = useSubmit(form, async ({ variables }) => {
+  const [typed, setTyped] = useState<ReadonlyMap<string, string>>(new Map());
+  const [file, setFile] = useState<Attachment>();
+  const [checking, setChecking] = useState(false);
+  // A second press can come before the sheet has closed.
+  const sending = useRef(false);
+  const slots = templateSlots(template);
+  const variables = slots.map(({ key }) => typed.get(key) ?? '');
+
+  async function send(): Promise<void> {
+    setChecking(true);
+    const lacksFile = templateFileKind(template) && !file;
+    if (lacksFile || slots.some((slot, place) => slotProblem(slot, variables[place])))
+      return refusedSaves.emit();
+    if (sending.current) return;
+    sending.current = true;
     // The body is what the thread shows while the message waits in the outbox.
     const body = fillTemplate(template.body, variables).slice(0, LIMITS.messageChars);
-    if (await composer.sendOther({ kind: 'template', template_id: template.id, variables, body })) onClose();
-  });
-  const saveLabel = t(composer.sendAt ? 'chat.composer.sendLater' : 'chat.composer.send');
+    if (await composer.sendOther({ kind: 'template', template_id: template.id, variables, body }, file))
+      onClose();
+    else sending.current = false;
+  }
+
   return (
-    <EditorSheet title={template.name} saveLabel={saveLabel} onClose={onClose} {...submit}>
+    <EditorSheet
+      title={template.name}
+      saveLabel={t(composer.sendAt ? 'chat.composer.sendLater' : 'chat.composer.send')}
+      dirty={file !== undefined || variables.some(Boolean)}
+      onSave={send}
+      onClose={onClose}
+    >
       <YStack gap={8}>
         <GroupLabel>{t('chat.template.preview')}</GroupLabel>
-        <YStack testID="template-preview" padding={12} borderRadius={RADIUS.bubble} backgroundColor="hovered">
-          <RichText styled text={fillTemplate(template.body, typed)} />
-        </YStack>
+        <TemplatePreview testID="template-preview" template={template} values={variables} />
       </YStack>
-      {names.map((name, index) => (
-        <ControlledField
-          key={name}
-          control={form.control}
-          name={`variables.${index}`}
-          label={t('chat.template.variable', { name })}
-        />
-      ))}
+      <TemplateFields
+        template={template}
+        values={variables}
+        onChange={(key, value) => setTyped((before) => new Map(before).set(key, value))}
+        fileName={file?.name}
+        onFile={(staged) => setFile(staged.file)}
+        checking={checking}
+      />
     </EditorSheet>
   );
 }
 
-function optionOf({ id, name, language, body, approval, rejection_reason }: Template): PickerOption {
+function optionOf({ id, name, language, body, parts, approval, rejection_reason }: Template): PickerOption {
   const label = approval === 'approved' ? language : t(`chat.template.${approval}`);
+  const unsupported = parts?.unsupported && t('templates.unsupported', { part: parts.unsupported });
   return {
     value: id,
     label: name,
-    hint: rejection_reason ?? body,
-    disabled: approval !== 'approved' || rejection_reason !== null,
+    hint: rejection_reason ?? unsupported ?? body,
+    disabled: approval !== 'approved' || Boolean(unsupported),
     trailing: <Badge label={label} />,
   };
 }

@@ -1,5 +1,6 @@
-// The structured things that a message can carry: a place, contacts, an order, a form, an ad, choices.
-import type { ContactCard, MessageMeta, Place } from '@team-inbox/contract';
+// The structured things that a message can carry: a place, contacts, an order, a form, an ad, a story, choices.
+import { type ContactCard, DAY, type FilledParts, type MessageMeta, type Place } from '@team-inbox/contract';
+import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Mail from 'lucide-react-native/icons/mail';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -9,6 +10,7 @@ import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { copyText } from '../../hooks/chat/messageCommands';
+import { useNow } from '../../hooks/inbox/useNow';
 import { t } from '../../locales';
 import { RADIUS, TARGET } from '../../theme';
 import { Avatar, type Glyph, Icon, Tappable, Text, XStack, YStack } from '../ui';
@@ -44,6 +46,30 @@ export function PlaceCard({ place }: { place: Place }): ReactNode {
 export function AdCard({ ad: { headline, url } }: { ad: Meta['ad'] }): ReactNode {
   const open = url && isSafeLink(url) ? () => openLink(url) : undefined;
   return <Tile icon={Megaphone} title={t('chat.message.ad')} detail={headline} onPress={open} />;
+}
+
+export function ProductCards({ products }: { products: Meta['products'] }): ReactNode {
+  return keyed(products).map(([key, { title, id }]) => (
+    <Tile
+      key={key}
+      icon={ShoppingBag}
+      title={title ?? t('common.product.unnamed')}
+      detail={t('common.product.id', { id })}
+    />
+  ));
+}
+
+/** A story lasts a day, and was posted before the message that is about it. */
+export function StoryCard({ story: { url, mention }, at }: { story: Meta['story']; at: string }): ReactNode {
+  const expired = useNow() - Date.parse(at) > DAY;
+  return (
+    <Tile
+      icon={CircleDashed}
+      title={t(mention ? 'common.instagram.theirStory' : 'chat.message.storyReply')}
+      detail={t(expired ? 'common.instagram.storyExpired' : 'common.instagram.openStory')}
+      onPress={expired || !isSafeLink(url) ? undefined : () => openLink(url)}
+    />
+  );
 }
 
 function Copyable({ icon, value }: { icon: Glyph; value: string }): ReactNode {
@@ -143,5 +169,23 @@ export function Choices({ choices }: { choices: Meta['choices'] }): ReactNode {
         </YStack>
       ))}
     </YStack>
+  );
+}
+
+/** A template's footer and buttons, with the link or code that each button carries. */
+export function TemplateEnding({ footer, buttons = [] }: Pick<FilledParts, 'footer' | 'buttons'>): ReactNode {
+  const choices = buttons.map(({ text, value }, index) => ({
+    id: String(index),
+    title: value ? `${text}: ${value}` : text,
+  }));
+  return (
+    <>
+      {footer ? (
+        <Text variant="small" color="muted">
+          {footer}
+        </Text>
+      ) : null}
+      {choices.length > 0 && <Choices choices={choices} />}
+    </>
   );
 }

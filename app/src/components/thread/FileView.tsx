@@ -117,7 +117,14 @@ function sizeOf({ size }: MediaFile): string | undefined {
 function Content(props: PartProps): ReactNode {
   const { file, onLongPress } = props;
   const title = fileTitle(file);
-  if (file.state === 'failed') return <Tile icon={FileX} title={title} detail={t('chat.file.lost')} />;
+  if (file.state === 'failed')
+    return (
+      <Tile
+        icon={FileX}
+        title={title}
+        detail={t(file.linked ? 'common.instagram.fileExpired' : 'chat.file.lost')}
+      />
+    );
   if (file.state === 'copying')
     return <Tile icon={Hourglass} title={title} detail={t('chat.file.copying')} />;
   switch (file.kind) {

@@ -8,6 +8,7 @@ import Forward from 'lucide-react-native/icons/forward';
 import LayoutTemplate from 'lucide-react-native/icons/layout-template';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import Moon from 'lucide-react-native/icons/moon';
+import PhoneMissed from 'lucide-react-native/icons/phone-missed';
 import Pointer from 'lucide-react-native/icons/pointer';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactNode } from 'react';
@@ -20,7 +21,17 @@ import { RADIUS } from '../../theme';
 import { type Glyph, Icon, Tappable, Text } from '../ui';
 import { Bubble, Caption, LastLine } from './Bubble';
 import { Outcome, Reactions } from './BubbleFooters';
-import { AdCard, Choices, ContactCards, FormAnswers, OrderCard, PlaceCard } from './Cards';
+import {
+  AdCard,
+  Choices,
+  ContactCards,
+  FormAnswers,
+  OrderCard,
+  PlaceCard,
+  ProductCards,
+  StoryCard,
+  TemplateEnding,
+} from './Cards';
 import { FileView } from './FileView';
 import { Quote } from './Quote';
 import { RichText } from './RichText';
@@ -79,6 +90,7 @@ function Placeholder({ icon, text }: { icon: Glyph; text: string }): ReactNode {
 function Words({ message: { kind, body, meta, conversation_id } }: { message: Message }): ReactNode {
   const styled = useSelector((state) => isOnWhatsApp(state, conversation_id));
   if (meta.deleted) return <Placeholder icon={Ban} text={t('chat.message.deleted')} />;
+  if (kind === 'call') return <Placeholder icon={PhoneMissed} text={t('inbox.kind.call')} />;
   if (kind === 'unsupported')
     return <Placeholder icon={CircleQuestionMark} text={body || t('chat.message.unsupported')} />;
   return body ? <RichText text={body} styled={styled} /> : null;
@@ -97,12 +109,16 @@ export function MessageBubble({ entry, startsRun }: { entry: MessageEntry; start
     <Bubble entry={entry} startsRun={startsRun} below={below}>
       {startsRun && <Sender message={message} />}
       {meta.forwarded && <Caption icon={Forward}>{t('chat.message.forwarded')}</Caption>}
-      {meta.story_reply && <Caption icon={CircleDashed}>{t('chat.message.storyReply')}</Caption>}
+      {meta.story_reply && !meta.story && (
+        <Caption icon={CircleDashed}>{t('chat.message.storyReply')}</Caption>
+      )}
       {meta.choice_id !== undefined && <Caption icon={Pointer}>{t('chat.message.choice')}</Caption>}
       {meta.template && (
         <Caption icon={LayoutTemplate}>{t('chat.message.template', { name: meta.template.name })}</Caption>
       )}
       {meta.ad && <AdCard ad={meta.ad} />}
+      {meta.story && <StoryCard story={meta.story} at={message.created_at} />}
+      {meta.products && <ProductCards products={meta.products} />}
       {meta.reply_to_id && <QuoteLink chatId={message.conversation_id} messageId={meta.reply_to_id} />}
       {meta.files?.map((file) => (
         <FileView key={file.id} file={file} entry={entry} />
@@ -111,6 +127,7 @@ export function MessageBubble({ entry, startsRun }: { entry: MessageEntry; start
       {meta.contacts && <ContactCards cards={meta.contacts} />}
       {meta.order && <OrderCard order={meta.order} />}
       {meta.form && <FormAnswers answers={meta.form} />}
+      {meta.template?.header ? <Text weight={600}>{meta.template.header}</Text> : null}
       <LastLine
         at={message.created_at}
         status={message.direction === 'out' ? message.status : undefined}
@@ -118,6 +135,7 @@ export function MessageBubble({ entry, startsRun }: { entry: MessageEntry; start
       >
         <Words message={message} />
       </LastLine>
+      {meta.template && <TemplateEnding {...meta.template} />}
       {meta.choices && <Choices choices={meta.choices} />}
     </Bubble>
   );

@@ -49,8 +49,8 @@ interface FileUrl {
 }
 
 /** For one file: key the component by the file's id. A failure is tried again on reconnecting. */
-export function useFileUrl({ file: { id, kind }, local }: ShownFile): FileUrl {
-  const isPicture = kind === 'image' || kind === 'sticker';
+export function useFileUrl({ file: { id, kind, linked }, local }: ShownFile): FileUrl {
+  const isKept = !linked && (kind === 'image' || kind === 'sticker');
   const [url, setUrl] = useState<string>();
   const [failed, setFailed] = useState(false);
   const online = useConnection() === 'online';
@@ -60,9 +60,9 @@ export function useFileUrl({ file: { id, kind }, local }: ShownFile): FileUrl {
   useEffect(() => {
     if (url || failed) return;
     const link = () => signedLink(id);
-    const found = local ? localCopy(id) : isPicture ? client.pictures.find(id, link) : link();
+    const found = local ? localCopy(id) : isKept ? client.pictures.find(id, link) : link();
     found.then(setUrl, () => setFailed(true));
-  }, [id, local, isPicture, url, failed]);
+  }, [id, local, isKept, url, failed]);
   return {
     url,
     failed,

@@ -34,7 +34,7 @@ function isAcceptable(channel: ChannelKind, kind: MediaKind, file: Attachment): 
     toast.error(t('chat.attach.too_large', { name }), { detail: t('chat.attach.too_largeDetail', sizes) });
   }
   if (problem === 'wrong_type') {
-    const types = t(`chat.attach.types.${channel === 'instagram' && kind === 'document' ? 'pdf' : kind}`);
+    const types = t(`${channel === 'instagram' ? 'common.instagram' : 'chat.attach'}.types.${kind}`);
     toast.error(t('chat.attach.wrong_type', { name, channel: t(`common.channelKind.${channel}`) }), {
       detail: t('chat.attach.wrong_typeDetail', { types }),
     });
@@ -42,7 +42,11 @@ function isAcceptable(channel: ChannelKind, kind: MediaKind, file: Attachment): 
   return problem === null;
 }
 
-async function prepare(channel: ChannelKind, { kind, file: picked }: StagedFile): Promise<StagedFile[]> {
+/** Empty, once the reason has been shown, for a file that the channel would refuse. */
+export async function prepareFile(
+  channel: ChannelKind,
+  { kind, file: picked }: StagedFile,
+): Promise<StagedFile[]> {
   const file = kind === 'image' ? await fitPhoto(picked, channel).catch(() => null) : picked;
   if (!file) toast.error(t('chat.attach.unreadable', { name: picked.name }));
   if (!file || !isAcceptable(channel, kind, file)) return [];
@@ -65,7 +69,7 @@ export function useStagedFiles(chatId: string, channel: ChannelKind): StagedFile
         toast.error(t('chat.attach.tooMany', { count: MAX_FILES }));
         break;
       }
-      for (const ready of await prepare(channel, one)) {
+      for (const ready of await prepareFile(channel, one)) {
         const notKept = () => toast.error(t('chat.attach.notKept', { name: one.file.name }));
         await drafts.addFile(chatId, ready).catch(notKept);
       }

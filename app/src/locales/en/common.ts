@@ -65,6 +65,14 @@ export const common = {
   role: { owner: 'Owner', admin: 'Admin', agent: 'Agent' },
   availability: { available: 'Available', break: 'On a break', off: 'Off' },
   channelKind: { whatsapp: 'WhatsApp', instagram: 'Instagram', facebook: 'Messenger' },
+  instagram: {
+    types: { image: 'JPEG or PNG', video: 'MP4', audio: 'M4A or AAC', document: 'PDF' },
+    fileExpired: 'This has expired or was deleted on Instagram',
+    theirStory: 'Their story',
+    openStory: 'Open the story',
+    storyExpired: 'The story has expired',
+  },
+  product: { unnamed: 'About a product', id: 'Product ID {{id}}' },
   channelStatus: {
     connected: 'Connected',
     pending: 'Pending',

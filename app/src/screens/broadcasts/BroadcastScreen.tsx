@@ -135,6 +135,7 @@ export function BroadcastScreen({ route: { params } }: ScreenProps<'Broadcast'>)
   );
   const broadcast = error?.status === 404 ? undefined : data;
   const channel = useChannel(broadcast?.channel_id);
+  const parts = useTemplates().find(({ id }) => id === broadcast?.template_id)?.parts ?? null;
   const when = broadcast?.started_at ?? broadcast?.send_at;
   return (
     <Screen scroll title={broadcast?.template_name ?? t('common.screens.Broadcast')}>
@@ -153,7 +154,7 @@ export function BroadcastScreen({ route: { params } }: ScreenProps<'Broadcast'>)
             }
           >
             <YStack paddingHorizontal={16} paddingBottom={4}>
-              <MessagePreview body={broadcast.template_body} vars={broadcast.vars} />
+              <MessagePreview template={{ body: broadcast.template_body, parts }} vars={broadcast.vars} />
             </YStack>
             <ListRow title={t('broadcasts.to')} subtitle={audienceText(broadcast)} />
             {channel && (

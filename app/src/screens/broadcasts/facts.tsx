@@ -1,9 +1,10 @@
 // How a broadcast's state, audience and message are shown, wherever it appears.
-import { type Broadcast, broadcastValues, fillTemplate } from '@team-inbox/contract';
+import { type Broadcast, broadcastValues, type TemplateContent } from '@team-inbox/contract';
 import type { ReactNode } from 'react';
-import { Badge, Text, YStack } from '../../components/ui';
+import { TemplatePreview } from '../../components/templates/TemplatePreview';
+import { Badge } from '../../components/ui';
 import { t } from '../../locales';
-import { RADIUS, type Tone } from '../../theme';
+import type { Tone } from '../../theme';
 
 const STATUS_TONES: Record<Broadcast['status'], Tone> = {
   draft: 'neutral',
@@ -42,18 +43,18 @@ export function audienceText({
     .join(' · ');
 }
 
-export function MessagePreview({
-  body,
-  vars,
-  name,
-}: {
-  body: string;
+interface MessagePreviewProps {
+  template: TemplateContent;
   vars: Broadcast['vars'];
   name?: string;
-}): ReactNode {
+}
+
+export function MessagePreview({ template, vars, name }: MessagePreviewProps): ReactNode {
   return (
-    <YStack testID="broadcast-preview" padding={12} borderRadius={RADIUS.medium} backgroundColor="hovered">
-      <Text>{fillTemplate(body, broadcastValues(body, vars, name))}</Text>
-    </YStack>
+    <TemplatePreview
+      testID="broadcast-preview"
+      template={template}
+      values={broadcastValues(template, vars, name)}
+    />
   );
 }

@@ -6,12 +6,14 @@ import {
   HOUR,
   LIMITS,
   type Template,
-  templateVariableNames,
+  templateSlots,
 } from '@team-inbox/contract';
 import { startOfHour } from 'date-fns/startOfHour';
 import FileText from 'lucide-react-native/icons/file-text';
 import { type ReactNode, useState } from 'react';
+import { uploadFile } from '../../client/delivery';
 import { SegmentChips, TagFilterFields, useSegments } from '../../components/contacts/tagFilter';
+import { slotLabel, TemplateFields } from '../../components/templates/TemplateFields';
 import {
   Banner,
   Card,
@@ -30,10 +32,12 @@ import {
 import { useCall } from '../../hooks/data/useCall';
 import { useChannels } from '../../hooks/selectors';
 import { t } from '../../locales';
+import { client } from '../../services/client';
 import { openSection } from '../../services/navigate';
+import type { StagedFile } from '../../stores/slices/outbox';
 import { formatNumber } from '../../utils/format';
 import { audienceText, MessagePreview } from './facts';
-import { type Builder, fallbackProblem, greetsByName, valueProblem } from './useBuilder';
+import { type Builder, fallbackProblem, greetsByName, headerFile, valueProblem } from './useBuilder';
 
 type StepProps = Builder & { template: Template };
 
@@ -63,7 +67,7 @@ export function TemplateStep({ approved, template, choose, blocked }: Builder): 
         error={blocked ? t('broadcasts.builder.pickTemplate') : undefined}
         onPress={() => setPicking(true)}
       />
-      {template && <MessagePreview body={template.body} vars={{}} />}
+      {template && <MessagePreview template={template} vars={{}} />}
       <PickerSheet
         open={picking}
         title={t('broadcasts.builder.template')}
@@ -137,26 +141,36 @@ export function AudienceStep(props: StepProps): ReactNode {
 function Preview({ template, choices }: StepProps): ReactNode {
   return (
     <Field label={t('broadcasts.builder.preview')}>
-      <MessagePreview body={template.body} vars={choices.vars} name={t('broadcasts.builder.sampleName')} />
+      <MessagePreview template={template} vars={choices.vars} name={t('broadcasts.builder.sampleName')} />
     </Field>
   );
 }
 
 export function VariablesStep(props: StepProps): ReactNode {
   const { template, choices, choose, blocked } = props;
-  const values = broadcastValues(template.body, choices.vars);
+  const tidied = broadcastValues(template, choices.vars);
+  const typed = new Map(Object.entries(choices.vars));
+  async function upload(staged: StagedFile): Promise<void> {
+    choose({
+      file: { id: await uploadFile(client, staged), name: staged.file.name, templateId: template.id },
+    });
+  }
   return (
     <>
-      {templateVariableNames(template.body).map((name, place) => (
-        <TextField
-          key={name}
-          label={t('broadcasts.builder.variable', { variable: `{{${name}}}` })}
-          maxLength={LIMITS.captionChars}
-          error={blocked ? valueProblem(values[place]) : undefined}
-          value={Object.hasOwn(choices.vars, name) ? choices.vars[name] : values[place]}
-          onChangeText={(value) => choose({ vars: { ...choices.vars, [name]: value } })}
-        />
-      ))}
+      <TemplateFields
+        template={template}
+        values={templateSlots(template).map(({ key }, place) => typed.get(key) ?? tidied[place] ?? '')}
+        onChange={(key, value) => choose({ vars: { ...choices.vars, [key]: value } })}
+        labelOf={(slot) =>
+          slot.part === 'body'
+            ? t('broadcasts.builder.variable', { variable: `{{${slot.name}}}` })
+            : slotLabel(slot)
+        }
+        problemOf={valueProblem}
+        fileName={headerFile(template, choices)?.name}
+        onFile={upload}
+        checking={blocked}
+      />
       {greetsByName(template, choices.vars) && (
         <TextField
           label={t('broadcasts.builder.nameFallback')}

@@ -9,11 +9,14 @@ import {
   NAME_PLACEHOLDER,
   scheduleProblem,
   type Template,
-  templateVariableNames,
+  type TemplateSlot,
+  templateFileKind,
+  templateSlots,
 } from '@team-inbox/contract';
 import { useEffect, useRef, useState } from 'react';
 import { ApiError } from '../../api/errors';
 import { NO_TAGS, type TagFilter } from '../../components/contacts/tagFilter';
+import { slotProblem } from '../../components/templates/TemplateFields';
 import { useTemplates } from '../../hooks/selectors';
 import { useDiscardGuard } from '../../hooks/ui/useDiscardGuard';
 import { t } from '../../locales';
@@ -30,6 +33,8 @@ export interface Choices {
   templateId: string | undefined;
   filter: TagFilter;
   vars: Broadcast['vars'];
+  /** The upload for the header, and the template that it was chosen for. */
+  file: { id: string; name: string; templateId: string } | undefined;
   nameFallback: string;
   later: boolean;
   sendAt: Date | null;
@@ -67,36 +72,43 @@ function firstChoices({ existing, parent }: Origin): Choices {
     templateId: source?.template_id,
     filter: existing ? { include_tags: existing.include_tags, exclude_tags: existing.exclude_tags } : NO_TAGS,
     vars: source?.vars ?? {},
+    file: source?.media_id
+      ? { id: source.media_id, name: t('templates.values.attached'), templateId: source.template_id }
+      : undefined,
     nameFallback: source?.name_fallback ?? DEFAULT_NAME_FALLBACK,
     later: sendAt !== null,
     sendAt,
   };
 }
 
-export function valueProblem(value: string | undefined): string | undefined {
+export function valueProblem(slot: TemplateSlot, value: string | undefined): string | undefined {
   if (!value) return t('broadcasts.builder.needsValue');
   return hasUnknownPlaceholder(value)
     ? t('broadcasts.builder.unknownPlaceholder', { placeholder: NAME_PLACEHOLDER })
-    : undefined;
+    : slotProblem(slot, value);
 }
 
 export function fallbackProblem(nameFallback: string): string | undefined {
   return broadcastBody.shape.name_fallback.safeParse(nameFallback).error?.issues[0]?.message;
 }
 
-export function greetsByName({ body }: Template, vars: Choices['vars']): boolean {
-  return broadcastValues(body, vars, NAME_PLACEHOLDER).some((value) => value.includes(NAME_PLACEHOLDER));
+export function headerFile({ id }: Template, { file }: Choices): Choices['file'] {
+  return file?.templateId === id ? file : undefined;
 }
 
-function isComplete(
-  step: Step,
-  { vars, nameFallback, later, sendAt }: Choices,
-  template: Template | undefined,
-): boolean {
+export function greetsByName(template: Template, vars: Choices['vars']): boolean {
+  return broadcastValues(template, vars, NAME_PLACEHOLDER).some((value) => value.includes(NAME_PLACEHOLDER));
+}
+
+function isComplete(step: Step, choices: Choices, template: Template | undefined): boolean {
+  const { vars, nameFallback, later, sendAt } = choices;
   if (!template) return false;
   if (step === 'variables') {
     const lacksFallback = greetsByName(template, vars) && fallbackProblem(nameFallback);
-    return !lacksFallback && !broadcastValues(template.body, vars).some(valueProblem);
+    const lacksFile = templateFileKind(template) && !headerFile(template, choices);
+    const values = broadcastValues(template, vars);
+    const lacksValue = templateSlots(template).some((slot, place) => valueProblem(slot, values[place]));
+    return !lacksFallback && !lacksFile && !lacksValue;
   }
   return step !== 'time' || !later || (sendAt !== null && !scheduleProblem(sendAt.getTime(), Date.now()));
 }
@@ -115,8 +127,10 @@ export function useBuilder(origin: Origin): Builder {
   const isForRest = Boolean(origin.existing?.started_at);
   const steps = isForRest ? STEPS_FOR_THE_REST : STEPS;
   const approved = useTemplates().filter(
-    ({ approval, channel_id }) =>
-      approval === 'approved' && (!isForRest || channel_id === origin.existing?.channel_id),
+    ({ approval, parts, channel_id }) =>
+      approval === 'approved' &&
+      !parts?.unsupported &&
+      (!isForRest || channel_id === origin.existing?.channel_id),
   );
   const template = approved.find(({ id }) => id === choices.templateId);
   const parentId = origin.parent?.id ?? origin.existing?.parent_id ?? undefined;
@@ -132,12 +146,13 @@ export function useBuilder(origin: Origin): Builder {
 
   /** Changes travel with the call that sends, so that a refusal leaves the saved broadcast as it was. */
   async function submit(chosen: Template, how: 'draft' | 'send'): Promise<void> {
-    const values = broadcastValues(chosen.body, choices.vars);
+    const values = broadcastValues(chosen, choices.vars);
     const vars = Object.fromEntries(
-      templateVariableNames(chosen.body).map((name, place) => [name, values[place] ?? '']),
+      templateSlots(chosen).map(({ key }, place) => [key, values[place] ?? '']),
     );
     const name_fallback = greetsByName(chosen, vars) ? choices.nameFallback : undefined;
-    const message = { template_id: chosen.id, vars, name_fallback };
+    const media_id = headerFile(chosen, choices)?.id ?? null;
+    const message = { template_id: chosen.id, vars, media_id, name_fallback };
     const status = origin.existing?.status ?? 'draft';
     // Losing its time is what turns a scheduled broadcast back into a draft.
     const keepsTime = choices.later && (how === 'send' || status === 'draft');

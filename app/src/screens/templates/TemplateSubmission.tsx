@@ -1,6 +1,6 @@
 // The form that submits a template, or a change to one, to the provider.
 import { zodResolver } from '@hookform/resolvers/zod';
-import { api, type Channel, Template } from '@team-inbox/contract';
+import { api, type Channel, type Template } from '@team-inbox/contract';
 import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import {
@@ -10,6 +10,8 @@ import {
   EditorSheet,
   PickerSheet,
   SelectField,
+  Sheet,
+  Text,
   VERBATIM_INPUT,
 } from '../../components/ui';
 import { useSubmit } from '../../hooks/ui/useSubmit';
@@ -17,12 +19,38 @@ import { t } from '../../locales';
 import { call } from '../../services/call';
 import { toast } from '../../services/toast';
 
-const CATEGORIES = Template.shape.category.options;
+const CATEGORIES = ['marketing', 'utility'] as const;
 
 interface TemplateSubmissionProps {
   template: Template | undefined;
   numbers: Channel[];
   onClose: () => void;
+}
+
+interface ExistingProps {
+  template: Template;
+  onClose: () => void;
+}
+
+function DeleteButton({ template: { id, name }, onClose }: ExistingProps): ReactNode {
+  return (
+    <ConfirmedButton
+      label={t('templates.delete')}
+      title={t('templates.deleteTitle', { name })}
+      message={t('templates.deleteMessage')}
+      onConfirmed={() => call(api.deleteTemplate, { params: { id } }).then(onClose)}
+    />
+  );
+}
+
+export function AuthenticationTemplate({ template, onClose }: ExistingProps): ReactNode {
+  return (
+    <Sheet title={template.name} onClose={onClose}>
+      <Banner message={t('templates.wordedByWhatsApp')} />
+      <Text selectable>{template.body}</Text>
+      <DeleteButton template={template} onClose={onClose} />
+    </Sheet>
+  );
 }
 
 export function TemplateSubmission({ template, numbers, onClose }: TemplateSubmissionProps): ReactNode {
@@ -102,14 +130,7 @@ export function TemplateSubmission({ template, numbers, onClose }: TemplateSubmi
         hint={t('templates.bodyHint', { examples: '{{1}}, {{2}}' })}
         multiline
       />
-      {template && (
-        <ConfirmedButton
-          label={t('templates.delete')}
-          title={t('templates.deleteTitle', { name: template.name })}
-          message={t('templates.deleteMessage')}
-          onConfirmed={() => call(api.deleteTemplate, { params: { id: template.id } }).then(onClose)}
-        />
-      )}
+      {template && <DeleteButton template={template} onClose={onClose} />}
       <PickerSheet
         open={picking === 'number'}
         title={t('templates.number')}

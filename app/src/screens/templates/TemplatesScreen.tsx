@@ -27,7 +27,7 @@ import {
 import { t } from '../../locales';
 import type { Tone } from '../../theme';
 import { QuickReplyEditor } from './QuickReplyEditor';
-import { TemplateSubmission } from './TemplateSubmission';
+import { AuthenticationTemplate, TemplateSubmission } from './TemplateSubmission';
 
 const APPROVAL_TONES: Record<Template['approval'], Tone> = {
   pending: 'warning',
@@ -36,7 +36,7 @@ const APPROVAL_TONES: Record<Template['approval'], Tone> = {
 };
 
 function TemplateRow({ template, onPress }: { template: Template; onPress?: () => void }): ReactNode {
-  const { name, body, language, category, approval, rejection_reason } = template;
+  const { name, body, parts, language, category, approval, rejection_reason } = template;
   const channel = useChannel(template.channel_id);
   return (
     <ListRow
@@ -47,7 +47,19 @@ function TemplateRow({ template, onPress }: { template: Template; onPress?: () =
       trailing={<Badge label={t(`templates.approval.${approval}`)} tone={APPROVAL_TONES[approval]} />}
       onPress={onPress}
     >
+      {parts?.header && (
+        <Text variant="small" weight={600}>
+          {parts.header.format === 'text'
+            ? parts.header.text
+            : t('templates.values.file', { kind: t(`chat.attach.${parts.header.format}`) })}
+        </Text>
+      )}
       <Text variant="small">{body}</Text>
+      {parts?.unsupported ? (
+        <Text variant="small" color="muted">
+          {t('templates.unsupported', { part: parts.unsupported })}
+        </Text>
+      ) : null}
       {rejection_reason ? (
         <Text variant="small" color="danger">
           {rejection_reason}
@@ -126,8 +138,13 @@ export function TemplatesScreen(): ReactNode {
           }
         />
       )}
-      {editing && tab === 'templates' && (
-        <TemplateSubmission template={editing.template} numbers={numbers} onClose={close} />
+      {editing?.template?.category === 'authentication' ? (
+        <AuthenticationTemplate template={editing.template} onClose={close} />
+      ) : (
+        editing &&
+        tab === 'templates' && (
+          <TemplateSubmission template={editing.template} numbers={numbers} onClose={close} />
+        )
       )}
       {editing && tab === 'quick' && isAdmin && <QuickReplyEditor reply={editing.reply} onClose={close} />}
       {editing?.reply && !isAdmin && (

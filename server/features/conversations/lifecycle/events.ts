@@ -19,7 +19,9 @@ export interface Move {
 
 export type ChatEvent =
   /** With `standby` another app owns the thread, so bots keep quiet. */
-  | { type: 'customerWrote'; message: MessageRow; standby: boolean }
+  | { type: 'customerWrote'; message: MessageRow; isFirst: boolean; standby: boolean }
+  /** They opened the chat, or had a call answered. That opens the window and asks for nothing. */
+  | { type: 'customerCameBy'; at: string }
   /** A reply with no author came from Meta's own apps. */
   | { type: 'replied'; message: MessageRow }
   | { type: 'replyFailed'; message: MessageRow }

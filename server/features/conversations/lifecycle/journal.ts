@@ -29,6 +29,7 @@ export interface ChatJournal {
 
 export interface Arrival {
   message: MessageRow;
+  isFirst: boolean;
   standby: boolean;
   /** The chat as the message found it. */
   before: ChatState;

@@ -1,5 +1,6 @@
 // The one function that changes a chat's state. It is pure.
 import { departmentOf } from '@team-inbox/contract';
+import { later } from '../../../core/clock';
 import { deadlinePassed, stageAt, withoutExpired } from './deadlines';
 import type { ChatEvent, EventOf } from './events';
 import { customerWrote, needsReply, replied, withdrawReply } from './messages';
@@ -66,6 +67,8 @@ function react(state: ChatState, event: ChatEvent, moment: Moment): ChatState {
   switch (event.type) {
     case 'customerWrote':
       return customerWrote(state, event.message, moment);
+    case 'customerCameBy':
+      return { ...state, last_inbound_at: later(state.last_inbound_at, event.at) };
     case 'replied':
       return replied(state, event.message, moment);
     case 'replyFailed':
