@@ -53,13 +53,13 @@ const config: ExpoConfig = {
       {
         photosPermission: 'Choose photos and videos to send to a customer.',
         cameraPermission: 'Take a photo or video to send to a customer.',
-        microphonePermission: 'Record the sound of a video that you send to a customer.',
+        microphonePermission: 'Record a voice message, or the sound of a video, for a customer.',
       },
     ],
     [
       'expo-audio',
       {
-        microphonePermission: 'Record the sound of a video that you send to a customer.',
+        microphonePermission: 'Record a voice message, or the sound of a video, for a customer.',
         enableBackgroundPlayback: false,
       },
     ],

@@ -1,6 +1,7 @@
-// Video, audio, HEIC, pasting, dropping and slow uploads, in the browser.
+// Video, audio, voice messages, HEIC, pasting, dropping and slow uploads, in the browser.
 import { readFile } from 'node:fs/promises';
 import { api } from '@team-inbox/contract';
+import { ALL_FORMATS, BufferSource, Input } from 'mediabunny';
 import { afterAll, afterEach, beforeAll, expect, test } from 'vitest';
 import { attach, chip, fromCustomer, pictureWidths, SAMPLES, stage } from './support/attaching';
 import { accessibilityFaults, screenshot } from './support/browser';
@@ -57,6 +58,84 @@ test('a video and audio reach the customer whole, show a first frame and play', 
   const player = page.getByRole('dialog').locator('video');
   await expect.poll(() => player.evaluate((one) => one.currentTime)).toBeGreaterThan(0);
   await screenshot(page, 'chat-video-player');
+  expect(crashes).toEqual([]);
+});
+
+async function record(page) {
+  await press(page, 'Record a voice message');
+  await page.getByText(/Recording 0:(0[2-9]|[1-5]\d)/).waitFor();
+}
+
+/** A file's container, codec and number of channels, and whether it lasts. */
+async function soundOf({ media }) {
+  const source = new BufferSource(await system.standins.meta.mediaBytes(media));
+  const input = new Input({ source, formats: ALL_FORMATS });
+  const track = await input.getPrimaryAudioTrack();
+  return [
+    media.mimeType,
+    await track.getCodec(),
+    await track.getNumberOfChannels(),
+    (await input.computeDuration()) > 0.5,
+  ];
+}
+
+test('a voice message is recorded, heard at any speed, and reaches WhatsApp as mono Ogg Opus', async () => {
+  const { page, crashes, received } = await inChat({ permissions: ['microphone'] });
+  await record(page);
+  await screenshot(page, 'chat-recording');
+  await press(page, 'Discard the recording');
+  await record(page);
+  await press(page, 'Stop');
+  await page.evaluate(() => {
+    const { play } = Audio.prototype;
+    Audio.prototype.play = function () {
+      window.played = this;
+      return play.call(this);
+    };
+  });
+  await press(page, 'Play Voice message');
+  await press(page, 'Speed: 1×');
+  await expect
+    .poll(() => page.evaluate('[played.currentTime > 0, played.playbackRate]'))
+    .toEqual([true, 1.5]);
+  await screenshot(page, 'chat-voice-draft');
+  await press(page, 'Send');
+  await ticks(page, 'Voice message', 'Delivered').waitFor();
+  expect(await Promise.all(received().map(soundOf))).toEqual([['audio/ogg', 'opus', 1, true]]);
+  expect(system.standins.meta.callsOf('send').at(-1).body.audio.voice).toBe(true);
+  expect(crashes).toEqual([]);
+});
+
+test('a recording is kept on leaving the chat, and reaches Instagram as WAV', async () => {
+  const { meta } = system.standins;
+  const { agent, owner } = await system.createTeam();
+  const account = meta.addInstagramAccount();
+  await owner.call(api.connectChannel, {
+    body: { kind: 'instagram', external_id: account.id, credential: account.credential },
+  });
+  await meta.write(account, maya, 'Is it in stock?');
+  const { page } = await system.open(agent, { size: 'desktop', scheme: 'dark', permissions: ['microphone'] });
+  await page.getByTestId('chat-row').click();
+  await record(page);
+  await press(page, 'Close chat');
+  await page.getByRole('button', { name: /Maya Lind.*Draft/ }).click();
+  await screenshot(page, 'chat-voice-desktop');
+  await press(page, 'Send');
+  await expect.poll(() => meta.received(account, maya).length).toBe(1);
+  expect(await soundOf(meta.received(account, maya)[0])).toEqual(['audio/wav', 'pcm-s16', 1, true]);
+});
+
+test('a refused microphone or location says how to allow it', async () => {
+  const { page, crashes } = await inChat();
+  await press(page, 'Record a voice message');
+  await page.getByText('may not use the microphone').waitFor();
+  await press(page, 'Attach');
+  await press(page, /^Location/);
+  await press(page, 'Use my current location');
+  await page.getByText('may not use your location').waitFor();
+  await press(page, 'Cancel');
+  await press(page, 'Attach');
+  await page.getByRole('button', { name: /^Location.*browser’s settings/ }).waitFor();
   expect(crashes).toEqual([]);
 });
 

@@ -149,7 +149,9 @@ test("in a colleague's chat, each sees the other and a reply asks first", async 
 
 test('on a desktop: quick replies, Enter, quoting, a kept draft, tags and a failure retried', async () => {
   const { agent, owner, path, params, received } = await teamWithChat(system);
-  await owner.call(api.createQuickReply, { body: { shortcut: 'hours', body: 'We are open 9 to 5.' } });
+  await owner.call(api.createQuickReply, {
+    body: { shortcut: 'hours', body: '{{first_name}}, we are open 9 to 5.' },
+  });
   const { page, crashes } = await system.open(agent, { path, size: 'desktop' });
   const field = page.getByLabel('Message', { exact: true });
   await bubble(page, 'Where is my parcel?').click({ button: 'right' });
@@ -174,7 +176,9 @@ test('on a desktop: quick replies, Enter, quoting, a kept draft, tags and a fail
   await refused;
   await ticks(page, 'Come by!', 'Sent').waitFor();
   expect(await page.getByTestId('toast').count()).toBe(0);
-  expect(received()).toMatchObject([{ body: 'We are open 9 to 5.\nCome by!', quotedId: expect.any(String) }]);
+  expect(received()).toMatchObject([
+    { body: 'Maya, we are open 9 to 5.\nCome by!', quotedId: expect.any(String) },
+  ]);
 
   await page.getByRole('switch', { name: 'Internal note' }).click();
   await fill(page, 'Note', 'Half a thought');

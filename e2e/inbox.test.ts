@@ -123,6 +123,20 @@ test("a row's menu marks unread and ends a wait", async () => {
   await expectRows(page, [OMAR]);
 });
 
+test('archiving a row from its menu leaves the list where it was', async () => {
+  const { agent, number } = await system.createTeam();
+  for (let count = 10; count < 40; count += 1) {
+    await system.standins.meta.write(number, { name: `Guest ${count}`, phone: `+155555502${count}` }, 'Hi');
+  }
+  const { page } = await system.open(agent, { size: 'desktop' });
+  const guest = (count) => page.getByTestId('chat-row').filter({ hasText: `Guest ${count}` });
+  await guest(35).click({ button: 'right' });
+  await page.getByRole('dialog').getByRole('button', { name: 'Archive' }).click();
+  await page.getByRole('button', { name: 'Undo' }).waitFor();
+  const scrolled = (list) => Math.max(...[list, ...list.querySelectorAll('*')].map((box) => box.scrollTop));
+  expect(await page.getByTestId('chat-list').evaluate(scrolled)).toBe(0);
+});
+
 test('selected chats are assigned together', async () => {
   const { admin, agent } = await busyTeam();
   const { page } = await system.open(admin);

@@ -30,7 +30,10 @@ export async function launchBrowser(): Promise<Browser> {
   if (!executablePath) throw new Error('No Chromium found. `npm test` installs one, or set CHROMIUM_PATH.');
   // Loaded here, since it takes a second and most test files open no browser.
   const { chromium } = await import('playwright-core');
-  return chromium.launch({ executablePath, args: ['--disable-gpu', '--disable-quic'] });
+  return chromium.launch({
+    executablePath,
+    args: ['--disable-gpu', '--disable-quic', '--use-fake-device-for-media-stream'],
+  });
 }
 
 export async function newVisitor(browser: Browser, baseURL: string, device: Device): Promise<Visitor> {

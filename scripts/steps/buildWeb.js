@@ -53,8 +53,10 @@ export function buildWeb(sentryDsn) {
     const command = [...tool('expo'), 'export', '--platform', 'web', '--output-dir', folder];
     await step('Building the web app (a minute or two the first time)', command, { ...EXPO_OPTIONS, env });
     await rm(join(folder, 'metadata.json'), { force: true });
-    // The HEIC decoder is under the LGPL, which must go with it.
-    await copyFile(join(root, 'node_modules/heic-to/LICENSE'), join(folder, 'LICENSE-heic-to.txt'));
+    // These are under the LGPL and the MPL, which must go with them.
+    for (const name of ['heic-to', 'mediabunny']) {
+      await copyFile(join(root, 'node_modules', name, 'LICENSE'), join(folder, `LICENSE-${name}.txt`));
+    }
     await addOfflineCopy(folder);
     await precompress(folder);
   });

@@ -15,7 +15,10 @@ export function isCopyHeld({ outbox, drafts }: OutboxSlice, copyId: string): boo
   return outbox.some((entry) => copyIdOf(entry) === copyId) || copyIdsIn(drafts.values()).includes(copyId);
 }
 
-export async function keepCopy({ platform }: Context, file: Attachment): Promise<Required<Attachment>> {
+export async function keepCopy(
+  { platform }: Context,
+  file: Attachment,
+): Promise<Attachment & { copy_id: string }> {
   const { files } = platform.storage;
   // iOS plays a file from disk only if it has an extension.
   const copy_id = platform.newId() + (/\.\w{1,5}$/.exec(file.name)?.[0] ?? '');

@@ -4,7 +4,7 @@ import { create } from 'zustand';
 import { t } from '../locales';
 import { toast } from './toast';
 
-export type Permission = 'camera' | 'contacts' | 'location';
+export type Permission = 'camera' | 'contacts' | 'location' | 'microphone';
 
 export class PermissionDenied extends Error {
   constructor(readonly permission: Permission) {

@@ -58,6 +58,7 @@ function drawUnsent(unsent: Outgoing, author_id: string | null): Written {
               mime_type: file.mime_type,
               filename: file.name,
               size: file.size,
+              voice: file.voice,
               state: 'ready',
             },
           ]

@@ -57,5 +57,11 @@ for (const name of ['setTimeout', 'setInterval']) {
 }
 const stop = clearTimeout;
 afterAll(() => timers.forEach(stop));
-jest.mock('expo-audio', () => ({}));
+jest.mock('expo-audio', () => ({
+  RecordingPresets: { HIGH_QUALITY: { extension: '.m4a' } },
+  requestRecordingPermissionsAsync: jest.fn(),
+  setAudioModeAsync: jest.fn(async () => {}),
+  useAudioRecorder: jest.fn(),
+  useAudioRecorderState: jest.fn(),
+}));
 jest.mock('expo-video', () => ({}));

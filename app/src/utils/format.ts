@@ -74,3 +74,8 @@ export function formatBytes(bytes: number): string {
   if (bytes < KB * KB) return t('chat.file.kilobytes', { size: formatNumber(Math.ceil(bytes / KB)) });
   return t('chat.file.megabytes', { size: formatNumber(Math.ceil((bytes / KB / KB) * 10) / 10) });
 }
+
+/** A place in a recording, such as 1:05. */
+export function formatSeconds(seconds: number): string {
+  return `${Math.floor(seconds / 60)}:${String(Math.floor(seconds % 60)).padStart(2, '0')}`;
+}

@@ -5,6 +5,8 @@ import { recordBase } from '../fields';
 export const Contact = recordBase.extend({
   workspace_id: z.string(),
   name: z.string(),
+  /** False while `name` is a stand-in, such as the phone number, that the provider's name may replace. */
+  has_name: z.boolean(),
   phone: z.string().nullable(),
   handle: z.string().nullable(),
   is_group: z.boolean(),

@@ -40,8 +40,6 @@ export interface ChannelRow extends Records.Channel {
 }
 
 export interface ContactRow extends Records.Contact {
-  /** False while `name` is a stand-in that the provider's name may replace. */
-  has_name: boolean;
   /** Null until it is known, as for a name from before this was kept. */
   named_by: 'team' | 'profile' | null;
 }

@@ -50,7 +50,7 @@ export const channels = defineTable<Rows.ChannelRow>({
 
 export const contacts = defineTable<Rows.ContactRow>({
   name: 'contacts',
-  columns: [...Contact.keyof().options, 'has_name', 'named_by'],
+  columns: [...Contact.keyof().options, 'named_by'],
   derived: {
     phone_key: ({ phone }) => phone && phoneKey(phone),
     sort_name: ({ name }) => [...foldText(name)].slice(0, SORT_NAME_CHARS).join(''),

@@ -1,6 +1,7 @@
 // The pill that a member writes in, with its toolbar and notices. Typing redraws nothing outside it.
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import Mic from 'lucide-react-native/icons/mic';
 import Plus from 'lucide-react-native/icons/plus';
 import { memo, type ReactNode, useRef, useState } from 'react';
 import { Platform, ScrollView, StyleSheet, View } from 'react-native';
@@ -12,6 +13,7 @@ import { RADIUS, TARGET, usePalette } from '../../theme';
 import { BareInput, ErrorText, Icon, IconButton, Tappable } from '../ui';
 import { ComposerSheets } from './ComposerSheets';
 import { Notices } from './Notices';
+import { RecorderBar } from './RecorderBar';
 import { StagedChips } from './StagedChips';
 import { SuggestionList } from './SuggestionList';
 import type { ComposerSheet } from './sheetProps';
@@ -75,6 +77,7 @@ export const Composer = memo(function Composer(options: ComposerOptions): ReactN
   const suggestions = useSuggestions(composer);
   const [sheet, setSheet] = useState<ComposerSheet | null>(null);
   const [focused, setFocused] = useState(false);
+  const [recording, setRecording] = useState(false);
   useBrowserInput(composer, suggestions);
   const { mode, draft } = composer;
   // A draft from before the window closed can still be copied, changed or cleared.
@@ -90,8 +93,18 @@ export const Composer = memo(function Composer(options: ComposerOptions): ReactN
         {mode !== 'note' && <StagedChips staged={composer.staged} />}
       </Tray>
       <ErrorText>{composer.problem}</ErrorText>
-      <Toolbar composer={composer} onOpen={setSheet} />
-      <View style={[styles.pill, { backgroundColor: palette[fill], borderColor: palette[border] }]}>
+      {recording ? (
+        <RecorderBar composer={composer} onClose={() => setRecording(false)} />
+      ) : (
+        <Toolbar composer={composer} onOpen={setSheet} />
+      )}
+      <View
+        style={[
+          styles.pill,
+          { backgroundColor: palette[fill], borderColor: palette[border] },
+          recording && { display: 'none' },
+        ]}
+      >
         {mode !== 'note' && (
           <IconButton
             icon={Plus}
@@ -115,6 +128,14 @@ export const Composer = memo(function Composer(options: ComposerOptions): ReactN
           onBlur={() => setFocused(false)}
           style={[styles.input, mode === 'note' && { paddingLeft: 16 }]}
         />
+        {mode === 'reply' && draft.text === '' && (
+          <IconButton
+            icon={Mic}
+            color="muted"
+            label={t('chat.voice.record')}
+            onPress={() => setRecording(true)}
+          />
+        )}
         <SendButton composer={composer} />
       </View>
       {sheet && <ComposerSheets sheet={sheet} composer={composer} onOpen={setSheet} />}

@@ -1,5 +1,6 @@
 // Whichever of the composer's sheets is open.
 import type { ReactNode } from 'react';
+import { knownNames, withNames } from '../../hooks/chat/knownNames';
 import type { ComposerState } from '../../hooks/chat/useComposer';
 import { useQuickReplies } from '../../hooks/selectors';
 import { t } from '../../locales';
@@ -11,8 +12,9 @@ import { ScheduleSheet } from './ScheduleSheet';
 import type { ComposerSheet, ComposerSheetProps } from './sheetProps';
 import { TemplatePicker, TemplateSheet } from './TemplateSheet';
 
-function QuickReplySheet({ composer: { draft, change }, onClose }: ComposerSheetProps): ReactNode {
-  const replies = useQuickReplies();
+function QuickReplySheet({ composer: { chat, draft, change }, onClose }: ComposerSheetProps): ReactNode {
+  const names = knownNames(chat.contact);
+  const replies = useQuickReplies().map((reply) => ({ ...reply, body: withNames(reply.body, names) }));
   function insert(id: string): void {
     const body = replies.find((reply) => reply.id === id)?.body;
     change({ text: [draft.text.trimEnd(), body].filter(Boolean).join(' ') });

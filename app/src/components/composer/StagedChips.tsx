@@ -1,5 +1,6 @@
 // The files that will go with the next message.
 import { Image } from 'expo-image';
+import Play from 'lucide-react-native/icons/play';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { ScrollView } from 'react-native';
@@ -7,15 +8,22 @@ import { locateCopy } from '../../client/fileCopies';
 import type { StagedFiles } from '../../hooks/chat/useStagedFiles';
 import { t } from '../../locales';
 import { client } from '../../services/client';
+import { toast } from '../../services/toast';
+import type { Attachment, StagedFile } from '../../stores/slices/outbox';
 import { RADIUS } from '../../theme';
 import { formatBytes } from '../../utils/format';
+import { AudioControls } from '../thread/AudioPlayer';
 import { Disc } from '../thread/Tile';
-import { IconButton, Text, XStack, YStack } from '../ui';
+import { IconButton, Tappable, Text, XStack, YStack } from '../ui';
 import { FILE_ICONS } from './AttachSheet';
 
-function Thumbnail({ copyId }: { copyId: string | undefined }): ReactNode {
+function useCopyUri({ copy_id }: Attachment): string | undefined {
   const [uri, setUri] = useState<string>();
-  useEffect(() => void locateCopy(client, copyId).then(setUri, () => {}), [copyId]);
+  useEffect(() => void locateCopy(client, copy_id).then(setUri, () => {}), [copy_id]);
+  return uri;
+}
+
+function Thumbnail({ uri }: { uri: string | undefined }): ReactNode {
   return (
     <Image
       source={uri}
@@ -23,6 +31,40 @@ function Thumbnail({ copyId }: { copyId: string | undefined }): ReactNode {
       cachePolicy="none"
       style={{ width: 44, height: 44, borderRadius: RADIUS.small }}
     />
+  );
+}
+
+function Preview({ kind, file }: StagedFile): ReactNode {
+  const uri = useCopyUri(file);
+  const [listening, setListening] = useState(false);
+  const name = file.voice ? t('chat.file.voice') : file.name;
+  function giveUp(): void {
+    setListening(false);
+    toast.info(t('chat.file.unplayableUnsent'));
+  }
+  if (listening && uri) return <AudioControls url={uri} name={name} onError={giveUp} />;
+  return (
+    <>
+      {kind === 'image' && <Thumbnail uri={uri} />}
+      {kind === 'audio' && (
+        <Tappable
+          feedback="dim"
+          aria-label={t('chat.file.play', { name })}
+          onPress={() => setListening(true)}
+        >
+          <Disc icon={Play} />
+        </Tappable>
+      )}
+      {(kind === 'video' || kind === 'document') && <Disc icon={FILE_ICONS[kind]} />}
+      <YStack maxWidth={160}>
+        <Text variant="small" weight={500} numberOfLines={1}>
+          {name}
+        </Text>
+        <Text variant="caption" color="muted">
+          {formatBytes(file.size)}
+        </Text>
+      </YStack>
+    </>
   );
 }
 
@@ -46,15 +88,7 @@ export function StagedChips({ staged: { files, set } }: { staged: StagedFiles })
           borderRadius={RADIUS.medium}
           backgroundColor="bubble"
         >
-          {kind === 'image' ? <Thumbnail copyId={file.copy_id} /> : <Disc icon={FILE_ICONS[kind]} />}
-          <YStack maxWidth={160}>
-            <Text variant="small" weight={500} numberOfLines={1}>
-              {file.name}
-            </Text>
-            <Text variant="caption" color="muted">
-              {formatBytes(file.size)}
-            </Text>
-          </YStack>
+          <Preview kind={kind} file={file} />
           <IconButton
             icon={X}
             color="muted"

@@ -6,24 +6,36 @@ import Play from 'lucide-react-native/icons/play';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { create } from 'zustand';
 import type { ShownFile } from '../../hooks/chat/fileLinks';
 import { useFileUrl } from '../../hooks/chat/fileLinks';
 import { useSound } from '../../hooks/chat/useSound';
 import { t } from '../../locales';
-import { TARGET } from '../../theme';
+import { RADIUS, TARGET } from '../../theme';
+import { formatNumber, formatSeconds } from '../../utils/format';
 import { Tappable, Text, YStack } from '../ui';
 import { Disc, TILE, Tile } from './Tile';
 import { UnplayableActions, useUnplayableReason } from './Unplayable';
 import { fileTitle } from './wording';
 
 const STEP_SECONDS = 10;
+const RATES = [1, 1.5, 2];
 
-function clock(seconds: number): string {
-  return `${Math.floor(seconds / 60)}:${String(Math.floor(seconds % 60)).padStart(2, '0')}`;
-}
+/** The chosen speed holds for the next voice message too. */
+const useRate = create<number>(() => 1);
+const nextRate = (): void => useRate.setState((rate) => RATES[RATES.indexOf(rate) + 1] ?? 1, true);
 
-function Controls({ url, name, onError }: { url: string; name: string; onError: () => void }): ReactNode {
-  const sound = useSound(url, onError);
+export function AudioControls({
+  url,
+  name,
+  onError,
+}: {
+  url: string;
+  name: string;
+  onError: () => void;
+}): ReactNode {
+  const rate = useRate();
+  const sound = useSound(url, rate, onError);
   const { playing, position, duration } = sound;
   const [width, setWidth] = useState(1);
   const seek = (to: number) => sound.seek(Math.min(duration, Math.max(0, to)));
@@ -61,9 +73,19 @@ function Controls({ url, name, onError }: { url: string; name: string; onError: 
               backgroundColor="accent"
             />
           </YStack>
-          <Text variant="caption" color="muted">{`${clock(position)} / ${clock(duration)}`}</Text>
+          <Text
+            variant="caption"
+            color="muted"
+          >{`${formatSeconds(position)} / ${formatSeconds(duration)}`}</Text>
         </View>
       </GestureDetector>
+      <Tappable
+        aria-label={t('chat.file.speed', { rate: formatNumber(rate) })}
+        onPress={nextRate}
+        style={{ minWidth: TARGET, height: TARGET, justifyContent: 'center', borderRadius: RADIUS.pill }}
+      >
+        <Text variant="small" weight={600} color="accent" center>{`${formatNumber(rate)}×`}</Text>
+      </Tappable>
     </View>
   );
 }
@@ -72,7 +94,7 @@ export function AudioPlayer(shown: ShownFile): ReactNode {
   const { url, failed, retry, onError } = useFileUrl(shown);
   const reason = useUnplayableReason(shown);
   const title = fileTitle(shown.file);
-  if (url) return <Controls url={url} name={title} onError={onError} />;
+  if (url) return <AudioControls url={url} name={title} onError={onError} />;
   if (!failed) return <Tile icon={Hourglass} title={title} detail={t('common.loading')} />;
   return (
     <>

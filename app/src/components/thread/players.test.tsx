@@ -7,7 +7,12 @@ import { renderInApp } from '../../testing/render';
 import { AudioPlayer } from './AudioPlayer';
 import { VideoPoster } from './VideoPlayer';
 
-const mockAudio = { play: jest.fn(), pause: jest.fn(), seekTo: jest.fn(async () => {}) };
+const mockAudio = {
+  play: jest.fn(),
+  pause: jest.fn(),
+  setPlaybackRate: jest.fn(),
+  seekTo: jest.fn(async () => {}),
+};
 const mockVideo = { addListener: jest.fn(), generateThumbnailsAsync: async () => [{ uri: 'first frame' }] };
 jest.mock('expo-audio', () => ({
   setAudioModeAsync: async () => {},
@@ -29,6 +34,13 @@ test('audio that has ended plays again from its start', async () => {
   await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Play Voice message' })));
   expect(mockAudio.seekTo).toHaveBeenCalledWith(0);
   expect(mockAudio.play).toHaveBeenCalledTimes(2);
+});
+
+test('the speed goes from 1× to 1.5×, 2× and back', async () => {
+  await showAudio({ playing: true, currentTime: 1, duration: 65 });
+  mockAudio.setPlaybackRate.mockClear();
+  for (const shown of ['1×', '1.5×', '2×']) fireEvent.press(screen.getByText(shown));
+  expect(mockAudio.setPlaybackRate.mock.calls.map(([rate]) => rate)).toEqual([1.5, 2, 1]);
 });
 
 test('audio that does not play offers to save it', async () => {

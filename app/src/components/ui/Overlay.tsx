@@ -1,12 +1,12 @@
 // A layer over the whole window, which Escape and Android's back button close.
 import { NavigationContext, useIsFocused } from '@react-navigation/native';
-import { type ReactNode, use, useEffect, useId, useLayoutEffect } from 'react';
+import { type ReactNode, use, useEffect, useId } from 'react';
 import { Modal, Platform } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { FullWindowOverlay } from 'react-native-screens';
 import { create } from 'zustand';
 import { AppTheme } from '../../theme';
-import { dismissKeyboard } from './keyboard';
+import { useTakenFocus } from './keyboard';
 import { ToastHost } from './ToastHost';
 
 /** The open overlays, lowest first. */
@@ -38,8 +38,7 @@ function ScreenLayer(props: OverlayProps): ReactNode {
 
 function Layer({ label, onClose, children }: OverlayProps): ReactNode {
   const covered = useIsCovered();
-  // Before a field of the layer's own can have taken the focus.
-  useLayoutEffect(dismissKeyboard, []);
+  useTakenFocus();
   const layer = (
     <GestureHandlerRootView style={{ flex: 1 }} onAccessibilityEscape={onClose}>
       <AppTheme>

@@ -1,4 +1,5 @@
 // Views that keep clear of the phone's keyboard.
+import { useLayoutEffect } from 'react';
 import { Keyboard } from 'react-native';
 
 export {
@@ -7,6 +8,7 @@ export {
   KeyboardProvider,
 } from 'react-native-keyboard-controller';
 
-export function dismissKeyboard(): void {
-  Keyboard.dismiss();
+/** Puts the keyboard away as an overlay opens, before a field of its own can have taken the focus. */
+export function useTakenFocus(): void {
+  useLayoutEffect(() => Keyboard.dismiss(), []);
 }

@@ -21,7 +21,7 @@ function start(player: AudioPlayer): void {
   player.play();
 }
 
-export function useSound(url: string, onError: () => void): Sound {
+export function useSound(url: string, rate: number, onError: () => void): Sound {
   const player = useAudioPlayer(url, { updateInterval: 200 });
   const { playing, currentTime, error, ...status } = useAudioPlayerStatus(player);
   const duration = Number.isFinite(status.duration) ? status.duration : 0;
@@ -34,6 +34,7 @@ export function useSound(url: string, onError: () => void): Sound {
       if (sounding === player) sounding = null;
     };
   }, [player]);
+  useEffect(() => player.setPlaybackRate(rate, 'high'), [player, rate]);
   useEffect(() => {
     if (error) onError();
   }, [error, onError]);

@@ -11,13 +11,18 @@ function start(audio: HTMLAudioElement): void {
   audio.play().catch(() => {});
 }
 
-export const useSound: typeof Native.useSound = (url, onError) => {
+export const useSound: typeof Native.useSound = (url, rate, onError) => {
   const [audio] = useState(() => new Audio());
   const [status, setStatus] = useState({ playing: false, position: 0, duration: 0 });
 
   useEffect(() => {
     audio.onerror = onError;
   }, [audio, onError]);
+  useEffect(() => {
+    // Loading a file puts the speed back to its default.
+    audio.defaultPlaybackRate = rate;
+    audio.playbackRate = rate;
+  }, [audio, rate]);
   useEffect(() => {
     const listening = new AbortController();
     function report(): void {

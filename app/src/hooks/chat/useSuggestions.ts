@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { t } from '../../locales';
 import { filterByWords, foldText } from '../../utils/search';
 import { useMembers, useMyId, useQuickReplies } from '../selectors';
+import { knownNames, withNames } from './knownNames';
 import type { ComposerState } from './useComposer';
 
 const SHOWN = 5;
@@ -34,7 +35,7 @@ function endOfEdit(before: string, after: string): number {
   return after.length - shared;
 }
 
-export function useSuggestions({ draft, mode, change, focus }: ComposerState): Suggestions {
+export function useSuggestions({ chat, draft, mode, change, focus }: ComposerState): Suggestions {
   const quickReplies = useQuickReplies();
   const members = useMembers();
   const myId = useMyId();
@@ -57,12 +58,10 @@ export function useSuggestions({ draft, mode, change, focus }: ComposerState): S
     return [...filterByWords(quickReplies, typed, ({ shortcut, body }) => `${shortcut} ${body}`)]
       .sort((a, b) => rank(a.shortcut) - rank(b.shortcut))
       .slice(0, SHOWN)
-      .map(({ id, shortcut, body }) => ({
-        id,
-        title: `/${shortcut}`,
-        detail: body,
-        pick: () => accept({ text: body }),
-      }));
+      .map(({ id, shortcut, body }) => {
+        const filled = withNames(body, knownNames(chat.contact));
+        return { id, title: `/${shortcut}`, detail: filled, pick: () => accept({ text: filled }) };
+      });
   }
 
   function colleagues(typed: string, at: number): Suggestion[] {

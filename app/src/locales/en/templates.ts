@@ -47,6 +47,7 @@ export const templates = {
     emptyAdmin: 'Save the answers you give often, and call them up in a chat by typing /.',
     shortcut: 'Shortcut',
     shortcutHint: 'Typed after / in a chat',
+    namesHint: '{{customer}} becomes the customer’s first name, and {{agent}} the sender’s.',
     delete: 'Delete quick reply',
   },
 } as const;

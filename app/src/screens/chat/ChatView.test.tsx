@@ -1,8 +1,10 @@
 // Chat under the phone presets, on a seeded store with the server and the outbox stood in for.
 import { HOUR } from '@team-inbox/contract';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import * as audio from 'expo-audio';
 import { Keyboard, Linking, Platform } from 'react-native';
 import * as ui from '../../components/ui/Text';
+import { knownNames, withNames } from '../../hooks/chat/knownNames';
 import { client, outbox, store } from '../../services/client';
 import { pickFiles, takePhoto } from '../../services/filePicker';
 import { goBack, navigate } from '../../services/navigate';
@@ -12,6 +14,7 @@ import { aChannel, aChat, aContact, aMessage, byId, signedInAsAna } from '../../
 import { renderInApp } from '../../testing/render';
 import { ChatView } from './ChatView';
 
+jest.mock('expo-file-system', () => ({ File: jest.fn((uri) => ({ uri, size: 9 })) }));
 jest.mock('../../services/filePicker', () => ({ pickFiles: jest.fn(), takePhoto: jest.fn() }));
 jest.mock('../../components/ui/Text', () => {
   const actual = jest.requireActual('../../components/ui/Text');
@@ -266,6 +269,43 @@ test('the camera option explains a refused permission', async () => {
   await press(/^Camera/);
   await press('Attach');
   expect(screen.getByText(/may not use the camera\. Allow it in your phone’s settings/)).toBeTruthy();
+});
+
+test('a refused microphone is explained, and once allowed a recording goes as AAC', async () => {
+  const recorder = {
+    prepareToRecordAsync: jest.fn(),
+    record: jest.fn(),
+    stop: jest.fn(),
+    uri: 'file:///take',
+  };
+  audio.useAudioRecorder.mockReturnValue(recorder);
+  audio.useAudioRecorderState.mockReturnValue({ durationMillis: 3000 });
+  await showChat([{}], {}, { chatOnScreen: 'a' });
+  audio.requestRecordingPermissionsAsync.mockResolvedValue({ granted: false });
+  await press('Record a voice message');
+  expect(screen.getByText(/may not use the microphone/)).toBeTruthy();
+  expect(recorder.record).not.toHaveBeenCalled();
+
+  audio.requestRecordingPermissionsAsync.mockResolvedValue({ granted: true });
+  await press('Record a voice message');
+  expect(recorder.record).toHaveBeenCalledTimes(1);
+  await press('Stop');
+  await press('Send');
+  expect(sendMessage.mock.calls).toMatchObject([
+    ['a', { kind: 'audio' }, { uri: 'file:///take', mime_type: 'audio/mp4', voice: true }],
+  ]);
+  expect(audio.setAudioModeAsync.mock.lastCall[0].allowsRecording).toBe(false);
+});
+
+test.each([
+  [{ name: '🌸 Dr María-José Ruiz' }, 'Hi María-José'],
+  [{ name: 'Instagram customer', has_name: false }, 'Hi {{First_Name}}'],
+  [{ name: 'maya.92', handle: 'maya.92' }, 'Hi {{First_Name}}'],
+  [{ name: '+15555550101' }, 'Hi {{First_Name}}'],
+])('a quick reply greets %j with "%s"', (contact, greeting) => {
+  store.setState(signedInAsAna());
+  const filled = withNames('Hi {{First_Name}}, {{ agent_name }} here', knownNames(aContact('c', contact)));
+  expect(filled).toBe(`${greeting}, Ana here`);
 });
 
 test('retrying a message that is known to have arrived asks first', async () => {

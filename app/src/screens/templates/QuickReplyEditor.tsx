@@ -39,7 +39,13 @@ export function QuickReplyEditor({
         autoFocus={!reply}
         {...VERBATIM_INPUT}
       />
-      <ControlledField control={form.control} name="body" label={t('templates.body')} multiline />
+      <ControlledField
+        control={form.control}
+        name="body"
+        label={t('templates.body')}
+        hint={t('templates.quick.namesHint', { customer: '{{first_name}}', agent: '{{agent_name}}' })}
+        multiline
+      />
       {reply && (
         <ConfirmedButton
           label={t('templates.quick.delete')}

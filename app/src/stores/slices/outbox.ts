@@ -15,6 +15,8 @@ export interface Attachment {
   name: string;
   mime_type: string;
   size: number;
+  /** It was recorded in the composer. */
+  voice?: boolean;
   /** Names the device's own copy. Without it, the outbox makes one under the entry's client id. */
   copy_id?: string;
 }

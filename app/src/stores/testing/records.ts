@@ -42,6 +42,7 @@ export const aContact = (id, rest = {}) => ({
   seq: 1,
   workspace_id: 'w',
   name: id,
+  has_name: true,
   phone: null,
   handle: null,
   is_group: false,
