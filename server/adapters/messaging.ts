@@ -163,6 +163,7 @@ export interface OutgoingFile {
   mimeType: string;
   filename: string;
   size: number;
+  voice?: boolean;
   open(): Readable;
   /** For Instagram, which fetches files itself. */
   publicUrl: string;

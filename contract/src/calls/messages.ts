@@ -32,6 +32,8 @@ export const sendMessageBody = z.object({
     .max(LIMITS.messageChars, `Use at most ${LIMITS.messageChars} characters`)
     .default(''),
   media_id: idField.optional(),
+  /** The audio is a voice message. WhatsApp shows it as one if it is Ogg Opus. */
+  voice: z.boolean().optional(),
   location: Place.optional(),
   contacts: z.array(cardField).min(1).max(20).optional(),
   template_id: idField.optional(),

@@ -65,7 +65,7 @@ export const SENDABLE_TYPES: Record<MediaKind, readonly string[]> = {
 const INSTAGRAM_TYPES: typeof SENDABLE_TYPES = {
   image: SENDABLE_TYPES.image,
   video: ['video/mp4'],
-  audio: ['audio/aac', 'audio/mp4'],
+  audio: ['audio/aac', 'audio/mp4', 'audio/wav'],
   document: ['application/pdf'],
 };
 
@@ -79,6 +79,7 @@ const TYPE_ALIASES: Record<string, string> = {
   'audio/m4a': 'audio/mp4',
   'audio/x-m4a': 'audio/mp4',
   'audio/x-aac': 'audio/aac',
+  'audio/x-wav': 'audio/wav',
   'audio/opus': 'audio/ogg',
 };
 

@@ -32,6 +32,7 @@ function mediaBody({ kind, caption, file }: Content<MediaKind>, id: string | nul
       id,
       ...(caption && kind !== 'audio' && { caption }),
       ...(kind === 'document' && { filename: file.filename }),
+      ...(file.voice && file.mimeType === 'audio/ogg' && { voice: true }),
     },
   };
 }

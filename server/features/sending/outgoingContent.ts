@@ -16,6 +16,7 @@ function outgoingFile(
     mimeType: file.mime_type,
     filename: file.filename ?? file.kind,
     size: file.size ?? 0,
+    voice: file.voice,
     open: () => adapters.files.open(workspaceId, file.id),
     publicUrl: config.publicUrl + signedFilePath(secrets, file.id, clock.now() + LINK_LIFE_MS),
   };

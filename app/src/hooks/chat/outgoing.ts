@@ -12,7 +12,7 @@ export interface Part {
 /** Text rides on the first file where the channel shows it as a caption, and otherwise follows the files. */
 export function partsOf(channel: ChannelKind, text: string, staged: readonly StagedFile[]): Part[] {
   const body = text.trim();
-  const parts: Part[] = staged.map(({ kind, file }) => ({ input: { kind }, file }));
+  const parts: Part[] = staged.map(({ kind, file }) => ({ input: { kind, voice: file.voice }, file }));
   const [first] = parts;
   const takesCaption = channel === 'whatsapp' && first?.input.kind !== 'audio';
   if (first && takesCaption && !exceededTextLimit(channel, body, true)) first.input.body = body;
