@@ -215,6 +215,30 @@ test('the unread line shows when the list of chats is slow to arrive', async () 
   await page.getByText('1 unread message').waitFor();
 });
 
+test('a chat that does not load stays unread, and then marks a late message as the new one', async () => {
+  const { agent, number, params } = await teamWithChat(system);
+  await agent.call(api.markRead, { params });
+  await meta.write(number, maya, 'Held up', { at: system.clock.now() - 15 * MINUTE });
+  const { page } = await system.open(agent, { path: '/health' });
+  await page.route('**/thread?*', (route) => route.abort());
+  await page.goto('/');
+  const unreadRow = page.getByRole('button', { name: /Maya Lind.*1 unread/ });
+  await unreadRow.waitFor();
+  await page.context().setOffline(true);
+  await unreadRow.click();
+  await page.getByRole('region', { name: 'Messages' }).getByRole('button').waitFor();
+  await press(page, 'Back');
+  await page.unroute('**/thread?*');
+  await page.context().setOffline(false);
+  await agent.call(api.sendMessage, { params, body: { body: 'Back online' } });
+  await page.getByTestId('chat-row').getByText('Back online').waitFor();
+  expect((await agent.call(api.getConversation, { params })).unread_count).toBe(1);
+
+  await unreadRow.click();
+  await expect.poll(() => page.getByTestId('thread').innerText()).toMatch(/1 unread message\s+Held up/);
+  await expect.poll(() => agent.call(api.getConversation, { params })).toMatchObject({ unread_count: 0 });
+});
+
 test('a chat whose contact is deleted says so, also after a reload', async () => {
   const { agent, owner, chat, path } = await teamWithChat(system);
   const { page } = await system.open(agent, { path });
@@ -291,5 +315,7 @@ test('acceptance check 7: scheduled message', async () => {
   expect(received()).toEqual([]);
   system.advanceClock(10_000);
   await ticks(page, 'Your parcel is here', 'Sent').waitFor();
+  const [, minute] = /:(\d\d)/.exec(await bubble(page, 'Your parcel is here').innerText());
+  expect([sendAt, system.clock.now()].map((at) => new Date(at).getUTCMinutes())).toContain(Number(minute));
   expect(received().map(({ body }) => body)).toEqual(['Your parcel is here']);
 });

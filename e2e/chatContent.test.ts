@@ -1,6 +1,6 @@
 // What a chat carries, in the browser: attachments both ways, every kind of message, and a long thread.
 import { readFile } from 'node:fs/promises';
-import { api } from '@team-inbox/contract';
+import { api, MINUTE } from '@team-inbox/contract';
 import { afterAll, afterEach, beforeAll, expect, test } from 'vitest';
 import { attach, fromCustomer, SAMPLES } from './support/attaching';
 import { accessibilityFaults, screenshot } from './support/browser';
@@ -178,14 +178,20 @@ test.each([
   expect(crashes).toEqual([]);
 });
 
-test('a long thread opens at its end or at a hit, holds its place as it pages, and counts what arrives', async () => {
+test('a long thread opens at its first unread or at a hit, holds its place as it pages, and counts what arrives', async () => {
   const { agent, number, path, params } = await teamWithChat(system);
   for (let count = 1; count <= 260; count += 1) {
     await meta.write(number, maya, `Line ${count}. ${'And so on. '.repeat(count % 9)}`);
   }
   const { page } = await system.open(agent, { path });
   const line = (count) => bubble(page, `Line ${count}.`);
+  const unread = async () => (await agent.call(api.getConversation, { params })).unread_count;
+  await expect.poll(() => isInView(page.getByText('261 unread messages'))).toBe(true);
+  await screenshot(page, 'chat-first-unread');
+  expect(await unread()).toBe(261);
+  await press(page, /^Go to the newest message, 2\d\d$/);
   await expect.poll(() => isInView(line(260))).toBe(true);
+  await expect.poll(unread).toBe(0);
 
   let release = () => {};
   const held = new Promise((resolve) => {
@@ -204,12 +210,27 @@ test('a long thread opens at its end or at a hit, holds its place as it pages, a
   await press(page, 'Go to the newest message, 1');
   await expect.poll(() => isInView(line(261))).toBe(true);
 
+  await expect.poll(unread).toBe(0);
+  await meta.write(number, maya, 'Held up', { at: system.clock.now() - 15 * MINUTE });
+  await page.getByRole('button', { name: 'Go to the unread message above, 1' }).waitFor();
+  await screenshot(page, 'chat-late-above');
+  expect(await unread()).toBe(1);
+  await press(page, 'Go to the unread message above, 1');
+  await expect.poll(() => page.getByTestId('thread').innerText()).toMatch(/1 unread message\s+Held up/);
+  await expect.poll(unread).toBe(0);
+
   const { items } = await agent.call(api.listMessages, { params, query: { limit: 200 } });
   const hit = items.find(({ body }) => body.startsWith('Line 70.'));
+  await page.goto('/health');
+  await meta.write(number, maya, 'Line 262. Before the search');
   await page.goto(`${path}?position=${encodeURIComponent(hit.position)}`);
   await page.getByTestId('found-row').getByText('Line 70.').waitFor();
   await expect.poll(() => isInView(line(70))).toBe(true);
+  await meta.write(number, maya, 'Line 263. During it');
+  await page.getByRole('button', { name: 'Go to the newest message, 2' }).waitFor();
   await screenshot(page, 'chat-hit');
+  expect(await unread()).toBe(2);
   await reply(page, 'Sorry for the wait');
   await expect.poll(() => isInView(bubble(page, 'Sorry for the wait'))).toBe(true);
+  await expect.poll(unread).toBe(0);
 });

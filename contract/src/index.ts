@@ -48,4 +48,5 @@ export * from './rules/plainProblems';
 export * from './rules/roles';
 export * from './rules/sending';
 export * from './rules/templates';
+export * from './rules/unread';
 export * from './rules/weeklySpans';

@@ -16,6 +16,14 @@ afterAll(() => office.stop());
 const texts = (device, id) => itemsInRange(device.state().threads.get(id)).map(({ data }) => data.body);
 const range = (from, to) => Array.from({ length: to - from }, (_, index) => from + index);
 
+/** As the Chat screen does while the thread's end is in view. Returns the way to leave. */
+function watchEnd(device, id) {
+  const leave = device.attention.show(id);
+  device.attention.caughtUp(id);
+  const stop = device.store.subscribe(() => device.attention.caughtUp(id));
+  return () => [stop(), leave()];
+}
+
 async function opened() {
   const team = await office.newTeam();
   const { id } = await team.customerWrites(1, 'Hello');
@@ -87,6 +95,8 @@ test('a long thread opens at a position and pages both ways to its ends', async 
 test('the chat on screen is read as messages arrive, but not while the app is behind or once marked unread', async () => {
   const { team, id, device, unreadOnServer, unreadHere } = await opened();
   device.attention.show(id);
+  expect(unreadHere()).toBe(1);
+  watchEnd(device, id);
   expect(unreadHere()).toBe(0);
   await team.customerWrites(1, 'More');
   await expect.poll(() => texts(device, id)).toContain('More');
@@ -107,18 +117,20 @@ test('the chat on screen is read as messages arrive, but not while the app is be
 test('in incognito the count clears only here, and counts what comes later', async () => {
   const { team, id, device, unreadOnServer, unreadHere } = await opened();
   device.store.setState(({ preferences }) => ({ preferences: { ...preferences, incognito: true } }));
-  device.attention.show(id)();
+  watchEnd(device, id)();
   expect(unreadHere()).toBe(0);
   await team.customerWrites(1, 'More');
   await expect.poll(unreadHere).toBe(1);
   expect(await unreadOnServer()).toBe(2);
-  expect(device.network.requests.filter((request) => !request.startsWith('GET'))).toEqual([]);
+  expect(device.network.requests.filter((request) => !request.startsWith('GET'))).toEqual([
+    expect.stringMatching(/seen$/),
+  ]);
 });
 
 test('a chat read offline is marked on reconnect', async () => {
   const { id, device, unreadOnServer } = await opened();
   device.setNetwork(false);
-  device.attention.show(id)();
+  watchEnd(device, id)();
   await expect.poll(() => device.state().connection).toBe('offline');
   expect(await unreadOnServer()).toBe(1);
   device.setNetwork(true);

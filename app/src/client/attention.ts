@@ -14,6 +14,8 @@ export interface Attention {
   show(chatId: string): () => void;
   /** Call with true on every keystroke. It lapses by itself. */
   setTyping(typing: boolean): void;
+  /** Says that whatever is unread in the chat, as it is now, has been in view. Until then it stays unread. */
+  caughtUp(chatId: string): void;
   markRead(chatId: string): void;
   forgetLocalRead(chatId: string): void;
 }
@@ -24,12 +26,13 @@ function alertsAbout(state: AppState, chatId: string): string[] {
     .map((alert) => alert.at);
 }
 
-function hasNews(state: AppState, chat: Conversation): boolean {
+function hasAlerts(state: AppState, chat: Conversation): boolean {
   const isNewToMe = chat.new_to_assignee && chat.assignee_id === state.me?.id;
-  return chat.unread_count > 0 || isNewToMe || alertsAbout(state, chat.id).length > 0;
+  return isNewToMe || alertsAbout(state, chat.id).length > 0;
 }
 
 export function createAttention({ store, call }: Context, sync: Sync): Attention {
+  const caughtUpWith = new WeakSet<Conversation>();
   let lastSeen = '';
   let typingSentAt = 0;
   let typingLapse: ReturnType<typeof setTimeout> | undefined;
@@ -53,10 +56,13 @@ export function createAttention({ store, call }: Context, sync: Sync): Attention
   function markRead(chatId: string): void {
     const state = store.getState();
     const chat = state.chats.get(chatId);
-    if (!chat || !hasNews(state, chat)) return;
+    if (!chat || (chat.unread_count === 0 && !hasAlerts(state, chat))) return;
     const owed = !state.preferences.incognito;
+    // If this fails the alerts stay, and opening the chat tries again.
+    if (!owed && hasAlerts(state, chat)) call(api.markSeen, { params: { id: chatId } }).catch(() => {});
     if (!owed && chat.unread_count === 0) return;
-    setLocalRead(chatId, { count: chat.unread_count, lastInboundAt: chat.last_inbound_at, owed });
+    const unreadFrom = chat.preview && `${chat.preview.position}~`;
+    setLocalRead(chatId, { count: chat.unread_count, lastInboundAt: chat.last_inbound_at, unreadFrom, owed });
     if (owed) tellServer(chatId);
   }
 
@@ -70,22 +76,21 @@ export function createAttention({ store, call }: Context, sync: Sync): Attention
     }
   }
 
-  /** The unread count itself is no news, so that "Mark unread" holds while the chat stays open. */
+  /** A count with no message behind it is no news, so that "Mark unread" holds while the chat stays open. */
   function readWhatIsNew(state: AppState): void {
     const chat = state.chats.get(watchedChatId(state) ?? '');
-    const seen = chat
-      ? JSON.stringify([
-          chat.id,
-          chat.last_inbound_at,
-          chat.preview?.message_id,
-          chat.assignment_version,
-          alertsAbout(state, chat.id),
-          state.preferences.incognito,
-        ])
-      : '';
+    if (!chat || !caughtUpWith.has(chat)) return;
+    const seen = JSON.stringify([
+      chat.last_inbound_at,
+      chat.unread_from && chat.unread_count,
+      chat.preview?.message_id,
+      chat.assignment_version,
+      alertsAbout(state, chat.id),
+      state.preferences.incognito,
+    ]);
     if (seen === lastSeen) return;
     lastSeen = seen;
-    if (chat) markRead(chat.id);
+    markRead(chat.id);
   }
 
   function sendPresence(typing: boolean): void {
@@ -102,6 +107,7 @@ export function createAttention({ store, call }: Context, sync: Sync): Attention
     const incognitoChanged = state.preferences.incognito !== previous.preferences.incognito;
     if (moved || ((connected || incognitoChanged) && watchedChatId(state))) sendPresence(false);
     if (connected) settleOwedReads(state);
+    if (moved) lastSeen = '';
     const recordsChanged = state.chats !== previous.chats || state.notifications !== previous.notifications;
     if (moved || incognitoChanged || recordsChanged) readWhatIsNew(store.getState());
   });
@@ -109,6 +115,12 @@ export function createAttention({ store, call }: Context, sync: Sync): Attention
   return {
     markRead,
     forgetLocalRead: (chatId) => setLocalRead(chatId, null),
+    caughtUp(chatId) {
+      const chat = store.getState().chats.get(chatId);
+      if (!chat || caughtUpWith.has(chat)) return;
+      caughtUpWith.add(chat);
+      readWhatIsNew(store.getState());
+    },
     show(chatId) {
       store.setState({ chatOnScreen: chatId });
       return () => {

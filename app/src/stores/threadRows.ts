@@ -2,6 +2,7 @@
 import { type Assignment, type Message, MINUTE, type Note, type ThreadItem } from '@team-inbox/contract';
 import { isSameDay } from 'date-fns/isSameDay';
 import type { Outgoing } from './slices/outbox';
+import { unreadRuns } from './unread';
 
 /** A message or a note. `unsent` is set while only this device has it. */
 export type Written =
@@ -15,10 +16,16 @@ export type Row = { key: string } & (
   | { type: 'entry'; entry: Entry; startsRun: boolean }
 );
 
-/** What was unread when the chat was opened: the last `count` of the customer's messages up to a position. */
+/** The first `count` messages that arrived from a chat's `unread_from` on. */
 export interface Unread {
+  from: string;
   count: number;
-  upTo: string;
+}
+
+interface Layout {
+  hasOlder: boolean;
+  hasNewer: boolean;
+  unread: Unread | undefined;
 }
 
 const RUN_GAP_MS = 5 * MINUTE;
@@ -74,8 +81,11 @@ export function unsentEntry(unsent: Outgoing, myId: string | null): Written {
   return entry;
 }
 
-function timeOf(entry: Entry): string {
-  return entry.type === 'assignment' ? entry.data.at : entry.data.created_at;
+/** A scheduled message shows when it left, which is the time that its position starts with. */
+export function timeOf({ type, data }: Entry): string {
+  if (type === 'assignment') return data.at;
+  const wasScheduled = type === 'message' && data.send_at !== null && data.position !== '';
+  return wasScheduled ? new Date(Number.parseInt(data.position, 10)).toISOString() : data.created_at;
 }
 
 function voiceOf({ type, data }: Entry): string {
@@ -100,30 +110,26 @@ function rowsOf(entry: Entry, previous: Entry | undefined): Row[] {
   return rows;
 }
 
-function firstUnread(items: readonly ThreadItem[], { count, upTo }: Unread): ThreadItem | undefined {
-  if (count === 0 || (items.at(-1)?.data.position ?? '') < upTo) return undefined;
-  let left = count;
-  return items.findLast(
-    ({ type, data }) =>
-      type === 'message' &&
-      data.direction === 'in' &&
-      data.kind !== 'notice' &&
-      data.position <= upTo &&
-      --left === 0,
-  );
+/** The count on each unread line, by the id of the message beneath it. */
+function unreadLines(
+  items: readonly ThreadItem[],
+  { hasOlder, hasNewer, unread }: Layout,
+): Map<string | undefined, number> {
+  if (!unread || (hasOlder && unread.from < (items[0]?.data.position ?? ''))) return new Map();
+  const runs = unreadRuns(items, unread.from, unread.count);
+  const unfetched = hasNewer ? unread.count - runs.flat().length : 0;
+  return new Map(runs.map((run) => [run[0]?.id, run.length + (run === runs.at(-1) ? unfetched : 0)]));
 }
 
-export function threadRows(
-  items: readonly ThreadItem[],
-  { hasOlder, unread }: { hasOlder: boolean; unread: Unread },
-): Row[] {
-  const unreadFrom = firstUnread(items, unread);
+export function threadRows(items: readonly ThreadItem[], layout: Layout): Row[] {
+  const lines = unreadLines(items, layout);
   const rows: Row[] = [];
   // The top row is drawn as it most likely will be once older ones arrive, so that nothing shifts then.
-  let previous: Entry | undefined = hasOlder ? items[0] : undefined;
+  let previous: Entry | undefined = layout.hasOlder ? items[0] : undefined;
   for (const entry of items) {
     rows.push(...rowsOf(entry, previous));
-    if (entry === unreadFrom) rows.splice(-1, 0, { key: 'unread', type: 'unread', count: unread.count });
+    const count = lines.get(entry.data.id);
+    if (count) rows.splice(-1, 0, { key: `unread ${entry.data.id}`, type: 'unread', count });
     previous = entry;
   }
   return rows;

@@ -1,5 +1,6 @@
 // What screens show, worked out from the state. Pure, and stable while their inputs are.
 import {
+  arrivalOf,
   type Conversation,
   type InboxFilter,
   inboxSortKey,
@@ -34,7 +35,9 @@ const adjustedChats = derived(
       const chat = chats.get(id);
       if (!chat?.unread_count) continue;
       const atLeast = chat.last_inbound_at === read.lastInboundAt ? 0 : 1;
-      adjusted.set(id, { ...chat, unread_count: Math.max(atLeast, chat.unread_count - read.count) });
+      const unread_count = Math.max(atLeast, chat.unread_count - read.count);
+      const isAhead = arrivalOf(read.unreadFrom ?? '') > arrivalOf(chat.unread_from ?? '');
+      adjusted.set(id, { ...chat, unread_count, unread_from: isAhead ? read.unreadFrom : chat.unread_from });
     }
     for (const { chatId, patch } of guesses) {
       const chat = adjusted.get(chatId) ?? chats.get(chatId);

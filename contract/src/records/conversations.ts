@@ -40,6 +40,8 @@ export const Conversation = recordBase.extend({
   is_group: z.boolean(),
   status: z.enum(['open', 'archived']),
   unread_count: z.number(),
+  /** A thread position at or before every unread message. Null if none is, as after Mark unread. */
+  unread_from: z.string().nullable(),
   /** Null keeps a chat out of the inbox: it is new and empty, or holds only broadcasts. */
   last_message_at: z.string().nullable(),
   last_inbound_at: z.string().nullable(),

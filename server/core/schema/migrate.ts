@@ -17,6 +17,7 @@ import { lifecycleSchema } from './v2/lifecycle.sql';
 import { removalsSchema } from './v2/removals.sql';
 import { searchSchema } from './v2/search.sql';
 import { templatePartsSchema } from './v2/templates.sql';
+import { threadOrderSchema } from './v2/threadOrder.sql';
 
 const MIGRATIONS: readonly string[] = [
   [teamSchema, conversationsSchema, botsSchema, outreachSchema].join('\n'),
@@ -33,6 +34,7 @@ const MIGRATIONS: readonly string[] = [
     broadcastPacingSchema,
     bookingsSchema,
     consentSchema,
+    threadOrderSchema,
   ].join('\n'),
 ];
 const MIGRATION_LOCK = 7_310_001;

@@ -14,6 +14,7 @@ export function insertAssignment(
     'conversation_id' | 'contact_id' | 'from_member_id' | 'member_id' | 'department_id' | 'channel_id'
   >,
   cause: MoveCause,
+  position: string = write.position(),
 ): void {
   write.insert(assignments, {
     id: newId(),
@@ -24,7 +25,7 @@ export function insertAssignment(
     reason: cause.reason,
     note: cause.note || null,
     explanation: cause.explanation ?? null,
-    position: write.position(),
+    position,
     at: write.nowIso,
   });
 }

@@ -20,7 +20,7 @@ const COMMANDS = {
   markRead(write, chat, by) {
     const externalId = chat.unmarked_external_id;
     if (externalId) write.enqueue(readMarkJob, { chatId: chat.id, externalId });
-    write.update(conversations, chat, { unread_count: 0, unmarked_external_id: null });
+    write.update(conversations, chat, { unread_count: 0, unread_from: null, unmarked_external_id: null });
     applyEvent(write, chat, { type: 'seen', by, opened: true });
   },
   markSeen: (write, chat, by) => applyEvent(write, chat, { type: 'seen', by, opened: true }),

@@ -11,6 +11,8 @@ export interface ChatRow extends Conversation, ChatState, InWorkspace {
   customer_user_id: string | null;
   /** The newest customer message for which no read mark has gone out. */
   unmarked_external_id: string | null;
+  /** When the thread last gained a row. */
+  thread_end: string | null;
   away_sent_at: string | null;
   /** The alerts about several chats that count this one. */
   group_alerts: Partial<Record<AlertSlot, string[]>> | null;

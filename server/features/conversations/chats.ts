@@ -91,6 +91,8 @@ export function insertChat(
     customer_phone: null,
     is_group: contact.is_group,
     unread_count: 0,
+    unread_from: null,
+    thread_end: null,
     unmarked_external_id: null,
     last_message_at: null,
     preview: null,

@@ -6,6 +6,7 @@ import { messages } from '../../core/schema/tables';
 import type { Write } from '../../core/writes/write';
 import type { ChatRow } from './chatRow';
 import { conversations } from './chatTable';
+import { nextPosition } from './nextPosition';
 
 const PREVIEW_CHARS = 160;
 
@@ -16,8 +17,8 @@ export function excerpt(text: string): string {
 }
 
 /** A broadcast reports totals, not an event for each recipient. */
-function isQuiet(message: MessageRow): boolean {
-  return message.meta.source === 'broadcast';
+function isQuiet({ meta }: Partial<MessageRow>): boolean {
+  return meta?.source === 'broadcast';
 }
 
 export function showInPreview(write: Write, chat: ChatRow, message: MessageRow): void {
@@ -56,7 +57,8 @@ export function insertMessage(write: Write, chat: ChatRow, fields: MessageFields
     channel_id: chat.channel_id,
     conversation_id: chat.id,
     client_id: null,
-    position: fields.position ?? write.position(),
+    // A broadcast leaves its recipients' chats unchanged.
+    position: fields.position ?? (isQuiet(fields) ? write.position() : nextPosition(write, chat)),
     author_id: null,
     media_url: null,
     meta: {},

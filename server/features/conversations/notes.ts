@@ -4,6 +4,7 @@ import { newId } from '../../core/ids';
 import { notes } from '../../core/schema/tables';
 import type { Write } from '../../core/writes/write';
 import type { ChatRow } from './chatRow';
+import { nextPosition } from './nextPosition';
 
 export function insertNote(write: Write, chat: ChatRow, fields: Pick<Note, 'body'> & Partial<Note>): Note {
   return write.insert(notes, {
@@ -11,7 +12,7 @@ export function insertNote(write: Write, chat: ChatRow, fields: Pick<Note, 'body
     seq: 0,
     conversation_id: chat.id,
     client_id: null,
-    position: write.position(),
+    position: nextPosition(write, chat),
     author_id: null,
     mention_ids: [],
     snooze: null,

@@ -135,7 +135,7 @@ async function applyIdentity(
     body: event.notice,
     status: 'delivered',
     external_id: event.externalId,
-    position: eventPosition(write, event),
+    position: eventPosition(write, chat, event),
     created_at: eventTime(write, event),
   });
   known.add(notice);

@@ -1,5 +1,6 @@
 // Stores a message that the provider reports, and what it means for the chat.
 import type { MediaFile } from '@team-inbox/contract';
+import { unreadFromWith } from '@team-inbox/contract';
 import type { ProviderEvent } from '../../adapters/messaging';
 import { iso } from '../../core/clock';
 import { newId } from '../../core/ids';
@@ -11,6 +12,7 @@ import { conversations } from '../conversations/chatTable';
 import { applyEvent } from '../conversations/lifecycle/applyEvent';
 import type { EventOf } from '../conversations/lifecycle/events';
 import { insertMessage, showInPreview } from '../conversations/messageRows';
+import { nextPosition } from '../conversations/nextPosition';
 import { copyMediaJob } from '../media/jobs';
 import { mediaPath } from '../media/links';
 
@@ -22,8 +24,8 @@ export function eventTime(write: Write, event: ProviderEvent): string {
 }
 
 /** WhatsApp gives whole seconds. Taking the end of that second keeps a quick answer below our reply. */
-export function eventPosition(write: Write, { at, channelKind }: ProviderEvent): string {
-  return write.position(Math.min(channelKind === 'whatsapp' ? at + 999 : at, write.now));
+export function eventPosition(write: Write, chat: ChatRow, { at, channelKind }: ProviderEvent): string {
+  return nextPosition(write, chat, Math.min(channelKind === 'whatsapp' ? at + 999 : at, write.now));
 }
 
 function requestCopies(
@@ -59,6 +61,7 @@ function customerWrote(write: Write, chat: ChatRow, event: EventOf<'customerWrot
   const isLatest = at >= (chat.last_inbound_at ?? '') || chat.unmarked_external_id === null;
   write.update(conversations, chat, {
     unread_count: chat.unread_count + 1,
+    unread_from: unreadFromWith(chat.unread_from, message.position),
     unmarked_external_id: isLatest && !chat.is_group ? message.external_id : chat.unmarked_external_id,
   });
   applyEvent(write, chat, event);
@@ -87,7 +90,7 @@ export function storeMessage(
     body: content.body,
     status: direction === 'in' ? 'delivered' : 'sent',
     external_id: event.externalId,
-    position: eventPosition(write, event),
+    position: eventPosition(write, chat, event),
     created_at: eventTime(write, event),
     media_url: files[0] ? mediaPath(files[0].id) : null,
     meta: {

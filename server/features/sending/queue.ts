@@ -5,6 +5,7 @@ import type { Write } from '../../core/writes/write';
 import type { ChatRow } from '../conversations/chatRow';
 import { applyEvent } from '../conversations/lifecycle/applyEvent';
 import { insertMessage, updateMessage } from '../conversations/messageRows';
+import { nextPosition } from '../conversations/nextPosition';
 
 export interface SendOrder {
   messageId: string;
@@ -61,7 +62,7 @@ export function queueAgain(
     ...patch,
     status: 'queued',
     reached: 'queued',
-    position: write.position(),
+    position: nextPosition(write, chat),
   });
   return enqueueSend(write, chat, message);
 }

@@ -28,6 +28,24 @@ test('repeating a client id returns the same message and sends once', async () =
   expect(received(chat)).toEqual(['Once']);
 });
 
+test('a thread keeps its order when the clock steps back', async () => {
+  const chat = await newChat();
+  await shop.reply(agent, chat, 'One');
+  await shop.do(agent, api.addNote, chat, { body: 'Two' });
+  system.advanceClock(-10 * MINUTE);
+  await shop.write(chat.contact, 'Three');
+  await shop.do(agent, api.addNote, chat, { body: 'Four' });
+  await shop.reply(agent, chat, 'Five');
+  await shop.settle(10 * MINUTE);
+  const { items } = await agent.call(api.getThread, { params: { id: chat.id } });
+  expect(
+    items
+      .flatMap(({ data }) => data.body ?? [])
+      .reverse()
+      .join(' '),
+  ).toBe('Hello One Two Three Four Five');
+});
+
 test('a message waiting to retry holds back those behind it, in that chat only', async () => {
   const [chat, other] = [await newChat(), await newChat()];
   meta.failNext({ code: 130429 });

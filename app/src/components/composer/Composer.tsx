@@ -22,7 +22,9 @@ import { Toolbar } from './Toolbar';
 function placeholderOf({ mode, staged }: ComposerState): string {
   if (mode === 'note') return t('chat.composer.notePlaceholder');
   if (mode === 'closed') return t('chat.composer.closedPlaceholder');
-  return t(staged.files.length > 0 ? 'chat.composer.caption' : 'chat.composer.placeholder');
+  return t(
+    staged.files.some(({ kind }) => kind !== 'audio') ? 'chat.composer.caption' : 'chat.composer.placeholder',
+  );
 }
 
 function SendButton({

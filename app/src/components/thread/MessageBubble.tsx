@@ -16,7 +16,7 @@ import { View } from 'react-native';
 import { useQuotedMessage, useSelector } from '../../hooks/selectors';
 import { t } from '../../locales';
 import type { AppState } from '../../stores/state';
-import type { Written } from '../../stores/threadRows';
+import { timeOf, type Written } from '../../stores/threadRows';
 import { RADIUS } from '../../theme';
 import { type Glyph, Icon, Tappable, Text } from '../ui';
 import { Bubble, Caption, LastLine } from './Bubble';
@@ -129,7 +129,7 @@ export function MessageBubble({ entry, startsRun }: { entry: MessageEntry; start
       {meta.form && <FormAnswers answers={meta.form} />}
       {meta.template?.header ? <Text weight={600}>{meta.template.header}</Text> : null}
       <LastLine
-        at={message.created_at}
+        at={timeOf(entry)}
         status={message.direction === 'out' ? message.status : undefined}
         edited={meta.edited_at !== undefined}
       >

@@ -21,7 +21,7 @@ import { t } from '../../locales';
 import { outbox } from '../../services/client';
 import type { Returned } from '../../stores/draftEdits';
 import type { Outgoing, StagedFile } from '../../stores/slices/outbox';
-import type { Written } from '../../stores/threadRows';
+import { timeOf, type Written } from '../../stores/threadRows';
 import { formatDateTime } from '../../utils/format';
 import { ActionSheet, type SheetAction } from '../ui';
 import { isQuotable } from './useSwipeToQuote';
@@ -77,6 +77,6 @@ interface MessageMenuProps {
 }
 
 export function MessageMenu({ entry, composer, onClose }: MessageMenuProps): ReactNode {
-  const title = formatDateTime(entry.data.created_at);
+  const title = formatDateTime(timeOf(entry));
   return <ActionSheet title={title} actions={menuActions(entry, composer)} onClose={onClose} />;
 }

@@ -1,11 +1,12 @@
 // A thread's rows on a phone, recycled. It keeps the end in view while the reader is there.
-import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import { FlashList, type FlashListRef, type ListRenderItem, type ViewToken } from '@shopify/flash-list';
 import { type ReactNode, useCallback, useImperativeHandle, useRef } from 'react';
 import { type NativeScrollEvent, View } from 'react-native';
 import type { Row } from '../../stores/threadRows';
-import { AT_END, AWAY, END_GAP, type ScrollerProps } from './scrollerProps';
+import { AT_END, END_GAP, type ScrollerProps } from './scrollerProps';
 
 const KEEP_PLACE = { startRenderingFromBottom: true };
+const IN_VIEW = { viewAreaCoveragePercentThreshold: 5, minimumViewTime: 100 };
 const footer = <View style={{ height: END_GAP }} />;
 const keyOf = (row: Row): string => row.key;
 
@@ -25,7 +26,7 @@ export function Scroller({
   ...on
 }: ScrollerProps): ReactNode {
   const list = useRef<FlashListRef<Row>>(null);
-  const last = useRef({ following: startIndex === undefined, offset: 0, height: 0 }).current;
+  const last = useRef({ following: startIndex === undefined, offset: 0, height: 0, opening: true }).current;
   const renderItem = useCallback<ListRenderItem<Row>>(({ item }) => renderRow(item), [renderRow]);
 
   function follow(): void {
@@ -47,7 +48,18 @@ export function Scroller({
     else if (movedUp) last.following = false;
     last.offset = contentOffset.y;
     last.height = contentSize.height;
-    on.onAway(!last.following && distance > AWAY);
+    on.onAway(!last.following && distance > AT_END);
+  }
+
+  function noteViewable({ viewableItems }: { viewableItems: ViewToken<Row>[] }): void {
+    const inView = viewableItems.map(({ item }) => item);
+    // A list that opens within a screen of its end, or at its very top, may never report a scroll.
+    if (last.opening && inView.length > 0) {
+      last.opening = false;
+      last.following ||= isLive && inView.at(-1) === rows.at(-1);
+      on.onAway(!last.following);
+    }
+    on.onInView(inView);
   }
 
   return (
@@ -65,6 +77,8 @@ export function Scroller({
       onEndReached={on.onEndReached}
       onEndReachedThreshold={2}
       onScroll={(event) => track(event.nativeEvent)}
+      viewabilityConfig={IN_VIEW}
+      onViewableItemsChanged={noteViewable}
       onContentSizeChange={follow}
       onLayout={follow}
       ListHeaderComponent={header}

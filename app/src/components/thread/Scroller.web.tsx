@@ -10,7 +10,7 @@ import {
   useState,
 } from 'react';
 import type { Row } from '../../stores/threadRows';
-import { AT_END, AWAY, END_GAP, type ScrollerProps } from './scrollerProps';
+import { AT_END, END_GAP, type ScrollerProps } from './scrollerProps';
 
 /** A row's least height, what each further line adds, and the narrowest that a character is on average. */
 const GUESS = { row: 42, line: 22, character: 7, widestLine: 536, header: 180 };
@@ -18,6 +18,8 @@ const GUESS = { row: 42, line: 22, character: 7, widestLine: 536, header: 180 };
 const MARGIN = 1200;
 const STEP = 8;
 const MAX_ROWS = 140;
+/** A row is in view once this much of it is, which shows its first line. */
+const IN_VIEW = 36;
 
 const FRAME: CSSProperties = {
   position: 'absolute',
@@ -68,11 +70,12 @@ export function Scroller({
   const frame = useRef<HTMLDivElement>(null);
   const content = useRef<HTMLDivElement>(null);
   const [stretch, setStretch] = useState(() => {
-    const from = startIndex ?? lastScreenful(rows);
+    const from = Math.min(startIndex ?? Infinity, lastScreenful(rows));
     return { first: edgeAt(rows, from), last: edgeAt(rows, from + Math.ceil(innerHeight / GUESS.row)) };
   });
   const held = useRef({
     following: startIndex === undefined,
+    startKey: rows[startIndex ?? -1]?.key,
     offset: 0,
     anchor: undefined as { row: HTMLElement; top: number } | undefined,
     asked: { older: '', newer: '' },
@@ -98,32 +101,54 @@ export function Scroller({
     else if (scrollTop < MARGIN && first > 0) show(first - STEP, Math.min(last, first - STEP + MAX_ROWS));
     ask('older', scrollTop < MARGIN && first === 0 ? rows[0] : undefined, on.onStartReached);
     ask('newer', below < MARGIN && atLast ? rows[last] : undefined, on.onEndReached);
-    on.onAway(!held.following && (below > AWAY || !atLast));
+    on.onAway(!held.following && (below > AT_END || !atLast));
+  }
+
+  function isAtEnd(box: HTMLElement): boolean {
+    return box.scrollHeight - box.clientHeight - box.scrollTop <= AT_END && last === rows.length - 1;
+  }
+
+  function reportInView({ scrollTop, clientHeight }: HTMLElement): void {
+    const drawn = [...(content.current?.children ?? [])] as HTMLElement[];
+    on.onInView(
+      drawn.flatMap(({ offsetTop, offsetHeight }, index) => {
+        const shown =
+          Math.min(offsetTop + offsetHeight, scrollTop + clientHeight) - Math.max(offsetTop, scrollTop);
+        return (shown > 0 && shown >= Math.min(IN_VIEW, offsetHeight) && rows[first + index]) || [];
+      }),
+    );
   }
 
   /** After anything changed height: keeps the end in view, or the top visible row where it was. */
   function settle(): void {
     const { current: box } = frame;
     if (!box || !content.current) return;
+    const drawn = [...content.current.children] as HTMLElement[];
+    if (held.startKey && box.clientHeight > 0) {
+      box.scrollTop = drawn[rows.findIndex(({ key }) => key === held.startKey) - first]?.offsetTop ?? 0;
+      held.following = isLive && isAtEnd(box);
+      held.startKey = held.anchor = undefined;
+    }
     const { anchor } = held;
     const shift = anchor?.row.isConnected ? anchor.row.offsetTop - anchor.top : 0;
     if (held.following) box.scrollTop = box.scrollHeight;
     else if (shift !== 0) box.scrollTop += shift;
     held.offset = box.scrollTop;
-    const drawn = [...content.current.children] as HTMLElement[];
     // Never the very first, which may gain its sender's name when the row before it arrives.
     const row = drawn.find((one, index) => index > 0 && one.offsetTop >= held.offset) ?? drawn.at(-1);
     held.anchor = row && { row, top: row.offsetTop };
+    reportInView(box);
   }
 
   function onScroll(box: HTMLElement): void {
-    const atEnd = box.scrollHeight - box.clientHeight - box.scrollTop <= AT_END && last === rows.length - 1;
+    const atEnd = isAtEnd(box);
     const movedUp = box.scrollTop < held.offset;
     if (held.following && movedUp && !atEnd) {
       held.following = false;
       show(first, last);
     } else if (atEnd && isLive && !movedUp) held.following = true;
-    if (!held.following) settle();
+    if (held.following) reportInView(box);
+    else settle();
     extend(box);
   }
 

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import type { ShownFile } from '../../hooks/chat/fileLinks';
 import type { ComposerHandle } from '../../hooks/chat/useComposer';
 import type { ThreadState } from '../../hooks/data/useThread';
+import { useUnseen } from '../../hooks/data/useUnread';
 import { useConnection, useMyId, useOutgoing } from '../../hooks/selectors';
 import { t } from '../../locales';
 import { store } from '../../services/client';
@@ -21,7 +22,7 @@ interface ThreadProps {
   chatId: string;
   contactName: string;
   thread: ThreadState;
-  unread: Unread;
+  unread: Unread | undefined;
   position: string | undefined;
   composer: RefObject<ComposerHandle | null>;
   sentCount: number;
@@ -39,13 +40,17 @@ export function Thread({
   const { items, hasOlder, hasNewer, jumpTo } = thread;
   const outgoing = useOutgoing(chatId);
   const myId = useMyId() ?? null;
+  const [unseen, noteInView] = useUnseen(chatId);
   const offline = useConnection() === 'offline';
   // Each jump draws a fresh list, which opens at its goal without scrolling past what lies between.
   const [jump, setJump] = useState({ count: 0, goal: position });
   const [menuFor, setMenuFor] = useState<Written | null>(null);
   const [viewed, setViewed] = useState<ShownFile | null>(null);
 
-  const stored = useMemo(() => threadRows(items, { hasOlder, unread }), [items, hasOlder, unread]);
+  const stored = useMemo(
+    () => threadRows(items, { hasOlder, hasNewer, unread }),
+    [items, hasOlder, hasNewer, unread],
+  );
   const rows = useMemo(() => {
     const unsent = hasNewer ? [] : outgoing.map((entry) => unsentEntry(entry, myId));
     return withUnsent(stored, unsent);
@@ -90,8 +95,11 @@ export function Thread({
           rows={rows}
           thread={thread}
           goal={jump.goal}
+          startsAtUnread={jump.count === 0}
+          unseen={unseen}
           sentCount={sentCount}
-          onJumpToNewest={() => go()}
+          onInView={noteInView}
+          onJump={go}
         />
       );
     }

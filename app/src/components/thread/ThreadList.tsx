@@ -1,10 +1,20 @@
-// The scrolling rows, with a search hit lit up and the button that leads back to the newest.
+// The scrolling rows, with a search hit lit up and the buttons that lead to what is new.
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import { type ReactNode, useCallback, useEffect, useLayoutEffect, useRef, useState } from 'react';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import {
+  type ComponentProps,
+  type ReactNode,
+  useCallback,
+  useEffect,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from 'react';
 import { View } from 'react-native';
 import type { ThreadState } from '../../hooks/data/useThread';
 import { t } from '../../locales';
 import type { Row } from '../../stores/threadRows';
+import type { Unseen } from '../../stores/unread';
 import { FLOATING_SHADOW, RADIUS, TARGET } from '../../theme';
 import { IconButton, Spinner, YStack } from '../ui';
 import { Scroller } from './Scroller';
@@ -29,19 +39,56 @@ function arrivedAfter(rows: Row[], key: string | null): number {
     ).length;
 }
 
+function startOf(rows: Row[], goal: string | undefined, atUnread: boolean): number | undefined {
+  const found = rows.findIndex((row) =>
+    goal ? row.type === 'entry' && row.entry.data.position >= goal : atUnread && row.type === 'unread',
+  );
+  return found < 0 ? undefined : Math.max(0, found - (goal ? ROWS_ABOVE_GOAL : 0));
+}
+
+function JumpButton({
+  edge,
+  ...button
+}: ComponentProps<typeof IconButton> & { edge: 'top' | 'bottom' }): ReactNode {
+  return (
+    <YStack
+      position="absolute"
+      right={12}
+      borderRadius={RADIUS.pill}
+      backgroundColor="card"
+      style={{ [edge]: 12, boxShadow: FLOATING_SHADOW }}
+    >
+      <IconButton {...button} />
+    </YStack>
+  );
+}
+
 interface ThreadListProps {
   rows: Row[];
   thread: Pick<ThreadState, 'hasNewer' | 'loadingOlder' | 'loadOlder' | 'loadNewer'>;
-  /** The position to open at. Without one it opens at the end. */
+  /** The position to open at. Without one it opens at the unread line if asked to, or at the end. */
   goal: string | undefined;
+  startsAtUnread: boolean;
+  unseen: Unseen;
   /** Changes when the member sends something, which brings the end into view. */
   sentCount: number;
-  onJumpToNewest: () => void;
+  onInView(rows: readonly Row[]): void;
+  /** With no position, to the newest. */
+  onJump(position?: string): void;
 }
 
-export function ThreadList({ rows, thread, goal, sentCount, onJumpToNewest }: ThreadListProps): ReactNode {
+export function ThreadList({
+  rows,
+  thread,
+  goal,
+  startsAtUnread,
+  unseen,
+  sentCount,
+  onInView,
+  onJump,
+}: ThreadListProps): ReactNode {
   const scroller = useRef<ScrollerHandle>(null);
-  const [goalIndex] = useState(() => (goal ? rows.findIndex((row) => isAt(row, goal)) : -1));
+  const [startIndex] = useState(() => startOf(rows, goal, startsAtUnread));
   const [highlighted, setHighlighted] = useState(goal);
   /** The last row when the reader left the end. */
   const [leftAt, setLeftAt] = useState<string | null>(null);
@@ -77,28 +124,30 @@ export function ThreadList({ rows, thread, goal, sentCount, onJumpToNewest }: Th
             {thread.loadingOlder && <Spinner />}
           </View>
         }
-        startIndex={goalIndex < 0 ? undefined : Math.max(0, goalIndex - ROWS_ABOVE_GOAL)}
+        startIndex={startIndex}
         isLive={isLive}
         onStartReached={thread.loadOlder}
         onEndReached={thread.loadNewer}
         onAway={noteAway}
+        onInView={onInView}
       />
+      {unseen.above > 0 && (
+        <JumpButton
+          edge="top"
+          icon={ArrowUp}
+          label={t('chat.thread.jumpUp')}
+          count={unseen.above}
+          onPress={() => onJump(unseen.aboveAt)}
+        />
+      )}
       {(leftAt !== null || !isLive) && (
-        <YStack
-          position="absolute"
-          right={12}
-          bottom={12}
-          borderRadius={RADIUS.pill}
-          backgroundColor="card"
-          style={{ boxShadow: FLOATING_SHADOW }}
-        >
-          <IconButton
-            icon={ArrowDown}
-            label={t('chat.thread.jumpDown')}
-            count={arrivedAfter(rows, leftAt)}
-            onPress={isLive ? () => scroller.current?.goToEnd() : onJumpToNewest}
-          />
-        </YStack>
+        <JumpButton
+          edge="bottom"
+          icon={ArrowDown}
+          label={t('chat.thread.jumpDown')}
+          count={Math.max(unseen.below, arrivedAfter(rows, leftAt))}
+          onPress={() => (isLive ? scroller.current?.goToEnd() : onJump())}
+        />
       )}
     </View>
   );

@@ -2,10 +2,8 @@
 import type { ReactElement, Ref } from 'react';
 import type { Row } from '../../stores/threadRows';
 
-/** Within this of the end, new rows are followed. */
+/** Within this of the end, new rows are followed. Beyond it, the jump-down button shows. */
 export const AT_END = 16;
-/** Beyond this, the jump-down button shows. */
-export const AWAY = 120;
 export const END_GAP = 12;
 
 export interface ScrollerHandle {
@@ -24,4 +22,5 @@ export interface ScrollerProps {
   onStartReached(): void;
   onEndReached(): void;
   onAway(away: boolean): void;
+  onInView(rows: readonly Row[]): void;
 }

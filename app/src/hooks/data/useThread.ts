@@ -77,7 +77,7 @@ export function useThread(chatId: string, position?: string): ThreadState {
   };
 }
 
-/** While `shown`, the chat is marked read (unless incognito), colleagues see it open and it raises no push. */
+/** While `shown`, the chat can be read, colleagues see it open and it raises no push. */
 export function useChatOnScreen(chatId: string, shown: boolean): void {
   useEffect(() => {
     if (!shown) return;

@@ -33,6 +33,7 @@ export const chat = {
     unread_one: '{{count}} unread message',
     unread_other: '{{count}} unread messages',
     jumpDown: 'Go to the newest message',
+    jumpUp: 'Go to the unread message above',
     moreFailed: 'More messages did not load.',
     internal: 'Internal',
     handOverNote: '“{{note}}”',

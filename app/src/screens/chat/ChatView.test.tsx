@@ -1,6 +1,6 @@
 // Chat under the phone presets, on a seeded store with the server and the outbox stood in for.
 import { HOUR } from '@team-inbox/contract';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as audio from 'expo-audio';
 import { Keyboard, Linking, Platform } from 'react-native';
 import * as ui from '../../components/ui/Text';
@@ -105,8 +105,11 @@ test('ticks have names, and unsent entries follow with a clock or their reason',
   expect(screen.getByText('Not sent. Too late')).toBeTruthy();
 });
 
-test('the unread line says how many were waiting', async () => {
-  await showChat([{}, {}, {}], { unread_count: 2, preview: { position: '000002' } });
+test('the unread line says how many were waiting, and they are read once in view', async () => {
+  await showChat([{}, {}, {}], { unread_count: 2, unread_from: '000001', preview: { position: '000002' } });
+  await waitFor(() => expect(store.getState().localReads.get('a')).toMatchObject({ count: 2 }), {
+    timeout: 20_000,
+  });
   expect(screen.getByText('2 unread messages')).toBeTruthy();
 });
 

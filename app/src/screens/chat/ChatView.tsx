@@ -12,8 +12,8 @@ import { Thread } from '../../components/thread/Thread';
 import { Banner, EmptyState, ErrorState, KeyboardAvoidingView, Screen, Skeleton } from '../../components/ui';
 import { ConnectionBanner } from '../../components/ui/ConnectionBanner';
 import type { ComposerHandle } from '../../hooks/chat/useComposer';
-import { useChatOnScreen, useThread } from '../../hooks/data/useThread';
-import { useUnread } from '../../hooks/data/useUnread';
+import { useChatOnScreen } from '../../hooks/data/useThread';
+import { useOpenedThread } from '../../hooks/data/useUnread';
 import { useChannel, useChat, useIsDeleted } from '../../hooks/selectors';
 import { t } from '../../locales';
 import { closeChat } from '../../services/navigate';
@@ -35,9 +35,7 @@ export function ChatView({ conversationId, position, onClose }: ChatViewProps): 
   const { bottom } = useSafeAreaInsets();
   const chat = useChat(conversationId);
   const channel = useChannel(chat?.channel_id);
-  const thread = useThread(conversationId, position);
-  // On a first connection the rows can be fresh before the chat itself has arrived.
-  const unread = useUnread(conversationId, thread.isFresh && chat !== undefined);
+  const { thread, unread, opensAt } = useOpenedThread(conversationId, position);
   const gone = useIsDeleted(conversationId) || thread.error?.status === 404;
   const composer = useRef<ComposerHandle>(null);
   const [sentCount, countSent] = useReducer((count: number) => count + 1, 0);
@@ -77,7 +75,7 @@ export function ChatView({ conversationId, position, onClose }: ChatViewProps): 
         <WaitReasonStrip conversationId={conversationId} />
       </ScrollView>
       <Thread
-        key={position}
+        key={opensAt}
         chatId={conversationId}
         contactName={chat.contact.name}
         thread={thread}

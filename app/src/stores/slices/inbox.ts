@@ -23,6 +23,8 @@ export interface Guess {
 export interface LocalRead {
   count: number;
   lastInboundAt: string | null;
+  /** Just past the newest message at the time, in the form of a chat's `unread_from`. */
+  unreadFrom: string | null;
   /** False in incognito, where the server is never told. */
   owed: boolean;
 }

@@ -67,6 +67,7 @@ export const aChat = (id, { contact = aContact(`contact-${id}`), ...rest } = {})
   is_group: false,
   status: 'open',
   unread_count: 0,
+  unread_from: null,
   last_message_at: at(0),
   last_inbound_at: at(0),
   waiting_since: null,

@@ -5,6 +5,7 @@ import type { Write } from '../../../core/writes/write';
 import { insertAssignment, type MoveCause } from '../assignmentRows';
 import type { ChatRow } from '../chatRow';
 import { conversations } from '../chatTable';
+import { nextPosition } from '../nextPosition';
 import type { ChatEvent } from './events';
 import { type Entry, journals, type Occasion } from './journal';
 import { differences } from './state';
@@ -29,7 +30,7 @@ function keepHistory(write: Write, chat: ChatRow, { before, event }: Entry): voi
     member_id: chat.assignee_id,
     department_id: chat.department_id,
   };
-  insertAssignment(write, subject, causeOf(event));
+  insertAssignment(write, subject, causeOf(event), nextPosition(write, chat));
 }
 
 /** A chat that wakes is unread and at the top of the list. One that waits is listed even with no message. */
