@@ -183,15 +183,18 @@ test('a long thread opens at its first unread or at a hit, holds its place as it
   for (let count = 1; count <= 260; count += 1) {
     await meta.write(number, maya, `Line ${count}. ${'And so on. '.repeat(count % 9)}`);
   }
+  const unread = async () => (await agent.call(api.getConversation, { params })).unread_count;
+  const { page: first } = await system.open(agent, { path });
+  await expect.poll(() => isInView(first.getByText('261 unread messages'))).toBe(true);
+  await screenshot(first, 'chat-first-unread');
+  expect(await unread()).toBe(261);
+  await press(first, /^Go to the newest message, 2\d\d$/);
+  await expect.poll(unread).toBe(0);
+  await first.close();
+
   const { page } = await system.open(agent, { path });
   const line = (count) => bubble(page, `Line ${count}.`);
-  const unread = async () => (await agent.call(api.getConversation, { params })).unread_count;
-  await expect.poll(() => isInView(page.getByText('261 unread messages'))).toBe(true);
-  await screenshot(page, 'chat-first-unread');
-  expect(await unread()).toBe(261);
-  await press(page, /^Go to the newest message, 2\d\d$/);
   await expect.poll(() => isInView(line(260))).toBe(true);
-  await expect.poll(unread).toBe(0);
 
   let release = () => {};
   const held = new Promise((resolve) => {

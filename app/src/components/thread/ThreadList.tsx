@@ -16,7 +16,7 @@ import { t } from '../../locales';
 import type { Row } from '../../stores/threadRows';
 import type { Unseen } from '../../stores/unread';
 import { FLOATING_SHADOW, RADIUS, TARGET } from '../../theme';
-import { IconButton, Spinner, YStack } from '../ui';
+import { CountBadge, IconButton, Spinner, YStack } from '../ui';
 import { Scroller } from './Scroller';
 import type { ScrollerHandle } from './scrollerProps';
 import { ThreadRow } from './ThreadRow';
@@ -48,6 +48,8 @@ function startOf(rows: Row[], goal: string | undefined, atUnread: boolean): numb
 
 function JumpButton({
   edge,
+  label,
+  count = 0,
   ...button
 }: ComponentProps<typeof IconButton> & { edge: 'top' | 'bottom' }): ReactNode {
   return (
@@ -58,7 +60,15 @@ function JumpButton({
       backgroundColor="card"
       style={{ [edge]: 12, boxShadow: FLOATING_SHADOW }}
     >
-      <IconButton {...button} />
+      <IconButton {...button} label={count > 0 ? `${label}, ${count}` : label} />
+      {count > 0 && (
+        <View
+          aria-hidden
+          style={{ position: 'absolute', top: -10, alignSelf: 'center', pointerEvents: 'none' }}
+        >
+          <CountBadge count={count} />
+        </View>
+      )}
     </YStack>
   );
 }
