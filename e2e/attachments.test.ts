@@ -221,7 +221,7 @@ test('on Instagram a photo shows until its link dies, and Ogg audio is refused b
   const { page } = await system.open(admin, { path: `/app/chats/${chat.id}` });
   await expect.poll(async () => (await pictureWidths(page))[0]).toBeGreaterThan(0);
   await attach(page, 'Audio', SAMPLES.audio);
-  await page.getByText('Use M4A or AAC.').waitFor();
+  await page.getByText('Use M4A, AAC or WAV.').waitFor();
 
   meta.expireMedia(id);
   await page.reload();

@@ -81,7 +81,7 @@ test('acceptance check 6: closed window', async () => {
 
   await press(page, 'Choose a template');
   await page.getByRole('radio', { name: /order_update/ }).click();
-  await fill(page, 'Variable 1', 'Maya');
+  expect(await page.getByLabel('Variable 1').inputValue()).toBe('Maya');
   await page.getByRole('dialog').getByRole('button', { name: 'Send' }).click();
   await page.getByText('Fill in every variable').waitFor();
   await fill(page, 'Variable 2', '1042');

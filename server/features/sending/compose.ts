@@ -87,7 +87,12 @@ function mediaContent(write: Write, channel: ChannelKind, kind: MediaKind, draft
     throw invalid(`This channel takes such files up to ${megabytes} MB.`, 'media_id');
   if (problem) throw invalid(`This channel does not take this file as ${kind}.`, 'media_id');
   const file = { id, kind, mime_type, size, filename: filename ?? undefined, state: 'ready' as const };
-  return { kind, body: draft.body, media_url: mediaPath(id), meta: { files: [kind === 'audio' && draft.voice ? { ...file, voice: true } : file] } };
+  return {
+    kind,
+    body: draft.body,
+    media_url: mediaPath(id),
+    meta: { files: [kind === 'audio' && draft.voice ? { ...file, voice: true } : file] },
+  };
 }
 
 function contentOf(write: Write, chat: ChatRow, channel: ChannelKind, draft: Draft): Outgoing {

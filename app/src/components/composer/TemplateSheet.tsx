@@ -1,6 +1,14 @@
 // Choosing a template, then giving its values beside a preview.
-import { fillTemplate, LIMITS, type Template, templateFileKind, templateSlots } from '@team-inbox/contract';
+import {
+  fillTemplate,
+  LIMITS,
+  type Template,
+  type TemplateSlot,
+  templateFileKind,
+  templateSlots,
+} from '@team-inbox/contract';
 import { type ReactNode, useRef, useState } from 'react';
+import { type KnownNames, knownNames, nameFor } from '../../hooks/chat/knownNames';
 import { useTemplates } from '../../hooks/selectors';
 import { refusedSaves } from '../../hooks/ui/useSubmit';
 import { t } from '../../locales';
@@ -9,6 +17,11 @@ import { slotProblem, TemplateFields } from '../templates/TemplateFields';
 import { TemplatePreview } from '../templates/TemplatePreview';
 import { Badge, EditorSheet, GroupLabel, type PickerOption, PickerSheet, YStack } from '../ui';
 import type { ComposerSheetProps } from './sheetProps';
+
+function suggestedValue({ body, parts }: Template, { part, name }: TemplateSlot, names: KnownNames): string {
+  if (part === 'header') return nameFor(name, parts?.header?.text ?? '', names);
+  return part === 'body' ? nameFor(name, body, names) : '';
+}
 
 export function TemplateSheet({
   composer,
@@ -21,7 +34,8 @@ export function TemplateSheet({
   // A second press can come before the sheet has closed.
   const sending = useRef(false);
   const slots = templateSlots(template);
-  const variables = slots.map(({ key }) => typed.get(key) ?? '');
+  const names = knownNames(composer.chat.contact);
+  const variables = slots.map((slot) => typed.get(slot.key) ?? suggestedValue(template, slot, names));
 
   async function send(): Promise<void> {
     setChecking(true);
@@ -41,7 +55,7 @@ export function TemplateSheet({
     <EditorSheet
       title={template.name}
       saveLabel={t(composer.sendAt ? 'chat.composer.sendLater' : 'chat.composer.send')}
-      dirty={file !== undefined || variables.some(Boolean)}
+      dirty={file !== undefined || [...typed.values()].some(Boolean)}
       onSave={send}
       onClose={onClose}
     >

@@ -66,7 +66,7 @@ export const common = {
   availability: { available: 'Available', break: 'On a break', off: 'Off' },
   channelKind: { whatsapp: 'WhatsApp', instagram: 'Instagram', facebook: 'Messenger' },
   instagram: {
-    types: { image: 'JPEG or PNG', video: 'MP4', audio: 'M4A or AAC', document: 'PDF' },
+    types: { image: 'JPEG or PNG', video: 'MP4', audio: 'M4A, AAC or WAV', document: 'PDF' },
     fileExpired: 'This has expired or was deleted on Instagram',
     theirStory: 'Their story',
     openStory: 'Open the story',
