@@ -23,7 +23,7 @@ test('an agent has personal settings only, and they survive a reload', async () 
   await page.getByRole('switch', { name: 'Mentions in notes' }).click();
   await expect
     .poll(async () => (await agent.call(api.me)).member.preferences)
-    .toEqual({ muted_kinds: ['mention'], show_previews: false });
+    .toEqual({ muted_kinds: ['mention'], show_previews: false, sound: true, mail: true });
 
   await page.reload();
   expect(await page.getByRole('radio', { name: 'Dark' }).isChecked()).toBe(true);

@@ -27,6 +27,7 @@ Optional:
   META_VERIFY_TOKEN   For Meta's webhook setup (default: generated, and shown in the app)
   META_GRAPH_URL      Meta's API, without the version (default: https://graph.facebook.com)
   PUSH_GATEWAY_URL    A gorush server, for pushes to closed apps
+  PUSH_GATEWAY_SYNC   true if it runs with core.sync, so that its answers confirm pushes
   APP_IDENTIFIER      The identifier that your phone app was built with
   AI_BASE_URL, AI_MODEL, AI_API_KEY
                       An OpenAI-compatible endpoint, for bots' FAQ answers

@@ -90,6 +90,8 @@ export type HelloFrame = z.infer<typeof HelloFrame>;
 
 export const ClientFrame = z.discriminatedUnion('type', [
   z.object({ type: z.literal('ping') }),
+  /** The app has just put the member's newest alerts before a person, so no mail is needed for them. */
+  z.object({ type: z.literal('shown') }),
   z.object({
     type: z.literal('presence'),
     conversation_id: idField.nullable(),

@@ -36,6 +36,7 @@ export * from './records/reports';
 export * from './records/routing';
 export * from './records/team';
 export * from './records/templates';
+export * from './rules/alerts';
 export * from './rules/audience';
 export * from './rules/broadcasts';
 export * from './rules/customFields';

@@ -15,6 +15,7 @@ export interface AdapterSettings {
   mailFrom: string;
   filesDir: string;
   pushGatewayUrl: string | null;
+  pushGatewaySync?: boolean;
   /** Apple delivers a push only to the app that it names. */
   iosBundleId?: string;
   ai: AiSettings | null;
@@ -31,7 +32,14 @@ export function createAdapters(settings: AdapterSettings): Adapters {
     templates: createWhatsAppTemplates(graph),
     mail: createMailer(settings.smtpUrl, settings.mailFrom, settings.timeoutMs),
     files: createFileStore(settings.filesDir),
-    push: pushGatewayUrl ? createPushGateway(pushGatewayUrl, iosBundleId) : null,
+    push: pushGatewayUrl
+      ? createPushGateway({
+          url: pushGatewayUrl,
+          sync: settings.pushGatewaySync ?? false,
+          iosBundleId,
+          timeoutMs,
+        })
+      : null,
     ai: ai && createFaqAnswerer(ai, timeoutMs),
   };
 }

@@ -77,7 +77,7 @@ test('a download that trickles times out, and leaves nothing', async () => {
   expect(await readdir(join(outside.filesDir, 'slow')).catch(() => [])).toEqual([]);
 });
 
-test('pushes go in batches that gorush takes, and a failing gateway rejects', async () => {
+test('pushes go in batches that gorush takes', async () => {
   const push = {
     token: 't',
     title: 'Maya',
@@ -114,8 +114,34 @@ test('pushes go in batches that gorush takes, and a failing gateway rejects', as
       .map(({ tokens, message, platform }) => `${tokens} ${message} ${platform === 1}`)
       .sort(),
   ).toEqual(toPool.map(({ token, body, platform }) => `${token} ${body} ${platform === 'ios'}`).sort());
-  outside.push.mode = 'failing';
-  await expect(outside.adapters.push.send([{ ...push, platform: 'ios' }])).rejects.toThrow('500');
+});
+
+test('a push is confirmed only if a gateway in sync mode counts it and logs no failure', async () => {
+  const [good, gone, wrong, droid] = ['good', 'gone', 'oops', 'droid'].map(
+    (name) => `0123456789${name}9876543210`,
+  );
+  const pushes = [good, gone, wrong, droid].map((token) => {
+    const platform = token === droid ? 'android' : 'ios';
+    return { token, platform, title: 'Maya', body: '', badge: 1, sound: true, collapseKey: 'n', data: {} };
+  });
+  const refusals = new Map([
+    [gone, 'Unregistered'],
+    [wrong, 'BadDeviceToken'],
+  ]);
+  async function states(gateway, settings = {}) {
+    const usual = { mode: 'working', sync: true, hideToken: true, platforms: [1, 2], androidError: null };
+    Object.assign(outside.push, usual, { refusals }, gateway);
+    const outcomes = await outside.adaptersWith({ pushGatewaySync: true, ...settings }).push.send(pushes);
+    return outcomes.map(({ state }) => state).join(' ');
+  }
+  const all = (state) => Array(4).fill(state).join(' ');
+
+  expect(await states({})).toBe('confirmed dead_token refused confirmed');
+  expect(await states({ hideToken: false, platforms: [1] })).toBe('confirmed dead_token refused refused');
+  expect(await states({ platforms: [2], androidError: 'bad key' })).toBe(all('refused'));
+  expect(await states({ sync: false }, { pushGatewaySync: false })).toBe(all('unconfirmed'));
+  expect(await states({ mode: 'failing' })).toBe(all('not_sent'));
+  expect(await states({ mode: 'slow' }, { timeoutMs: 50 })).toBe(all('no_answer'));
 });
 
 test('the AI answers from the FAQ, admits when it cannot, and rejects on an error or silence', async () => {

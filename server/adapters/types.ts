@@ -1,6 +1,7 @@
 // The outside world, one interface each.
+
 import type { Readable } from 'node:stream';
-import type { ChannelKind } from '@team-inbox/contract';
+import type { ChannelKind, PushState } from '@team-inbox/contract';
 import type { MessagingProvider, TemplateProvider } from './messaging';
 
 export interface Mailer {
@@ -14,13 +15,21 @@ export interface Push {
   title: string;
   body: string;
   badge: number;
+  sound: boolean;
   /** Pushes with one key replace each other on the device. Those sent together share their title and data. */
   collapseKey: string;
   data: Record<string, string>;
 }
 
+export interface PushOutcome {
+  token: string;
+  state: PushState;
+  error?: string;
+}
+
 export interface PushGateway {
-  send(pushes: Push[]): Promise<void>;
+  /** Never rejects. A token has one outcome for each request that it was in. */
+  send(pushes: Push[]): Promise<PushOutcome[]>;
 }
 
 export interface FaqAnswerer {

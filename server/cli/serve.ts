@@ -30,6 +30,7 @@ function adapterSettingsFrom(settings: ServeSettings): AdapterSettings {
     mailFrom: settings.MAIL_FROM ?? `Team Inbox <no-reply@${new URL(settings.PUBLIC_URL).hostname}>`,
     filesDir: filesFolder(settings.DATA_DIR),
     pushGatewayUrl: settings.PUSH_GATEWAY_URL ?? null,
+    pushGatewaySync: settings.PUSH_GATEWAY_SYNC,
     iosBundleId: settings.APP_IDENTIFIER,
     ai: baseUrl ? { baseUrl, model, apiKey } : null,
   };

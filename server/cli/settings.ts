@@ -80,6 +80,7 @@ export const serveSettings = storageSettings.extend({
   META_APP_SECRET: z.string().optional(),
   META_VERIFY_TOKEN: z.string().optional(),
   PUSH_GATEWAY_URL: webAddress('http://127.0.0.1:8088').transform(withoutEndSlash).optional(),
+  PUSH_GATEWAY_SYNC: z.stringbool('must be true or false.').default(false),
   APP_IDENTIFIER: z.string().default('app.teaminbox.mobile'),
   AI_BASE_URL: webAddress('http://127.0.0.1:8080/v1').transform(withoutEndSlash).optional(),
   AI_MODEL: z.string().optional(),

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { byId, done, idField, pageOf, pageQuery } from '../fields';
 import { LIMITS } from '../limits';
 import { Conversation } from '../records/conversations';
-import { Notification } from '../records/notifications';
+import { Notification, ReachTest } from '../records/notifications';
 import { AlertPreferences } from '../records/team';
 import type { Call } from './call';
 
@@ -37,14 +37,14 @@ export const notificationCalls = {
     method: 'POST',
     path: '/notifications/test',
     access: 'member',
-    summary: 'Send yourself a test',
-    response: Notification,
+    summary: 'Send yourself a test, and learn what became of its push and its mail',
+    response: ReachTest,
   },
   updatePreferences: {
     method: 'PATCH',
     path: '/me/preferences',
     access: 'member',
-    summary: 'Mute kinds of push, or hide previews',
+    summary: 'Switch off kinds of alert, sound or mail, or hide previews',
     body: AlertPreferences.partial(),
     response: AlertPreferences,
   },

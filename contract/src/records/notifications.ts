@@ -48,3 +48,26 @@ export const Notification = recordBase.extend({
   at: z.string(),
 });
 export type Notification = z.infer<typeof Notification>;
+
+export const PushState = z.enum([
+  'confirmed',
+  /** The gateway took it, but answers before it sends. */
+  'unconfirmed',
+  'refused',
+  /** The app is no longer on that phone. */
+  'dead_token',
+  /** It may or may not have gone. */
+  'no_answer',
+  'not_sent',
+]);
+export type PushState = z.infer<typeof PushState>;
+
+/** A test alert, with what became of its push and its mail. */
+export const ReachTest = Notification.extend({
+  gateway: z.enum(['none', 'no_phone', ...PushState.options]),
+  /** In Apple's, Google's or the gateway's words. */
+  gateway_error: z.string().nullable(),
+  /** `just_sent`: one went within the last minute, so no other did. */
+  mail: z.enum(['sent', 'just_sent', 'off', 'failed']),
+});
+export type ReachTest = z.infer<typeof ReachTest>;

@@ -81,8 +81,10 @@ export const Workload = z.object({
       waiting: z.number(),
       /** Leaves out lapsed waits. */
       oldest_wait_since: z.string().nullable(),
-      /** Has unopened assignments that no socket or push could announce. */
+      /** No app or push reached them with their last alerts, or nothing at all could. */
       unreachable: z.boolean(),
+      /** False if they have switched mail off, or the mail server refused the last one. */
+      mail_works: z.boolean(),
     }),
   ),
   /** The longest wait that has not lapsed, assigned or not. */

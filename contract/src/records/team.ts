@@ -53,6 +53,9 @@ export type Member = z.infer<typeof Member>;
 export const AlertPreferences = z.object({
   muted_kinds: z.array(NotificationKind).max(20),
   show_previews: z.boolean(),
+  sound: z.boolean(),
+  /** Whether to be e-mailed about alerts that no app or push brought. */
+  mail: z.boolean(),
 });
 export type AlertPreferences = z.infer<typeof AlertPreferences>;
 

@@ -1,7 +1,7 @@
 // Who is in a chat's pool, and who a notification is for.
 import type { Notification } from '../records/notifications';
 import type { Department, Routing } from '../records/routing';
-import type { AlertPreferences, Member } from '../records/team';
+import type { Member } from '../records/team';
 import { isAdmin } from './roles';
 
 export type Teammate = Pick<Member, 'id' | 'role' | 'status' | 'availability'>;
@@ -65,21 +65,14 @@ export function isAddressedTo(to: Addressing, reach: Reach, member: Teammate, ro
   return member.availability === 'available' && (serves || overhears);
 }
 
-/** Whether it belongs in this member's list and badge. */
-export function isListedFor(notification: Notification, member: Teammate, team: Team): boolean {
+/** Whether it belongs in this member's list and badge. Give `reach` when asking for many members. */
+export function isListedFor(
+  notification: Addressing & Pick<Notification, 'seen_by'>,
+  member: Teammate,
+  team: Team,
+  reach: Reach = reachOf(notification, team),
+): boolean {
   return (
-    !notification.seen_by.includes(member.id) &&
-    isAddressedTo(notification, reachOf(notification, team), member, team.routing)
+    !notification.seen_by.includes(member.id) && isAddressedTo(notification, reach, member, team.routing)
   );
-}
-
-/** What a push says to this member, or null when it is silent, they are off or they have muted its kind. */
-export function pushText(
-  notification: Pick<Notification, 'kind' | 'title' | 'body' | 'silent'>,
-  member: Pick<Member, 'availability'> & { preferences: AlertPreferences },
-): { title: string; body: string } | null {
-  const { kind, title, body, silent } = notification;
-  const silenced = silent || member.availability === 'off' || member.preferences.muted_kinds.includes(kind);
-  if (silenced && kind !== 'test') return null;
-  return { title, body: member.preferences.show_previews ? body : '' };
 }

@@ -14,6 +14,7 @@ import { contactsSchema } from './v2/contacts.sql';
 import { creationsSchema } from './v2/creations.sql';
 import { dataSchema } from './v2/data.sql';
 import { lifecycleSchema } from './v2/lifecycle.sql';
+import { reachSchema } from './v2/reach.sql';
 import { removalsSchema } from './v2/removals.sql';
 import { searchSchema } from './v2/search.sql';
 import { templatePartsSchema } from './v2/templates.sql';
@@ -23,6 +24,7 @@ const MIGRATIONS: readonly string[] = [
   [teamSchema, conversationsSchema, botsSchema, outreachSchema].join('\n'),
   [
     lifecycleSchema,
+    reachSchema,
     accessSchema,
     removalsSchema,
     channelHealthSchema,

@@ -92,10 +92,8 @@ export interface NotificationRow extends Records.Notification, InWorkspace {
   about_id: string | null;
   /** The message that `body` previews, or that failed. */
   message_id: string | null;
-  /** For an assignment: whether its member still has to be checked on, or had to be e-mailed. */
-  follow_up: 'due' | 'mailed' | null;
-  /** What `follow_up` counts from, since `at` moves with every message. */
-  assigned_at: string | null;
+  /** When to check whether it reached those it is for. Null once that is settled. */
+  follow_up_at: string | null;
 }
 
 export interface TemplateRow extends Records.Template, InWorkspace {

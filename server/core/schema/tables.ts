@@ -122,8 +122,7 @@ export const notifications = defineTable<Rows.NotificationRow>({
     'topic',
     'about_id',
     'message_id',
-    'follow_up',
-    'assigned_at',
+    'follow_up_at',
   ],
   announce: (row) => ({
     type: 'notification.updated',

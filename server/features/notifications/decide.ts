@@ -8,6 +8,7 @@ import { conversations } from '../conversations/chatTable';
 import { groupAlertIds } from '../conversations/derivedColumns';
 import { journals } from '../conversations/lifecycle/journal';
 import { matchChatAlerts } from './chatAlerts';
+import { followUpOnInherited } from './followUp';
 import { announceInherited } from './inherited';
 import { alertAboutFailures, alertAboutMentions, followRevision, revisedMessages } from './messageAlerts';
 import { raiseTogether } from './raiseTogether';
@@ -43,4 +44,5 @@ export async function decideAlerts(write: Write): Promise<void> {
   alertAboutMentions(write);
   alertAboutFailures(write);
   await announceInherited(write);
+  followUpOnInherited(write);
 }

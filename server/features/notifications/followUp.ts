@@ -1,75 +1,139 @@
-// E-mails someone whom no socket or push has reached about assignments that are still unopened.
-import { MINUTE } from '@team-inbox/contract';
-import { iso } from '../../core/clock';
+// Checks on each alert two minutes after its news, and orders a mail for whoever it did not reach.
+import { isListedFor, MINUTE, reachOf, wantsToHear } from '@team-inbox/contract';
+import { earliest, iso, shifted } from '../../core/clock';
 import type { Context } from '../../core/context';
-import { sql } from '../../core/database/reader';
+import { type Sql, sql } from '../../core/database/reader';
+import { groupBy } from '../../core/groupBy';
 import { defineJob } from '../../core/jobs/job';
+import type { MemberRow, NotificationRow } from '../../core/schema/rows';
 import { notifications } from '../../core/schema/tables';
 import type { Write } from '../../core/writes/write';
-import { chats } from './wording';
+import { advanceTimes, type ReachTimes, readTimes, saveTimes } from '../realtime/reach';
+import { orderAlertMail } from './alertMail';
+import { inheritedChats } from './inherited';
+import { claimUnmailed } from './mailedMatters';
+import { FOLLOW_UP_MS, MAILED_KINDS } from './raise';
 
-const GRACE_MS = 2 * MINUTE;
+const MAIL_GAP_MS = 30 * MINUTE;
+/** Time enough for an app or the gateway to say that an alert arrived. */
+const ANSWER_MS = 15_000;
 const CHECK_EVERY_MS = 5000;
-const MAX_PER_CHECK = 2000;
-const MAX_LINES = 20;
+const PER_COMMIT = 500;
 
-const missedAssignmentsJob = defineJob<{ memberId: string; ids: string[] }>('mail_missed_assignments');
+type Times = ReadonlyMap<string, ReachTimes>;
 
-async function checkOnAssignees(write: Write): Promise<void> {
-  const cutoff = iso(write.now - GRACE_MS);
-  const due = await write.select(
-    notifications,
-    sql`follow_up = 'due' and assigned_at <= ${cutoff} and workspace_id = ${write.workspace.id}
-      order by assigned_at limit ${MAX_PER_CHECK}`,
+const inheritedJob = defineJob<{ memberIds: string[]; at: string }>('follow_up_inherited', {
+  unhurried: true,
+});
+
+function missedBy(write: Write, times: Times, alert: NotificationRow): MemberRow[] {
+  const { team, workspace } = write;
+  const isForPool = alert.audience === 'pool' || alert.audience === 'pool_and_admins';
+  if (workspace.closed_since !== null && (isForPool || alert.kind === 'closing')) return [];
+  const reach = reachOf(alert, team);
+  const candidates = alert.audience
+    ? [...write.members.values()]
+    : [write.members.get(alert.member_id ?? '')];
+  const told = candidates.flatMap((member) =>
+    member && isListedFor(alert, member, team, reach) && wantsToHear(member, alert.kind) ? member : [],
   );
-  const lastReached = await write.query<{ member_id: string; at: string | null }>(sql`
-    select member_id, max(reached_at) as at from sessions
-    where member_id = any(${due.map((row) => row.member_id)}::uuid[]) group by member_id`);
-  const reachedAt = new Map(lastReached.map((row) => [row.member_id, row.at ?? '']));
-
-  const missedBy = new Set<string>();
-  for (const notification of due) {
-    const member = write.members.get(notification.member_id ?? '');
-    const wantsIt = member?.availability !== 'off' && !member?.preferences.muted_kinds.includes('assignment');
-    if (member && wantsIt && (reachedAt.get(member.id) ?? '') < (notification.assigned_at ?? ''))
-      missedBy.add(member.id);
-    else write.update(notifications, notification, { follow_up: null }, { quiet: true });
-  }
-  // Younger ones join the same mail, or a busy hour would send one every few seconds.
-  for (const memberId of missedBy) {
-    const missed = await write.select(notifications, sql`member_id = ${memberId} and follow_up = 'due'`);
-    for (const row of missed) write.update(notifications, row, { follow_up: 'mailed' }, { quiet: true });
-    write.enqueue(missedAssignmentsJob, { memberId, ids: missed.map((row) => row.id) });
-  }
+  const missed = told.filter(({ id }) => (times.get(id)?.reached_at ?? '') < alert.at);
+  const isKnownToPool = isForPool && (missed.length < told.length || alert.seen_by.length > 0);
+  return isKnownToPool ? [] : missed;
 }
 
-export function followUpByMail({ chores, jobs, db, writes, clock, adapters, config }: Context): void {
-  chores.every(CHECK_EVERY_MS, 'follow up on assignments', async () => {
-    const workspaces = await db.rows<{ workspace_id: string }>(
-      sql`select distinct workspace_id from notifications
-        where follow_up = 'due' and assigned_at <= ${iso(clock.now() - GRACE_MS)}`,
+/** When a member who missed this alert may be mailed, if that is not yet. */
+function heldUntil(write: Write, times: ReachTimes | undefined, alert: NotificationRow): string | undefined {
+  const heardOfEarlierNews =
+    (times?.reached_at ?? '') >= shifted(alert.follow_up_at ?? alert.at, -FOLLOW_UP_MS);
+  return [
+    ...(times?.mailed_at ? [shifted(times.mailed_at, MAIL_GAP_MS)] : []),
+    ...(heardOfEarlierNews ? [shifted(alert.at, FOLLOW_UP_MS)] : []),
+  ].find((time) => time > write.nowIso);
+}
+
+function selectFollowed(write: Write, when: Sql): Promise<NotificationRow[]> {
+  return write.select(
+    notifications,
+    sql`${when} and workspace_id = ${write.workspace.id} order by follow_up_at limit ${PER_COMMIT}`,
+  );
+}
+
+/** Returns who missed an alert and when, and whether more are due than one commit takes. */
+async function followUp(write: Write): Promise<{ missedAt: Map<string, string>; more: boolean }> {
+  const due = await selectFollowed(write, sql`follow_up_at <= ${write.nowIso}`);
+  const times = await readTimes(write.stored, write.members.keys());
+  const missedAt = new Map<string, string>();
+  const dueTo = new Map<NotificationRow, MemberRow[]>();
+  for (const alert of due) {
+    const missed = missedBy(write, times, alert);
+    for (const { id } of missed) if (alert.at > (missedAt.get(id) ?? '')) missedAt.set(id, alert.at);
+    const readers = missed.filter(({ preferences }) => preferences.mail);
+    const holds = readers.map(({ id }) => heldUntil(write, times.get(id), alert));
+    dueTo.set(
+      alert,
+      readers.filter((_, index) => !holds[index]),
     );
-    await Promise.all(workspaces.map(({ workspace_id }) => writes.run(workspace_id, checkOnAssignees)));
+    write.update(notifications, alert, { follow_up_at: earliest(holds) }, { quiet: true });
+  }
+
+  const mails = groupBy(await claimUnmailed(write, dueTo), ({ memberId }) => memberId);
+  if (mails.size > 0) {
+    // Younger alerts join these mails, or they would wait half an hour for the next.
+    const younger = await selectFollowed(
+      write,
+      sql`follow_up_at > ${write.nowIso} and at <= ${iso(write.now - ANSWER_MS)}`,
+    );
+    const alsoTo = younger.map(
+      (alert) => [alert, missedBy(write, times, alert).filter(({ id }) => mails.has(id))] as const,
+    );
+    for (const item of await claimUnmailed(write, new Map(alsoTo))) mails.get(item.memberId)?.push(item);
+    for (const [memberId, items] of mails) orderAlertMail(write, memberId, items);
+    write.alsoSave(
+      advanceTimes(
+        'mailed_at',
+        Array.from(mails.keys(), (id) => [id, write.nowIso] as const),
+      ),
+    );
+  }
+  return { missedAt, more: due.length === PER_COMMIT };
+}
+
+/** Opening time, a shift's start or a colleague's leaving brings a member alerts whose own check is past. */
+export function followUpOnInherited(write: Write): void {
+  const memberIds = [...inheritedChats(write).keys()];
+  if (memberIds.length > 0)
+    write.enqueue(inheritedJob, { memberIds, at: write.nowIso }, { at: write.now + FOLLOW_UP_MS });
+}
+
+export function followUpByMail({ chores, jobs, db, writes, clock }: Context): void {
+  async function followUpAll(workspaceId: string): Promise<void> {
+    for (let more = true; more; ) {
+      const outcome = await writes.run(workspaceId, followUp);
+      await saveTimes(db, 'missed_at', outcome.missedAt);
+      more = outcome.more;
+    }
+  }
+
+  chores.every(CHECK_EVERY_MS, 'follow up on alerts', async () => {
+    const workspaces = await db.rows<{ id: string }>(
+      sql`select distinct workspace_id as id from notifications where follow_up_at <= ${iso(clock.now())}`,
+    );
+    await Promise.all(workspaces.map(({ id }) => followUpAll(id)));
   });
 
-  jobs.handle(missedAssignmentsJob, async ({ payload }) => {
-    const missed = await db.rows<{ title: string; count: number; email: string }>(sql`
-      select title, case when conversation_id is null then count else 1 end as count, email
-      from notifications join members on members.id = member_id
-      where notifications.id = any(${payload.ids}) and members.status = 'active' order by at`);
-    if (!missed[0]) return;
-    const total = missed.reduce((sum, row) => sum + row.count, 0);
-    const lines = missed.slice(0, MAX_LINES).map((row) => `- ${row.title}`);
-    await adapters.mail.send({
-      to: missed[0].email,
-      subject: `${chats(total)} assigned to you in Team Inbox`,
-      text: [
-        'We could not reach your app about these:',
-        '',
-        ...lines,
-        '',
-        `Open your inbox: ${config.publicUrl}`,
-      ].join('\n'),
-    });
+  jobs.handle(inheritedJob, async ({ workspaceId, payload: { memberIds, at } }) => {
+    const times = await readTimes(db, memberIds);
+    const missed = memberIds.filter((id) => (times.get(id)?.reached_at ?? '') < at);
+    if (missed.length === 0) return;
+    // What reached them before these alerts were theirs says nothing about these.
+    await db.rows(sql`update member_reach set reached_at = null where member_id = any(array(
+      select member_id from member_reach where member_id = any(${missed}::uuid[]) and reached_at < ${at}
+      order by member_id for update))`);
+    const makeDue = sql`update notifications set follow_up_at = ${iso(clock.now())}
+      where (workspace_id = ${workspaceId} and audience is not null or member_id = any(${missed}::uuid[]))
+        and kind = any(${MAILED_KINDS}) and follow_up_at is null`;
+    await writes.run(workspaceId, (write) => write.execute(makeDue), { alone: true });
+    await followUpAll(workspaceId);
   });
 }

@@ -11,12 +11,12 @@ import type { NotificationRow } from '../../core/schema/rows';
 import { members, notifications } from '../../core/schema/tables';
 import { loadRoster } from '../../core/writes/roster';
 import { readListedChats } from '../conversations/listedChats';
+import { sendAlertMails } from './alertMail';
 import { dismiss } from './dismiss';
 import { followUpByMail } from './followUp';
 import { inGroups } from './groupAlerts';
 import { listedFor } from './queries';
-import { raise } from './raise';
-import { TITLES } from './wording';
+import { addReachTest } from './reachTest';
 
 const KEPT_MS = 30 * DAY;
 const MAX_PER_SWEEP = 1000;
@@ -52,18 +52,6 @@ function addRoutes({ route, db, writes }: Context): void {
     return OK;
   });
 
-  route(api.sendTestNotification, ({ workspaceId, member }) =>
-    writes.run(workspaceId, async (write) => {
-      for (const earlier of await write.select(
-        notifications,
-        sql`member_id = ${member.id} and kind = 'test'`,
-      )) {
-        write.delete(notifications, earlier);
-      }
-      return raise(write, null, { kind: 'test', member_id: member.id, title: TITLES.test });
-    }),
-  );
-
   route(api.updatePreferences, ({ workspaceId, member: { id }, body }) =>
     writes.run(workspaceId, (write) => {
       const member = write.actor(id);
@@ -79,6 +67,7 @@ function addRoutes({ route, db, writes }: Context): void {
 function sweepOldNotifications({ chores, db, writes, clock }: Context): void {
   chores.every(HOUR, 'sweep old notifications', async () => {
     const isOld = sql`at < ${iso(clock.now() - KEPT_MS)}`;
+    await db.rows(sql`delete from mailed_matters where ${isOld}`);
     const workspaces = await db.rows<{ id: string }>(
       sql`select distinct workspace_id as id from notifications where ${isOld}`,
     );
@@ -96,6 +85,8 @@ function sweepOldNotifications({ chores, db, writes, clock }: Context): void {
 
 export function notificationsFeature(context: Context): void {
   addRoutes(context);
+  addReachTest(context);
   followUpByMail(context);
+  sendAlertMails(context);
   sweepOldNotifications(context);
 }

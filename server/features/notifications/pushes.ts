@@ -1,21 +1,34 @@
 // Fans notifications out to the operator's push gateway, after the commit and apart from all other work.
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { isListedFor, type Notification, pushText } from '@team-inbox/contract';
-import type { Push, PushGateway } from '../../adapters/types';
-import { iso } from '../../core/clock';
+import {
+  alertTarget,
+  DIGEST_ID,
+  isListedFor,
+  MAX_BADGE,
+  type Notification,
+  pushText,
+  reachOf,
+} from '@team-inbox/contract';
+import type { Push, PushGateway, PushOutcome } from '../../adapters/types';
+import { iso, later } from '../../core/clock';
 import type { Context } from '../../core/context';
-import { SKIP_DISK_SYNC, sql } from '../../core/database/reader';
+import { sql } from '../../core/database/reader';
 import { defineJob } from '../../core/jobs/job';
 import type { MemberRow, NotificationRow } from '../../core/schema/rows';
 import { members, notifications } from '../../core/schema/tables';
 import { loadRoster } from '../../core/writes/roster';
 import type { Step } from '../../core/writes/writeQueue';
+import { saveTimes } from '../realtime/reach';
+import { readBadges } from './badges';
 import { inheritedChats } from './inherited';
 import { toPush } from './raise';
+import { toMember } from './wantedAlerts';
 import { TITLES } from './wording';
 
 interface PushOrder {
   ids: string[];
+  /** The time of their news. An alert with later news is left to the order that came with it. */
+  at?: string;
   /** Members who have come to answer for earlier alerts, and for how many chats. */
   digests?: [string, number][];
 }
@@ -23,82 +36,115 @@ interface PushOrder {
 /** It names notifications rather than holding them, so one that is dealt with or erased meanwhile is not pushed. */
 const pushJob = defineJob<PushOrder>('push', { concurrency: 16, maxAttempts: 4, unhurried: true });
 
-const MAX_BADGE = 99;
+type DeviceRow = MemberRow & Pick<Push, 'token' | 'platform'> & { own: number };
+type Pushed = Omit<Notification, 'seq' | 'actor_id' | 'count'>;
 
-type DeviceRow = MemberRow & Pick<Push, 'token' | 'platform' | 'badge'> & { session_id: string };
-
-interface SharedSend extends Required<PushOrder> {
+interface SharedSend {
+  orders: PushOrder[];
   sent: Promise<void>;
 }
 
-function digestOf([member_id, count]: [string, number]): Notification {
-  const nothing = {
-    audience: null,
-    channel_id: null,
-    department_id: null,
-    except_id: null,
+function digestOf([memberId, count]: [string, number]): Pushed {
+  const text = { kind: 'summary', title: TITLES.inherited(count), body: '', silent: false } as const;
+  return {
+    ...toMember(memberId),
+    ...text,
+    id: DIGEST_ID,
+    at: '',
     conversation_id: null,
     position: null,
-    actor_id: null,
+    seen_by: [],
   };
-  const text = { kind: 'summary', title: TITLES.inherited(count), body: '', count } as const;
-  return { ...nothing, ...text, id: 'summary', seq: 0, at: '', member_id, seen_by: [], silent: false };
 }
 
-async function sendPushes(
-  context: Context,
+export async function pushAlerts(
+  { db, presence, clock }: Context,
   gateway: PushGateway,
   workspaceId: string,
-  { ids, digests }: Required<PushOrder>,
-): Promise<void> {
-  const { db, presence, clock } = context;
-  const standing = [
-    ...(await db.rows<NotificationRow>(
-      sql`select ${notifications.all} from notifications where id = any(${ids})`,
-    )),
-    ...digests.map(digestOf),
-  ];
-  if (standing.length === 0) return;
-  const forMany = standing.some((notification) => notification.audience !== null);
+  alerts: Pushed[],
+): Promise<PushOutcome[]> {
+  const sentAt = alerts.reduce((time, { at }) => later(at, time), iso(clock.now()));
+  const forMany = alerts.some((alert) => alert.audience !== null);
   const devices = await db.rows<DeviceRow>(sql`
-    select ${members.all}, devices.push_token as token, devices.platform, devices.session_id,
+    select ${members.all}, devices.push_token as token, devices.platform,
       (select count(*) from (
-        select 1 from notifications where member_id = members.id limit ${MAX_BADGE}) own) as badge
+        select 1 from notifications where member_id = members.id and audience is null limit ${MAX_BADGE}) own) as own
     from members join devices on devices.member_id = members.id
     where members.workspace_id = ${workspaceId} and members.status = 'active' and devices.platform <> 'web'
-      and (${forMany} or members.id = any(${standing.map((notification) => notification.member_id)}::uuid[]))`);
-  if (devices.length === 0) return;
+      and (${forMany} or members.id = any(${alerts.map((alert) => alert.member_id)}::uuid[]))`);
+  if (devices.length === 0) return [];
   const roster = await loadRoster(db, workspaceId);
   const team = { members: roster.members, routing: roster.workspace.routing };
 
-  const reached = new Set<string>();
-  const pushes = standing.flatMap((notification) => {
-    const { id, conversation_id, kind } = notification;
-    const watching = presence.viewers(workspaceId, conversation_id ?? '').map((viewer) => viewer.member_id);
-    const listed = devices.filter((device) => isListedFor(notification, device, team));
-    return listed.flatMap((device): Push[] => {
-      const text = !watching.includes(device.id) && pushText(notification, device);
-      if (!text) return [];
-      reached.add(device.session_id);
-      const data = { notification_id: id, kind, ...(conversation_id && { conversation_id }) };
-      const { token, platform, badge } = device;
-      return [
-        {
-          title: text.title,
-          body: text.body,
-          token,
-          platform,
-          badge: Math.max(badge, 1),
-          collapseKey: id,
-          data,
-        },
-      ];
+  const wanted = alerts.flatMap((alert) => {
+    const watching = presence
+      .viewers(workspaceId, alert.conversation_id ?? '')
+      .map((viewer) => viewer.member_id);
+    const reach = reachOf(alert, team);
+    const data = { notification_id: alert.id, kind: alert.kind, ...alertTarget(alert) };
+    return devices.flatMap((device) => {
+      const text =
+        isListedFor(alert, device, team, reach) && !watching.includes(device.id) && pushText(alert, device);
+      return text ? { device, text, data } : [];
     });
   });
-  if (pushes.length === 0) return;
-  await gateway.send(pushes);
-  await db.rows(sql`update sessions set reached_at = ${iso(clock.now())}
-    where ${SKIP_DISK_SYNC} and id = any(array(select id from sessions where id = any(${[...reached]}) for no key update skip locked))`);
+  if (wanted.length === 0) return [];
+  const pushed = new Map(wanted.map(({ device }) => [device.token, device]));
+  const badges = await readBadges(db, workspaceId, [...pushed.values()], team);
+  const outcomes = await gateway.send(
+    wanted.map(({ device: { id, token, platform, preferences }, text: { title, body }, data }) => {
+      const badge = badges.get(id) ?? 0;
+      return {
+        token,
+        platform,
+        title,
+        body,
+        badge,
+        sound: preferences.sound,
+        collapseKey: data.notification_id,
+        data,
+      };
+    }),
+  );
+
+  const devicesIn = (state: PushOutcome['state']): DeviceRow[] =>
+    outcomes.flatMap((outcome) => (outcome.state === state && pushed.get(outcome.token)) || []);
+  await saveTimes(
+    db,
+    'reached_at',
+    devicesIn('confirmed').map(({ id }) => [id, sentAt] as const),
+  );
+  const dead = devicesIn('dead_token');
+  if (dead.length > 0) {
+    await db.rows(sql`delete from devices
+      where member_id = any(${dead.map(({ id }) => id)}::uuid[]) and push_token = any(${dead.map(({ token }) => token)})`);
+  }
+  return outcomes;
+}
+
+async function fulfil(
+  context: Context,
+  gateway: PushGateway,
+  workspaceId: string,
+  orders: PushOrder[],
+): Promise<void> {
+  const orderedAt = new Map<string, string>();
+  for (const { ids, at = iso(context.clock.now()) } of orders)
+    for (const id of ids) orderedAt.set(id, later(orderedAt.get(id) ?? null, at));
+  const standing = await context.db.rows<NotificationRow>(
+    sql`select ${notifications.all} from notifications where id = any(${[...orderedAt.keys()]})`,
+  );
+  const alerts = [
+    ...standing.filter(({ id, at }) => at <= (orderedAt.get(id) ?? '')),
+    ...orders.flatMap(({ digests = [] }) => digests.map(digestOf)),
+  ];
+  if (alerts.length === 0) return;
+  const outcomes = await pushAlerts(context, gateway, workspaceId, alerts);
+  const failure = outcomes.find(({ state, error }) => error && state !== 'dead_token');
+  if (!failure) return;
+  // Trying again is safe only when nothing can have gone. Otherwise mail covers whoever was missed.
+  if (outcomes.every(({ state }) => state === 'not_sent')) throw new Error(failure.error);
+  context.log.warn({ reason: failure.error }, 'A push failed');
 }
 
 export function startPushes(context: Context): Step {
@@ -108,24 +154,25 @@ export function startPushes(context: Context): Step {
   // A workspace's jobs that start together share one look-up of its devices, and their calls to the gateway.
   const gathering = new Map<string, SharedSend>();
   const gather = (workspaceId: string): SharedSend => {
-    const order = { ids: [], digests: [] };
+    const orders: PushOrder[] = [];
     const sent = nextTurn().then(() => {
       gathering.delete(workspaceId);
-      return sendPushes(context, gateway, workspaceId, order);
+      return fulfil(context, gateway, workspaceId, orders);
     });
-    return { ...order, sent };
+    return { orders, sent };
   };
   context.jobs.handle(pushJob, ({ workspaceId, payload }) => {
     const shared = gathering.get(workspaceId) ?? gather(workspaceId);
     gathering.set(workspaceId, shared);
-    shared.ids.push(...payload.ids);
-    shared.digests.push(...(payload.digests ?? []));
+    shared.orders.push(payload);
     return shared.sent;
   });
 
   return (write) => {
-    const ids = [...toPush(write)].flatMap(({ id, silent }) => (silent ? [] : id));
+    const alerts = [...toPush(write)].filter(({ silent }) => !silent);
     const digests = [...inheritedChats(write)].filter(([, count]) => count > 0);
-    if (ids.length + digests.length > 0) write.enqueue(pushJob, { ids, digests });
+    if (alerts.length + digests.length === 0) return;
+    const at = alerts.reduce((time, alert) => later(alert.at, time), write.nowIso);
+    write.enqueue(pushJob, { ids: alerts.map(({ id }) => id), at, digests });
   };
 }

@@ -1,4 +1,6 @@
 // Stores a notification, which is then announced to those it is for and pushed after the commit.
+import { MINUTE, NotificationKind } from '@team-inbox/contract';
+import { iso } from '../../core/clock';
 import { newId } from '../../core/ids';
 import type { NotificationRow } from '../../core/schema/rows';
 import { notifications } from '../../core/schema/tables';
@@ -11,6 +13,18 @@ export const toPush = perWrite(() => new Set<NotificationRow>());
 
 /** Members who came back from being off in this write. Each gets one summary in place of other alerts. */
 export const returnedMembers = perWrite(() => new Set<string>());
+
+export const FOLLOW_UP_MS: number = 2 * MINUTE;
+export const MAILED_KINDS: NotificationKind[] = NotificationKind.exclude([
+  'moved_away',
+  'send_failed',
+  'broadcast',
+  'test',
+]).options;
+
+function followUpTime(write: Write, { kind, silent }: NotificationFields): string | null {
+  return !silent && MAILED_KINDS.includes(kind) ? iso(write.now + FOLLOW_UP_MS) : null;
+}
 
 export function raise(write: Write, chat: ChatRow | null, fields: NotificationFields): NotificationRow {
   const notification = write.insert(notifications, {
@@ -32,8 +46,7 @@ export function raise(write: Write, chat: ChatRow | null, fields: NotificationFi
     actor_id: null,
     count: 1,
     body: '',
-    follow_up: fields.kind === 'assignment' ? 'due' : null,
-    assigned_at: fields.kind === 'assignment' ? write.nowIso : null,
+    follow_up_at: followUpTime(write, fields),
     at: write.nowIso,
     ...fields,
   });
@@ -42,14 +55,11 @@ export function raise(write: Write, chat: ChatRow | null, fields: NotificationFi
 }
 
 /** Updates it in place, and alerts again. */
-export function raiseAgain(
-  write: Write,
-  notification: NotificationRow,
-  fields: Partial<NotificationRow>,
-): void {
+export function raiseAgain(write: Write, notification: NotificationRow, fields: NotificationFields): void {
   // A later time is what tells an app that there is news, even within one millisecond.
   const at = new Date(Math.max(write.now, Date.parse(notification.at) + 1)).toISOString();
-  toPush(write).add(write.update(notifications, notification, { seen_by: [], ...fields, at }));
+  const follow_up_at = notification.follow_up_at ?? followUpTime(write, fields);
+  toPush(write).add(write.update(notifications, notification, { seen_by: [], ...fields, at, follow_up_at }));
 }
 
 /** One for a single member goes away; one for many stays for the others. */
@@ -58,8 +68,5 @@ export function markSeen(write: Write, notification: NotificationRow, memberId: 
     write.delete(notifications, notification);
     return;
   }
-  write.update(notifications, notification, {
-    seen_by: [...notification.seen_by, memberId],
-    follow_up: notification.member_id === memberId ? null : notification.follow_up,
-  });
+  write.update(notifications, notification, { seen_by: [...notification.seen_by, memberId] });
 }

@@ -10,7 +10,6 @@ export interface Client extends Listener {
   token: string;
   sessionId: string;
   cursor: number;
-  heardAt: number;
   /** The chat on its screen, and whether colleagues are told. */
   watching: { chatId: string; typing: boolean; hidden: boolean } | null;
 }

@@ -4,15 +4,16 @@ import type { RawData, WebSocket } from 'ws';
 import type { z } from 'zod';
 import { iso } from '../../core/clock';
 import type { Context } from '../../core/context';
-import { sql } from '../../core/database/reader';
 import { Refusal } from '../../core/errors';
 import { readLog } from '../../core/eventLog';
 import { newId } from '../../core/ids';
 import { readListener, tailFrame } from './frames';
+import { saveTimes } from './reach';
 import { type Client, Room, send } from './room';
 
 const HELLO_TIMEOUT_MS = 10_000;
 const HEARTBEAT_MS = 10_000;
+const SAVE_REACHED_MS = 2000;
 const MAX_MISSED_HEARTBEATS = 4;
 const MAX_FRAMES_PER_HEARTBEAT = 300;
 const POLICY_VIOLATION = 1008;
@@ -30,6 +31,8 @@ export class Sockets {
   private readonly rooms = new Map<string, Room>();
   /** Since the last heartbeat that the client answered, and frames since the last heartbeat. */
   private readonly activity = new WeakMap<Client, { missed: number; frames: number }>();
+  /** When each member's app last said that it showed an alert, until that is saved. */
+  private reached = new Map<string, string>();
 
   constructor(private readonly context: Context) {
     const { writes, bus, presence, chores } = context;
@@ -47,6 +50,7 @@ export class Sockets {
       this.sendViewers(watchers, workspaceId, chatId);
     });
     chores.every(HEARTBEAT_MS, 'socket heartbeat', () => this.heartbeat());
+    chores.every(SAVE_REACHED_MS, 'save who was reached', () => this.saveReached());
   }
 
   accept(socket: WebSocket): void {
@@ -66,7 +70,7 @@ export class Sockets {
   }
 
   private async join(socket: WebSocket, data: RawData): Promise<[string, Client]> {
-    const { callers, db, clock, log } = this.context;
+    const { callers, db, log } = this.context;
     const { token, since = null } = parseFrame(HelloFrame, data);
     const { member, sessionId } = await callers.identify(token);
     if (!member) throw new Refusal(401, 'no_workspace', 'Create or join a workspace first.');
@@ -80,7 +84,6 @@ export class Sockets {
       token,
       sessionId,
       cursor: tail.cursor,
-      heardAt: clock.now(),
       watching: null,
     };
     // Signing out meanwhile would have found no socket to close.
@@ -97,7 +100,6 @@ export class Sockets {
     this.activity.set(client, activity);
     socket.on('pong', () => {
       activity.missed = 0;
-      client.heardAt = clock.now();
     });
     socket.on('close', () => {
       room.clients.delete(client);
@@ -115,6 +117,10 @@ export class Sockets {
     const frame = parseFrame(ClientFrame, data);
     if (frame.type === 'ping') {
       send(client.socket, JSON.stringify({ pong: true } satisfies ServerFrame));
+      return;
+    }
+    if (frame.type === 'shown') {
+      this.reached.set(client.member.id, iso(this.context.clock.now()));
       return;
     }
     const { conversation_id: chatId, typing, hidden } = frame;
@@ -162,10 +168,17 @@ export class Sockets {
     }
   }
 
-  /** Drops dead sockets, repeats presence, and saves who has been reached, for the follow-up mail. */
+  private saveReached(): Promise<void> {
+    const { reached } = this;
+    this.reached = new Map();
+    return saveTimes(this.context.db, 'reached_at', reached);
+  }
+
+  /** Drops dead sockets, repeats presence, and saves who is connected. */
   private async heartbeat(): Promise<void> {
-    const { presence, db } = this.context;
-    const reached = new Map<string, number>();
+    const { presence, db, clock } = this.context;
+    const now = iso(clock.now());
+    const connected = new Map<string, string>();
     for (const [workspaceId, { clients }] of this.rooms) {
       for (const client of clients) {
         const activity = this.activity.get(client);
@@ -174,13 +187,10 @@ export class Sockets {
         if (++activity.missed > MAX_MISSED_HEARTBEATS) client.socket.terminate();
         else client.socket.ping();
         if (client.watching) this.announce(workspaceId, client);
-        reached.set(client.sessionId, Math.max(client.heardAt, reached.get(client.sessionId) ?? 0));
+        connected.set(client.member.id, now);
       }
     }
     presence.fade();
-    if (reached.size === 0) return;
-    await db.rows(sql`update sessions set reached_at = greatest(reached_at, heard.at)
-      from unnest(${[...reached.keys()]}::uuid[], ${Array.from(reached.values(), iso)}::timestamptz[]) heard(id, at)
-      where sessions.id = heard.id`);
+    await saveTimes(db, 'connected_at', connected);
   }
 }

@@ -6,7 +6,7 @@ import { readRouting } from '../../core/writes/roster';
 import type { Write } from '../../core/writes/write';
 import { readChat } from '../conversations/chats';
 import { addDepartmentRoutes } from './departments';
-import { readWaitReason, readWorkload } from './workload';
+import { readWaitReason } from './workload';
 
 function changeSettings(write: Write, patch: Partial<Routing>): Routing {
   if (Object.keys(patch.pools ?? {}).some((id) => !write.channels.has(id))) {
@@ -26,7 +26,6 @@ export function routingFeature(context: Context): void {
   route(api.updateRouting, ({ workspaceId, body }) =>
     writes.run(workspaceId, (write) => changeSettings(write, body)),
   );
-  route(api.getWorkload, ({ workspaceId }) => readWorkload(db, workspaceId));
   route(api.getWaitReason, async ({ workspaceId, params }) =>
     readWaitReason(db, await readChat(db, workspaceId, params.id)),
   );

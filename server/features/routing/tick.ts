@@ -7,6 +7,7 @@ import type { Step } from '../../core/writes/writeQueue';
 import { AppUse, markResponding } from './appUse';
 import { passOrder, runRoutingPass, TICK_MS } from './pass';
 import { fireTimers, workspacesDue } from './timers';
+import { addWorkloadRoute } from './workload';
 
 /** Finds a pass that a stopped server still owed. */
 const SWEEP_MS = MINUTE;
@@ -19,6 +20,7 @@ function workspacesWithLines(db: Reader): Promise<{ id: string }[]> {
 export function startRouting(context: Context): Step {
   const { db, writes, clock, chores } = context;
   const use = new AppUse(context);
+  addWorkloadRoute(context, use);
   const owed = new Map<string, 'backlog' | 'look'>();
   let sweptAt = 0;
 

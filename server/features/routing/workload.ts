@@ -1,6 +1,14 @@
 // Read-only views of routing: who carries what, and why a chat still waits.
-import { WAIT_RANK, type WaitCause, type WaitReason, type Workload, waitRank } from '@team-inbox/contract';
+import {
+  api,
+  WAIT_RANK,
+  type WaitCause,
+  type WaitReason,
+  type Workload,
+  waitRank,
+} from '@team-inbox/contract';
 import { earliest } from '../../core/clock';
+import type { Context } from '../../core/context';
 import { type Reader, sql } from '../../core/database/reader';
 import type { WorkspaceRow } from '../../core/schema/rows';
 import { loadRoster, type Roster } from '../../core/writes/roster';
@@ -9,12 +17,14 @@ import type { ChatRow } from '../conversations/chatRow';
 import { readChats } from '../conversations/chats';
 import { lineId } from '../conversations/derivedColumns';
 import { QUEUE_ORDER } from '../conversations/inboxQueries';
+import { type Reachability, readReachability } from '../notifications/unreachable';
+import type { AppUse } from './appUse';
 import { choose, NEW_CHAT, NOBODY_PASSED_OVER, poolOf, roomOf, type Seat } from './router';
 import { toSeat, toWaitingChat } from './seats';
 
 const QUEUE_SHOWN = 50;
 
-type Carried = Workload['members'][number];
+type Carried = Omit<Workload['members'][number], keyof Reachability>;
 
 interface Line {
   line_id: string;
@@ -26,8 +36,7 @@ interface Line {
 async function readSeats(db: Reader, roster: Roster): Promise<{ seats: Seat[]; carried: Carried[] }> {
   const active = [...roster.members.values()].filter((member) => member.status === 'active');
   const rows = await db.rows<Omit<Carried, 'limit'>>(sql`
-    select member.id as member_id, busy.*, exists (
-        select 1 from notifications where member_id = member.id and follow_up = 'mailed') as unreachable
+    select member.id as member_id, busy.*
     from unnest(${active.map((member) => member.id)}::uuid[]) with ordinality member(id, place), lateral (
       select count(*) filter (where is_load) as load, count(waiting_since) as waiting,
         min(waiting_since) filter (where wait_stage <> 'lapsed') as oldest_wait_since
@@ -73,7 +82,11 @@ async function readShownChats(db: Reader, lines: Line[]): Promise<ChatRow[]> {
   return [...first, ...closing];
 }
 
-export async function readWorkload(db: Reader, workspaceId: string): Promise<Workload> {
+async function readWorkload(
+  db: Reader,
+  workspaceId: string,
+  reachability: ReadonlyMap<string, Reachability>,
+): Promise<Workload> {
   const roster = await loadRoster(db, workspaceId);
   const { workspace } = roster;
   const [{ seats, carried }, lines, lapsed] = await Promise.all([
@@ -97,7 +110,12 @@ export async function readWorkload(db: Reader, workspaceId: string): Promise<Wor
   });
   const oldestQueued = earliest(lines.map((line) => line.oldest));
   return {
-    members: carried,
+    members: carried.map((row) => ({
+      ...row,
+      unreachable: false,
+      mail_works: true,
+      ...reachability.get(row.member_id),
+    })),
     oldest_wait_since: earliest([oldestQueued, ...carried.map((row) => row.oldest_wait_since)]),
     lapsed: lapsed?.count ?? 0,
     queue: {
@@ -112,6 +130,14 @@ export async function readWorkload(db: Reader, workspaceId: string): Promise<Wor
     channels: Array.from(roster.channels.keys(), (id) => ({ channel_id: id, ...outlook(id) })),
     departments: workspace.routing.departments.map(({ id }) => ({ department_id: id, ...outlook(id) })),
   };
+}
+
+export function addWorkloadRoute(context: Context, use: AppUse): void {
+  context.route(api.getWorkload, async ({ workspaceId, member }) => {
+    // Someone who has just come back to the app is no longer unreachable.
+    await use.save();
+    return readWorkload(context.db, workspaceId, await readReachability(context, member));
+  });
 }
 
 export async function readWaitReason(db: Reader, chat: ChatRow): Promise<WaitReason> {

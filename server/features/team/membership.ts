@@ -32,7 +32,7 @@ export function newMember(workspaceId: string, userId: string, person: Person): 
     signed_out: false,
     chat_limit: null,
     last_turn: 0,
-    preferences: { muted_kinds: [], show_previews: true },
+    preferences: { muted_kinds: [], show_previews: true, sound: true, mail: true },
   };
 }
 

@@ -135,7 +135,11 @@ export function signedInAsAna(me = {}) {
   const ana = aMember('Ana', me);
   return {
     accountStatus: 'member',
-    me: { push_token: null, preferences: { muted_kinds: [], show_previews: true }, ...ana },
+    me: {
+      push_token: null,
+      preferences: { muted_kinds: [], show_previews: true, sound: true, mail: true },
+      ...ana,
+    },
     directoryLoaded: true,
     members: byId(ana, aMember('Ben')),
     channels: byId(aChannel('Support')),
