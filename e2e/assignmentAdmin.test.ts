@@ -1,8 +1,8 @@
 // What a team lead does: routing, workload, the log and the team.
-import { api } from '@team-inbox/contract';
+import { api, LIMITS } from '@team-inbox/contract';
 import { afterAll, afterEach, beforeAll, expect, test } from 'vitest';
 import { assigneeOf, chatRow, choose, customersWrite, historyOf, sees } from './support/assigning';
-import { accessibilityFaults } from './support/browser';
+import { accessibilityFaults, SIZES } from './support/browser';
 import { fill, press } from './support/controls';
 import { type System, startSystem } from './support/system';
 
@@ -50,8 +50,11 @@ test('routing goes from off to a drained queue, within the limit and longest wai
   expect(await assignees()).toEqual([team.agent.id, team.agent.id, carl.id, carl.id, team.admin.id]);
 
   await press(lead, 'No chat is waiting');
-  await sees(lead, 'workload-row', /Carl Cole.*2 waiting, up to.*2\/2/);
+  await sees(lead, 'workload-row', /Carl Cole.*Longest wait/);
   expect(await accessibilityFaults(lead)).toEqual([]);
+  await press(lead, '2/2 At limit, Carl Cole');
+  await chatRow(lead, 'Di Four').waitFor();
+  await expect.poll(() => lead.getByTestId('chat-row').count()).toBe(2);
 
   await carls.getByRole('button', { name: /^Notifications/ }).click();
   await carls.getByTestId('notification').filter({ hasText: '2 chats' }).click();
@@ -63,7 +66,7 @@ test('routing goes from off to a drained queue, within the limit and longest wai
         ({ kind }) => kind === 'assignment',
       ),
     )
-    .toEqual([]);
+    .toMatchObject([{ count: 1 }]);
 });
 
 test('a narrowed channel is routed only to its chosen people', async () => {
@@ -98,6 +101,11 @@ test('an admin sets the unanswered timer, and a break with an end for an agent',
   await fill(page, 'Back at', end.slice(11));
   await press(page, 'Start break');
   await sees(page, 'workload-row', /Bea Brandt.*On a break until/);
+
+  await page.getByTestId('workload-row').filter({ hasText: 'Bea Brandt' }).click();
+  await press(page, /^Availability/);
+  await page.getByRole('radio', { name: /^On a break until/ }).click();
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
   expect((await team.agent.call(api.me)).member.break_until).toBe(`${end}:00.000Z`);
 });
 
@@ -105,6 +113,9 @@ test('removing a member shows what they hold, moves it, signs them out and keeps
   const team = await system.createTeam();
   const chats = await customersWrite(system, team, 'Ada One', 'Ben Two');
   for (const chat of chats) await assign(team.agent, chat, team.agent);
+  const later = { body: 'Any news?', send_at: new Date(Date.now() + 3_600_000).toISOString() };
+  await team.agent.call(api.sendMessage, { params: { id: chats[0].id }, body: later });
+  await team.owner.call(api.updateMember, { params: { id: team.owner.id }, body: { availability: 'off' } });
   const [{ page }, { page: removed }] = await Promise.all([
     system.open(team.admin, { path: '/app/team' }),
     system.open(team.agent),
@@ -114,9 +125,13 @@ test('removing a member shows what they hold, moves it, signs them out and keeps
   await openMember(page, 'Bea Brandt');
   await press(page, 'Remove from the team');
   await expect.poll(() => page.getByRole('dialog').innerText()).toMatch(/2\s+Open chats/);
+  await page.getByText('1 scheduled message will be cancelled').waitFor();
+  await page.getByText('Nobody else serves Support').waitFor();
   expect(await accessibilityFaults(page)).toEqual([]);
   await press(page, 'Their chats and contacts go to: The queue');
   await choose(page, 'Olivia Owens');
+  await press(page, 'Assign anyway');
+  await page.getByText('Olivia Owens is off, so').waitFor();
   await press(page, 'Remove');
 
   await removed.getByText('Sign in to Team Inbox').waitFor();
@@ -138,6 +153,57 @@ test('removing a member shows what they hold, moves it, signs them out and keeps
   await press(page, 'Person');
   await choose(page, 'Olivia Owens');
   await expect.poll(() => rows.count()).toBe(2);
+
+  await page.setViewportSize(SIZES.desktop);
+  await fill(page, 'Search customers', 'ben');
+  await expect.poll(() => rows.allInnerTexts()).toEqual([expect.stringMatching(/Ben Two.*Support/s)]);
+  await rows.click();
+  await sees(page, 'message', 'Hello, this is Ben Two');
+  await page.goBack();
+  await page.getByRole('button', { name: 'Remove Olivia Owens' }).waitFor();
+  expect(await page.getByLabel('Search customers').inputValue()).toBe('ben');
+});
+
+test('a department is made, handed a chat that only its people get, and deleted', async () => {
+  const team = await system.createTeam();
+  const [chat] = await customersWrite(system, team, 'Maria Lopez', 'Omar Haddad');
+  const [{ page: lead }, { page: agent }] = await Promise.all([
+    system.open(team.admin, { path: '/app/routing' }),
+    system.open(team.agent),
+  ]);
+  await press(lead, /^Add a department/);
+  await fill(lead, 'Name', 'Billing');
+  await press(lead, 'Save');
+  await lead.getByText('Choose at least one person').first().waitFor();
+  await press(lead, /^People/);
+  await choose(lead, 'Olivia Owens');
+  await press(lead, 'Done');
+  await press(lead, 'Save');
+  await lead.getByText('First in turn: Olivia Owens').waitFor();
+
+  await press(agent, 'Filters');
+  await choose(agent, 'Billing');
+  await agent.getByText('No chats match these filters').waitFor();
+  await choose(agent, 'Billing');
+  await press(agent, 'Show chats');
+  await chatRow(agent, 'Maria Lopez').click();
+  await agent.getByTestId('assign-chat').click();
+  await expect.poll(() => agent.getByRole('radio').first().innerText()).toMatch(/Billing\s+1 of 1 free/);
+  await choose(agent, 'Billing');
+  await sees(agent, 'assignment-line', 'You handed this chat to Billing');
+  await sees(agent, 'assign-chat', 'Billing');
+
+  system.advanceClock(LIMITS.undoMs);
+  await lead.getByRole('switch', { name: /^Assign chats automatically/ }).click();
+  await sees(agent, 'assignment-line', 'Routing assigned this chat to Olivia Owens in Billing');
+  await press(agent, 'Back');
+  await chatRow(agent, 'Billing').waitFor();
+
+  await press(lead, /^Billing/);
+  await press(lead, 'Delete department');
+  await press(lead, 'Delete');
+  await chatRow(agent, 'Billing').waitFor({ state: 'detached' });
+  expect(await assigneeOf(team, chat)).toBe(team.owner.id);
 });
 
 test('an admin invites and manages agents, and only the owner manages admins', async () => {

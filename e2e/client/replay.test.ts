@@ -22,7 +22,7 @@ function changes(device, { id, contact_id, channel_id }, { ana, ben }, round) {
     assign: () => chats.assign(id, ana.id, { note: 'Yours' }),
     undo: () => chats.undoAssign(device.state().chats.get(id), null),
     takeNext: () => chats.takeNext(),
-    assignMany: () => chats.assignMany([id], ben.id),
+    assignMany: () => chats.assignMany([device.state().chats.get(id)], ben.id),
     read: () => call(api.markRead, { params: { id } }),
     unread: () => chats.markUnread(id),
     archive: () => chats.archive(id),
@@ -99,7 +99,11 @@ function operations(team, devices, chatIds) {
     assign,
     (device, a) => device.chats.undoAssign(device.state().chats.get(of(chatIds, a)) ?? { id: chatIds[0] }),
     (device) => device.chats.takeNext(),
-    (device, a, b) => device.chats.assignMany([...new Set(chatIds.slice(a % 3))], of(people, b).id),
+    (device, a, b) =>
+      device.chats.assignMany(
+        [...new Set(chatIds.slice(a % 3))].flatMap((id) => device.state().chats.get(id) ?? []),
+        of(people, b).id,
+      ),
     (device, a, b) =>
       device.chats[of(['archive', 'unarchive', 'markUnread', 'noReplyNeeded'], b)](of(chatIds, a)),
     (device, a) => device.call(api.markRead, { params: { id: of(chatIds, a) } }),

@@ -1,5 +1,5 @@
 // Signing in and out, and what a refused token does.
-import { api, type CallInput, type Workspace } from '@team-inbox/contract';
+import { api, type CallInput, type LeavingChoice, type Workspace } from '@team-inbox/contract';
 import { ApiError } from '../api/errors';
 import { type Profile, signedOutAccount } from '../stores/slices/account';
 import type { Context } from './context';
@@ -22,7 +22,8 @@ export interface Account {
   /** How many drafts and unsent messages signing out would lose. */
   countUnsent(): Promise<number>;
   /** Wipes the cache, and the outbox and drafts of all this person's workspaces. Works offline too. */
-  signOut(): Promise<void>;
+  /** `choice` is for the waiting chats, if this is the last device. */
+  signOut(choice?: LeavingChoice): Promise<void>;
   refresh(): Promise<void>;
 }
 
@@ -74,9 +75,9 @@ export function createAccount(context: Context, session: Session, ending: TokenE
     await cache.wipe().catch(faults.emit);
   }
 
-  async function endSession(): Promise<void> {
+  async function endSession(choice?: LeavingChoice): Promise<void> {
     await Promise.all([
-      ending.add({ serverUrl: store.getState().serverUrl, token: auth.token }),
+      ending.add({ serverUrl: store.getState().serverUrl, token: auth.token, choice }),
       leave(null),
     ]);
     store.setState(({ preferences }) => ({ preferences: { ...preferences, incognito: false } }));
@@ -202,9 +203,9 @@ export function createAccount(context: Context, session: Session, ending: TokenE
       return countUnsent(context, store.getState().email);
     },
 
-    async signOut() {
+    async signOut(choice) {
       const { email } = store.getState();
-      await endSession();
+      await endSession(choice);
       await wipePerson(context, email);
       await ending.resume();
     },

@@ -10,8 +10,18 @@ import type { Context } from './context';
 
 export type BulkResult = CallResult<typeof api.assignMany>['results'][number];
 
-export interface AssignOptions {
+/** A chat as a person saw it, or as a move left it. */
+type Versioned = Pick<Conversation, 'id' | 'assignment_version'>;
+
+export interface MoveOptions {
   note?: string;
+  /** Null takes the chat out of its department. */
+  departmentId?: string | null;
+}
+
+export interface AssignOptions extends MoveOptions {
+  /** Left out, the server goes by `handOverNeedsReply`. */
+  needsReply?: boolean;
   /** The version that the member agreed to, if a question came in between. Default: the one shown. */
   expectedVersion?: number;
 }
@@ -21,16 +31,43 @@ export interface ChatActions {
   assign(chatId: string, memberId: string | null, options?: AssignOptions): Promise<Conversation>;
   /** `moved` is what `assign` returned. With `backTo`, the previous assignee shows at once. */
   undoAssign(moved: Conversation, backTo?: string | null): Promise<Conversation>;
-  assignMany(chatIds: readonly string[], memberId: string | null, note?: string): Promise<BulkResult[]>;
+  assignMany(
+    seen: readonly Versioned[],
+    memberId: string | null,
+    options?: MoveOptions,
+  ): Promise<BulkResult[]>;
+  undoAssignMany(moved: readonly Versioned[]): Promise<BulkResult[]>;
   /** From the selected channel, if there is one. */
   takeNext(): Promise<Conversation>;
   archive(chatId: string): Promise<Conversation>;
   unarchive(chatId: string): Promise<Conversation>;
   markUnread(chatId: string): Promise<Conversation>;
   noReplyNeeded(chatId: string): Promise<Conversation>;
+  needsReply(chatId: string): Promise<Conversation>;
+  /** Null wakes it. */
+  snooze(chatId: string, until: string | null): Promise<Conversation>;
+  undoSnooze(chatId: string): Promise<Conversation>;
+  setUrgent(chatId: string, urgent: boolean): Promise<Conversation>;
   changeTags(contactId: string, change: { add?: string[]; remove?: string[] }): Promise<Contact>;
   /** With no ids, all of them. */
   dismissNotifications(ids?: string[]): Promise<void>;
+}
+
+type PlainCommand = 'archive' | 'unarchive' | 'markUnread' | 'noReplyNeeded' | 'needsReply' | 'undoSnooze';
+
+const NO_WAIT = { waiting_since: null, wait_stage: null, queued: false, is_load: false };
+
+const isLost = (error: unknown): boolean => error instanceof ApiError && error.kind === 'unreachable';
+
+const withVersions = (chats: readonly Versioned[]) =>
+  chats.map(({ id, assignment_version }) => ({ id, expected_version: assignment_version }));
+
+const chatsIn = ({ results }: { results: BulkResult[] }): Update[] =>
+  results.flatMap(({ conversation }) => (conversation ? [chatUpdate(conversation)] : []));
+
+/** A move names its version, so it cannot happen twice, and asking again is how to learn what became of it. */
+function askingTwice<Result>(ask: (isRepeat: boolean) => Promise<Result>): Promise<Result> {
+  return ask(false).catch((error) => (isLost(error) ? ask(true) : Promise.reject(error)));
 }
 
 export function createChatActions(context: Context, attention: Attention): ChatActions {
@@ -53,48 +90,107 @@ export function createChatActions(context: Context, attention: Attention): ChatA
     }
   }
 
-  function moveGuess(chatId: string, memberId: string | null): Guess[] {
+  function moveGuess(chatId: string, memberId: string | null, departmentId?: string | null): Guess[] {
     const chat = shown(chatId);
-    if (!chat || chat.assignee_id === memberId) return [];
-    const assignment_version = chat.assignment_version + 1;
-    return [{ chatId, patch: { assignee_id: memberId, assignment_version, new_to_assignee: false } }];
+    if (!chat) return [];
+    const department_id = departmentId === undefined ? chat.department_id : departmentId;
+    if (chat.assignee_id === memberId && chat.department_id === department_id) return [];
+    const patch = {
+      assignee_id: memberId,
+      department_id,
+      assignment_version: chat.assignment_version + 1,
+      new_to_assignee: false,
+      queued: memberId === null && chat.waiting_since !== null,
+    };
+    return [{ chatId, patch }];
   }
 
-  function simple(name: 'archive' | 'unarchive' | 'markUnread' | 'noReplyNeeded', patch: Guess['patch']) {
+  /** A failure is none if the refusal or the socket shows that the chat made this very move. */
+  function unlessMoved(chatId: string, fromVersion: number | undefined, memberId: string | null | undefined) {
+    return (error: unknown): Conversation => {
+      const told = error instanceof ApiError && (error.details?.conversation as Conversation | undefined);
+      const chat = isLost(error) ? store.getState().chats.get(chatId) : told;
+      if (chat && chat.assignee_id === memberId && chat.assignment_version - 1 === fromVersion) return chat;
+      throw error;
+    };
+  }
+
+  function simple(name: PlainCommand, patch: Guess['patch']) {
     return (chatId: string) =>
       guessing([{ chatId, patch }], () => call(api[name], { params: { id: chatId } }));
   }
 
   return {
-    archive: simple('archive', { status: 'archived', waiting_since: null }),
+    archive: simple('archive', { ...NO_WAIT, status: 'archived', snoozed_until: null, urgent: false }),
     unarchive: simple('unarchive', { status: 'open' }),
-    noReplyNeeded: simple('noReplyNeeded', { waiting_since: null }),
+    noReplyNeeded: simple('noReplyNeeded', NO_WAIT),
+    undoSnooze: simple('undoSnooze', { snoozed_until: null }),
+
+    needsReply(chatId) {
+      const waiting_since = new Date().toISOString();
+      return simple('needsReply', { status: 'open', snoozed_until: null, waiting_since })(chatId);
+    },
+
+    snooze(chatId, until) {
+      const patch = { ...(until && NO_WAIT), snoozed_until: until };
+      return guessing([{ chatId, patch }], () =>
+        askingTwice(() => call(api.snooze, { params: { id: chatId }, body: { until } })),
+      );
+    },
+
+    setUrgent(chatId, urgent) {
+      return guessing([{ chatId, patch: { urgent } }], () =>
+        call(api.setUrgent, { params: { id: chatId }, body: { urgent } }),
+      );
+    },
 
     markUnread(chatId) {
       attention.forgetLocalRead(chatId);
       return simple('markUnread', { unread_count: shown(chatId)?.unread_count || 1 })(chatId);
     },
 
-    assign(chatId, memberId, { note, expectedVersion = shown(chatId)?.assignment_version } = {}) {
-      const body = { member_id: memberId, note, expected_version: expectedVersion };
-      return guessing(moveGuess(chatId, memberId), () => call(api.assign, { params: { id: chatId }, body }));
+    assign(chatId, memberId, options = {}) {
+      const { note, departmentId, needsReply, expectedVersion = shown(chatId)?.assignment_version } = options;
+      const body = {
+        member_id: memberId,
+        department_id: departmentId,
+        note,
+        needs_reply: needsReply,
+        expected_version: expectedVersion,
+      };
+      return guessing(moveGuess(chatId, memberId, departmentId), () =>
+        askingTwice(() => call(api.assign, { params: { id: chatId }, body })).catch((error) =>
+          isLost(error) ? unlessMoved(chatId, expectedVersion, memberId)(error) : Promise.reject(error),
+        ),
+      );
     },
 
     undoAssign({ id, assignment_version }, backTo) {
+      const input = { params: { id }, body: { expected_version: assignment_version } };
       return guessing(backTo === undefined ? [] : moveGuess(id, backTo), () =>
-        call(api.undoAssign, { params: { id }, body: { expected_version: assignment_version } }),
+        askingTwice(() => call(api.undoAssign, input)).catch(unlessMoved(id, assignment_version, backTo)),
       );
     },
 
-    async assignMany(chatIds, memberId, note) {
-      const chats = chatIds.map((id) => ({ id, expected_version: shown(id)?.assignment_version }));
-      const answer = await guessing(
-        chatIds.flatMap((id) => moveGuess(id, memberId)),
+    assignMany(seen, memberId, { note, departmentId } = {}) {
+      const body = { member_id: memberId, department_id: departmentId, note, chats: withVersions(seen) };
+      const nextVersions = new Map(seen.map((chat) => [chat.id, chat.assignment_version + 1]));
+      const movedEarlier = ({ id, error, conversation }: BulkResult): boolean =>
+        !error && conversation?.assignment_version === nextVersions.get(id);
+      const unmoved = seen.filter((chat) => shown(chat.id)?.assignment_version === chat.assignment_version);
+      return guessing(
+        unmoved.flatMap(({ id }) => moveGuess(id, memberId, departmentId)),
         () =>
-          load(api.assignMany, { body: { member_id: memberId, note, chats } }, ({ results }) =>
-            results.flatMap(({ conversation }) => (conversation ? [chatUpdate(conversation)] : [])),
-          ),
+          askingTwice(async (isRepeat) => {
+            const { results } = await load(api.assignMany, { body }, chatsIn);
+            return isRepeat ? results.map((result) => ({ ...result, moved: movedEarlier(result) })) : results;
+          }),
       );
+    },
+
+    async undoAssignMany(moved) {
+      const input = { body: { chats: withVersions(moved) } };
+      const answer = await guessing([], () => askingTwice(() => load(api.undoAssignMany, input, chatsIn)));
       return answer.results;
     },
 

@@ -24,8 +24,8 @@ export interface Drafts {
   close(): void;
 }
 
-function isBlank({ text, other_text, note, files, send_at, reply_to_id }: Draft): boolean {
-  return !(text || other_text || note || files || send_at || reply_to_id);
+function isBlank({ text, other_text, note, files, send_at, needs_reply, reply_to_id }: Draft): boolean {
+  return !(text || other_text || note || files || send_at || needs_reply || reply_to_id);
 }
 
 export async function readDrafts({ own }: DeviceStorage, scope: string): Promise<Map<string, Draft>> {

@@ -1,5 +1,5 @@
 // Ends signed-out tokens at their server. With no connection, it keeps trying, also after a relaunch.
-import { api } from '@team-inbox/contract';
+import { api, type LeavingChoice } from '@team-inbox/contract';
 import { ApiError } from '../api/errors';
 import type { Credentials } from '../api/http';
 import { backoffMs } from '../realtime/timing';
@@ -7,9 +7,13 @@ import type { Context } from './context';
 
 const TOKENS_TO_END = 'token_to_end';
 
+interface Ending extends Credentials {
+  choice?: LeavingChoice;
+}
+
 export interface TokenEnding {
   /** Saves it for `resume`. */
-  add(credentials: Credentials): Promise<void>;
+  add(ending: Ending): Promise<void>;
   resume(): Promise<void>;
 }
 
@@ -18,14 +22,14 @@ export function createTokenEnding({ http, platform, faults }: Context): TokenEnd
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   /** 0.1.0 saved one, outside a list. */
-  const read = async (): Promise<Credentials[]> =>
+  const read = async (): Promise<Ending[]> =>
     [JSON.parse((await secrets.read(TOKENS_TO_END)) ?? '[]')].flat();
-  const save = (owed: Credentials[]) =>
+  const save = (owed: Ending[]) =>
     secrets.write(TOKENS_TO_END, owed.length > 0 ? JSON.stringify(owed) : null);
 
-  async function end(credentials: Credentials): Promise<void> {
+  async function end({ choice = {}, ...credentials }: Ending): Promise<void> {
     try {
-      await http.send(api.signOut, { body: {} }, credentials);
+      await http.send(api.signOut, { body: choice }, credentials);
     } catch (error) {
       if (!(error instanceof ApiError && error.status === 401)) return;
     }
@@ -33,7 +37,7 @@ export function createTokenEnding({ http, platform, faults }: Context): TokenEnd
   }
 
   async function endAll(failures: number): Promise<void> {
-    for (const credentials of await read()) await end(credentials);
+    for (const ending of await read()) await end(ending);
     const left = await read();
     clearTimeout(timer);
     if (left.length > 0)
@@ -41,7 +45,7 @@ export function createTokenEnding({ http, platform, faults }: Context): TokenEnd
   }
 
   return {
-    add: async (credentials) => save([...(await read()), credentials]),
+    add: async (ending) => save([...(await read()), ending]),
     resume: () => endAll(0).catch(faults.emit),
   };
 }

@@ -14,7 +14,7 @@ export function Providers({ scheme, children }: { scheme: Scheme; children: Reac
         <KeyboardProvider>
           <ThemeProvider scheme={scheme}>
             {children}
-            <ToastHost />
+            <ToastHost isRoot />
             <ConfirmHost />
           </ThemeProvider>
         </KeyboardProvider>

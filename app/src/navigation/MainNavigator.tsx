@@ -83,10 +83,10 @@ function ScreenStack(): ReactNode {
 /** Moves an open chat beside the list or onto its own screen, after a resize or a link made at another width. */
 function fitChatToWidth(split: boolean): void {
   const route = navigationRef.getCurrentRoute() as
-    | { name: string; params?: RouteParams['Inbox'] }
+    | { name: string; params?: Partial<RouteParams['Chat']> }
     | undefined;
-  const { conversationId, position } = route?.params ?? {};
-  if (!conversationId || route?.name !== (split ? 'Chat' : 'Inbox')) return;
+  const { conversationId, position, onTop } = route?.params ?? {};
+  if (!conversationId || onTop || route?.name !== (split ? 'Chat' : 'Inbox')) return;
   if (!split) closeChat();
   openChat(conversationId, position);
 }

@@ -74,6 +74,11 @@ export function openChat(conversationId: string, position?: string): void {
   });
 }
 
+/** Opens a chat over the current screen at any width, so that Back finds that screen as it was. */
+export function openChatOnTop(conversationId: string): void {
+  navigate('Chat', { conversationId, onTop: true });
+}
+
 /** Leaves the open chat, at either width. */
 export function closeChat(): void {
   if (navigationRef.getCurrentRoute()?.name === 'Chat') goBack();

@@ -4,7 +4,8 @@ import type { Access } from '@team-inbox/contract';
 export type RouteParams = {
   /** The params name the chat beside the list, on a wide screen. */
   Inbox: { conversationId?: string; position?: string } | undefined;
-  Chat: { conversationId: string; position?: string };
+  /** `onTop` keeps it a screen of its own on a wide screen too. */
+  Chat: { conversationId: string; position?: string; onTop?: boolean };
   Notifications: undefined;
   Contacts: undefined;
   Contact: { contactId: string };

@@ -1,10 +1,14 @@
 // The order of a scrolled list. What happens above the rows in view waits until the list is back at its top.
-import type { Conversation } from '@team-inbox/contract';
+import { type Conversation, type InboxFilter, inboxSortKey } from '@team-inbox/contract';
 import { newestFirst } from './views';
 
 export interface InView {
   startIndex: number;
   endIndex: number;
+}
+
+function longestWaitFirst(a: Conversation, b: Conversation): number {
+  return inboxSortKey(a, 'waiting') < inboxSortKey(b, 'waiting') ? 1 : -1;
 }
 
 /**
@@ -16,7 +20,9 @@ export function steadyOrder(
   live: readonly Conversation[],
   { startIndex, endIndex }: InView,
   exists: (chatId: string) => boolean,
+  sort?: InboxFilter['sort'],
 ): readonly Conversation[] {
+  const order = sort === 'waiting' ? longestWaitFirst : newestFirst;
   const above = shown.slice(0, Math.max(0, startIndex)).filter(({ id }) => exists(id));
   const edge = above.at(-1);
   if (!edge) return live;
@@ -24,6 +30,6 @@ export function steadyOrder(
   const inView = new Map(shown.slice(startIndex, endIndex + 1).map((chat) => [chat.id, chat]));
   const rest = live
     .map((chat) => inView.get(chat.id) ?? chat)
-    .filter((chat) => newestFirst(chat, edge) > 0 && !aboveIds.has(chat.id));
-  return [...above, ...rest.sort(newestFirst)];
+    .filter((chat) => order(chat, edge) > 0 && !aboveIds.has(chat.id));
+  return [...above, ...rest.sort(order)];
 }

@@ -17,7 +17,9 @@ async function showSheet(chat, state = {}) {
   send
     .mockReset()
     .mockImplementation(async (spec, input) =>
-      spec === api.assign ? { ...chat, seq: 9, assignee_id: input.body.member_id } : { members: [] },
+      spec === api.assign
+        ? { ...chat, seq: 9, assignee_id: input.body.member_id }
+        : { members: [], departments: [] },
     );
   const members = byId(aMember('Ana'), aMember('Ben'), aMember('Cy'), aMember('Di', { status: 'invited' }));
   store.setState(
@@ -38,6 +40,36 @@ test('a take-over is sent with the version that was agreed to, though the chat m
   act(() => store.setState({ chats: byId({ ...chat, assignee_id: 'Cy', assignment_version: 5 }) }));
   await press('button', 'Take over');
   expect(moves()).toEqual([{ member_id: 'Ana', expected_version: 4 }]);
+});
+
+test('rows keep their order when a colleague goes off, who is then chosen only after a question', async () => {
+  await showSheet(aChat('c'));
+  const members = byId(aMember('Ana'), aMember('Ben', { availability: 'off' }), aMember('Cy'));
+  act(() => store.setState({ members }));
+  expect(screen.getAllByText(/^(Me|Ben|Cy)$/).map(({ props }) => props.children)).toEqual([
+    'Me',
+    'Ben',
+    'Cy',
+  ]);
+  await press('radio', /^Ben/);
+  expect(moves()).toEqual([]);
+  await press('button', 'Assign anyway');
+  expect(moves()).toMatchObject([{ member_id: 'Ben' }]);
+});
+
+test('namesakes are told apart by their addresses', async () => {
+  const sam = (id) => aMember(id, { display_name: 'Sam Lee', email: `${id}@shop.example` });
+  await showSheet(aChat('c'), { members: byId(aMember('Ana'), sam('sales'), sam('billing')) });
+  await press('radio', /billing@shop.example/);
+  expect(moves()).toMatchObject([{ member_id: 'billing' }]);
+});
+
+test('"Needs a reply" starts on for a customer who wrote today, and can be switched off', async () => {
+  await showSheet(aChat('c', { waiting_since: null, last_inbound_at: new Date().toISOString() }));
+  expect(screen.getByRole('switch', { name: 'Needs a reply', checked: true })).toBeTruthy();
+  await press('switch', 'Needs a reply');
+  await press('radio', /^Ben/);
+  expect(moves()).toMatchObject([{ member_id: 'Ben', needs_reply: false }]);
 });
 
 test('offline, nothing is sent and the reason is given', async () => {

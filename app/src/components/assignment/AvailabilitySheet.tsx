@@ -1,5 +1,5 @@
-// Setting a member's availability. A break may end by itself, and going off offers a hand-over.
-import { type Availability, api, HOUR, type Member, MINUTE } from '@team-inbox/contract';
+// Setting a member's availability. A break may end by itself, and going off asks about waiting chats.
+import { type Availability, api, HOUR, type LeavingChoice, type Member, MINUTE } from '@team-inbox/contract';
 import { addDays } from 'date-fns/addDays';
 import Check from 'lucide-react-native/icons/check';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
@@ -13,9 +13,8 @@ import { haptic } from '../../services/haptics';
 import { toast } from '../../services/toast';
 import { formatDateTime, formatDuration } from '../../utils/format';
 import { Button, Chip, ChipRow, DateTimeField, type Glyph, Icon, ListRow, Sheet, YStack } from '../ui';
+import { LeavingSheet } from './LeavingSheet';
 import { availabilityText } from './memberFacts';
-import { type Choice, PersonSheet } from './PersonSheet';
-import { agreesToLoad } from './questions';
 
 const BREAK_LENGTHS = [15 * MINUTE, 30 * MINUTE, HOUR];
 const ICONS: Record<Availability, Glyph> = { available: CircleCheck, break: Coffee, off: Moon };
@@ -36,20 +35,26 @@ function Choices({ member, onClose }: { member: Member; onClose: () => void }): 
   const [choosingEnd, setChoosingEnd] = useState(false);
   const [waiting, setWaiting] = useState(0);
 
+  const params = { id: member.id };
+
   async function change(availability: Availability, until?: Date): Promise<void> {
-    const params = { id: member.id };
+    const body = { availability, break_until: until?.toISOString() ?? null };
+    await call(api.updateMember, { params, body }).then(onClose, toast.failure);
+  }
+
+  async function goOff(choice: LeavingChoice): Promise<void> {
+    // Someone who is off already keeps the end of their absence.
+    const body = { ...choice, availability: member.availability === 'off' ? undefined : ('off' as const) };
+    await call(api.updateMember, { params, body }).then(onClose, toast.failure);
+  }
+
+  async function pick(availability: Availability): Promise<void> {
     haptic('select');
-    try {
-      await call(api.updateMember, {
-        params,
-        body: { availability, break_until: until?.toISOString() ?? null },
-      });
-      const holdings = availability === 'off' ? await call(api.memberHoldings, { params }) : undefined;
-      if (holdings?.waiting_chats) setWaiting(holdings.waiting_chats);
-      else onClose();
-    } catch (error) {
-      toast.failure(error);
-    }
+    if (availability !== 'off')
+      return availability === member.availability ? onClose() : change(availability);
+    const { waiting_chats } = await call(api.memberHoldings, { params });
+    if (waiting_chats > 0) setWaiting(waiting_chats);
+    else await goOff({});
   }
 
   function choice(availability: Availability): ReactNode {
@@ -63,12 +68,23 @@ function Choices({ member, onClose }: { member: Member; onClose: () => void }): 
         title={chosen ? availabilityText(member) : t(`common.availability.${availability}`)}
         subtitle={t(`assignment.availability.${availability}Hint`)}
         trailing={chosen && <Icon icon={Check} color="accent" />}
-        onPress={() => change(availability)}
+        onPress={() => pick(availability).catch(toast.failure)}
       />
     );
   }
 
-  if (waiting > 0) return <HandOver member={member} count={waiting} onClose={onClose} />;
+  if (waiting > 0) {
+    const going = t(isMine ? 'assignment.leaving.goOff' : 'assignment.leaving.setOff');
+    return (
+      <LeavingSheet
+        member={member}
+        count={waiting}
+        confirmLabel={member.availability === 'off' ? t('common.save') : going}
+        onConfirm={goOff}
+        onClose={() => setWaiting(0)}
+      />
+    );
+  }
   if (choosingEnd)
     return <BreakEnd onStart={(until) => change('break', until)} onClose={() => setChoosingEnd(false)} />;
   return (
@@ -129,39 +145,5 @@ function BreakEnd({ onStart, onClose }: { onStart: (until: Date) => void; onClos
         onPress={() => until && onStart(until)}
       />
     </Sheet>
-  );
-}
-
-function HandOver({
-  member,
-  count,
-  onClose,
-}: {
-  member: Member;
-  count: number;
-  onClose: () => void;
-}): ReactNode {
-  async function handOver({ memberId, carried }: Choice): Promise<void> {
-    if (memberId !== null && !(await agreesToLoad(memberId, count, carried))) return;
-    try {
-      const { moved } = await call(api.handOverWaiting, {
-        params: { id: member.id },
-        body: { member_id: memberId },
-      });
-      onClose();
-      toast.success(t('assignment.handOver.done', { count: moved }));
-    } catch (error) {
-      toast.failure(error);
-    }
-  }
-  return (
-    <PersonSheet
-      title={t('assignment.handOver.title', { count })}
-      offers={({ id, availability }) => id !== member.id && availability !== 'off'}
-      nobody={{ label: t('assignment.handOver.queue'), hint: t('assignment.handOver.queueHint') }}
-      footer={<Button kind="secondary" label={t('assignment.handOver.keep')} onPress={onClose} />}
-      onChoose={handOver}
-      onClose={onClose}
-    />
   );
 }

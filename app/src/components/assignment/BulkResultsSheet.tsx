@@ -1,4 +1,4 @@
-// What became of each chat in a bulk move that did not wholly succeed. The refused come first.
+// The chats that a bulk move left where they were, each with the reason.
 import type { ReactNode } from 'react';
 import type { BulkResult } from '../../client/chatActions';
 import { t } from '../../locales';
@@ -11,25 +11,21 @@ export function BulkResultsSheet({
   results: readonly BulkResult[];
   onClose: () => void;
 }): ReactNode {
-  const moved = results.filter((result) => !result.error);
+  const moved = results.filter((result) => result.moved).length;
+  const refused = results.filter((result) => result.error);
   return (
     <Sheet
       body="rows"
-      title={t('assignment.results.title', { moved: moved.length, count: results.length })}
+      title={t('assignment.results.title', { moved, count: results.length })}
       footer={<Button label={t('common.done')} onPress={onClose} />}
       onClose={onClose}
     >
-      {[...results.filter((result) => result.error), ...moved].map(({ id, conversation, error }) => (
+      {refused.map(({ id, conversation, error }) => (
         <ListRow
           key={id}
           title={conversation?.contact.name ?? t('assignment.results.unknownChat')}
           subtitle={error?.message}
-          trailing={
-            <Badge
-              tone={error ? 'danger' : 'accent'}
-              label={t(error ? 'assignment.results.notMoved' : 'assignment.results.moved')}
-            />
-          }
+          trailing={<Badge tone="danger" label={t('assignment.results.notMoved')} />}
         />
       ))}
     </Sheet>

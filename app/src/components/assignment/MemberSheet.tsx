@@ -7,12 +7,11 @@ import Mail from 'lucide-react-native/icons/mail';
 import Shield from 'lucide-react-native/icons/shield';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import { type ReactNode, useState } from 'react';
+import { showChats } from '../../hooks/inbox/useInboxFilter';
 import { useMe, useMember, useRouting } from '../../hooks/selectors';
 import { t } from '../../locales';
 import { call } from '../../services/call';
-import { selectChannel, setInboxFilter } from '../../services/client';
 import { confirm } from '../../services/confirm';
-import { openSection } from '../../services/navigate';
 import { toast } from '../../services/toast';
 import { ListRow, Sheet } from '../ui';
 import { AvailabilitySheet } from './AvailabilitySheet';
@@ -72,11 +71,9 @@ export function MemberSheet({ memberId, onClose }: { memberId: string; onClose: 
     act(member).catch(toast.failure);
   };
 
-  const showChats = (): void => {
+  const showOpenChats = (): void => {
     onClose();
-    selectChannel(null);
-    setInboxFilter({ assignee: memberId === me.id ? 'me' : memberId });
-    openSection('Inbox');
+    showChats({ assignee: memberId });
   };
 
   if (step === 'availability') return <AvailabilitySheet memberId={memberId} onClose={onClose} />;
@@ -103,7 +100,7 @@ export function MemberSheet({ memberId, onClose }: { memberId: string; onClose: 
         title={member.email}
         subtitle={t(`common.role.${member.role}`)}
       />
-      {active && <ListRow icon={Inbox} title={t('team.showChats')} onPress={showChats} />}
+      {active && <ListRow icon={Inbox} title={t('team.showChats')} onPress={showOpenChats} />}
       {active && (isAdmin(me) || memberId === me.id) && (
         <ListRow
           chevron

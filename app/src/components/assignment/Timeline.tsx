@@ -2,6 +2,7 @@
 import type { Assignment } from '@team-inbox/contract';
 import Inbox from 'lucide-react-native/icons/inbox';
 import type { ReactNode } from 'react';
+import { useDepartments } from '../../hooks/assignment/useDepartments';
 import type { PagedState } from '../../hooks/data/usePagedCall';
 import { useNow } from '../../hooks/inbox/useNow';
 import { useMembersById, useMyId } from '../../hooks/selectors';
@@ -32,6 +33,7 @@ export function Timeline({ source, placeOf }: TimelineProps): ReactNode {
   const { items, loading, error, hasMore, loadMore, loadingMore, refetch } = source;
   const members = useMembersById();
   const myId = useMyId();
+  const departments = useDepartments();
   const now = useNow();
   if (loading) return <Skeleton rows={2} />;
 
@@ -54,7 +56,7 @@ export function Timeline({ source, placeOf }: TimelineProps): ReactNode {
           {!last && <YStack flex={1} width={2} marginVertical={4} backgroundColor="track" />}
         </YStack>
         <YStack flex={1} gap={2} paddingBottom={last ? 0 : 16}>
-          <Text variant="label">{moveText(move, members, myId)}</Text>
+          <Text variant="label">{moveText(move, members, myId, departments)}</Text>
           <MoveDetails assignment={move} />
           <Text variant="caption" color="muted">
             {[placeOf?.(move), formatDateTime(move.at, now), stay].filter(Boolean).join(' · ')}

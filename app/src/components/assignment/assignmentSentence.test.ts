@@ -11,6 +11,7 @@ const say = (reason, by_id, from_member_id, member_id, rest = {}) =>
     { conversation_id: 'chat', reason, by_id, from_member_id, member_id, ...rest },
     members,
     'Ana',
+    [{ id: 'billing', name: 'Billing' }],
   );
 
 const MOVES = [
@@ -27,6 +28,7 @@ const MOVES = [
   ['contact_assignee', null, null, 'Ana', 'Routing assigned this chat to you'],
   ['assignee_off', null, 'Cy', 'Ben', 'This chat went to Ben because Cy was off'],
   ['assignee_off', null, 'Ana', 'Ben', 'This chat went to Ben because you were off'],
+  ['assignee_busy', null, 'Cy', 'Ben', 'The customer came back and went to Ben because Cy was busy'],
   [
     'unanswered',
     null,
@@ -47,10 +49,25 @@ test('no reason is left out above', () => {
 });
 
 test('a routed move says why, naming only the causes that passed someone over', () => {
-  const explanation = { why: 'oldest_turn', passed_over: { ...NOBODY_PASSED, at_limit: 3, off: 7 } };
+  const explanation = {
+    why: 'oldest_turn',
+    passed_over: { ...NOBODY_PASSED, at_limit: 3, off: 7, not_responding: 1 },
+  };
   expect(say('round_robin', null, null, 'Ben', { explanation })).toBe(
-    'Routing assigned this chat to Ben. Next in turn. Passed over: 3 at their limit, 7 off.',
+    'Routing assigned this chat to Ben. Next in turn. Passed over: 3 at their limit, 7 off, 1 not responding.',
   );
+});
+
+test.each([
+  ['manual', 'Ana', 'Ana', null, 'billing', 'You handed this chat to Billing'],
+  ['manual', 'Ana', null, null, 'deleted', 'You handed this chat to a former department'],
+  ['bot_handoff', null, null, null, 'billing', 'The bot handed this chat to Billing'],
+  ['bot_handoff', null, null, null, null, 'The bot handed this chat to the team'],
+  ['round_robin', null, null, 'Ben', 'billing', 'Routing assigned this chat to Ben in Billing'],
+  ['manual', 'Cy', 'Ben', 'Ben', 'billing', 'Cy put this chat in Billing'],
+  ['taken', 'Ben', 'Ben', 'Ben', null, 'Ben took this chat out of its department'],
+])('%s by %s, from %s to %s in %s', (reason, by, from, to, department_id, sentence) => {
+  expect(say(reason, by, from, to, { department_id })).toBe(sentence);
 });
 
 test('a contact’s move speaks of the usual person', () => {

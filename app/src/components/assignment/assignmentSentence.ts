@@ -1,16 +1,16 @@
 // A row of assignment history as a plain sentence, with the router's explanation.
-import type { Assignment, Member, PassedOver } from '@team-inbox/contract';
+import type { Assignment, Department, Member, PassedOver } from '@team-inbox/contract';
 import { t } from '../../locales';
 import { formatNumber } from '../../utils/format';
 
 type Members = ReadonlyMap<string, Pick<Member, 'display_name'>>;
 
-const CAUSES = ['at_limit', 'on_break', 'off', 'had_it'] as const;
+const CAUSES = ['at_limit', 'on_break', 'off', 'not_responding', 'had_it'] as const;
 
 /** "3 at their limit, 2 on break, 7 off", or nothing. */
 export function passedOverText(passedOver: PassedOver): string {
-  return CAUSES.filter((cause) => passedOver[cause] > 0)
-    .map((cause) => t(`assignment.passedOver.${cause}`, { number: formatNumber(passedOver[cause]) }))
+  return CAUSES.filter((cause) => passedOver[cause])
+    .map((cause) => t(`assignment.passedOver.${cause}`, { number: formatNumber(passedOver[cause] ?? 0) }))
     .join(', ');
 }
 
@@ -18,6 +18,15 @@ function contactWording({ reason, member_id, by_id }: Assignment) {
   if (reason === 'member_removed') return member_id ? 'usualRemoved' : 'usualRemovedToNobody';
   if (member_id === null) return 'usualCleared';
   return member_id === by_id ? 'usualTaken' : 'usualSet';
+}
+
+/** For a move that is about a department rather than a person. */
+function departmentWording({ reason, from_member_id, member_id, department_id }: Assignment) {
+  if (reason === 'bot_handoff') return department_id ? 'botHandoffTo' : undefined;
+  if (reason === 'manual' && member_id === null) return 'toDepartment';
+  if (reason === 'round_robin' && department_id) return 'routedIn';
+  if (from_member_id !== member_id || reason === 'undone') return undefined;
+  return department_id ? 'intoDepartment' : 'outOfDepartment';
 }
 
 function chatWording({ reason, from_member_id: from, by_id }: Assignment, myId: string | undefined) {
@@ -48,19 +57,28 @@ function chatWording({ reason, from_member_id: from, by_id }: Assignment, myId: 
 }
 
 /** What happened, in one sentence with no full stop. */
-export function moveText(assignment: Assignment, members: Members, myId: string | undefined): string {
+export function moveText(
+  assignment: Assignment,
+  members: Members,
+  myId: string | undefined,
+  departments: readonly Department[] = [],
+): string {
   const named = (id: string | null, place: '' | 'First' = ''): string =>
     id === myId
       ? t(`assignment.sentence.you${place}`)
       : (members.get(id ?? '')?.display_name ?? t(`assignment.sentence.someone${place}`));
-  const { by_id, from_member_id, member_id, conversation_id } = assignment;
-  const wording = conversation_id === null ? contactWording(assignment) : chatWording(assignment, myId);
+  const { by_id, from_member_id, member_id, conversation_id, department_id } = assignment;
+  const wording =
+    conversation_id === null
+      ? contactWording(assignment)
+      : (departmentWording(assignment) ?? chatWording(assignment, myId));
   // Capitalised values open a sentence.
   return t(`assignment.sentence.${wording}`, {
     By: named(by_id, 'First'),
     From: named(from_member_id, 'First'),
     To: named(member_id, 'First'),
     from: named(from_member_id),
+    department: departments.find(({ id }) => id === department_id)?.name ?? t('departments.deleted'),
     to: member_id === null ? t('assignment.sentence.queue') : named(member_id),
   });
 }
@@ -78,6 +96,9 @@ export function assignmentSentence(
   assignment: Assignment,
   members: Members,
   myId: string | undefined,
+  departments?: readonly Department[],
 ): string {
-  return [moveText(assignment, members, myId), explanationText(assignment)].filter(Boolean).join('. ');
+  return [moveText(assignment, members, myId, departments), explanationText(assignment)]
+    .filter(Boolean)
+    .join('. ');
 }

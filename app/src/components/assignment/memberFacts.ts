@@ -2,13 +2,14 @@
 import type { Availability, Member } from '@team-inbox/contract';
 import type { Carried } from '../../hooks/assignment/useWorkload';
 import { t } from '../../locales';
-import { formatTime } from '../../utils/format';
+import { formatUntil } from '../../utils/formatUntil';
+import { foldText } from '../../utils/search';
 
 const READINESS: Record<Availability, number> = { available: 0, break: 1, off: 2 };
 
 export function availabilityText({ availability, break_until }: Member): string {
   return availability === 'break' && break_until
-    ? t('assignment.breakUntil', { time: formatTime(break_until) })
+    ? t('assignment.breakUntil', { time: formatUntil(break_until) })
     : t(`common.availability.${availability}`);
 }
 
@@ -20,6 +21,16 @@ export function loadText({ load, limit }: Carried): string {
 
 export function isAtLimit({ load, limit }: Carried): boolean {
   return limit !== null && load >= limit;
+}
+
+/** The ids of those who share their name with another, and so need their address shown. */
+export function namesakesAmong(members: readonly Member[]): Set<string> {
+  const idsByName = new Map<string, string[]>();
+  for (const { id, display_name } of members) {
+    const name = foldText(display_name);
+    idsByName.set(name, [...(idsByName.get(name) ?? []), id]);
+  }
+  return new Set([...idsByName.values()].filter((ids) => ids.length > 1).flat());
 }
 
 /** Those who can be assigned: me, then the available, those on a break and those who are off. */

@@ -1,4 +1,4 @@
-// What is asked before a move: whether to take a colleague's chat, and whether to go past a limit.
+// What is asked before a move: whether to take a colleague's chat, or to give one to someone off or full.
 import { api, type Conversation } from '@team-inbox/contract';
 import { isMe, nameOf } from '../../hooks/assignment/names';
 import type { Carried } from '../../hooks/assignment/useWorkload';
@@ -8,7 +8,7 @@ import { store } from '../../services/client';
 import { confirm } from '../../services/confirm';
 
 async function agreesToTakeOver(moving: readonly Conversation[]): Promise<boolean> {
-  const held = moving.filter((chat) => chat.assignee_id !== null);
+  const held = moving.filter((chat) => chat.assignee_id !== null && !chat.queued);
   const [first] = held;
   if (!first) return true;
   const single = moving.length === 1;
@@ -28,12 +28,13 @@ async function fetchCarried(memberId: string): Promise<Carried | undefined> {
 }
 
 /** Asks the server for the load only when it is not `known` and the member has a limit. */
-export async function agreesToLoad(memberId: string, adding: number, known?: Carried): Promise<boolean> {
+async function agreesToLoad(memberId: string, adding: number, known?: Carried): Promise<boolean> {
   const { members, routing, connection } = store.getState();
   const limit = members.get(memberId)?.chat_limit ?? routing?.limit ?? null;
-  if (limit === null || adding === 0 || connection === 'offline') return true;
-  const total = adding + ((known ?? (await fetchCarried(memberId)))?.load ?? 0);
-  if (total <= limit) return true;
+  if (limit === null || connection === 'offline') return true;
+  const load = (known ?? (await fetchCarried(memberId)))?.load ?? 0;
+  const total = load + adding;
+  if (total <= limit && load < limit) return true;
   const mine = isMe(memberId);
   return confirm({
     title: mine
@@ -44,13 +45,27 @@ export async function agreesToLoad(memberId: string, adding: number, known?: Car
   });
 }
 
+/** Asks one question at most. `adding` is how many of the chats would count as load. */
+export async function agreesToGive(memberId: string, adding: number, known?: Carried): Promise<boolean> {
+  if (store.getState().members.get(memberId)?.availability !== 'off')
+    return agreesToLoad(memberId, adding, known);
+  const mine = isMe(memberId);
+  return confirm({
+    title: mine ? t('assignment.toOff.titleMe') : t('assignment.toOff.title', { name: nameOf(memberId) }),
+    message: t(mine ? 'assignment.toOff.messageMe' : 'assignment.toOff.message'),
+    confirmLabel: t(mine ? 'assignment.pastLimit.confirmMe' : 'assignment.pastLimit.confirm'),
+  });
+}
+
+const wouldBeLoad = (chat: Conversation): boolean => chat.is_load || chat.waiting_since !== null;
+
 export async function agreesToMove(
   chats: readonly Conversation[],
   memberId: string | null,
   known?: Carried,
 ): Promise<boolean> {
-  if (memberId === null) return true;
   const moving = chats.filter((chat) => chat.assignee_id !== memberId);
+  if (memberId === null || moving.length === 0) return true;
   if (isMe(memberId) && !(await agreesToTakeOver(moving))) return false;
-  return agreesToLoad(memberId, moving.length, known);
+  return agreesToGive(memberId, moving.filter(wouldBeLoad).length, known);
 }

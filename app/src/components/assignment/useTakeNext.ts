@@ -1,4 +1,4 @@
-// "Take next": takes the chat that has waited longest, and opens it.
+// "Take next": takes the queue's first chat, and opens it.
 import { useRef, useState } from 'react';
 import { ApiError } from '../../api/errors';
 import { useMyId } from '../../hooks/selectors';
@@ -6,7 +6,7 @@ import { chats } from '../../services/client';
 import { openChat } from '../../services/navigate';
 import { toast } from '../../services/toast';
 import { offerUndo } from './assignWithUndo';
-import { agreesToLoad } from './questions';
+import { agreesToGive } from './questions';
 
 export function useTakeNext(): { takeNext: () => Promise<void>; taking: boolean } {
   const myId = useMyId();
@@ -19,7 +19,7 @@ export function useTakeNext(): { takeNext: () => Promise<void>; taking: boolean 
     running.current = true;
     setTaking(true);
     try {
-      if (!(await agreesToLoad(myId, 1))) return;
+      if (!(await agreesToGive(myId, 1))) return;
       const taken = await chats.takeNext();
       openChat(taken.id);
       offerUndo(taken);

@@ -1,9 +1,11 @@
 // The strips above the composer: a colleague's chat, a closed window, the send time and the quote.
 import { windowClosesAt } from '@team-inbox/contract';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import TimerOff from 'lucide-react-native/icons/timer-off';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
+import { useDepartment } from '../../hooks/assignment/useDepartments';
 import type { ComposerState } from '../../hooks/chat/useComposer';
 import { useMember, useMyId, useQuotedMessage } from '../../hooks/selectors';
 import { t } from '../../locales';
@@ -47,6 +49,21 @@ function ColleaguesChat({
         />
       </XStack>
     </XStack>
+  );
+}
+
+function HandedOver({ composer: { chat } }: Pick<NoticeProps, 'composer'>): ReactNode {
+  const holder = useMember(chat.assignee_id);
+  const department = useDepartment(chat.department_id);
+  const myId = useMyId();
+  const name = holder?.display_name ?? department?.name ?? t('assignment.sentence.queue');
+  if (!myId) return null;
+  return (
+    <Banner
+      testID="handed-over"
+      message={t('assignment.handedOver.to', { name })}
+      action={{ label: t('assignment.handedOver.take'), onPress: () => assignWithUndo(chat.id, myId) }}
+    />
   );
 }
 
@@ -109,8 +126,12 @@ export function Notices(props: NoticeProps): ReactNode {
   }
   return (
     <>
+      {props.composer.isHandedOver && <HandedOver composer={props.composer} />}
       {holderId && <ColleaguesChat composer={props.composer} />}
       {mode === 'closed' && <ClosedWindow {...props} />}
+      {draft.needs_reply && (
+        <Banner tone="accent" icon={Hourglass} message={t('assignment.holding.notice')} />
+      )}
       {sendAt && <SendTime {...props} at={sendAt} />}
       {draft.reply_to_id && (
         <XStack testID="quoting">

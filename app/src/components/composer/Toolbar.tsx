@@ -1,6 +1,7 @@
 // The composer's toggles, and how long the 24-hour window stays open.
 import { HOUR, MINUTE, windowClosesAt } from '@team-inbox/contract';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import LayoutTemplate from 'lucide-react-native/icons/layout-template';
 import Lock from 'lucide-react-native/icons/lock';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
@@ -40,6 +41,11 @@ export function Toolbar({
     haptic('light');
     composer.setNoteMode(mode !== 'note');
   }
+  function toggleHolding(): void {
+    haptic('light');
+    composer.change({ needs_reply: composer.draft.needs_reply ? undefined : true });
+    composer.focus();
+  }
   return (
     <XStack paddingLeft={2}>
       <IconButton
@@ -71,6 +77,15 @@ export function Toolbar({
           color={composer.sendAt ? 'accent' : 'muted'}
           label={t('chat.composer.schedule')}
           onPress={() => onOpen('schedule')}
+        />
+      )}
+      {(mode === 'reply' || (mode === 'closed' && hasTemplates)) && (
+        <IconButton
+          icon={Hourglass}
+          color="muted"
+          label={t('inbox.action.needsReply')}
+          active={composer.draft.needs_reply === true}
+          onPress={toggleHolding}
         />
       )}
       <XStack flex={1} justifyContent="flex-end" paddingRight={4}>

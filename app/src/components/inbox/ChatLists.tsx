@@ -88,7 +88,7 @@ export const FilteredChats = memo(function FilteredChats({
   const offline = useConnection() === 'offline';
   const list = useRef<FlashListRef<FoundConversation>>(null);
   const topic = filterKey(filter);
-  const { shown, onScroll } = useSteadyChats(chats, topic, list);
+  const { shown, onScroll } = useSteadyChats(chats, topic, list, filter.sort);
   usePrefetchThreads(chats);
   const source = useMemo(
     () => ({

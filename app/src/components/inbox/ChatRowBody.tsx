@@ -1,14 +1,18 @@
 // What a row shows: who, the last message, and a line of marks ending in the assignee.
 import type { Conversation } from '@team-inbox/contract';
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import Archive from 'lucide-react-native/icons/archive';
 import Bot from 'lucide-react-native/icons/bot';
 import Check from 'lucide-react-native/icons/check';
 import Hourglass from 'lucide-react-native/icons/hourglass';
+import Network from 'lucide-react-native/icons/network';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { PixelRatio, StyleSheet, View } from 'react-native';
 import { t } from '../../locales';
 import { RADIUS, TONES, usePalette } from '../../theme';
+import { UrgentMark } from '../assignment/UrgentMark';
 import { Avatar, CHANNEL_KINDS, CountBadge, type Glyph, Icon, Text } from '../ui';
 import { hitSnippet } from './hitSnippet';
 import { firstName, type RowFacts } from './useRowFacts';
@@ -56,13 +60,21 @@ function Hit({ body, typed }: SearchHit): ReactNode {
   );
 }
 
+interface PillProps {
+  label: string;
+  icon?: Glyph;
+  solid?: boolean;
+  wide?: boolean;
+}
+
 /** Outlined or solid, since a Badge's tint loses its contrast on a hovered row. */
-function Pill({ label, icon, solid }: { label: string; icon?: Glyph; solid?: boolean }): ReactNode {
+function Pill({ label, icon, solid, wide }: PillProps): ReactNode {
   const { accent, divider } = usePalette();
   return (
     <View
       style={[
         styles.pill,
+        wide && styles.wide,
         solid ? { borderColor: accent, backgroundColor: accent } : { borderColor: divider },
       ]}
     >
@@ -81,9 +93,9 @@ function Pill({ label, icon, solid }: { label: string; icon?: Glyph; solid?: boo
 }
 
 function Marks({ chat, facts }: Pick<ChatRowBodyProps, 'chat' | 'facts'>): ReactNode {
-  const { wait, isNewToMe, isMine, assignee, channelLabel } = facts;
+  const { wait, snoozedUntil, department, isNewToMe, isMine, assignee, channelLabel } = facts;
   const { tags } = chat.contact;
-  const shownTags = tags.slice(0, isNewToMe || channelLabel ? 1 : TAGS_SHOWN);
+  const shownTags = tags.slice(0, isNewToMe || channelLabel || department ? 1 : TAGS_SHOWN);
   // Marks that do not fit wrap out of sight whole, instead of all being cut short.
   const height = MARKS_HEIGHT * Math.max(1, Math.min(2, PixelRatio.getFontScale()));
   return (
@@ -93,14 +105,20 @@ function Marks({ chat, facts }: Pick<ChatRowBodyProps, 'chat' | 'facts'>): React
         {isNewToMe && <Pill solid label={t('inbox.row.newToYou')} />}
         {chat.status === 'archived' && <Pill icon={Archive} label={t('inbox.filter.archived')} />}
         {chat.bot_flow_id !== null && <Pill icon={Bot} label={t('inbox.row.bot')} />}
+        {snoozedUntil ? <Pill wide icon={AlarmClock} label={snoozedUntil} /> : null}
         {wait && (
           <View style={styles.wait}>
-            <Icon icon={Hourglass} size={12} color={TONES[wait.tone].ink} />
+            <Icon
+              icon={wait.tone === 'neutral' ? Hourglass : TriangleAlert}
+              size={12}
+              color={TONES[wait.tone].ink}
+            />
             <Text variant="caption" weight={600} color={TONES[wait.tone].ink}>
-              {wait.duration}
+              {wait.windowLeft ? `${wait.duration} · ${wait.windowLeft}` : wait.duration}
             </Text>
           </View>
         )}
+        {department && <Pill icon={Network} label={department} />}
         {shownTags.map((tag) => (
           <Pill key={tag} label={tag} />
         ))}
@@ -144,6 +162,7 @@ export function ChatRowBody({ chat, facts, hit, checked }: ChatRowBodyProps): Re
           <Text weight={unread ? 700 : 500} numberOfLines={1} grow style={styles.start}>
             {chat.contact.name}
           </Text>
+          {chat.urgent && <UrgentMark />}
           <Text variant="caption" weight={unread ? 600 : 400} color={unread ? 'accent' : 'muted'}>
             {time}
           </Text>
@@ -172,6 +191,11 @@ export function ChatRowBody({ chat, facts, hit, checked }: ChatRowBodyProps): Re
           <CountBadge count={chat.unread_count} />
         </View>
         <Marks chat={chat} facts={facts} />
+        {facts.reason && (
+          <Text variant="caption" color="muted" numberOfLines={2}>
+            {facts.reason}
+          </Text>
+        )}
       </View>
     </>
   );
@@ -198,6 +222,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: RADIUS.pill,
   },
+  wide: { maxWidth: '100%' },
   channel: { flexBasis: 40, flexGrow: 1 },
   wait: { flexDirection: 'row', alignItems: 'center', gap: 3 },
   // Right-to-left text keeps its own direction, but lines up with the other rows.

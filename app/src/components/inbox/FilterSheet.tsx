@@ -1,6 +1,7 @@
 // Every way to narrow the list. A change applies at once.
-import { api } from '@team-inbox/contract';
+import { api, type InboxFilter } from '@team-inbox/contract';
 import { type ReactNode, useState } from 'react';
+import { useDepartments } from '../../hooks/assignment/useDepartments';
 import { useCall } from '../../hooks/data/useCall';
 import { changeFilter, clearFilters, useInboxFilter } from '../../hooks/inbox/useInboxFilter';
 import { useMembers, useMyId } from '../../hooks/selectors';
@@ -24,6 +25,15 @@ import {
 
 const ANYONE = 'anyone';
 const TAG_CHIPS = 12;
+/** A chat is snoozed or archived but not both, and then has no wait, so these filters would empty the list. */
+const PUT_AWAY: InboxFilter = {
+  status: undefined,
+  snoozed: undefined,
+  needs_reply: undefined,
+  queued: undefined,
+  is_load: undefined,
+  wait_stage: undefined,
+};
 
 interface EitherProps {
   label: string;
@@ -123,6 +133,25 @@ function TagsField({ chosen = [] }: { chosen?: string[] }): ReactNode {
   );
 }
 
+function DepartmentField({ chosenId }: { chosenId: string | undefined }): ReactNode {
+  const departments = useDepartments();
+  if (departments.length === 0) return null;
+  return (
+    <Field label={t('departments.one')}>
+      <ChipRow>
+        {departments.map(({ id, name }) => (
+          <Chip
+            key={id}
+            label={name}
+            selected={id === chosenId}
+            onPress={() => changeFilter({ department_id: id === chosenId ? undefined : id })}
+          />
+        ))}
+      </ChipRow>
+    </Field>
+  );
+}
+
 export function FilterSheet({ onClose }: { onClose(): void }): ReactNode {
   const filter = useInboxFilter();
   const footer = (
@@ -133,7 +162,20 @@ export function FilterSheet({ onClose }: { onClose(): void }): ReactNode {
   );
   return (
     <Sheet title={t('inbox.filter.title')} onClose={onClose} footer={footer}>
+      <Field label={t('inbox.filter.order')}>
+        <Segmented
+          kind="choice"
+          label={t('inbox.filter.order')}
+          options={[
+            { value: 'newest', label: t('inbox.filter.newest') },
+            { value: 'waiting', label: t('inbox.filter.longestWait') },
+          ]}
+          value={filter.sort ?? 'newest'}
+          onChange={(sort) => changeFilter({ sort })}
+        />
+      </Field>
       <AssigneeField assignee={filter.assignee} />
+      <DepartmentField chosenId={filter.department_id} />
       <Either
         label={t('inbox.filter.readState')}
         yes={t('inbox.filter.unread')}
@@ -150,10 +192,16 @@ export function FilterSheet({ onClose }: { onClose(): void }): ReactNode {
       />
       <TagsField chosen={filter.tags} />
       <SwitchRow
+        label={t('inbox.filter.snoozed')}
+        hint={t('inbox.filter.snoozedHint')}
+        value={filter.snoozed === true}
+        onChange={(on) => changeFilter({ ...PUT_AWAY, snoozed: on || undefined })}
+      />
+      <SwitchRow
         label={t('inbox.filter.archived')}
         hint={t('inbox.filter.archivedHint')}
         value={filter.status === 'archived'}
-        onChange={(on) => changeFilter({ status: on ? 'archived' : undefined })}
+        onChange={(on) => changeFilter({ ...PUT_AWAY, status: on ? 'archived' : undefined })}
       />
     </Sheet>
   );

@@ -13,7 +13,7 @@ import { setPreferences } from '../../services/client';
 import { openChat, openSection } from '../../services/navigate';
 import { canOpenPushSettings, openPushSettings, requestPushPermission } from '../../services/push';
 import { toast } from '../../services/toast';
-import { formatTime } from '../../utils/format';
+import { formatUntil } from '../../utils/formatUntil';
 import { ChannelBanner } from '../channels/ChannelBanner';
 import { Banner } from '../ui';
 import { ConnectionBanner } from '../ui/ConnectionBanner';
@@ -50,7 +50,7 @@ function AwayBanner(): ReactNode {
       icon={me.availability === 'off' ? Moon : Coffee}
       message={
         until
-          ? t('inbox.banner.breakUntil', { time: formatTime(until) })
+          ? t('inbox.banner.breakUntil', { time: formatUntil(until) })
           : t(`inbox.banner.${me.availability}`)
       }
       action={{ label: t('inbox.banner.back'), onPress: comeBack }}

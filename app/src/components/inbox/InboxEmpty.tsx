@@ -42,7 +42,10 @@ export function InboxEmpty({ loaded }: { loaded: boolean }): ReactNode {
       />
     );
   }
-  if (isFiltered) {
+  if (filter.queued && !filter.assignee && !isFiltered) {
+    return <EmptyState icon={CircleCheck} title={t('workload.emptyTitle')} message={t('workload.empty')} />;
+  }
+  if (isFiltered || filter.queued) {
     const action = { label: t('inbox.filter.clear'), onPress: clearFilters };
     return <EmptyState icon={ListFilter} title={t('inbox.empty.filtered')} action={action} />;
   }

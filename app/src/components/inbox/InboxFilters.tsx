@@ -1,16 +1,31 @@
 // The tabs with their counts, the filters in force, and "Take next".
 import Hand from 'lucide-react-native/icons/hand';
-import Hourglass from 'lucide-react-native/icons/hourglass';
 import { memo, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { changeFilter, useActiveFilters, useInboxFilter } from '../../hooks/inbox/useInboxFilter';
+import { changeFilter, QUEUE, useActiveFilters, useInboxFilter } from '../../hooks/inbox/useInboxFilter';
 import { useCounts } from '../../hooks/selectors';
 import { t } from '../../locales';
+import { setInboxFilter } from '../../services/client';
+import { formatCount } from '../../utils/format';
 import { useTakeNext } from '../assignment/useTakeNext';
 import { Button, Chip, ChipRow, Segmented, XStack, YStack } from '../ui';
 
 const ALL = 'all';
 const FULL_TABS_WIDTH = 375;
+
+/** The queue is one list for everyone, so choosing it drops the tab and every other filter. */
+function QueueChip({ selected }: { selected: boolean }): ReactNode {
+  const count = useCounts(QUEUE)?.all ?? 0;
+  return (
+    <Chip
+      label={t('inbox.filter.queue', { count, number: formatCount(count) })}
+      selected={selected}
+      onPress={() =>
+        selected ? changeFilter({ queued: undefined, sort: undefined }) : setInboxFilter(QUEUE)
+      }
+    />
+  );
+}
 
 export const InboxFilters = memo(function InboxFilters(): ReactNode {
   const filter = useInboxFilter();
@@ -36,17 +51,19 @@ export const InboxFilters = memo(function InboxFilters(): ReactNode {
           <ChipRow>
             <Chip
               label={t('inbox.filter.needsReply')}
-              icon={Hourglass}
               selected={filter.needs_reply === true}
               onPress={() => changeFilter({ needs_reply: filter.needs_reply ? undefined : true })}
             />
-            {active.map(({ label, off }) => (
-              <Chip key={JSON.stringify(off) + label} label={label} onRemove={() => changeFilter(off)} />
-            ))}
+            <QueueChip selected={filter.queued === true} />
           </ChipRow>
         </YStack>
         <Button kind="plain" icon={Hand} label={t('inbox.takeNext')} loading={taking} onPress={takeNext} />
       </XStack>
+      <ChipRow>
+        {active.map(({ label, off }) => (
+          <Chip key={JSON.stringify(off) + label} label={label} onRemove={() => changeFilter(off)} />
+        ))}
+      </ChipRow>
     </YStack>
   );
 });

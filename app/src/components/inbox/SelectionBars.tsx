@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Selection } from '../../hooks/inbox/useSelection';
 import { t } from '../../locales';
-import { Button, Header, IconButton, YStack } from '../ui';
+import { Button, Header, IconButton, XStack } from '../ui';
 
 export function SelectionHeader({
   selection,
@@ -28,23 +28,34 @@ export function SelectionHeader({
   );
 }
 
-export function SelectionFooter({ count, onAssign }: { count: number; onAssign(): void }): ReactNode {
+export const SELECTION_FOOTER_HEIGHT = 80;
+
+interface SelectionFooterProps {
+  count: number;
+  onAssign(): void;
+  onSnooze(): void;
+}
+
+export function SelectionFooter({ count, onAssign, onSnooze }: SelectionFooterProps): ReactNode {
   const { bottom } = useSafeAreaInsets();
   return (
-    <YStack
+    <XStack
+      gap={8}
       padding={16}
       paddingTop={12}
       paddingBottom={Math.max(16, bottom)}
       borderTopWidth={1}
       borderColor="divider"
     >
+      <Button large kind="secondary" label={t('snooze.action')} disabled={count === 0} onPress={onSnooze} />
       <Button
+        grow
         large
         icon={UserPlus}
         label={t('inbox.selection.assign', { count })}
         disabled={count === 0}
         onPress={onAssign}
       />
-    </YStack>
+    </XStack>
   );
 }

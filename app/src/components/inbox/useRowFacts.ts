@@ -1,20 +1,34 @@
 // Everything that one row says about its chat, also as a sentence for a screen reader.
-import { type Channel, type Conversation, HOUR, type Member, MINUTE } from '@team-inbox/contract';
+import {
+  type Channel,
+  type Conversation,
+  HOUR,
+  type Member,
+  MINUTE,
+  windowClosesAt,
+} from '@team-inbox/contract';
+import { useDepartment } from '../../hooks/assignment/useDepartments';
 import { useNow } from '../../hooks/inbox/useNow';
 import { useChannel, useMember, useMyId, useSelector } from '../../hooks/selectors';
 import { t } from '../../locales';
 import type { Tone } from '../../theme';
 import { formatDuration, formatListTime } from '../../utils/format';
+import { formatUntil } from '../../utils/formatUntil';
 import { type PreviewLine, previewLine } from './previewLine';
+import { useQueueReason } from './QueueReasons';
 
-const LONG_WAIT_MS = 15 * MINUTE;
-/** Close to the end of the 24 hours in which a free reply is allowed. */
-const URGENT_WAIT_MS = 20 * HOUR;
+/** When a wait stands out in a workspace that has no unanswered timer. */
+const LONG_WAIT_MINUTES = 15;
 
 export interface RowFacts {
   time: string;
   line: PreviewLine;
-  wait: { duration: string; tone: Tone } | null;
+  /** `windowLeft` is set near the end of the reply window. */
+  wait: { duration: string; tone: Tone; windowLeft?: string } | null;
+  /** Why it waits, in the queue's list. */
+  reason: string | undefined;
+  snoozedUntil: string | null;
+  department: string | undefined;
   isNewToMe: boolean;
   isMine: boolean;
   assignee: Member | undefined;
@@ -26,14 +40,19 @@ export interface RowFacts {
 
 export const firstName = (member: Member): string => member.display_name.split(' ')[0] ?? '';
 
-function waitOf(since: string | null, now: number): RowFacts['wait'] {
-  if (since === null) return null;
-  const ms = now - Date.parse(since);
-  const rounded = ms < HOUR ? ms : ms - (ms % HOUR);
-  return {
-    duration: ms < MINUTE ? t('inbox.row.underAMinute') : formatDuration(rounded),
-    tone: ms >= URGENT_WAIT_MS ? 'danger' : ms >= LONG_WAIT_MS ? 'warning' : 'neutral',
-  };
+function roughly(ms: number): string {
+  return ms < MINUTE ? t('inbox.row.underAMinute') : formatDuration(ms < HOUR ? ms : ms - (ms % HOUR));
+}
+
+function waitOf(chat: Conversation, now: number, longWaitMinutes: number): RowFacts['wait'] {
+  if (chat.waiting_since === null) return null;
+  const ms = now - Date.parse(chat.waiting_since);
+  const duration = roughly(ms);
+  if (chat.wait_stage === 'closing') {
+    const left = roughly(windowClosesAt(chat.last_inbound_at) - now);
+    return { duration, tone: 'danger', windowLeft: t('inbox.row.windowLeft', { duration: left }) };
+  }
+  return { duration, tone: ms >= longWaitMinutes * MINUTE ? 'warning' : 'neutral' };
 }
 
 export function useRowFacts(chat: Conversation): RowFacts {
@@ -42,6 +61,9 @@ export function useRowFacts(chat: Conversation): RowFacts {
   const assignee = useMember(chat.assignee_id);
   const author = useMember(chat.preview?.author_id);
   const channel = useChannel(chat.channel_id);
+  const department = useDepartment(chat.department_id)?.name;
+  const reason = useQueueReason(chat);
+  const longWaitMinutes = useSelector(({ routing }) => routing?.unanswered_minutes ?? LONG_WAIT_MINUTES);
   const isAmbiguous = useSelector(
     ({ channels, selectedChannelId }) =>
       selectedChannelId === null &&
@@ -59,7 +81,8 @@ export function useRowFacts(chat: Conversation): RowFacts {
   const authorName = author && (author.id === myId ? t('inbox.row.you') : firstName(author));
   const line = previewLine(chat, { unsent, draft, authorName });
   const time = chat.last_message_at ? formatListTime(chat.last_message_at, now) : '';
-  const wait = waitOf(chat.waiting_since, now);
+  const wait = waitOf(chat, now, longWaitMinutes);
+  const snoozedUntil = chat.snoozed_until && formatUntil(chat.snoozed_until, now);
   const isMine = chat.assignee_id === myId;
   const isNewToMe = isMine && chat.new_to_assignee;
   const whose = assignee
@@ -68,12 +91,17 @@ export function useRowFacts(chat: Conversation): RowFacts {
 
   const spoken = [
     chat.contact.name,
+    chat.urgent && t('inbox.row.urgent'),
     chat.unread_count > 0 && t('inbox.row.unread', { count: chat.unread_count }),
     isNewToMe && t('inbox.row.newToYou'),
     unsent && !unsent.refusal && t('inbox.row.sending'),
     `${line.lead?.text ?? ''}${line.text}`,
     time,
-    wait && t('inbox.row.waiting', wait),
+    wait && t('inbox.row.waiting', { duration: wait.duration }),
+    wait?.windowLeft,
+    reason,
+    snoozedUntil && t('snooze.done', { when: snoozedUntil }),
+    department,
     isMine ? t('inbox.row.assignedToYou') : whose,
     channel?.label,
     chat.status === 'archived' && t('inbox.filter.archived'),
@@ -83,5 +111,18 @@ export function useRowFacts(chat: Conversation): RowFacts {
     .join(', ');
 
   const channelLabel = isAmbiguous ? channel?.label : undefined;
-  return { time, line, wait, isNewToMe, isMine, assignee, channel, channelLabel, spoken };
+  return {
+    time,
+    line,
+    wait,
+    reason,
+    snoozedUntil,
+    department,
+    isNewToMe,
+    isMine,
+    assignee,
+    channel,
+    channelLabel,
+    spoken,
+  };
 }

@@ -1,14 +1,16 @@
 // Draws one row of a thread, whatever its kind.
-import type { Assignment } from '@team-inbox/contract';
+import type { Assignment, Note } from '@team-inbox/contract';
 import Lock from 'lucide-react-native/icons/lock';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
+import { useDepartments } from '../../hooks/assignment/useDepartments';
 import { useMembersById, useMyId, useSelector } from '../../hooks/selectors';
 import { t } from '../../locales';
 import type { Row, Written } from '../../stores/threadRows';
 import { usePalette } from '../../theme';
 import { formatDay, formatTime } from '../../utils/format';
+import { formatUntil } from '../../utils/formatUntil';
 import { assignmentSentence } from '../assignment/assignmentSentence';
 import { Text } from '../ui';
 import { Bubble, Caption, LastLine } from './Bubble';
@@ -65,8 +67,16 @@ function SystemLine({
 }
 
 function AssignmentLine({ assignment }: { assignment: Assignment }): ReactNode {
-  const text = assignmentSentence(assignment, useMembersById(), useMyId());
+  const text = assignmentSentence(assignment, useMembersById(), useMyId(), useDepartments());
   return <SystemLine testID="assignment-line" text={text} at={assignment.at} note={assignment.note} />;
+}
+
+function SnoozeLine({ note: { author_id, snooze, created_at } }: { note: Note }): ReactNode {
+  const name = useSelector((state) => memberName(state, author_id ?? ''));
+  const text = snooze?.until
+    ? t('snooze.line', { name, when: formatUntil(snooze.until) })
+    : t('snooze.endedLine', { name });
+  return <SystemLine testID="snooze-line" text={text} at={created_at} />;
 }
 
 function Separator({ text, accent }: { text: string; accent?: boolean }): ReactNode {
@@ -93,7 +103,7 @@ function content(row: Row): ReactNode {
     case 'assignment':
       return <AssignmentLine assignment={entry.data} />;
     case 'note':
-      return <NoteBubble entry={entry} />;
+      return entry.data.snooze ? <SnoozeLine note={entry.data} /> : <NoteBubble entry={entry} />;
     case 'message':
       if (entry.data.kind !== 'notice') return <MessageBubble entry={entry} startsRun={startsRun} />;
       return <SystemLine testID="notice" text={entry.data.body} at={entry.data.created_at} />;

@@ -1,11 +1,13 @@
 // Draws toasts. One sits at the root and one in each open sheet, and the topmost is used.
+
+import { useIsFocused } from '@react-navigation/native';
 import { type ReactNode, useEffect } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { create } from 'zustand';
 import { raiseToast, type ToastContent, toast } from '../../services/toast';
-import { AlwaysDark, FLOATING_SHADOW, PALETTES, RADIUS, TARGET, TONES, WIDTH } from '../../theme';
+import { AlwaysDark, FLOATING_SHADOW, PALETTES, RADIUS, TARGET, TONES, useIsSplit, WIDTH } from '../../theme';
 import { TONE_ICONS } from './Banner';
 import { Button } from './Button';
 import { Icon } from './Icon';
@@ -19,11 +21,27 @@ const BELOW_BAR = { marginTop: TARGET, alignSelf: 'flex-end', marginRight: '4%' 
 const useBarCount = create(() => 0);
 
 /** For a bar of controls under the header, which toasts would otherwise cover. */
-export function useToastsBelowBar(): void {
+export function useToastsBelowBar(isShown = true): void {
   useEffect(() => {
+    if (!isShown) return;
     useBarCount.setState((count) => count + 1);
     return () => useBarCount.setState((count) => count - 1);
-  }, []);
+  }, [isShown]);
+}
+
+/** The room to leave beneath toasts, or null while they belong at the top. */
+const useFooterHeight = create<number | null>(() => null);
+
+/** The Inbox has its controls at the top, so its toasts go to the bottom, or beside the list if there is room. */
+export function useToastsClearOfList(footerHeight: number): void {
+  const isFocused = useIsFocused();
+  const split = useIsSplit();
+  useToastsBelowBar(isFocused && split);
+  useEffect(() => {
+    if (!isFocused || split) return;
+    useFooterHeight.setState(footerHeight);
+    return () => useFooterHeight.setState(null);
+  }, [isFocused, split, footerHeight]);
 }
 
 function ToastCard({ kind, title, detail, action }: ToastContent): ReactNode {
@@ -76,9 +94,22 @@ function ToastCard({ kind, title, detail, action }: ToastContent): ReactNode {
 
 const CONFIG: ToastConfig = { card: ({ props, isVisible }) => isVisible && <ToastCard {...props} /> };
 
-export function ToastHost(): ReactNode {
-  const { top } = useSafeAreaInsets();
+/** Only the root's toasts go to the bottom, where they would cover a sheet's own controls. */
+export function ToastHost({ isRoot }: { isRoot?: boolean }): ReactNode {
+  const { top, bottom } = useSafeAreaInsets();
+  const footerHeight = useFooterHeight((height) => (isRoot ? height : null));
   // A toast shown as a sheet closes would close with it.
   useEffect(() => raiseToast, []);
-  return <Toast config={CONFIG} topOffset={top + 60} />;
+  // A toast takes its place as it is raised, so one that outlives its screen is raised again.
+  useEffect(() => {
+    if (isRoot) raiseToast();
+  }, [isRoot, footerHeight]);
+  return (
+    <Toast
+      config={CONFIG}
+      position={footerHeight === null ? 'top' : 'bottom'}
+      topOffset={top + 60}
+      bottomOffset={bottom + 16 + (footerHeight ?? 0)}
+    />
+  );
 }

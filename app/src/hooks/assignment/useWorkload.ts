@@ -14,11 +14,13 @@ export const WORKLOAD_EVENTS: readonly EventType[] = [
   'contact.deleted',
 ];
 
-/** Load also falls as answered chats go quiet, which no event announces. */
+/** No event announces that someone has not been reached. */
 const REFRESH_MS = 30_000;
 
-export function useWorkload(): CallState<Workload> & { carried: ReadonlyMap<string, Carried> } {
-  const state = useCall(api.getWorkload, {}, { refetchOn: WORKLOAD_EVENTS });
+export function useWorkload(
+  isWanted = true,
+): CallState<Workload> & { carried: ReadonlyMap<string, Carried> } {
+  const state = useCall(api.getWorkload, isWanted ? {} : null, { refetchOn: WORKLOAD_EVENTS });
   const { data, refetch } = state;
   useEffect(() => {
     const timer = setInterval(refetch, REFRESH_MS);

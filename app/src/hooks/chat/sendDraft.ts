@@ -22,19 +22,27 @@ function announceSent({ onSent }: Sender): void {
 }
 
 /** Resolves to the parts that could not be saved. */
-async function queue(sender: Sender, parts: Part[], { keepsTime }: { keepsTime: boolean }): Promise<Part[]> {
+async function queue(sender: Sender, parts: Part[], { hasSequel }: { hasSequel: boolean }): Promise<Part[]> {
   const { chatId, editor } = sender;
-  const { reply_to_id, send_at } = editor.latest();
-  editor.change({ reply_to_id: undefined, send_at: keepsTime ? send_at : undefined });
+  const { reply_to_id, send_at, needs_reply } = editor.latest();
+  editor.change({
+    reply_to_id: undefined,
+    ...(!hasSequel && { send_at: undefined, needs_reply: undefined }),
+  });
   announceSent(sender);
   const lost = parts.map(async (part, index) => {
     try {
-      const input = { ...part.input, send_at, reply_to_id: index === 0 ? reply_to_id : undefined };
+      const input = {
+        ...part.input,
+        send_at,
+        needs_reply,
+        reply_to_id: index === 0 ? reply_to_id : undefined,
+      };
       await outbox.sendMessage(chatId, input, part.file);
       return [];
     } catch (error) {
       toast.failure(error);
-      editor.change({ reply_to_id, send_at });
+      editor.change({ reply_to_id, send_at, needs_reply });
       return [part];
     }
   });
@@ -61,7 +69,7 @@ export async function sendReply(sender: Sender): Promise<void> {
   if (parts.length === 0) return;
   editor.change({ text: '' });
   // The outbox takes the files before the draft lets go, or their copies would be removed.
-  const queued = queue(sender, parts, { keepsTime: false });
+  const queued = queue(sender, parts, { hasSequel: false });
   drafts.setFiles(chatId, []);
   const lost = await queued;
   if (lost.length === 0) return;
@@ -71,9 +79,9 @@ export async function sendReply(sender: Sender): Promise<void> {
   });
 }
 
-/** A template, place or card. The send time stays for the words that go with it. */
+/** A template, place or card. The send time and "Still needs reply" stay for the words that go with it. */
 export async function sendBeside(sender: Sender, part: Part): Promise<boolean> {
   const hasMore = sender.editor.latest().text !== '' || stagedIn(sender.chatId).length > 0;
-  const lost = await queue(sender, [part], { keepsTime: hasMore || part.input.kind !== 'template' });
+  const lost = await queue(sender, [part], { hasSequel: hasMore || part.input.kind !== 'template' });
   return lost.length === 0;
 }

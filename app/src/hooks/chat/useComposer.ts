@@ -1,5 +1,5 @@
 // The composer's state: the draft, its files and send time, who may reply, and what is asked before sending.
-import { type ChannelKind, type Conversation, isWindowOpen } from '@team-inbox/contract';
+import { type ChannelKind, type Conversation, hasHandedOver, isWindowOpen } from '@team-inbox/contract';
 import {
   type Ref,
   type RefObject,
@@ -51,6 +51,8 @@ export interface ComposerState {
   setSendAt(at: Date | null): void;
   /** The colleague who has the chat, until the member chooses to reply anyway. */
   holderId: string | null;
+  /** The member has handed the chat over, and may tell the customer so without being asked. */
+  isHandedOver: boolean;
   replyAnyway(): void;
   problem: string | undefined;
   canSend: boolean;
@@ -69,7 +71,9 @@ export function useComposer({ chat, channel, ref, onSent }: ComposerOptions): Co
   const myId = useMyId();
   const open = isWindowOpen(chat.last_inbound_at, useNow());
   const mode = draft.note ? 'note' : open ? 'reply' : 'closed';
-  const holderId = chat.assignee_id === myId || chat.assignee_id === overruledId ? null : chat.assignee_id;
+  const isHandedOver = hasHandedOver(chat, myId ?? '');
+  const holderId =
+    isHandedOver || chat.assignee_id === myId || chat.assignee_id === overruledId ? null : chat.assignee_id;
   const problem = lengthProblem(channel, draft);
   const hasContent = draft.text.trim() !== '' || (mode === 'reply' && staged.files.length > 0);
   const canSend = mode !== 'closed' && hasContent && !problem && !staged.preparing;
@@ -112,6 +116,7 @@ export function useComposer({ chat, channel, ref, onSent }: ComposerOptions): Co
     change,
     staged,
     holderId,
+    isHandedOver,
     problem,
     canSend,
     sendAt: draft.send_at ? new Date(draft.send_at) : null,

@@ -2,10 +2,23 @@
 import { t } from '../../locales';
 import { chats, setPreferences } from '../../services/client';
 import { toast } from '../../services/toast';
+import { toastWithUndo } from '../../services/undoToast';
 
 export async function archiveWithUndo(chatId: string): Promise<void> {
-  const undo = { label: t('common.undo'), onPress: () => void chats.unarchive(chatId).catch(toast.failure) };
-  await chats.archive(chatId).then(() => toast.success(t('inbox.archived'), { action: undo }), toast.failure);
+  const undo = () => chats.unarchive(chatId);
+  await chats.archive(chatId).then(() => toastWithUndo(t('inbox.archived'), undefined, undo), toast.failure);
+}
+
+export async function markNeedsReply(chatId: string): Promise<void> {
+  await chats.needsReply(chatId).then(() => toast.success(t('assignment.holding.marked')), toast.failure);
+}
+
+export async function markNoReplyNeeded(chatId: string): Promise<void> {
+  await chats.noReplyNeeded(chatId).then(() => toast.success(t('chat.header.noReplyNeeded')), toast.failure);
+}
+
+export async function wake(chatId: string): Promise<void> {
+  await chats.snooze(chatId, null).then(() => toast.success(t('snooze.woken')), toast.failure);
 }
 
 export async function unarchive(chatId: string): Promise<void> {

@@ -2,7 +2,9 @@
 import type { InboxFilter } from '@team-inbox/contract';
 import { useMemo } from 'react';
 import { t } from '../../locales';
-import { setInboxFilter, store } from '../../services/client';
+import { selectChannel, setInboxFilter, store } from '../../services/client';
+import { openSection } from '../../services/navigate';
+import { useDepartment } from '../assignment/useDepartments';
 import { useMember, useSelectedChannelId, useSelector } from '../selectors';
 
 export interface ActiveFilter {
@@ -10,6 +12,8 @@ export interface ActiveFilter {
   /** The change that takes it off. */
   off: InboxFilter;
 }
+
+export const QUEUE: InboxFilter = { queued: true, sort: 'waiting' };
 
 const isTab = (assignee: string | undefined) => assignee === 'me' || assignee === 'unassigned';
 
@@ -24,19 +28,51 @@ export function changeFilter(change: InboxFilter): void {
   setInboxFilter({ ...store.getState().inboxFilter, ...change });
 }
 
+/** Opens the Inbox on exactly these chats, from every channel. */
+export function showChats(filter: InboxFilter): void {
+  const isMine = filter.assignee === store.getState().me?.id;
+  selectChannel(null);
+  setInboxFilter({ ...filter, assignee: isMine ? 'me' : filter.assignee });
+  openSection('Inbox');
+}
+
 /** The tab stays. */
 export function clearFilters(): void {
   const { assignee } = store.getState().inboxFilter;
   setInboxFilter(isTab(assignee) ? { assignee } : {});
 }
 
-/** Every filter in force, apart from the tab, the channel and "Needs reply", which have controls of their own. */
+/** Every filter in force, apart from the tab, the channel, "Needs reply" and "Queue", which have controls of their own. */
 export function useActiveFilters(): ActiveFilter[] {
-  const { assignee, status, unread, is_group, tags = [] } = useInboxFilter();
+  const filter = useInboxFilter();
+  const {
+    assignee,
+    status,
+    unread,
+    is_group,
+    snoozed,
+    queued,
+    is_load,
+    wait_stage,
+    sort,
+    tags = [],
+  } = filter;
+  const department = useDepartment(filter.department_id);
   const member = useMember(assignee);
   const active: (ActiveFilter | false)[] = [
     status === 'archived' && { label: t('inbox.filter.archived'), off: { status: undefined } },
     member !== undefined && { label: member.display_name, off: { assignee: undefined } },
+    snoozed === true && { label: t('inbox.filter.snoozed'), off: { snoozed: undefined } },
+    filter.department_id !== undefined && {
+      label: department?.name ?? t('departments.deleted'),
+      off: { department_id: undefined },
+    },
+    is_load === true && { label: t('inbox.filter.load'), off: { is_load: undefined } },
+    (wait_stage === 'closing' || wait_stage === 'lapsed') && {
+      label: t(`inbox.filter.${wait_stage}`),
+      off: { wait_stage: undefined },
+    },
+    sort === 'waiting' && !queued && { label: t('inbox.filter.longestWait'), off: { sort: undefined } },
     unread !== undefined && {
       label: t(unread ? 'inbox.filter.unread' : 'inbox.filter.read'),
       off: { unread: undefined },

@@ -1,16 +1,18 @@
-// Choosing chats to assign together.
-import { type InboxFilter, LIMITS } from '@team-inbox/contract';
-import { useCallback, useEffect, useState } from 'react';
+// Choosing chats to assign or snooze together.
+import { type Conversation, type InboxFilter, LIMITS } from '@team-inbox/contract';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { BackHandler, Platform } from 'react-native';
 import { t } from '../../locales';
 import { client, store } from '../../services/client';
 import { toast } from '../../services/toast';
 import { filterKey } from '../../stores/slices/inbox';
-import { listSelector } from '../../stores/views';
+import { listSelector, shownChat } from '../../stores/views';
 
 export interface Selection {
   /** Null when not selecting. */
   ids: readonly string[] | null;
+  /** Each chat as it was when its row was ticked, so that a move made since is not overridden. */
+  ticked: readonly Conversation[];
   start(): void;
   stop(): void;
   toggle(chatId: string): void;
@@ -21,8 +23,9 @@ export interface Selection {
 const sayLimit = () => toast.info(t('inbox.selection.limit', { count: LIMITS.bulkAssign }));
 
 export function useSelection(filter: InboxFilter): Selection {
-  const [ids, setIds] = useState<readonly string[] | null>(null);
-  const stop = useCallback(() => setIds(null), []);
+  const [ticked, setTicked] = useState<readonly Conversation[] | null>(null);
+  const ids = useMemo(() => ticked?.map(({ id }) => id) ?? null, [ticked]);
+  const stop = useCallback(() => setTicked(null), []);
   const selecting = ids !== null;
 
   useEffect(() => {
@@ -35,10 +38,11 @@ export function useSelection(filter: InboxFilter): Selection {
   }, [selecting, stop]);
 
   function toggle(chatId: string): void {
-    const chosen = ids ?? [];
-    if (chosen.includes(chatId)) setIds(chosen.filter((id) => id !== chatId));
-    else if (chosen.length < LIMITS.bulkAssign) setIds([...chosen, chatId]);
-    else sayLimit();
+    const chosen = ticked ?? [];
+    const chat = shownChat(store.getState(), chatId);
+    if (ids?.includes(chatId)) setTicked(chosen.filter(({ id }) => id !== chatId));
+    else if (chosen.length >= LIMITS.bulkAssign) sayLimit();
+    else if (chat) setTicked([...chosen, chat]);
   }
 
   async function selectAll(): Promise<void> {
@@ -52,9 +56,10 @@ export function useSelection(filter: InboxFilter): Selection {
       toast.failure(error);
     }
     const chats = list(store.getState());
-    setIds((now) => now && chats.slice(0, LIMITS.bulkAssign).map(({ id }) => id));
+    const top = chats.slice(0, LIMITS.bulkAssign);
+    setTicked((earlier) => earlier && top.map((chat) => earlier.find(({ id }) => id === chat.id) ?? chat));
     if (chats.length > LIMITS.bulkAssign) sayLimit();
   }
 
-  return { ids, start: () => setIds([]), stop, toggle, selectAll };
+  return { ids, ticked: ticked ?? [], start: () => setTicked([]), stop, toggle, selectAll };
 }

@@ -1,7 +1,7 @@
 // The chats that a list shows: live at its top, steady while it is scrolled, and left alone while it is covered.
 import { useNavigation } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
-import type { Conversation } from '@team-inbox/contract';
+import type { Conversation, InboxFilter } from '@team-inbox/contract';
 import {
   type RefObject,
   useCallback,
@@ -25,6 +25,7 @@ export function useSteadyChats(
   live: readonly Conversation[],
   topic: string,
   list: RefObject<FlashListRef<Conversation> | null>,
+  sort?: InboxFilter['sort'],
 ): SteadyChats {
   const navigation = useNavigation();
   const [atTop, setAtTop] = useState(true);
@@ -38,11 +39,17 @@ export function useSteadyChats(
     if (!navigation.isFocused()) return before;
     if (atTop) return live;
     const { chats } = store.getState();
-    const steady = steadyOrder(before, live, list.current.computeVisibleIndices(), (id) => chats.has(id));
+    const steady = steadyOrder(
+      before,
+      live,
+      list.current.computeVisibleIndices(),
+      (id) => chats.has(id),
+      sort,
+    );
     return steady.length === before.length && steady.every((chat, at) => chat === before[at])
       ? before
       : steady;
-  }, [live, topic, atTop, returns, navigation, list]);
+  }, [live, topic, atTop, returns, navigation, list, sort]);
 
   useLayoutEffect(() => {
     last.current = { topic, shown };

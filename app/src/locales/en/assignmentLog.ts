@@ -1,12 +1,13 @@
 // The admins' log of assignments.
 export const assignmentLog = {
+  search: 'Search customers',
   person: 'Person',
+  department: 'Department',
   reason: 'Reason',
   date: 'Date',
   removed: 'Removed from the team',
   from: 'From',
   to: 'To',
-  today: 'Today',
   lastDays: 'Last {{count}} days',
   since: 'Since {{day}}',
   until: 'Until {{day}}',

@@ -7,11 +7,13 @@ import { broadcasts } from './broadcasts';
 import { chat } from './chat';
 import { common } from './common';
 import { contacts } from './contacts';
+import { departments } from './departments';
 import { inbox } from './inbox';
 import { notifications } from './notifications';
 import { removals } from './removals';
 import { routing } from './routing';
 import { settings } from './settings';
+import { snooze } from './snooze';
 import { team } from './team';
 import { templates } from './templates';
 import { workload } from './workload';
@@ -20,6 +22,8 @@ export const en = {
   account,
   assignment,
   assignmentLog,
+  departments,
+  snooze,
   notifications,
   removals,
   routing,

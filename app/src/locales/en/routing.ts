@@ -1,7 +1,7 @@
 // The Routing screen.
 export const routing = {
   switch: 'Assign chats automatically',
-  onHint: 'Waiting chats go to available people in turn, longest wait first.',
+  onHint: 'Waiting chats go to available people in turn: urgent ones first, then the longest wait.',
   offHint: 'New chats stay unassigned until someone takes them.',
   waiting_zero: 'No chat is waiting',
   waiting_one: '{{number}} chat is waiting',
@@ -22,7 +22,7 @@ export const routing = {
   limit: {
     title: 'Limit per person',
     label: 'Active chats at a time',
-    hint: 'A chat is active while it needs a reply, and for 15 minutes after its last message.',
+    hint: 'A chat is active while it needs a reply, and for 5 minutes after a person answers it.',
     none: 'No limit',
     noneRecommend: 'No limit. We recommend {{limit}}',
     recommended: '{{limit}} (recommended)',
@@ -32,9 +32,19 @@ export const routing = {
   timer: {
     title: 'Unanswered timer',
     label: 'Minutes without a reply',
-    hint: 'A routed chat then moves to someone else, at most twice. Any other chat stays, and its assignee and the admins are told.',
+    hint: 'A routed chat then moves to someone else as soon as one is free, at most twice. Whenever a chat cannot move, its assignee and the admins are told.',
     none: 'Off',
     value: 'After {{duration}} without a reply',
+  },
+  unopened: {
+    title: 'Unopened chats',
+    label: 'Minutes left unopened',
+    hint: 'If an assignee has not opened a waiting chat by then, colleagues are told. The chat does not move.',
+    value: 'Tell colleagues after {{duration}}',
+  },
+  sticky: {
+    label: 'Keep customers',
+    hint: 'Whoever first answers a customer becomes their usual person, and routing prefers them from then on.',
   },
   pools: {
     title: 'Who gets chats',

@@ -13,6 +13,13 @@ export interface Days {
   last: Date | null;
 }
 
+/** In days from today. */
+const PRESETS = [
+  { label: t('common.time.today'), from: 0, to: 0 },
+  { label: t('common.time.yesterday'), from: -1, to: -1 },
+  ...[7, 30].map((count) => ({ label: t('assignmentLog.lastDays', { count }), from: 1 - count, to: 0 })),
+];
+
 export function daysText({ first, last }: Days): string {
   if (!first || !last)
     return t(first ? 'assignmentLog.since' : 'assignmentLog.until', { day: formatDay(first ?? last ?? 0) });
@@ -46,11 +53,11 @@ export function DaysSheet({
   return (
     <Sheet title={t('assignmentLog.date')} onClose={onClose}>
       <ChipRow>
-        {[1, 7, 30].map((count) => (
+        {PRESETS.map(({ label, from, to }) => (
           <Chip
-            key={count}
-            label={count === 1 ? t('assignmentLog.today') : t('assignmentLog.lastDays', { count })}
-            onPress={() => pick({ first: addDays(new Date(), 1 - count), last: new Date() })}
+            key={label}
+            label={label}
+            onPress={() => pick({ first: addDays(new Date(), from), last: addDays(new Date(), to) })}
           />
         ))}
       </ChipRow>

@@ -2,15 +2,20 @@
 import { AssignmentReason } from '@team-inbox/contract';
 import Calendar from 'lucide-react-native/icons/calendar';
 import ListFilter from 'lucide-react-native/icons/list-filter';
+import Network from 'lucide-react-native/icons/network';
 import User from 'lucide-react-native/icons/user';
 import { type ReactNode, useState } from 'react';
+import { namesakesAmong } from '../../components/assignment/memberFacts';
 import { Avatar, Chip, ChipRow, type Glyph, PickerSheet, YStack } from '../../components/ui';
+import { departmentName } from '../../hooks/assignment/names';
+import { useDepartments } from '../../hooks/assignment/useDepartments';
 import { useMember, useMembers, useMembersById } from '../../hooks/selectors';
 import { t } from '../../locales';
 import { type Days, DaysSheet, daysText } from './DaysSheet';
 
 export interface LogFilter {
   person?: string;
+  department?: string;
   reason?: AssignmentReason;
   date?: Days;
 }
@@ -23,10 +28,13 @@ const REASONS = AssignmentReason.options.map((value) => ({
 function PersonPicker(props: { onPick: (id: string) => void; onClose: () => void }): ReactNode {
   const current = useMembers().filter(({ status }) => status === 'active');
   const removed = [...useMembersById().values()].filter(({ status }) => status === 'removed');
-  const options = [...current, ...removed].map(({ id, display_name, status }) => ({
+  const namesakes = namesakesAmong([...current, ...removed]);
+  const options = [...current, ...removed].map(({ id, display_name, email, status }) => ({
     value: id,
     label: display_name,
-    hint: status === 'removed' ? t('assignmentLog.removed') : undefined,
+    hint: [namesakes.has(id) && email, status === 'removed' && t('assignmentLog.removed')]
+      .filter(Boolean)
+      .join(' · '),
     leading: <Avatar id={id} name={display_name} size={28} />,
   }));
   return <PickerSheet {...props} title={t('assignmentLog.person')} options={options} />;
@@ -41,6 +49,7 @@ export function LogFilters({
 }): ReactNode {
   const [choosing, setChoosing] = useState<keyof LogFilter | null>(null);
   const person = useMember(filter.person);
+  const departments = useDepartments();
   const close = (): void => setChoosing(null);
   const set = (change: LogFilter): void => onChange({ ...filter, ...change });
 
@@ -55,10 +64,20 @@ export function LogFilters({
     <YStack paddingHorizontal={16} paddingVertical={4}>
       <ChipRow>
         {chip('person', User, person?.display_name)}
+        {(departments.length > 0 || filter.department !== undefined) &&
+          chip('department', Network, filter.department && departmentName(filter.department))}
         {chip('reason', ListFilter, filter.reason && t(`assignmentLog.reasons.${filter.reason}`))}
         {chip('date', Calendar, filter.date && daysText(filter.date))}
       </ChipRow>
       {choosing === 'person' && <PersonPicker onPick={(id) => set({ person: id })} onClose={close} />}
+      {choosing === 'department' && (
+        <PickerSheet
+          title={t('assignmentLog.department')}
+          options={departments.map(({ id, name }) => ({ value: id, label: name }))}
+          onPick={(department) => set({ department })}
+          onClose={close}
+        />
+      )}
       {choosing === 'reason' && (
         <PickerSheet
           title={t('assignmentLog.reason')}

@@ -7,6 +7,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import { Fragment, type ReactNode, useState } from 'react';
 import { ActionSheet, Button, Card, Divider, IconButton, ListRow, Text, YStack } from '../../components/ui';
+import { useDepartments } from '../../hooks/assignment/useDepartments';
 import { t } from '../../locales';
 import { StepSheet } from './StepSheet';
 import { useCustomFields } from './stepControls';
@@ -58,6 +59,8 @@ function StepMenu({
 
 export function StepList({ nodes, onChange }: StepListProps): ReactNode {
   const fields = useCustomFields();
+  const hasDepartments = useDepartments().length > 0;
+  const hasSettings = (type: StepType): boolean => type !== 'handoff' || hasDepartments;
   const [adding, setAdding] = useState(false);
   const [editing, setEditing] = useState<FlowNode | null>(null);
   const [menuFor, setMenuFor] = useState<FlowNode | null>(null);
@@ -67,8 +70,8 @@ export function StepList({ nodes, onChange }: StepListProps): ReactNode {
     onChange(isNew ? [...nodes, node] : nodes.map((other) => (other.id === node.id ? node : other)));
   }
   function add(type: StepType): void {
-    if (type === 'handoff') put(blankStep(type));
-    else setEditing(blankStep(type));
+    if (hasSettings(type)) setEditing(blankStep(type));
+    else put(blankStep(type));
   }
 
   return (
@@ -83,7 +86,7 @@ export function StepList({ nodes, onChange }: StepListProps): ReactNode {
               icon={STEP_ICONS[node.type]}
               title={stepTitle(node, index)}
               subtitle={stepSummary(node, fields)}
-              onPress={node.type === 'handoff' ? undefined : () => setEditing(node)}
+              onPress={hasSettings(node.type) ? () => setEditing(node) : undefined}
               actions={
                 <IconButton
                   icon={Ellipsis}

@@ -7,7 +7,7 @@ import type { z } from 'zod';
 import { EditorSheet } from '../../components/ui';
 import { useSubmit } from '../../hooks/ui/useSubmit';
 import { t } from '../../locales';
-import { CustomFieldChoice, StepText, TargetChoice } from './stepControls';
+import { CustomFieldChoice, DepartmentChoice, StepText, TargetChoice } from './stepControls';
 import { ButtonsFields, ConditionFields, HoursFields, PaymentFields } from './stepForms';
 
 interface StepSheetProps {
@@ -75,7 +75,7 @@ function StepFields({ node, nodes }: Pick<StepSheetProps, 'node' | 'nodes'>): Re
         </>
       );
     case 'handoff':
-      return null;
+      return <DepartmentChoice />;
   }
 }
 

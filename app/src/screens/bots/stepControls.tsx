@@ -9,6 +9,7 @@ import {
   SelectField,
   type TextFieldProps,
 } from '../../components/ui';
+import { useDepartments } from '../../hooks/assignment/useDepartments';
 import { useCall } from '../../hooks/data/useCall';
 import { t } from '../../locales';
 import { STEP_ICONS, stepSummary, stepTitle } from './stepKinds';
@@ -71,6 +72,20 @@ export function StepChoice({
 export function CustomFieldChoice({ label }: { label: string }): ReactNode {
   const options = useCustomFields().map((field) => ({ value: field.key, label: field.label }));
   return <StepChoice name="field" label={label} options={options} emptyText={t('bots.step.noFields')} />;
+}
+
+export function DepartmentChoice(): ReactNode {
+  const departments = useDepartments().map(({ id, name }) => ({ value: id, label: name }));
+  const anyone = t('departments.botAnyone');
+  return (
+    <StepChoice
+      name="department_id"
+      label={t('departments.botTarget')}
+      options={[{ value: '', label: anyone }, ...departments]}
+      read={(picked) => picked || null}
+      unlisted={anyone}
+    />
+  );
 }
 
 interface TargetChoiceProps extends ControlProps {

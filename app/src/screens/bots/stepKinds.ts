@@ -11,6 +11,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import Split from 'lucide-react-native/icons/split';
 import TextCursorInput from 'lucide-react-native/icons/text-cursor-input';
 import type { Glyph } from '../../components/ui';
+import { findDepartment } from '../../hooks/assignment/names';
 import { t } from '../../locales';
 
 export type StepType = FlowNode['type'];
@@ -79,8 +80,10 @@ export function stepSummary(node: FlowNode, fields: readonly CustomField[]): str
       return `${formatMoney(node)} · ${node.text}`;
     case 'ai_answer':
       return node.text || t('bots.types.ai_answer.hint');
-    case 'handoff':
-      return t('bots.types.handoff.hint');
+    case 'handoff': {
+      const name = findDepartment(node.department_id)?.name;
+      return name ? t('departments.botSummary', { name }) : t('bots.types.handoff.hint');
+    }
     default:
       return node.text;
   }

@@ -1,10 +1,12 @@
 // A chat's two bars: who it is with, then who has it and what can be done to it.
 import type { Conversation } from '@team-inbox/contract';
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import EyeOff from 'lucide-react-native/icons/eye-off';
+import Network from 'lucide-react-native/icons/network';
 import Tag from 'lucide-react-native/icons/tag';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import Workflow from 'lucide-react-native/icons/workflow';
@@ -12,8 +14,10 @@ import X from 'lucide-react-native/icons/x';
 import { memo, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { assignWithUndo } from '../../components/assignment/assignWithUndo';
+import { UrgentMark } from '../../components/assignment/UrgentMark';
 import {
   Avatar,
+  Banner,
   Button,
   CHANNEL_KINDS,
   Header,
@@ -24,15 +28,17 @@ import {
   XStack,
 } from '../../components/ui';
 import { useToastsBelowBar } from '../../components/ui/ToastHost';
-import { archiveWithUndo, setIncognito, unarchive } from '../../hooks/inbox/chatCommands';
+import { useDepartment } from '../../hooks/assignment/useDepartments';
+import { archiveWithUndo, setIncognito, unarchive, wake } from '../../hooks/inbox/chatCommands';
 import { useChannel, useConnection, useMember, useMyId, usePreference } from '../../hooks/selectors';
 import { t } from '../../locales';
 import { closeChat, navigate } from '../../services/navigate';
 import { RADIUS, TARGET } from '../../theme';
+import { formatUntil } from '../../utils/formatUntil';
 import { type HeaderSheet, HeaderSheets } from './HeaderSheets';
 
 function ContactTitle({
-  chat: { contact, customer_phone, channel_id, is_group },
+  chat: { contact, customer_phone, channel_id, is_group, urgent },
 }: {
   chat: Conversation;
 }): ReactNode {
@@ -51,22 +57,21 @@ function ContactTitle({
         <Text role="heading" aria-level={1} variant="heading" numberOfLines={1}>
           {contact.name}
         </Text>
-        <Text variant="caption" color="muted" numberOfLines={1}>
-          {[channel?.label, address !== contact.name && address].filter(Boolean).join(' · ')}
-        </Text>
+        <XStack gap={6}>
+          {urgent && <UrgentMark />}
+          <Text variant="caption" color="muted" numberOfLines={1} style={{ flexShrink: 1 }}>
+            {[channel?.label, address !== contact.name && address].filter(Boolean).join(' · ')}
+          </Text>
+        </XStack>
       </View>
     </Tappable>
   );
 }
 
-function AssigneeButton({
-  assigneeId,
-  onPress,
-}: {
-  assigneeId: string | null;
-  onPress: () => void;
-}): ReactNode {
+function AssigneeButton({ chat, onPress }: { chat: Conversation; onPress: () => void }): ReactNode {
+  const assigneeId = chat.assignee_id;
   const assignee = useMember(assigneeId);
+  const department = useDepartment(chat.department_id);
   const isMine = useMyId() === assigneeId;
   const name = isMine ? t('inbox.row.assignedToYou') : assignee?.display_name;
   return (
@@ -79,11 +84,18 @@ function AssigneeButton({
       {assignee ? (
         <Avatar id={assignee.id} name={assignee.display_name} size={22} />
       ) : (
-        <Icon icon={UserPlus} color="muted" />
+        <Icon icon={department ? Network : UserPlus} color="muted" />
       )}
-      <Text variant="label" numberOfLines={1} style={{ flexShrink: 1 }}>
-        {name ?? t('chat.header.assign')}
-      </Text>
+      <View style={{ flexShrink: 1 }}>
+        <Text variant="label" numberOfLines={1}>
+          {name ?? department?.name ?? t('chat.header.assign')}
+        </Text>
+        {assignee && department && (
+          <Text variant="caption" color="muted" numberOfLines={1}>
+            {department.name}
+          </Text>
+        )}
+      </View>
       <Icon icon={ChevronDown} size={14} color="muted" />
     </Tappable>
   );
@@ -107,9 +119,10 @@ export const ChatHeader = memo(function ChatHeader({ chat, onClose }: ChatHeader
   }
   const actions = (
     <>
-      {chat.assignee_id === null && myId && (
+      {(chat.assignee_id === null || (chat.queued && chat.assignee_id !== myId)) && myId && (
         <Button kind="plain" label={t('chat.header.take')} onPress={() => assignWithUndo(chat.id, myId)} />
       )}
+      <IconButton icon={AlarmClock} label={t('snooze.action')} onPress={() => setSheet('snooze')} />
       <IconButton icon={EllipsisVertical} label={t('chat.header.more')} onPress={() => setSheet('more')} />
       {onClose && <IconButton icon={X} label={t('chat.header.close')} onPress={onClose} />}
     </>
@@ -119,7 +132,7 @@ export const ChatHeader = memo(function ChatHeader({ chat, onClose }: ChatHeader
       <Header title={<ContactTitle chat={chat} />} leading={onClose ? 'none' : 'back'} actions={actions} />
       <XStack paddingLeft={onClose ? 16 : 8} paddingRight={4} borderBottomWidth={1} borderColor="divider">
         <XStack flex={1}>
-          <AssigneeButton assigneeId={chat.assignee_id} onPress={() => setSheet('assign')} />
+          <AssigneeButton chat={chat} onPress={() => setSheet('assign')} />
         </XStack>
         <IconButton
           icon={Tag}
@@ -152,6 +165,15 @@ export const ChatHeader = memo(function ChatHeader({ chat, onClose }: ChatHeader
           />
         )}
       </XStack>
+      {chat.snoozed_until && (
+        <Banner
+          strip
+          testID="snoozed"
+          icon={AlarmClock}
+          message={t('snooze.done', { when: formatUntil(chat.snoozed_until) })}
+          action={{ label: t('snooze.wake'), onPress: () => wake(chat.id) }}
+        />
+      )}
       {sheet && <HeaderSheets sheet={sheet} chat={chat} onOpen={setSheet} />}
     </>
   );

@@ -1,6 +1,5 @@
 // Whichever of the header's sheets is open.
 import { api, type Conversation } from '@team-inbox/contract';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import History from 'lucide-react-native/icons/history';
 import Mail from 'lucide-react-native/icons/mail';
 import User from 'lucide-react-native/icons/user';
@@ -8,6 +7,8 @@ import type { ReactNode } from 'react';
 import { AssignSheet } from '../../components/assignment/AssignSheet';
 import { HistorySheet } from '../../components/assignment/HistorySheet';
 import { RunWorkflowSheet } from '../../components/bots/RunWorkflowSheet';
+import { waitActions } from '../../components/inbox/rowActions';
+import { SnoozeSheet } from '../../components/snooze/SnoozeSheet';
 import { ActionSheet, Button, Sheet, TagInput } from '../../components/ui';
 import { useCall } from '../../hooks/data/useCall';
 import { t } from '../../locales';
@@ -15,7 +16,7 @@ import { chats } from '../../services/client';
 import { closeChat, navigate } from '../../services/navigate';
 import { toast } from '../../services/toast';
 
-export type HeaderSheet = 'assign' | 'tags' | 'workflow' | 'history' | 'more';
+export type HeaderSheet = 'assign' | 'snooze' | 'tags' | 'workflow' | 'history' | 'more';
 
 function TagsSheet({ chat: { contact }, onClose }: { chat: Conversation; onClose: () => void }): ReactNode {
   const { data } = useCall(api.listTags, {});
@@ -52,6 +53,8 @@ export function HeaderSheets({ sheet, chat, onOpen }: HeaderSheetsProps): ReactN
   switch (sheet) {
     case 'assign':
       return <AssignSheet conversationIds={[chat.id]} onClose={onClose} />;
+    case 'snooze':
+      return <SnoozeSheet conversationIds={[chat.id]} onClose={onClose} onSnoozed={closeChat} />;
     case 'history':
       return <HistorySheet conversationId={chat.id} onClose={onClose} />;
     case 'workflow':
@@ -64,14 +67,7 @@ export function HeaderSheets({ sheet, chat, onOpen }: HeaderSheetsProps): ReactN
           title={chat.contact.name}
           onClose={onClose}
           actions={[
-            chat.waiting_since !== null && {
-              label: t('inbox.action.noReplyNeeded'),
-              icon: CircleCheck,
-              onPress: () =>
-                chats
-                  .noReplyNeeded(chat.id)
-                  .then(() => toast.success(t('chat.header.noReplyNeeded')), toast.failure),
-            },
+            ...waitActions(chat).map(({ label, icon, onPress }) => ({ label, icon, onPress })),
             {
               label: t('inbox.action.markUnread'),
               icon: Mail,

@@ -2,7 +2,7 @@
 import { LIMITS } from '@team-inbox/contract';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import ListFilter from 'lucide-react-native/icons/list-filter';
-import { memo, type ReactNode, useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { memo, type ReactNode, useEffect, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { AssignSheet } from '../../components/assignment/AssignSheet';
 import { assignWithUndo } from '../../components/assignment/assignWithUndo';
@@ -12,10 +12,17 @@ import { InboxBanners } from '../../components/inbox/InboxBanners';
 import { NoChannel } from '../../components/inbox/InboxEmpty';
 import { InboxFilters } from '../../components/inbox/InboxFilters';
 import { InboxHeader } from '../../components/inbox/InboxHeader';
+import { QueueReasons } from '../../components/inbox/QueueReasons';
 import { type RowHandlers, rowActions } from '../../components/inbox/rowActions';
-import { SelectionFooter, SelectionHeader } from '../../components/inbox/SelectionBars';
+import {
+  SELECTION_FOOTER_HEIGHT,
+  SelectionFooter,
+  SelectionHeader,
+} from '../../components/inbox/SelectionBars';
 import { closeSwipedRow } from '../../components/inbox/SwipeRow';
+import { SnoozeSheet } from '../../components/snooze/SnoozeSheet';
 import { ActionSheet, IconButton, SearchField, XStack, YStack } from '../../components/ui';
+import { useToastsClearOfList } from '../../components/ui/ToastHost';
 import { useActiveFilters, useInboxFilter } from '../../hooks/inbox/useInboxFilter';
 import { useSelection } from '../../hooks/inbox/useSelection';
 import { useChat, useSelector } from '../../hooks/selectors';
@@ -24,7 +31,9 @@ import { store } from '../../services/client';
 import { openChat } from '../../services/navigate';
 
 type OpenSheet =
-  { type: 'filter' } | { type: 'menu'; chatId: string } | { type: 'assign'; chatIds: readonly string[] };
+  | { type: 'filter' }
+  | { type: 'menu'; chatId: string }
+  | { type: 'assign' | 'snooze'; chatIds: readonly string[] };
 
 function RowMenu(props: { chatId: string; handlers: RowHandlers; onClose(): void }): ReactNode {
   const chat = useChat(props.chatId);
@@ -51,6 +60,11 @@ export const InboxPane = memo(function InboxPane({
   const closeSheet = () => setSheet(null);
   const typed = search.trim();
   const { ids } = selection;
+  useToastsClearOfList(ids ? SELECTION_FOOTER_HEIGHT : 0);
+
+  // A search would hide the list that another screen has just asked for.
+  const askedFor = useSelector((state) => state.inboxFilter);
+  useEffect(() => setSearch(''), [askedFor]);
 
   const toggle = useRef(selection.toggle);
   useLayoutEffect(() => {
@@ -68,6 +82,7 @@ export const InboxPane = memo(function InboxPane({
         if (me) void assignWithUndo(chatId, me.id);
       },
       assign: (chatId) => setSheet({ type: 'assign', chatIds: [chatId] }),
+      snooze: (chatId) => setSheet({ type: 'snooze', chatIds: [chatId] }),
       select: (chatId) => toggle.current(chatId),
       showMenu: (chatId) => setSheet({ type: 'menu', chatId }),
     }),
@@ -110,19 +125,28 @@ export const InboxPane = memo(function InboxPane({
             )}
           </XStack>
           {!typed && <InboxFilters />}
-          {typed ? <FoundChats {...rows} typed={typed} /> : <FilteredChats {...rows} filter={filter} />}
+          <QueueReasons isQueue={filter.queued === true && !typed}>
+            {typed ? <FoundChats {...rows} typed={typed} /> : <FilteredChats {...rows} filter={filter} />}
+          </QueueReasons>
         </YStack>
       )}
       {ids && (
-        <SelectionFooter count={ids.length} onAssign={() => setSheet({ type: 'assign', chatIds: ids })} />
+        <SelectionFooter
+          count={ids.length}
+          onAssign={() => setSheet({ type: 'assign', chatIds: ids })}
+          onSnooze={() => setSheet({ type: 'snooze', chatIds: ids })}
+        />
       )}
 
       {sheet?.type === 'filter' && <FilterSheet onClose={closeSheet} />}
       {sheet?.type === 'menu' && <RowMenu chatId={sheet.chatId} handlers={handlers} onClose={closeSheet} />}
+      {sheet?.type === 'snooze' && (
+        <SnoozeSheet conversationIds={sheet.chatIds} onClose={closeSheet} onSnoozed={selection.stop} />
+      )}
       {sheet?.type === 'assign' && (
         <AssignSheet
-          open
-          conversationIds={[...sheet.chatIds]}
+          conversationIds={sheet.chatIds}
+          ticked={sheet.chatIds === ids ? selection.ticked : undefined}
           onClose={closeSheet}
           onAssigned={selection.stop}
         />

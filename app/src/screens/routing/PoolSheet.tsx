@@ -1,7 +1,6 @@
 // Narrowing a channel to chosen people. Saved whole, or the first one ticked would get the entire queue.
 import type { Channel, Routing } from '@team-inbox/contract';
 import { type ReactNode, useMemo, useState } from 'react';
-import { MemberAvatar } from '../../components/assignment/MemberAvatar';
 import { Button, PickerSheet, toggled, XStack } from '../../components/ui';
 import { useMembers } from '../../hooks/selectors';
 import { t } from '../../locales';
@@ -9,6 +8,7 @@ import { confirmDiscard } from '../../services/confirm';
 import { toast } from '../../services/toast';
 import { formatNumber } from '../../utils/format';
 import { changeRouting } from './changeRouting';
+import { memberOptions } from './memberOptions';
 
 interface PoolSheetProps {
   channel: Channel;
@@ -21,18 +21,7 @@ export function PoolSheet({ channel, pools, onClose }: PoolSheetProps): ReactNod
   const { [channel.id]: pool, ...otherPools } = pools;
   const [saved] = useState(() => members.map(({ id }) => id).filter((id) => pool?.includes(id)));
   const [chosen, setChosen] = useState(saved);
-  const options = useMemo(
-    () =>
-      [...members]
-        .sort((a, b) => Number(saved.includes(b.id)) - Number(saved.includes(a.id)))
-        .map((member) => ({
-          value: member.id,
-          label: member.display_name,
-          hint: member.status === 'invited' ? t('team.invited') : t(`common.role.${member.role}`),
-          leading: <MemberAvatar member={member} />,
-        })),
-    [members, saved],
-  );
+  const options = useMemo(() => memberOptions(members, saved), [members, saved]);
 
   const save = (next: Routing['pools']): void =>
     void changeRouting({ pools: next }).then(onClose, toast.failure);

@@ -14,7 +14,13 @@ import { PoolSheet } from './PoolSheet';
 
 type Turn = Workload['channels'][number];
 
-function NextInTurn({ turn, enabled }: { turn: Turn; enabled: boolean }): ReactNode {
+export function NextInTurn({
+  turn,
+  enabled,
+}: {
+  turn: Omit<Turn, 'channel_id'>;
+  enabled: boolean;
+}): ReactNode {
   const next = useMember(turn.next_member_id);
   const nobody =
     turn.pool_size === 0

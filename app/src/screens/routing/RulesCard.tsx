@@ -1,11 +1,13 @@
-// The limit per person and the unanswered timer.
+// The limit per person, the two timers, and whether customers keep their person.
 import { api, chatLimitField, MINUTE, type Routing } from '@team-inbox/contract';
 import Gauge from 'lucide-react-native/icons/gauge';
+import Mail from 'lucide-react-native/icons/mail';
 import Timer from 'lucide-react-native/icons/timer';
 import { type ReactNode, useState } from 'react';
 import { NumberSheet } from '../../components/assignment/NumberSheet';
-import { Card, ListRow } from '../../components/ui';
+import { Card, Divider, ListRow, SwitchRow, YStack } from '../../components/ui';
 import { t } from '../../locales';
+import { toast } from '../../services/toast';
 import { formatDuration } from '../../utils/format';
 import { changeRouting } from './changeRouting';
 
@@ -15,14 +17,16 @@ const LIMIT_PRESETS = [5, RECOMMENDED_LIMIT, 20].map((limit) => ({
   value: limit,
   label: limit === RECOMMENDED_LIMIT ? t('routing.limit.recommended', { limit }) : String(limit),
 }));
-const TIMER_PRESETS = [5, 15, 60].map((value) => ({ value, label: formatDuration(value * MINUTE) }));
+const timePreset = (value: number) => ({ value, label: formatDuration(value * MINUTE) });
+const TIMER_PRESETS = [5, 15, 60].map(timePreset);
+const UNOPENED_PRESETS = [15, 60, 240].map(timePreset);
 
 export function RulesCard({
-  routing: { limit, unanswered_minutes: minutes },
+  routing: { limit, unanswered_minutes: minutes, unopened_minutes, sticky },
 }: {
   routing: Routing;
 }): ReactNode {
-  const [editing, setEditing] = useState<'limit' | 'timer' | null>(null);
+  const [editing, setEditing] = useState<'limit' | 'timer' | 'unopened' | null>(null);
   const close = (): void => setEditing(null);
   return (
     <Card flush title={t('routing.rules')}>
@@ -48,6 +52,39 @@ export function RulesCard({
         }
         onPress={() => setEditing('timer')}
       />
+      <ListRow
+        chevron
+        icon={Mail}
+        title={t('routing.unopened.title')}
+        subtitle={
+          unopened_minutes === null
+            ? t('routing.timer.none')
+            : t('routing.unopened.value', { duration: formatDuration(unopened_minutes * MINUTE) })
+        }
+        onPress={() => setEditing('unopened')}
+      />
+      <Divider />
+      <YStack paddingHorizontal={16} paddingVertical={12}>
+        <SwitchRow
+          label={t('routing.sticky.label')}
+          hint={t('routing.sticky.hint')}
+          value={sticky}
+          onChange={(on) => changeRouting({ sticky: on }).catch(toast.failure)}
+        />
+      </YStack>
+      {editing === 'unopened' && (
+        <NumberSheet
+          title={t('routing.unopened.title')}
+          label={t('routing.unopened.label')}
+          hint={t('routing.unopened.hint')}
+          rule={api.updateRouting.body.shape.unopened_minutes.unwrap()}
+          value={unopened_minutes}
+          presets={UNOPENED_PRESETS}
+          noneLabel={t('routing.timer.none')}
+          onSave={(value) => changeRouting({ unopened_minutes: value })}
+          onClose={close}
+        />
+      )}
       {editing === 'limit' && (
         <NumberSheet
           title={t('routing.limit.title')}

@@ -1,14 +1,13 @@
 // Settings: the member's own, then the workspace's for those who may change them.
 import Constants from 'expo-constants';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import LogOut from 'lucide-react-native/icons/log-out';
 import Palette from 'lucide-react-native/icons/palette';
 import { type ReactNode, useState } from 'react';
 import { Platform } from 'react-native';
+import { SignOutButton } from '../../components/assignment/SignOutButton';
 import { NameSheet } from '../../components/NameSheet';
-import { Avatar, Button, Card, ListRow, Screen, Segmented, SwitchRow, Text } from '../../components/ui';
+import { Avatar, Card, ListRow, Screen, Segmented, SwitchRow, Text } from '../../components/ui';
 import { useIsAdmin, useMe, usePreference, useServerUrl } from '../../hooks/selectors';
-import { useSignOut } from '../../hooks/ui/useSignOut';
 import { t } from '../../locales';
 import { setPreferences } from '../../services/client';
 import { AlertsCard } from './AlertsCard';
@@ -26,7 +25,6 @@ export function SettingsScreen(): ReactNode {
   const theme = usePreference('theme');
   const haptics = usePreference('haptics');
   const incognito = usePreference('incognito');
-  const signOut = useSignOut();
   const [naming, setNaming] = useState(false);
   if (!me) return null;
   return (
@@ -67,7 +65,7 @@ export function SettingsScreen(): ReactNode {
           />
         )}
       </Card>
-      <Button kind="secondary" icon={LogOut} label={t('account.signOut.label')} onPress={signOut} />
+      <SignOutButton me={me} />
       <Text variant="caption" color="muted" center selectable>
         {t('settings.version', { version: Constants.expoConfig?.version ?? '', server })}
       </Text>

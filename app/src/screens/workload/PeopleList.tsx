@@ -5,7 +5,7 @@ import Search from 'lucide-react-native/icons/search';
 import { type ReactNode, useState } from 'react';
 import { MemberAvatar } from '../../components/assignment/MemberAvatar';
 import { MemberSheet } from '../../components/assignment/MemberSheet';
-import { availabilityText, isAtLimit, loadText } from '../../components/assignment/memberFacts';
+import { availabilityText, isAtLimit } from '../../components/assignment/memberFacts';
 import {
   Badge,
   EmptyState,
@@ -20,42 +20,42 @@ import type { Carried } from '../../hooks/assignment/useWorkload';
 import { useNow } from '../../hooks/inbox/useNow';
 import { useMyId } from '../../hooks/selectors';
 import { t } from '../../locales';
-import { formatDuration } from '../../utils/format';
+import { formatDuration, formatNumber } from '../../utils/format';
 import { filterByWords } from '../../utils/search';
+import { Figure } from './Figure';
 import { useServing } from './useServing';
 
 const SEARCH_FROM = 20;
-const BAR_WIDTH = 48;
 
-/** `busiest` scales the bar of someone who has no limit. */
-function LoadBar({ carried, busiest }: { carried: Carried; busiest: number }): ReactNode {
-  const share = Math.min(1, carried.load / (carried.limit ?? busiest));
-  const { load, limit } = carried;
+function Figures({ carried, name }: { carried: Carried; name: string }): ReactNode {
+  const { member_id: assignee, waiting, load, limit } = carried;
   return (
-    <YStack accessible role="img" aria-label={loadText(carried)} alignItems="flex-end" gap={4}>
-      <Text variant="label" weight={600}>
-        {limit === null ? load : t('workload.share', { part: load, whole: limit })}
-      </Text>
-      <YStack width={BAR_WIDTH} height={6} borderRadius={3} overflow="hidden" backgroundColor="track">
-        <YStack
-          width={BAR_WIDTH * share}
-          height={6}
-          backgroundColor={isAtLimit(carried) ? 'warning' : 'accent'}
-        />
-      </YStack>
-    </YStack>
+    <>
+      <Figure
+        value={formatNumber(waiting)}
+        label={t('workload.waitingLabel')}
+        owner={name}
+        chats={{ assignee, needs_reply: true, sort: 'waiting' }}
+      />
+      <Figure
+        value={limit === null ? formatNumber(load) : t('workload.share', { part: load, whole: limit })}
+        label={t(isAtLimit(carried) ? 'assignment.atLimit' : 'workload.active')}
+        owner={name}
+        warns={isAtLimit(carried)}
+        chats={{ assignee, is_load: true }}
+      />
+    </>
   );
 }
 
 interface PersonRowProps {
   member: Member;
   carried: Carried | undefined;
-  busiest: number;
   serves: boolean;
   onPress: () => void;
 }
 
-function PersonRow({ member, carried, busiest, serves, onPress }: PersonRowProps): ReactNode {
+function PersonRow({ member, carried, serves, onPress }: PersonRowProps): ReactNode {
   const now = useNow();
   const name = member.display_name;
   return (
@@ -65,17 +65,21 @@ function PersonRow({ member, carried, busiest, serves, onPress }: PersonRowProps
       leading={<MemberAvatar member={member} size={40} />}
       title={useMyId() === member.id ? t('team.you', { name }) : name}
       subtitle={[availabilityText(member), !serves && t('workload.notInRouting')].filter(Boolean).join(' · ')}
-      trailing={carried && <LoadBar carried={carried} busiest={busiest} />}
+      actions={carried && <Figures carried={carried} name={name} />}
       onPress={onPress}
     >
       {carried?.oldest_wait_since ? (
         <Text variant="small" weight={500} color={member.availability === 'available' ? 'text' : 'warning'}>
-          {t('workload.needReply', {
-            count: carried.waiting,
+          {t('workload.longest', {
             duration: formatDuration(now - Date.parse(carried.oldest_wait_since)),
           })}
         </Text>
       ) : null}
+      {member.not_responding && (
+        <XStack>
+          <Badge tone="warning" label={t('assignment.notResponding')} />
+        </XStack>
+      )}
       {carried?.unreachable && (
         <XStack>
           <Badge tone="danger" icon={BellOff} label={t('workload.unreachable')} />
@@ -90,7 +94,6 @@ export function PeopleList({ carried }: { carried: ReadonlyMap<string, Carried> 
   const [typed, setTyped] = useState('');
   const [openId, setOpenId] = useState<string | null>(null);
   const people = [...serving, ...others];
-  const busiest = Math.max(1, ...[...carried.values()].map(({ load }) => load));
   return (
     <>
       {(people.length >= SEARCH_FROM || typed !== '') && (
@@ -105,7 +108,6 @@ export function PeopleList({ carried }: { carried: ReadonlyMap<string, Carried> 
           <PersonRow
             member={item}
             carried={carried.get(item.id)}
-            busiest={busiest}
             serves={!others.includes(item)}
             onPress={() => setOpenId(item.id)}
           />

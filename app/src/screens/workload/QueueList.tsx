@@ -1,4 +1,4 @@
-// The head of the queue, longest wait first, with reply windows that are about to close marked.
+// The head of the queue, in its order, with why each chat waits and the reply windows that are about to close.
 import { type Conversation, LIMITS, type Workload, windowClosesAt } from '@team-inbox/contract';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Timer from 'lucide-react-native/icons/timer';
@@ -6,25 +6,33 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import { type ReactNode, useState } from 'react';
 import { chatUpdate } from '../../client/answers';
 import { AssignSheet } from '../../components/assignment/AssignSheet';
+import { UrgentMark } from '../../components/assignment/UrgentMark';
+import { queueReason } from '../../components/assignment/waitWording';
 import { Avatar, Badge, EmptyState, IconButton, ListRow, PagedList, Text, XStack } from '../../components/ui';
+import { useDepartment } from '../../hooks/assignment/useDepartments';
 import { useNow } from '../../hooks/inbox/useNow';
-import { useChannel, useMember } from '../../hooks/selectors';
+import { useChannel } from '../../hooks/selectors';
 import { t } from '../../locales';
 import { client } from '../../services/client';
-import { openChat } from '../../services/navigate';
+import { openChatOnTop } from '../../services/navigate';
 import { formatDuration, formatNumber } from '../../utils/format';
 
-function QueueRow({ chat, onAssign }: { chat: Conversation; onAssign: () => void }): ReactNode {
+interface QueueRowProps {
+  chat: Conversation;
+  reason: string;
+  onAssign: () => void;
+}
+
+function QueueRow({ chat, reason, onAssign }: QueueRowProps): ReactNode {
   const now = useNow();
   const channel = useChannel(chat.channel_id);
-  const holder = useMember(chat.assignee_id);
+  const department = useDepartment(chat.department_id);
   const { id, name } = chat.contact;
   const left = windowClosesAt(chat.last_inbound_at) - now;
   const facts = [
     chat.waiting_since &&
       t('workload.waiting', { duration: formatDuration(now - Date.parse(chat.waiting_since)) }),
-    channel?.label,
-    holder && t('workload.holderOff', { name: holder.display_name }),
+    department?.name ?? channel?.label,
   ];
   return (
     <ListRow
@@ -33,6 +41,7 @@ function QueueRow({ chat, onAssign }: { chat: Conversation; onAssign: () => void
       leading={<Avatar id={id} name={name} />}
       title={name}
       subtitle={facts.filter(Boolean).join(' · ')}
+      trailing={chat.urgent && <UrgentMark />}
       actions={
         <IconButton
           icon={UserPlus}
@@ -41,13 +50,16 @@ function QueueRow({ chat, onAssign }: { chat: Conversation; onAssign: () => void
           onPress={onAssign}
         />
       }
-      onPress={() => openChat(chat.id)}
+      onPress={() => openChatOnTop(chat.id)}
     >
       {chat.preview?.body ? (
         <Text variant="small" numberOfLines={1}>
           {chat.preview.body}
         </Text>
       ) : null}
+      <Text variant="small" color="muted">
+        {reason}
+      </Text>
       {left <= LIMITS.closingSoonMs && (
         <XStack marginTop={2}>
           <Badge
@@ -65,7 +77,8 @@ function QueueRow({ chat, onAssign }: { chat: Conversation; onAssign: () => void
   );
 }
 
-export function QueueList({ queue: { items, size } }: { queue: Workload['queue'] }): ReactNode {
+export function QueueList({ workload }: { workload: Workload }): ReactNode {
+  const { items, size } = workload.queue;
   const [assigningId, setAssigningId] = useState<string | null>(null);
 
   function assign(chat: Conversation): void {
@@ -82,7 +95,7 @@ export function QueueList({ queue: { items, size } }: { queue: Workload['queue']
         keyExtractor={({ id }) => id}
         renderItem={({ item, index }) => (
           <>
-            <QueueRow chat={item} onAssign={() => assign(item)} />
+            <QueueRow chat={item} reason={queueReason(item, workload)} onAssign={() => assign(item)} />
             {rest > 0 && index === items.length - 1 && (
               <Text variant="small" color="muted" center style={{ paddingTop: 16 }}>
                 {t('workload.more', { number: formatNumber(rest) })}

@@ -13,39 +13,37 @@ import {
   YStack,
 } from '../../components/ui';
 import { useWorkload } from '../../hooks/assignment/useWorkload';
+import { QUEUE, showChats } from '../../hooks/inbox/useInboxFilter';
 import { useNow } from '../../hooks/inbox/useNow';
 import { useIsAdmin, useRouting } from '../../hooks/selectors';
 import { t } from '../../locales';
 import { openSection } from '../../services/navigate';
 import { formatDuration, formatNumber } from '../../utils/format';
+import { DepartmentList } from './DepartmentList';
 import { PeopleList } from './PeopleList';
 import { QueueList } from './QueueList';
 import { useServing } from './useServing';
 
-type Tab = 'people' | 'queue';
+type Tab = 'people' | 'departments' | 'queue';
 
-function Summary({
-  queue,
-  tab,
-  onTab,
-}: {
-  queue: Workload['queue'];
-  tab: Tab;
-  onTab: (tab: Tab) => void;
-}): ReactNode {
+function Summary({ workload: { queue, oldest_wait_since, lapsed } }: { workload: Workload }): ReactNode {
   const now = useNow();
   const { serving } = useServing();
   const available = serving.filter(({ availability }) => availability === 'available').length;
-  const { closing } = queue;
-  const queueColor = queue.size > 0 ? 'warning' : 'accent';
   return (
-    <YStack gap={8} paddingHorizontal={16} paddingTop={12} paddingBottom={8}>
+    <>
       <XStack gap={8} alignItems="stretch">
-        <StatTile color={queueColor} label={t('workload.inQueue')} value={formatNumber(queue.size)} />
         <StatTile
-          color={queueColor}
+          color={queue.size > 0 ? 'warning' : 'accent'}
+          label={t('workload.inQueue')}
+          value={formatNumber(queue.size)}
+          onPress={() => showChats(QUEUE)}
+        />
+        <StatTile
+          color={oldest_wait_since ? 'warning' : 'accent'}
           label={t('workload.longestWait')}
-          value={queue.oldest_wait_since ? formatDuration(now - Date.parse(queue.oldest_wait_since)) : '–'}
+          value={oldest_wait_since ? formatDuration(now - Date.parse(oldest_wait_since)) : '–'}
+          onPress={() => showChats({ needs_reply: true, sort: 'waiting' })}
         />
         <StatTile
           color={available > 0 ? 'accent' : 'warning'}
@@ -53,23 +51,24 @@ function Summary({
           value={t('workload.share', { part: available, whole: serving.length })}
         />
       </XStack>
-      <Segmented
-        label={t('common.screens.Workload')}
-        options={[
-          { value: 'people', label: t('workload.people') },
-          { value: 'queue', label: t('workload.queue'), count: queue.size },
-        ]}
-        value={tab}
-        onChange={onTab}
-      />
-      {closing > 0 && tab === 'people' && (
+      {queue.closing > 0 && (
         <Banner
           tone="warning"
-          message={t('workload.closingSoon', { count: closing })}
-          action={{ label: t('workload.show'), onPress: () => onTab('queue') }}
+          message={t('workload.closingSoon', { count: queue.closing })}
+          action={{
+            label: t('workload.show'),
+            onPress: () => showChats({ ...QUEUE, wait_stage: 'closing' }),
+          }}
         />
       )}
-    </YStack>
+      {lapsed > 0 && (
+        <Banner
+          testID="lapsed"
+          message={t('workload.lapsed', { count: lapsed, number: formatNumber(lapsed) })}
+          action={{ label: t('workload.show'), onPress: () => showChats({ wait_stage: 'lapsed' }) }}
+        />
+      )}
+    </>
   );
 }
 
@@ -77,7 +76,9 @@ export function WorkloadScreen(): ReactNode {
   const { data, carried, error, refetch } = useWorkload();
   const routing = useRouting();
   const isAdmin = useIsAdmin();
-  const [tab, setTab] = useState<Tab>('people');
+  const [chosenTab, setTab] = useState<Tab>('people');
+  const tabs: Tab[] = data?.departments.length ? ['people', 'departments', 'queue'] : ['people', 'queue'];
+  const tab = tabs.includes(chosenTab) ? chosenTab : 'people';
   return (
     <Screen
       title={t('common.screens.Workload')}
@@ -90,8 +91,22 @@ export function WorkloadScreen(): ReactNode {
     >
       {data ? (
         <>
-          <Summary queue={data.queue} tab={tab} onTab={setTab} />
-          {tab === 'people' ? <PeopleList carried={carried} /> : <QueueList queue={data.queue} />}
+          <YStack gap={8} paddingHorizontal={16} paddingTop={12} paddingBottom={8}>
+            <Summary workload={data} />
+            <Segmented
+              label={t('common.screens.Workload')}
+              options={tabs.map((value) => ({
+                value,
+                label: t(`workload.${value}`),
+                count: value === 'queue' ? data.queue.size : undefined,
+              }))}
+              value={tab}
+              onChange={setTab}
+            />
+          </YStack>
+          {tab === 'people' && <PeopleList carried={carried} />}
+          {tab === 'departments' && <DepartmentList outlooks={data.departments} />}
+          {tab === 'queue' && <QueueList workload={data} />}
         </>
       ) : error ? (
         <ErrorState error={error} onRetry={refetch} />

@@ -11,7 +11,8 @@ export function useServing(): { serving: Member[]; others: Member[] } {
   const routing = useRouting();
   return useMemo(() => {
     const serves = (member: Member): boolean =>
-      !routing?.enabled || channels.some(({ id }) => isInPool(member, id, routing));
+      !routing?.enabled ||
+      [...channels, ...routing.departments].some(({ id }) => isInPool(member, id, routing));
     const active = assignable(members);
     return { serving: active.filter(serves), others: active.filter((member) => !serves(member)) };
   }, [members, channels, routing]);

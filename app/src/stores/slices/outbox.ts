@@ -49,6 +49,8 @@ export interface Draft {
   reply_to_id?: string;
   mention_ids?: string[];
   send_at?: string;
+  /** The next message is a holding answer. */
+  needs_reply?: boolean;
   files?: readonly StagedFile[];
 }
 
