@@ -4,6 +4,7 @@ import { expect, onTestFinished, test } from 'vitest';
 import { createTestDatabase } from '../../server/testing/databases';
 import { startLoad } from './load';
 import { hangOneSend, isLong, killsEach, limits, PAUSE_MS, report, unsettle } from './mischief';
+import { killDuringRemoval } from './removal';
 import { startSite } from './site';
 
 test('one server on the embedded database is killed and stopped under load', limits, async () => {
@@ -26,4 +27,5 @@ test('one server on the embedded database is killed and stopped under load', lim
     await server.start();
   }
   report('embedded', await finishAndCheck());
+  await killDuringRemoval(site);
 });

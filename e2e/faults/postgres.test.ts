@@ -6,6 +6,7 @@ import { callerFor } from '../support/person';
 import { startLoad } from './load';
 import { hangOneSend, killsEach, limits, PAUSE_MS, report, unsettle } from './mischief';
 import { postgresPrograms, startPostgres } from './ownPostgres';
+import { killDuringRemoval } from './removal';
 import { startSite } from './site';
 
 test.skipIf(!postgresPrograms)(
@@ -61,5 +62,6 @@ test.skipIf(!postgresPrograms)(
       expect(await sockets[index].closed).toBe('4401 member_removed');
       await expect(callerFor(url, leaver.token)(api.me)).rejects.toMatchObject({ code: 'member_removed' });
     }
+    await killDuringRemoval(site);
   },
 );

@@ -204,16 +204,31 @@ test('with no WORKSPACE_CREATORS, the first workspace is open on loopback, and t
 });
 
 test('a server that is open to anyone limits a person’s workspaces, and each one’s files', async () => {
-  const [{ owner, ids }, other] = [await furnish(system), await system.createTeam()];
+  const [{ owner, ids, number, customer, settle }, other] = [
+    await furnish(system),
+    await system.createTeam(),
+  ];
   const create = () => owner.call(api.createWorkspace, { body: { name: 'Another' } });
   for (let owned = 1; owned < 10; owned++) await create();
   await expect(create()).rejects.toThrow('403 On this server one person can own at most 10');
 
-  await system.database.pool.query('update media_files set size = $1 where id = $2', [1024 ** 3, ids.upload]);
+  await system.database.pool.query('update media_files set size = $1 where id = $2', [
+    1024 ** 3 + 1,
+    ids.upload,
+  ]);
   async function upload({ token }) {
     const headers = { authorization: `Bearer ${token}` };
     return (await fetch(`${system.url}/media`, { method: 'POST', headers, body: uploadForm() })).json();
   }
   expect(await upload(owner)).toMatchObject({ error: { code: 'storage_full' } });
   expect(await upload(other.owner)).toMatchObject({ state: 'ready' });
+
+  await system.standins.meta.write(number, customer, {
+    kind: 'document',
+    bytes: Buffer.from('My order'),
+    mimeType: 'text/plain',
+  });
+  await settle();
+  const { items } = await owner.call(api.listMessages, { params: { id: ids.chat } });
+  expect(items.flatMap(({ meta }) => meta.files ?? [])).toMatchObject([{ state: 'copying' }]);
 });

@@ -9,8 +9,8 @@ import { defineTable } from '../schema/table';
 import type { Write } from '../writes/write';
 import { defineJob, type JobKind } from './job';
 
-/** The call stops at whichever comes first, and the job starts after that time. */
-const IN_CALL = { steps: 15, ms: 5000 };
+/** The job starts after this time. The fewest steps are taken however slow the machine, so a small removal finishes. */
+const IN_CALL = { fewestSteps: 3, mostSteps: 15, ms: 5000 };
 const LONGEST_PAUSE_MS = 500;
 
 export const CHATS_PER_STEP = 200;
@@ -122,7 +122,8 @@ export function remover<State>(context: Context, plan: RemovalPlan<State>): Remo
       startRemoval(write, plan, await begin(write), IN_CALL.ms),
     );
     if (!removal) return true;
-    for (let steps = 1; steps < IN_CALL.steps && performance.now() < deadline; steps++) {
+    for (let steps = 1; steps < IN_CALL.mostSteps; steps++) {
+      if (steps >= IN_CALL.fewestSteps && performance.now() > deadline) break;
       if (!(await commitStep(context, workspaceId, (write) => nextStep(write, plan, removal.id))))
         return true;
     }

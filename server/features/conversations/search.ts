@@ -2,7 +2,7 @@
 import type { FoundConversation, InboxFilter, MessageMeta, Page } from '@team-inbox/contract';
 import type { Membership } from '../../core/callers';
 import { empty, type Reader, type Sql, sql } from '../../core/database/reader';
-import { badCursor } from '../../core/paging';
+import { badCursor, fitting } from '../../core/paging';
 import { messageText } from '../../core/schema/searched';
 import { contactTerms, threadTerms } from '../../core/searchText';
 import { inboxCondition } from './inboxQueries';
@@ -68,10 +68,10 @@ export async function searchChats(
     readListedChats(db, sql`id = any(${page})`),
     newestMatches(db, unnamed, forMessages.join(' & ')),
   ]);
-  return {
-    items: page.flatMap((id) =>
-      chats.filter((chat) => chat.id === id).map((chat) => ({ ...chat, match: matches.get(id) })),
-    ),
-    next_cursor: hits.length > end && end < MAX_RESULTS ? String(end) : null,
-  };
+  const found = page.map((id) =>
+    chats.filter((chat) => chat.id === id).map((chat) => ({ ...chat, match: matches.get(id) })),
+  );
+  const shown = fitting(found);
+  const next = Number(cursor) + shown.length;
+  return { items: shown.flat(), next_cursor: hits.length > next && next < MAX_RESULTS ? String(next) : null };
 }

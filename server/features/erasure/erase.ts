@@ -7,16 +7,20 @@ import { dropFromGroups } from '../notifications/groupAlerts';
 
 export const ROWS_PER_STEP = 2000;
 
-function deletion(table: string, condition: Sql): Sql {
+function deletion(table: string, condition: Sql, most = ROWS_PER_STEP): Sql {
   return sql`delete from ${raw(table)} where ctid = any(array(
-    select ctid from ${raw(table)} where ${condition} limit ${raw(String(ROWS_PER_STEP))}))`;
+    select ctid from ${raw(table)} where ${condition} limit ${raw(String(most))}))`;
 }
 
 /** Deletes rows that meet their table's condition, table by table. Resolves to whether none is left. */
-export async function deleteSome(write: Write, conditions: Record<string, Sql>): Promise<boolean> {
+export async function deleteSome(
+  write: Write,
+  conditions: Record<string, Sql>,
+  most = ROWS_PER_STEP,
+): Promise<boolean> {
   for (const [table, condition] of Object.entries(conditions)) {
-    const deleted = await write.execute(sql`${deletion(table, condition)} returning 1`);
-    if (deleted.length === ROWS_PER_STEP) return false;
+    const deleted = await write.execute(sql`${deletion(table, condition, most)} returning 1`);
+    if (deleted.length === most) return false;
   }
   return true;
 }

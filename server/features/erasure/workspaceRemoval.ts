@@ -8,6 +8,9 @@ import type { Write } from '../../core/writes/write';
 import { detachChannel, emptySomeOfChannel } from './channelRemoval';
 import { deleteSome } from './erase';
 
+/** Fewer than of messages, since each contact costs a look into every table that can point at one. */
+const LAST_ROWS_PER_STEP = 500;
+
 const dropWorkspaceJob = defineJob<object>('drop_workspace', { concurrency: 1, maxAttempts: Infinity });
 
 const workspaceRemoval: RemovalPlan<{ channelIds: string[] }> = {
@@ -15,22 +18,16 @@ const workspaceRemoval: RemovalPlan<{ channelIds: string[] }> = {
   remaining: ({ channelIds }) => sql`conversations where channel_id = any(${channelIds})`,
 
   async step(write, { channelIds }) {
-    let done = 0;
-    for (const [index, id] of channelIds.entries()) {
-      const { chats, finished } =
-        done > 0 ? { chats: 0, finished: false } : await emptySomeOfChannel(write, id);
-      done += chats;
-      if (!finished) return { done, next: { channelIds: channelIds.slice(index) } };
+    const [id, ...later] = channelIds;
+    if (id) {
+      const { chats, finished } = await emptySomeOfChannel(write, id);
+      return { done: chats, next: { channelIds: finished ? later : channelIds } };
     }
     const isOurs = sql`workspace_id = ${write.workspace.id}`;
-    const finished = await deleteSome(write, {
-      assignments: isOurs,
-      contacts: isOurs,
-      media_files: isOurs,
-      waits: isOurs,
-    });
+    const rest = { assignments: isOurs, contacts: isOurs, media_files: isOurs, waits: isOurs };
+    const finished = await deleteSome(write, rest, LAST_ROWS_PER_STEP);
     if (finished) write.enqueue(dropWorkspaceJob, {});
-    return { done, next: finished ? null : { channelIds: [] } };
+    return { done: 0, next: finished ? null : { channelIds } };
   },
 };
 

@@ -11,6 +11,7 @@ import type { Write } from '../../core/writes/write';
 import { getChat } from '../conversations/chats';
 import { updateMessage } from '../conversations/messageRows';
 import { noteChannelFailure, providerAccount } from '../providers/account';
+import { checkRoomForFiles } from './allowance';
 import { limited } from './content';
 import { readMedia } from './download';
 import { copyMediaJob, deleteFilesJob } from './jobs';
@@ -85,6 +86,7 @@ export async function copyMedia(
   const settle = (outcome: Outcome): Promise<void> =>
     writes.run(workspaceId, (write) => record(write, file.id, outcome));
   try {
+    await checkRoomForFiles(context, workspaceId);
     await settle(await fetchFile(context, channel, file, stopping));
   } catch (error) {
     if (error instanceof ProviderError && error.failure === 'credential')

@@ -10,6 +10,8 @@ import {
 import { earliest } from '../../core/clock';
 import type { Context } from '../../core/context';
 import { type Reader, sql } from '../../core/database/reader';
+import { fitting } from '../../core/paging';
+import { isNotHidden } from '../../core/records';
 import type { WorkspaceRow } from '../../core/schema/rows';
 import { loadRoster, type Roster } from '../../core/writes/roster';
 import { lineHead, poolIds } from '../assignment/queue';
@@ -67,7 +69,7 @@ async function readShownChats(db: Reader, lines: Line[]): Promise<ChatRow[]> {
     db,
     lineHead(
       lines.map((line) => line.line_id),
-      sql`queued`,
+      sql`queued and ${isNotHidden('channel_id', 'contact_id')}`,
       QUEUE_SHOWN,
     ),
   );
@@ -77,6 +79,7 @@ async function readShownChats(db: Reader, lines: Line[]): Promise<ChatRow[]> {
     db,
     sql`id <> all(${first.map((chat) => chat.id)}::uuid[]) and id = any(array(
       select id from conversations where queued and line_id = any(${closingIn}) and wait_stage = 'closing'
+        and ${isNotHidden('channel_id', 'contact_id')}
       order by last_inbound_at limit ${QUEUE_SHOWN})) ${QUEUE_ORDER}`,
   );
   return [...first, ...closing];
@@ -98,7 +101,7 @@ async function readWorkload(
       sql`select count(*) from conversations where workspace_id = ${workspaceId} and wait_stage = 'lapsed'`,
     ),
   ]);
-  const items = await readShownChats(db, lines);
+  const items = fitting(await readShownChats(db, lines));
   const pools = new Map(poolIds(roster).map((id) => [id, poolOf(seats, id, workspace.routing)]));
   const poolWithId = (id: string | null): Seat[] => pools.get(id ?? '') ?? [];
   const outlook = (id: string): Omit<Workload['channels'][number], 'channel_id'> => ({
