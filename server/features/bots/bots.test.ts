@@ -342,6 +342,15 @@ test('keywords are found in scripts without spaces, and digits of any script are
   }
 });
 
+test('opening the chat starts no flow, and the first message after it still does', async () => {
+  const team = await botTeam(system);
+  await team.addFlow([message('Welcome!')], { trigger: { type: 'first_message' } });
+  const maya = team.customer();
+  expect(await maya.say({ kind: 'raw', fields: { type: 'request_welcome' } })).toEqual([]);
+  expect(await maya.say('Hello')).toEqual(['Welcome!']);
+  expect(await maya.say('Hello')).toEqual([]);
+});
+
 test('a message from before the question left does not answer it', async () => {
   const team = await botTeam(system);
   await team.addField('city', 'text');

@@ -477,6 +477,7 @@ test('a header’s file and a button’s value are needed, outlast the sweep of 
     /422 Give a value for the button “Copy”/,
   );
   await team.call(api.updateBroadcast, { params: team.params, body: { template_id, vars, media_id } });
+  await letPass(8 * DAY);
 
   const uploads = meta.callsOf('upload').length;
   await team.send();

@@ -1,6 +1,9 @@
 import { api, DAY, HOUR, MINUTE, mediaProblem } from '@team-inbox/contract';
-import { afterAll, afterEach, describe, expect, test } from 'vitest';
+import { afterAll, afterEach, describe, expect, onTestFinished, test } from 'vitest';
 import { startSystem } from '../../../e2e/support/system';
+import { onOneConnection } from '../../core/database/transaction';
+import { applyMigrations, migrate } from '../../core/schema/migrate';
+import { createTestDatabase } from '../../testing/databases';
 import { customer, openShop } from '../../testing/shop';
 
 const system = await startSystem({ config: { logLevel: 'silent' } });
@@ -198,7 +201,7 @@ describe('checks', () => {
 test('a name that Meta would not give is asked for again at the next message', async () => {
   const { account, now } = await connect(meta.addPage());
   const noor = { name: 'Noor Aziz' };
-  meta.failNext({ code: 100, subcode: 2018218 }, { action: 'lookup' });
+  meta.failNext({ code: 100, subcode: 2018218 }, { action: 'lookup', times: 2 });
   const chat = await shop.write(noor, 'Hello', { to: account });
   await shop.settle();
   expect((await shop.fresh(chat)).contact.name).toBe('Messenger customer');
@@ -207,6 +210,22 @@ test('a name that Meta would not give is asked for again at the next message', a
   expect((await shop.fresh(chat)).contact.name).toBe('Noor Aziz');
   expect(await now()).toMatchObject(HEALTHY);
 });
+
+test.each(['addPage', 'addInstagramAccount'])(
+  'the first push for a new customer has their name (%s)',
+  async (add) => {
+    const { account } = await connect(meta[add]());
+    const push_token = `token-${add}`;
+    await admin.call(api.registerDevice, { body: { push_token, platform: 'ios' } });
+    await agent.call(api.registerDevice, { body: { push_token: `${push_token}-agent`, platform: 'ios' } });
+    await shop.write({ name: 'Lena Vogt' }, add, { to: account });
+    await shop.settle();
+    const titles = system.standins.push.pushes
+      .filter(({ message }) => message === add)
+      .map(({ title }) => title);
+    expect([...new Set(titles)]).toEqual(['Lena Vogt']);
+  },
+);
 
 describe('Instagram', () => {
   test('a customer’s file is never stored, is passed through, and is shown as expired once it is', async () => {
@@ -243,4 +262,20 @@ describe('Instagram', () => {
     expect(mediaProblem('instagram', { kind, mime_type, size: 1 })).toBe(problem);
     expect(mediaProblem('whatsapp', { kind, mime_type, size: 1 })).toBeNull();
   });
+});
+
+test('a channel from version 1 keeps its error, and its templates are read again', async () => {
+  const home = await createTestDatabase();
+  onTestFinished(() => home.drop());
+  const { pool } = await home.open();
+  await onOneConnection(pool, (client) => applyMigrations(client, 1));
+  await pool.query(`with workspace as (insert into workspaces (id, name, owner_id, routing, created_at)
+      values (gen_random_uuid(), 'Shop', gen_random_uuid(), '{"pools": {}}', now()) returning id)
+    insert into channels (id, seq, workspace_id, kind, label, external_id, owner_id, address, credential_ref, status, error, created_at)
+    select id, 1, id, 'whatsapp', 'Support', '1', '2', '+1', '', 'error', 'Refused.', now() from workspace`);
+  await migrate(pool);
+  expect((await pool.query('select health from channels')).rows).toMatchObject([
+    { health: { send: { problems: [{ message: 'Refused.', stops: 'everything' }] } } },
+  ]);
+  expect((await pool.query('select kind from jobs')).rows).toContainEqual({ kind: 'sync_templates' });
 });

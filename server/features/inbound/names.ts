@@ -48,7 +48,7 @@ function withProfile(event: ProviderEvent, profile: Profile | null): ProviderEve
 }
 
 /** Waits a moment for each new customer's name, so that the first alert and a bot's greeting have it. */
-export function newcomerNamer(context: Context): (items: Addressed[]) => Promise<Addressed[]> {
+export function newcomerNamer(context: Context): <Item extends Addressed>(items: Item[]) => Promise<Item[]> {
   // Someone's quick second message shares the first one's wait, and so stays behind it.
   const asking = new LRUCache<string, Promise<Profile | null>>({ max: 5000, ttl: NAME_WAIT_MS });
   return async (items) => {

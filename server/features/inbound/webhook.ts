@@ -15,6 +15,7 @@ import type { ChannelRow } from '../../core/schema/rows';
 import { channels } from '../../core/schema/tables';
 import { verifyToken, WEBHOOK_PATH } from '../channels/webhookSetup';
 import { type ChannelEvent, ingestEvents } from './ingest';
+import { newcomerNamer } from './names';
 
 /** An item that could not be applied, kept whole. It was acknowledged, so the tries never end. */
 export const retryEventJob = defineJob<ChannelEvent>('retry_provider_event', {
@@ -137,6 +138,7 @@ async function storeAll(context: Context, deliveries: Delivery[]): Promise<void>
 export async function addWebhookRoutes(context: Context): Promise<void> {
   const { http, db, config, secrets } = context;
   const findRecipients = recipientFinder(context);
+  const nameNewcomers = newcomerNamer(context);
 
   const handshake = { summary: 'Meta’s verification handshake', security: [], querystring: Handshake };
   http.get<{ Querystring: z.infer<typeof Handshake> }>(
@@ -188,7 +190,7 @@ export async function addWebhookRoutes(context: Context): Promise<void> {
           deliveries.flatMap((delivery) => (isVouched(delivery) ? [] : delivery.channel)),
         );
         await noteBadSignature(context, [...doubted]);
-        await storeAll(context, deliveries.filter(isVouched));
+        await storeAll(context, await nameNewcomers(deliveries.filter(isVouched)));
         // Even if only some were doubted, so that Meta brings them again once their app secret is put right.
         if (!signer || doubted.size > 0) throw unsigned();
         return OK;

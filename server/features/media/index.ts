@@ -15,7 +15,8 @@ const UNSENT_LIFE_MS = 7 * DAY;
 const SWEPT_AT_ONCE = 1000;
 
 async function sweepUnsent({ db, writes, clock }: Context): Promise<void> {
-  const isStale = sql`conversation_id is null and created_at < ${iso(clock.now() - UNSENT_LIFE_MS)}`;
+  const isStale = sql`conversation_id is null and message_id is null and created_at < ${iso(clock.now() - UNSENT_LIFE_MS)}
+    and not exists (select 1 from broadcasts where media_id = media_files.id)`;
   const workspaces = await db.rows<{ id: string }>(
     sql`select distinct workspace_id as id from media_files where ${isStale}`,
   );
