@@ -168,7 +168,6 @@ export const chat = {
     none: 'This number has no templates yet. An admin adds them under Templates.',
     pending: 'Awaiting approval',
     rejected: 'Not approved',
-    variable: 'Variable {{name}}',
     preview: 'Preview',
   },
   attach: {
@@ -201,7 +200,6 @@ export const chat = {
       video: 'MP4 or 3GP',
       audio: 'MP3, M4A, AAC, AMR or OGG',
       document: 'PDF, Word, Excel, PowerPoint or plain text',
-      pdf: 'PDF',
     },
   },
   place: {
