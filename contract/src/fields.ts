@@ -1,6 +1,7 @@
 // The input fields that calls share. Each accepts what people really type and yields the clean form.
 import { z } from 'zod';
 import { LIMITS } from './limits';
+import { plainDigits } from './rules/digits';
 
 export const idField = z.guid('Not a valid id').toLowerCase();
 
@@ -47,8 +48,7 @@ export const phoneField = z
   .string()
   .max(60)
   .transform((typed) =>
-    typed
-      .normalize('NFKC')
+    plainDigits(typed)
       .replace(/\(0\)|[\s\p{Pd}\p{Cf}()./]/gu, '')
       .replace(/^00/, '+'),
   )

@@ -1,7 +1,10 @@
 // Words for search. PostgreSQL's own parser depends on the locale and misses non-Latin text.
+
+import { plainDigits } from '@team-inbox/contract';
 import { nationalForm, phoneSpellings, withoutTrunkPrefix } from './phones';
 
 const ACCENTS = /[\u0300-\u036f]|[\u0591-\u05bd]|[\u064b-\u065f]|\u0640|[\ufe00-\ufe0f]/g;
+const OTHER_DIGITS = /[^\P{Nd}0-9]+/gu;
 const PLAIN_LETTERS: Record<string, string> = {
   ß: 'ss',
   æ: 'ae',
@@ -34,6 +37,7 @@ export function foldText(text: string): string {
     .replace(ACCENTS, '')
     .normalize('NFC')
     .toLowerCase()
+    .replace(OTHER_DIGITS, plainDigits)
     .replace(/[ßæœøłđıς]/g, (letter) => PLAIN_LETTERS[letter] ?? letter);
 }
 

@@ -11,6 +11,8 @@ export function messageText({ body, meta }: Pick<Message, 'body' | 'meta'>): str
     meta.location?.address,
     meta.contacts?.flatMap((card) => [card.name, ...card.phones, ...card.emails]),
     meta.order?.items.map((item) => item.product),
+    meta.products?.flatMap(({ id, title }) => [title, id]),
+    meta.template?.header,
     meta.form?.map((answer) => answer.value),
     meta.ad?.headline,
   ]

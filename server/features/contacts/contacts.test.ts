@@ -18,6 +18,7 @@ test('a contact is stored in its clean form, and a duplicate points to it', asyn
   expect(contact).toMatchObject({ name: 'Ana', phone: '+5511987654321', tags: ['vip'], opted_in: false });
 
   expect((await add(agent, { phone: '+44 020 7946 0123' })).phone).toBe('+442079460123');
+  expect((await add(agent, { phone: '+٩٧١ ٥٠ ١٢٣ ٤٥٦٧' })).phone).toBe('+971501234567');
   expect((await add(agent, { phone: '+39 06 1234 5678' })).phone).toBe('+390612345678');
   await expect(add(agent, { name: 'Bo', phone: '020 7946 0000' })).rejects.toThrow(/422.*country code/);
   const answer = await fetch(`${system.url}/contacts`, {

@@ -52,6 +52,7 @@ describe('search', async () => {
     ['ครับ', 'somchai'],
     ['20458', 'brazil'],
     ['045', 'brazil'],
+    ['٢٠٤٥٨', 'brazil'],
     ['inv-204', 'brazil'],
     ['PO77310', 'brazil'],
     ['machine espresso', 'argentina'],
