@@ -2,7 +2,7 @@
 
 import querystring from 'node:querystring';
 import multipart, { type MultipartFile } from '@fastify/multipart';
-import { LIMITS, MediaFile, MediaKind, mediaProblem } from '@team-inbox/contract';
+import { ChannelKind, LIMITS, MediaFile, MediaKind, mediaProblem } from '@team-inbox/contract';
 import type { FastifyRequest } from 'fastify';
 import type { Membership } from '../../core/callers';
 import { iso } from '../../core/clock';
@@ -82,7 +82,9 @@ async function store(
     });
     if (size === 0) throw invalid('This file is empty.', 'file', 'empty');
     const mime_type = await realType(files, { ...file, mime_type: part.mimetype });
-    const problem = mediaProblem('whatsapp', { kind, mime_type, size });
+    // One channel that takes it is enough here. Sending checks it against the chat's own.
+    const problems = ChannelKind.options.map((channel) => mediaProblem(channel, { kind, mime_type, size }));
+    const problem = problems.includes(null) ? null : problems[0];
     if (problem) throw invalid(ACCEPTED[kind], 'file', problem);
     await db.rows(
       sql`update media_files set state = 'ready', mime_type = ${mime_type}, size = ${size} where id = ${file.id}`,

@@ -24,7 +24,7 @@ export function RecorderBar({
   onClose: () => void;
 }): ReactNode {
   const [stopping, setStopping] = useState(false);
-  const discarded = useRef(false);
+  const hasEnded = useRef(false);
   const fail = useLatestCallback((error: unknown) => {
     discard();
     if (error instanceof PermissionDenied) explainFailure(error);
@@ -34,7 +34,8 @@ export function RecorderBar({
   const isOnScreen = useSelector((state) => state.chatOnScreen === composer.chat.id);
 
   const stop = useLatestCallback(() => {
-    if (stopping || seconds === 0 || discarded.current) return;
+    if (seconds === 0 || hasEnded.current) return;
+    hasEnded.current = true;
     setStopping(true);
     finish().then(({ extension, ...recorded }) => {
       const file = { ...recorded, name: t('chat.file.voice') + extension, voice: true };
@@ -50,7 +51,7 @@ export function RecorderBar({
   useLayoutEffect(() => stop, [stop]);
 
   function discard(): void {
-    discarded.current = true;
+    hasEnded.current = true;
     onClose();
   }
 
