@@ -163,3 +163,31 @@ test('the second of two admins who edit one flow is warned', async () => {
   await press(page, 'Replace their version');
   await expect.poll(name).toBe('Second');
 });
+
+test('a booking is listed and cancelled, and a field in use warns before it goes', async () => {
+  const team = await botTeam(system);
+  await team.addField('city', 'text');
+  await team.addFlow([
+    { type: 'book_slot', text: 'When?', time_zone: 'UTC', days: [(new Date().getDay() + 3) % 7] },
+    { type: 'question', text: 'Where?', field: 'city' },
+  ]);
+  const { page } = await system.open(team.admin, { path: '/app/bot-flows' });
+  await press(page, 'Bookings');
+  await page.getByText('No bookings to come').waitFor();
+  const maya = team.customer();
+  await maya.say('menu');
+  await maya.tap(0);
+  await page.getByTestId('booking-row').getByText('Maya Chen').waitFor();
+  await press(page, 'Cancel');
+  await press(page, 'Free this time');
+  await page.getByText('No bookings to come').waitFor();
+  expect(await maya.notices()).toEqual([expect.stringContaining('Adam Adler cancelled the booking')]);
+
+  await page.goto('/app/settings/custom-fields');
+  await press(page, /^city/);
+  await press(page, 'Delete field');
+  await press(page, 'Delete');
+  await page.getByText('The flow “Front desk” would stop working').waitFor();
+  await press(page, 'Delete anyway');
+  await expect.poll(async () => (await team.admin.call(api.listCustomFields)).items).toEqual([]);
+});

@@ -56,7 +56,7 @@ describe.each(Object.keys(ADD))('%s', (kind) => {
 
   test('a reply arrives, is reported with our reference, and is read', async () => {
     const { account, send, received, events, provider, first } = await openChat(kind);
-    const id = await send(text('Olá 👋'));
+    const { externalId: id } = await send(text('Olá 👋'));
     await outside.meta.settled();
     await outside.meta.read(account, maya);
     await provider.markRead(account, first.customer, first.externalId);

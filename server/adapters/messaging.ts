@@ -212,6 +212,12 @@ export interface Download {
   range: string | undefined;
 }
 
+export interface AcceptedMessage {
+  externalId: string;
+  /** It has not left: the provider is judging its template's quality first, and a status will tell the result. */
+  isHeld: boolean;
+}
+
 /** Every method rejects with a `ProviderError`. */
 export interface MessagingProvider {
   /** The test call. It also finds the owning account and subscribes to its events. */
@@ -221,8 +227,7 @@ export interface MessagingProvider {
   inspect(account: ProviderAccount): Promise<AccountState>;
   /** Subscribes again unless our own app is subscribed in full. Resolves to whether it had been dropped. */
   renewSubscription(account: ProviderAccount): Promise<boolean>;
-  /** Resolves to the provider's id for the message. */
-  send(account: ProviderAccount, message: OutgoingMessage): Promise<string>;
+  send(account: ProviderAccount, message: OutgoingMessage): Promise<AcceptedMessage>;
   markRead(account: ProviderAccount, customer: CustomerAddress, externalId: string): Promise<void>;
   /** `range` is an HTTP Range header. */
   download(account: ProviderAccount, source: string, range?: string): Promise<Download>;

@@ -121,4 +121,6 @@ export interface MetaSettings {
   autoReview: boolean;
   /** Switch off when the customer's messages were posted to the server without the stand-in. */
   enforceWindow: boolean;
+  /** Answer that each template is held for a quality check. Use it with `autoStatuses` off. */
+  holdTemplates?: boolean;
 }

@@ -150,7 +150,9 @@ export function sendOnWhatsApp(world: World, account: Account, body: Record<stri
   const contact = sent.to
     ? { input: sent.to, wa_id: chat.customer.phone }
     : { input: sent.recipient, user_id: chat.id };
-  return { messaging_product: 'whatsapp', contacts: [contact], messages: [{ id }] };
+  const message_status = world.settings.holdTemplates ? 'held_for_quality_assessment' : 'accepted';
+  const accepted = sent.type === 'template' ? { id, message_status } : { id };
+  return { messaging_product: 'whatsapp', contacts: [contact], messages: [accepted] };
 }
 
 export function acceptUpload(body: Record<string, unknown>, media: StoredMedia | undefined): object {

@@ -71,7 +71,9 @@ export function createMessenger(graph: Graph): MessagingProvider {
         payload: messengerPayload(account.kind, message),
         once: true,
       });
-      return idOf(answer.message_id) ?? Promise.reject(unanswered(true));
+      const externalId = idOf(answer.message_id);
+      if (!externalId) throw unanswered(true);
+      return { externalId, isHeld: false };
     },
 
     async markRead(account, customer) {

@@ -57,7 +57,10 @@ export function createWhatsApp(graph: Graph): MessagingProvider {
         payload: jsonPayload(whatsappMessageBody(message, mediaId)),
         once: true,
       });
-      return idOf(itemsOf(answer.messages)[0]?.id) ?? Promise.reject(unanswered(true));
+      const [accepted] = itemsOf(answer.messages);
+      const externalId = idOf(accepted?.id);
+      if (!externalId) throw unanswered(true);
+      return { externalId, isHeld: accepted?.message_status === 'held_for_quality_assessment' };
     },
 
     async markRead(account, _customer, externalId) {

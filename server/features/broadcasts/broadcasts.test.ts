@@ -1,5 +1,5 @@
 import { api, DAY, HOUR, MINUTE } from '@team-inbox/contract';
-import { afterAll, afterEach, expect, test } from 'vitest';
+import { afterAll, afterEach, expect, onTestFinished, test } from 'vitest';
 import {
   addContacts,
   approvedTemplate,
@@ -357,6 +357,31 @@ test('a template whose text has changed does not go until an admin confirms', as
   expect(received().flat()).toEqual([]);
   await resume();
   await becomes({ status: 'done', template_body: body, counts: { sent: 1 } });
+});
+
+test.each(['BODY', 'HEADER'])('nor does one whose %s was edited in WhatsApp Manager', async (type) => {
+  const { template, send, becomes } = await prepare(many(1));
+  await send(inMinutes(10));
+  const texts = { BODY: template.body, [type]: 'Get {{1}} off today.' };
+  await meta.editTemplate(
+    template.providerId,
+    Object.entries(texts).map(([type, text]) => ({ type, text, format: 'TEXT' })),
+  );
+  await becomes({ status: 'paused', error: expect.stringContaining('changed') });
+});
+
+test('a message that Meta holds is not sent until Meta says so', async () => {
+  const { send, read, becomes, received } = await prepare(many(7));
+  meta.settings.holdTemplates = true;
+  onTestFinished(() => {
+    meta.settings.holdTemplates = false;
+  });
+  await send();
+  await eventually(() => expect(received().flat()).toHaveLength(7));
+  await letPass(2 * HOUR);
+  expect(await read()).toMatchObject({ status: 'sending', counts: { sent: 0, failed: 0 } });
+  for (const { id } of received().flat()) await meta.sendStatus(id, 'sent');
+  await becomes({ status: 'done', counts: { sent: 7 } });
 });
 
 test('a refused Send now leaves a scheduled broadcast as it was', async () => {

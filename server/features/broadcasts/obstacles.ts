@@ -23,10 +23,13 @@ export function approvalProblem(template: TemplateRow | undefined): Refusal | nu
   return invalid(why, 'template_id');
 }
 
+export function reworded({ name }: TemplateRow): Refusal {
+  return invalid(`The text of the template ${name} has changed.`, 'template_id');
+}
+
 /** Customers get only the text that an admin last confirmed. */
 export function templateProblem(broadcast: BroadcastRow, template: TemplateRow | undefined): Refusal | null {
-  if (template && template.body !== broadcast.template_body)
-    return invalid(`The text of the template ${template.name} has changed.`, 'template_id');
+  if (template && template.body !== broadcast.template_body) return reworded(template);
   return approvalProblem(template);
 }
 

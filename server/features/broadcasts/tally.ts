@@ -1,4 +1,5 @@
 // The last step of every write: keeps broadcasts in step with their messages and the replies to them.
+import { isDeepStrictEqual } from 'node:util';
 import { HOUR, hasReached } from '@team-inbox/contract';
 import { iso, TIME_GRAIN_MS } from '../../core/clock';
 import { sql } from '../../core/database/reader';
@@ -10,7 +11,7 @@ import { allArrivals } from '../conversations/lifecycle/journal';
 import { setbacks } from '../sending/setbacks';
 import { followLimits } from './dailyLimit';
 import { pause } from './lifecycle';
-import { templateProblem } from './obstacles';
+import { reworded, templateProblem } from './obstacles';
 import { noteAnswered, noteSetback } from './outage';
 import { alertAboutPauses } from './pauseAlerts';
 import { SHARED_FAILURES } from './recipients';
@@ -34,14 +35,18 @@ function broadcastOf(write: Write, message: MessageRow): BroadcastRow | undefine
 
 /** Its author hears at once, not when the broadcast's time has come. */
 async function followTemplates(write: Write): Promise<void> {
-  const changed = write.changes(templates).flatMap(({ row, before }) => (before ? row.id : []));
-  if (changed.length === 0) return;
+  const earlier = new Map(
+    write.changes(templates).flatMap(({ before }) => (before ? [[before.id, before]] : [])),
+  );
+  if (earlier.size === 0) return;
   const affected = await write.select(
     broadcasts,
-    sql`workspace_id = ${write.workspace.id} and status in ('scheduled', 'sending') and template_id = any(${changed})`,
+    sql`workspace_id = ${write.workspace.id} and status in ('scheduled', 'sending') and template_id = any(${[...earlier.keys()]})`,
   );
   for (const broadcast of affected) {
-    const problem = templateProblem(broadcast, write.peek(templates, broadcast.template_id));
+    const template = write.peek(templates, broadcast.template_id);
+    const hasOtherParts = template && !isDeepStrictEqual(template.parts, earlier.get(template.id)?.parts);
+    const problem = hasOtherParts ? reworded(template) : templateProblem(broadcast, template);
     if (problem) await pause(write, broadcast, problem.message);
   }
 }

@@ -1,7 +1,7 @@
 // Hands one queued message to the provider, at most once. It is marked started first, and if the outcome is
 // then unknown it waits for the provider's status and is never sent again by itself.
-import { fillTemplate, HOUR, isWindowOpen, MINUTE } from '@team-inbox/contract';
-import { type CustomerAddress, ProviderError } from '../../adapters/messaging';
+import { DAY, fillParts, fillTemplate, HOUR, isWindowOpen, MINUTE } from '@team-inbox/contract';
+import { type AcceptedMessage, type CustomerAddress, ProviderError } from '../../adapters/messaging';
 import { later } from '../../core/clock';
 import type { Context } from '../../core/context';
 import { sql } from '../../core/database/reader';
@@ -20,6 +20,8 @@ import { MAX_PROVIDER_CALLS, type SendOrder } from './queue';
 import { putBack, setbacks } from './setbacks';
 
 const STATUS_WAIT_MS = 2 * MINUTE;
+/** The provider usually decides on a held message within an hour. */
+const HELD_WAIT_MS = DAY;
 
 const TOO_LATE = {
   failure: 'rejected',
@@ -46,7 +48,7 @@ interface StartedSend {
   quotedExternalId: string | null;
 }
 
-type Outcome = SendOrder & { result: string | ProviderError; mayRetry: boolean };
+type Outcome = SendOrder & { result: AcceptedMessage | ProviderError; mayRetry: boolean };
 
 export function addressOf(chat: ChatRow): CustomerAddress {
   const { customer_user_id: userId, customer_phone: phone } = chat;
@@ -71,7 +73,8 @@ async function loadOrdered(write: Write, orders: SendOrder[]): Promise<(MessageR
 
 function awaitStatus(write: Write, message: MessageRow, trouble?: string): void {
   const order = { messageId: message.id, resends: message.resends };
-  write.enqueue(giveUpJob, order, { at: write.now + STATUS_WAIT_MS });
+  const isHeld = message.external_id !== null;
+  write.enqueue(giveUpJob, order, { at: write.now + (isHeld ? HELD_WAIT_MS : STATUS_WAIT_MS) });
   setbacks(write).set(message, { kind: 'unconfirmed', trouble });
 }
 
@@ -81,7 +84,15 @@ function isLate({ send_at, created_at }: MessageRow, now: number): boolean {
 }
 
 function isReworded({ body, meta }: MessageRow, template: TemplateRow | undefined): boolean {
-  return template !== undefined && fillTemplate(template.body, meta.template?.variables ?? []) !== body;
+  if (!template || !meta.template) return false;
+  const { variables } = meta.template;
+  const now = fillParts(template, variables);
+  const written = { ...now, ...meta.template };
+  return (
+    fillTemplate(template.body, variables) !== body ||
+    written.header !== now.header ||
+    written.footer !== now.footer
+  );
 }
 
 function start(write: Write, message: MessageRow | undefined): StartedSend | null {
@@ -131,7 +142,9 @@ const startSends: Batch<SendOrder, StartedSend | null> = async (write, orders) =
 /** Yields whether each send should be tried again. */
 const finishSends: Batch<Outcome, boolean> = async (write, outcomes) => {
   const ordered = await loadOrdered(write, outcomes);
-  const externalIds = outcomes.flatMap(({ result }) => (typeof result === 'string' ? result : []));
+  const externalIds = outcomes.flatMap(({ result }) =>
+    result instanceof ProviderError ? [] : result.externalId,
+  );
   const early = await write.select(
     parkedEvents,
     sql`external_id = any(${externalIds}) and event is not null order by id`,
@@ -141,12 +154,13 @@ const finishSends: Batch<Outcome, boolean> = async (write, outcomes) => {
     const message = ordered[index];
     if (!message) return false;
     const chat = heldChat(write, message.conversation_id);
-    if (typeof result === 'string') {
-      updateMessage(write, chat, message, { external_id: result });
-      reportDelivery(write, chat, message, 'sent');
+    if (!(result instanceof ProviderError)) {
+      updateMessage(write, chat, message, { external_id: result.externalId });
+      if (result.isHeld) awaitStatus(write, message);
+      else reportDelivery(write, chat, message, 'sent');
       if (message.status !== 'failed') noteChannelWorks(write, chat.channel_id);
       for (const parked of early.filter(
-        (row) => row.external_id === result && row.channel_id === chat.channel_id,
+        (row) => row.external_id === result.externalId && row.channel_id === chat.channel_id,
       )) {
         if (parked.event?.type === 'status')
           reportDelivery(write, chat, message, parked.event.status, parked.event.error);
@@ -168,7 +182,7 @@ const finishSends: Batch<Outcome, boolean> = async (write, outcomes) => {
   });
 };
 
-async function callProvider(context: Context, send: StartedSend): Promise<string | ProviderError> {
+async function callProvider(context: Context, send: StartedSend): Promise<AcceptedMessage | ProviderError> {
   const { message, chat, channel, template, quotedExternalId } = send;
   try {
     return await context.adapters.messaging[channel.kind].send(providerAccount(context.secrets, channel), {
