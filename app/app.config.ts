@@ -37,7 +37,12 @@ const config: ExpoConfig = {
     // The channel that the app creates. Without it Android files a gateway's pushes under "Miscellaneous".
     [
       'expo-notifications',
-      { icon: './assets/notification-icon.png', color: BRAND, defaultChannel: 'default' },
+      {
+        icon: './assets/notification-icon.png',
+        color: BRAND,
+        defaultChannel: 'default',
+        sounds: ['./assets/chime.wav'],
+      },
     ],
     [
       'expo-splash-screen',

@@ -1,4 +1,4 @@
-// Draws the icon, splash and favicon from the mark in the theme: `npx tsx app/assets/draw.mts`.
+// Draws the icons, splash and favicon from the mark in the theme: `npx tsx app/assets/draw.mts`.
 import { execFileSync } from 'node:child_process';
 import { fileURLToPath } from 'node:url';
 import { chromium } from 'playwright-core';
@@ -11,6 +11,10 @@ const PICTURES = [
   { name: 'favicon', size: 96, scale: 1.15, corner: 24 },
   { name: 'adaptive-icon', size: 1024, scale: 0.68 },
   { name: 'notification-icon', size: 96, scale: 1.45 },
+  { name: '../public/icon-192', size: 192, scale: 1, corner: 24 },
+  { name: '../public/icon-512', size: 512, scale: 1, corner: 24 },
+  { name: '../public/icon-full', size: 512, scale: 0.9, corner: 0 },
+  { name: '../public/badge', size: 96, scale: 1.45 },
 ];
 
 const executablePath = execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim();

@@ -1,4 +1,5 @@
 // A service worker that holds the web app's own files, so that it starts with no network. It stores no data.
+// It also hears clicks on the notifications that tabs show through it.
 // The build puts `self.build`, its version and files, ahead of this.
 const { version, files } = self.build;
 const APP_PAGE = /^\/(app(\/.*)?)?$/;
@@ -24,6 +25,19 @@ async function activate() {
   await self.clients.claim();
 }
 
+/** Tabs come in the order of their last use, so the first is the one that showed the notification. */
+async function openAlert({ target, path }) {
+  const tabs = await self.clients.matchAll({ type: 'window', includeUncontrolled: true });
+  const tab = tabs.find(({ url }) => APP_PAGE.test(new URL(url).pathname));
+  if (!tab) return self.clients.openWindow(path);
+  tab.postMessage({ open: target });
+  return tab.focus();
+}
+
+addEventListener('notificationclick', (event) => {
+  event.notification.close();
+  event.waitUntil(openAlert(event.notification.data));
+});
 addEventListener('install', (event) => event.waitUntil(install()));
 addEventListener('activate', (event) => event.waitUntil(activate()));
 addEventListener('fetch', (event) => {

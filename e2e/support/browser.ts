@@ -13,6 +13,8 @@ export interface Device {
   permissions?: string[];
   /** Lets the app keep its own files for offline starts, which hides their requests from a test. */
   serviceWorker?: boolean;
+  /** A touch screen, and the name that Chrome gives itself there. */
+  android?: boolean;
 }
 
 export interface Visitor {
@@ -24,6 +26,12 @@ export interface Visitor {
 }
 
 const ACTION_TIMEOUT_MS = 20_000;
+const ANDROID = {
+  isMobile: true,
+  hasTouch: true,
+  userAgent:
+    'Mozilla/5.0 (Linux; Android 10; K) AppleWebKit/537.36 (KHTML, like Gecko) Chrome/140.0.0.0 Mobile Safari/537.36',
+};
 
 export async function launchBrowser(): Promise<Browser> {
   const executablePath = await findChromium();
@@ -46,6 +54,7 @@ export async function newVisitor(browser: Browser, baseURL: string, device: Devi
     serviceWorkers: device.serviceWorker ? 'allow' : 'block',
     locale: 'en-US',
     timezoneId: 'UTC',
+    ...(device.android && ANDROID),
   });
   context.setDefaultTimeout(ACTION_TIMEOUT_MS);
   const visitor: Visitor = { page: await context.newPage(), logs: [], crashes: [] };

@@ -1,5 +1,5 @@
 // What follows from a chat being on screen: read marks, presence and typing.
-import { api, type Conversation } from '@team-inbox/contract';
+import { alertTarget, api, type Conversation } from '@team-inbox/contract';
 import type { LocalRead } from '../stores/slices/inbox';
 import type { AppState } from '../stores/state';
 import { listedNotifications, watchedChatId } from '../stores/views';
@@ -28,7 +28,9 @@ function alertsAbout(state: AppState, chatId: string): string[] {
 
 function hasAlerts(state: AppState, chat: Conversation): boolean {
   const isNewToMe = chat.new_to_assignee && chat.assignee_id === state.me?.id;
-  return isNewToMe || alertsAbout(state, chat.id).length > 0;
+  // Only the server knows whether an alert about several chats counts this one.
+  const mayBeCounted = listedNotifications(state).some((alert) => alertTarget(alert).group_id);
+  return isNewToMe || mayBeCounted || alertsAbout(state, chat.id).length > 0;
 }
 
 export function createAttention({ store, call }: Context, sync: Sync): Attention {

@@ -85,7 +85,9 @@ export function createSync(context: Context): Sync {
     const reload = frame.reload || store.getState().cursor === null;
     frames.push(reload ? { ...frame, reload: true } : frame);
     if (!first && !reload) {
-      applySoon();
+      // Behind other apps or tabs the throttle's timer may never fire, and an alert would wait with it.
+      if (store.getState().inFront) applySoon();
+      else applyFrames();
       return;
     }
     applyFrames();
@@ -94,6 +96,10 @@ export function createSync(context: Context): Sync {
     notifications.run();
     store.setState((state) => ({ syncCount: state.syncCount + 1 }));
   }
+
+  store.subscribe((state, previous) => {
+    if (previous.inFront && !state.inFront) applyFrames();
+  });
 
   function stop(): void {
     socket?.stop();

@@ -14,19 +14,14 @@ import {
 import { useWindowDimensions } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { AlertBanner } from '../components/alerts/AlertBanner';
 import { DrawerPanel } from '../components/drawer/DrawerPanel';
 import { ErrorBoundary } from '../components/ErrorBoundary';
 import { Header, Screen, Skeleton } from '../components/ui';
 import { useOpenRoutes } from '../hooks/ui/useOpenRoutes';
 import { t } from '../locales';
-import {
-  closeChat,
-  navigate,
-  navigationRef,
-  openChat,
-  runWaitingMove,
-  type ShellParams,
-} from '../services/navigate';
+import { closeChat, navigationRef, openChat, runWaitingMove, type ShellParams } from '../services/navigate';
+import { openAlert } from '../services/openAlert';
 import { onPushOpen } from '../services/push';
 import { ROUTES, type RouteName, type RouteParams } from '../services/routes';
 import { useIsSplit, useIsWide, usePalette, useScheme, WIDTH } from '../theme';
@@ -111,9 +106,7 @@ export function MainNavigator(): ReactNode {
   useEffect(() => {
     if (!ready) return;
     runWaitingMove();
-    return onPushOpen(({ conversationId }) =>
-      conversationId ? openChat(conversationId) : navigate('Notifications'),
-    );
+    return onPushOpen(openAlert);
   }, [ready]);
 
   return (
@@ -146,6 +139,7 @@ export function MainNavigator(): ReactNode {
       >
         <Drawer.Screen name="Main" component={ScreenStack} />
       </Drawer.Navigator>
+      <AlertBanner />
     </NavigationContainer>
   );
 }

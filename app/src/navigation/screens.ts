@@ -9,9 +9,8 @@ import { lazyScreen } from './lazyScreen';
 export const SCREENS: { [Name in RouteName]?: ComponentType<ScreenProps<Name>> } = {
   Inbox: InboxScreen,
   Chat: ChatScreen,
-  Notifications: lazyScreen(
-    async () => (await import('../screens/notifications/NotificationsScreen')).NotificationsScreen,
-  ),
+  Notifications: lazyScreen(async () => (await import('../screens/notifications')).NotificationsScreen),
+  AlertChats: lazyScreen(async () => (await import('../screens/notifications')).AlertChatsScreen),
   Workload: lazyScreen(async () => (await import('../screens/workload/WorkloadScreen')).WorkloadScreen),
   Routing: lazyScreen(async () => (await import('../screens/routing/RoutingScreen')).RoutingScreen),
   AssignmentLog: lazyScreen(

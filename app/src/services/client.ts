@@ -3,6 +3,7 @@ import type { InboxFilter } from '@team-inbox/contract';
 import axios from 'axios';
 import { AppState } from 'react-native';
 import { defaultServerUrl, newId, watchNetwork } from '../api/network';
+import { reportAppUse } from '../client/appUse';
 import { type Client, createClient } from '../client/createClient';
 import { socketsOf } from '../realtime/socket';
 import { deviceStorage } from '../storage/deviceStorage';
@@ -28,6 +29,7 @@ export function startClient(): Promise<void> {
     AppState.addEventListener('change', (state) => client.setInFront(state !== 'background'));
     watchNetwork(client.setHasNetwork);
     startPush(client);
+    reportAppUse(client);
     started = account.restore();
   }
   return started;

@@ -6,7 +6,7 @@ let mockPermission = {};
 let mockLaunchedBy = null;
 
 jest.mock('expo-notifications', () => ({
-  AndroidImportance: { HIGH: 6 },
+  AndroidImportance: { DEFAULT: 5, HIGH: 6 },
   setNotificationHandler: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
   setBadgeCountAsync: jest.fn(),
@@ -21,12 +21,17 @@ jest.mock('expo-notifications', () => ({
   dismissNotificationAsync: async (identifier) => mockShown.delete(identifier),
 }));
 
-const settle = () => jest.advanceTimersByTimeAsync(1100);
+// No time passes, as for an Android app whose timers are suspended.
+const settle = () => jest.advanceTimersByTimeAsync(0);
+const titles = () => [...mockShown.values()].map(({ content }) => content.title);
 const alert = (id, rest) => ({ type: 'notification.updated', data: aNotification(id, rest) });
-const gatewayPush = (id) => ({
+const gatewayPush = (id, data = { conversation_id: `chat-${id}` }) => ({
   identifier: `remote-${id}`,
   content: { data: {} },
-  trigger: { type: 'push', payload: { notification_id: id, conversation_id: `chat-${id}` } },
+  trigger:
+    require('react-native').Platform.OS === 'ios'
+      ? { type: 'push', payload: { notification_id: id, ...data } }
+      : { type: 'push', remoteMessage: { data: { notification_id: id, ...data } } },
 });
 
 async function launch(me = {}, { gateway = false } = {}) {
@@ -34,7 +39,8 @@ async function launch(me = {}, { gateway = false } = {}) {
   const client = require('../client/createClient').createClient({ storage: {}, defaultServerUrl: '' });
   const call = jest.fn(async () => ({ gateway }));
   const push = require('./push');
-  push.startPush({ ...client, call });
+  const send = jest.fn();
+  push.startPush({ ...client, call, sync: { ...client.sync, send } });
   client.store.setState({ ...signedInAsAna(me), connection: 'online', syncCount: 1 });
   await settle();
   async function receive(...events) {
@@ -43,7 +49,15 @@ async function launch(me = {}, { gateway = false } = {}) {
     client.sync.events.emit(events, before);
     await settle();
   }
-  return { push, client, call, receive, system: require('expo-notifications') };
+  function goBehind() {
+    require('react-native').AppState.currentState = 'background';
+    client.store.setState({ inFront: false });
+  }
+  const banner = () =>
+    require('./alertBanner')
+      .useAlertBanner.getState()
+      .pushes.map(({ title }) => title);
+  return { push, client, call, send, receive, goBehind, banner, system: require('expo-notifications') };
 }
 
 beforeEach(() => {
@@ -109,19 +123,92 @@ test.each([
 ])(
   'behind other apps, with a gateway %s, the very first alert shows %i local copies',
   async (gateway, copies) => {
-    const { receive } = await launch({}, { gateway });
-    require('react-native').AppState.currentState = 'background';
+    const { receive, goBehind, send } = await launch({}, { gateway });
+    goBehind();
     await receive(alert('n'));
-    expect(mockShown.size).toBe(copies);
+    expect([mockShown.size, send.mock.calls.length]).toEqual([copies, copies]);
   },
 );
 
-test('the tap that launched the app opens its chat once there is a navigator', async () => {
-  mockLaunchedBy = { notification: { request: gatewayPush('n') } };
-  const { push } = await launch();
-  const open = jest.fn();
-  push.onPushOpen(open);
-  expect(open.mock.calls).toEqual([[{ conversationId: 'chat-n' }]]);
+test('behind other apps each of several alerts shows, and a rush sounds once', async () => {
+  const { receive, goBehind, banner, system } = await launch();
+  goBehind();
+  for (const id of ['a', 'b', 'c']) await receive(alert(id));
+  jest.setSystemTime(Date.now() + 10_000);
+  await receive(alert('d'));
+  expect([...mockShown.values()].map(({ content }) => content.sound)).toEqual([
+    'chime.wav',
+    false,
+    false,
+    'chime.wav',
+  ]);
+  expect(system.setBadgeCountAsync).toHaveBeenLastCalledWith(4);
+  expect(banner()).toEqual([]);
+});
+
+test('without permission, an alert counts as shown only once the app is in front', async () => {
+  mockPermission = { granted: false };
+  const { receive, goBehind, banner, client, send } = await launch();
+  goBehind();
+  await receive(alert('n', { title: 'Maya' }));
+  expect(send).not.toHaveBeenCalled();
+  client.store.setState({ inFront: true });
+  expect([banner(), send.mock.calls]).toEqual([['Maya'], [[{ type: 'shown' }]]]);
+});
+
+test('someone who is off hears nothing, and gets one summary on return, silent if they wish', async () => {
+  const preferences = { muted_kinds: [], sound: false };
+  const { receive, client, banner } = await launch({ availability: 'off', preferences });
+  await receive(alert('a'), alert('b'), {
+    type: 'notifications.inherited',
+    data: { chats: { Ana: 0, Ben: 3 } },
+  });
+  expect([titles(), banner()]).toEqual([[], []]);
+  await receive(
+    { type: 'member.updated', data: { ...client.store.getState().me, seq: 9, availability: 'available' } },
+    { type: 'notifications.inherited', data: { chats: { Ana: 2 } } },
+  );
+  expect([titles(), banner()]).toEqual(Array(2).fill(['2 chats need your attention']));
+  expect(mockShown.get('summary').content.sound).toBe(false);
+});
+
+test.each([null, 'removed'])(
+  'once signed out (reason: %s), nothing is left and nothing more shows',
+  async (signedOutReason) => {
+    const { receive, client, banner, system } = await launch();
+    mockShown.set('remote-a', gatewayPush('a'));
+    await receive(alert('a'), alert('b'));
+    client.session.close({ me: null, accountStatus: 'signed_out', signedOutReason });
+    await receive(alert('late'));
+    expect([mockShown.size, banner()]).toEqual([0, []]);
+    expect(system.setBadgeCountAsync).toHaveBeenLastCalledWith(0);
+  },
+);
+
+test.each([{ conversation_id: 'chat', position: '17-a' }, { group_id: 'n' }, {}])(
+  'the tap that launched the app opens %j once there is a navigator',
+  async (target) => {
+    mockLaunchedBy = { notification: { request: gatewayPush('n', target) } };
+    const { push } = await launch();
+    const open = jest.fn();
+    push.onPushOpen(open);
+    expect(open.mock.calls).toEqual([[target]]);
+  },
+);
+
+test('the server hears of each coming to the front, but not of a reconnection', async () => {
+  const { client } = await launch();
+  const call = jest.fn(async () => {});
+  require('../client/appUse').reportAppUse({ ...client, call });
+  const changes = [
+    { syncCount: 2 },
+    { syncCount: 3 },
+    { inFront: false },
+    { syncCount: 4 },
+    { inFront: true },
+  ];
+  for (const change of changes) client.store.setState(change);
+  expect(call.mock.calls.map(([{ path }]) => path)).toEqual(['/me/active', '/me/active']);
 });
 
 test('permission is asked only on request, and the device is registered once it is given', async () => {
@@ -131,7 +218,7 @@ test('permission is asked only on request, and the device is registered once it 
   expect(client.store.getState().pushPermission).toBe('undetermined');
   expect(system.requestPermissionsAsync).not.toHaveBeenCalled();
   expect(call).not.toHaveBeenCalled();
-  expect(system.setNotificationChannelAsync).toHaveBeenCalledTimes(OS === 'android' ? 1 : 0);
+  expect(system.setNotificationChannelAsync).toHaveBeenCalledTimes(OS === 'android' ? 3 : 0);
 
   await push.requestPushPermission();
   await settle();

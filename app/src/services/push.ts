@@ -1,30 +1,31 @@
-// The local PushService: it logs a push and shows it on this device. A gateway covers a closed app.
-import { api } from '@team-inbox/contract';
+// The one door to alerts on this device, and the local PushService. A gateway or mail covers a closed app.
+import { type AlertTarget, api } from '@team-inbox/contract';
 import type { Client } from '../client/createClient';
-import { t } from '../locales';
 import { createSignal } from '../realtime/timing';
 import { followAlerts } from './pushAlerts';
 import { notifier } from './pushNotifier';
-import type { PushPayload, PushService, PushTap } from './pushTypes';
+import type { PushPayload, PushService } from './pushTypes';
 
 const received = createSignal<[PushPayload]>();
 let client: Client | undefined;
-let tapListener: ((tap: PushTap) => void) | undefined;
-let unheardTap: PushTap | undefined;
+let tapListener: ((tap: AlertTarget) => void) | undefined;
+let unheardTap: AlertTarget | undefined;
 let viaGateway = false;
 
 const pushService: PushService = {
   register: () => notifier.token(),
   onReceive: received.listen,
   async send(memberId, payload) {
-    console.info(`[push] ${payload.id} for member ${memberId}, chat ${payload.conversationId ?? 'none'}`);
+    console.info(
+      `[push] ${payload.id} for member ${memberId}, chat ${payload.target.conversation_id ?? 'none'}`,
+    );
     received.emit(payload);
-    await notifier.show(payload, viaGateway);
+    return notifier.show(payload, viaGateway);
   },
 };
 
 /** A tap that launched the app is handed to the first listener. */
-export function onPushOpen(listener: (tap: PushTap) => void): () => void {
+export function onPushOpen(listener: (tap: AlertTarget) => void): () => void {
   tapListener = listener;
   if (unheardTap) listener(unheardTap);
   unheardTap = undefined;
@@ -70,16 +71,10 @@ export function startPush(started: Client): void {
     if (changed && state.syncCount > 0) registerDevice().catch(() => {});
   });
 
-  followAlerts(started, {
-    send: pushService.send,
-    keepOnly: notifier.keepOnly,
-    setBadge: notifier.setBadge,
-    summaryTitle: (count) => t('inbox.push.summary', { count }),
-  });
+  followAlerts(started, { ...notifier, send: pushService.send });
 
   notifier
     .start({
-      channelName: t('inbox.push.channel'),
       isLive: () => store.getState().connection === 'online',
       onTap(tap) {
         if (tapListener) tapListener(tap);

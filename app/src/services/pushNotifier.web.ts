@@ -1,19 +1,31 @@
-// A browser's notifications, which show while a tab is open.
+// A browser's notifications, which show while a tab is open. They go through the service worker, since Android's
+// browsers allow no other way, and it is offline/worker.js that hears a click.
+import { type AlertTarget, alertPath } from '@team-inbox/contract';
 import { newId } from '../api/network';
 import { deviceStorage } from '../storage/deviceStorage';
 import type { PushPermission } from '../stores/slices/device';
-import type { Notifier, PushTap } from './pushTypes';
+import type { Twin } from '../utils/twin';
+import { playChime, prepareChime } from './browser/chime';
+import { isLeadingTab, standForLead } from './browser/leadingTab';
+import { showCountInTab } from './browser/tabCount';
+import type { Notifier } from './pushTypes';
+
+export type FitsNative = Twin<typeof import('./pushNotifier'), typeof import('./pushNotifier.web')>;
 
 const TOKEN = 'push_token';
 
-const shown = new Map<string, Notification>();
-let onTap: (tap: PushTap) => void = () => {};
-// Chrome on Android has the class, but shows notifications only through a service worker.
-const supported = 'Notification' in window && window.isSecureContext && !/Android/.test(navigator.userAgent);
+const supported = 'Notification' in window && 'serviceWorker' in navigator;
+let memberId: string | null = null;
 
 async function permission(): Promise<PushPermission> {
   if (!supported) return 'unsupported';
   return Notification.permission === 'default' ? 'undetermined' : Notification.permission;
+}
+
+async function permittedWorker(): Promise<ServiceWorkerRegistration | null> {
+  if ((await permission()) !== 'granted') return null;
+  const registration = await navigator.serviceWorker.getRegistration();
+  return registration?.active ? registration : null;
 }
 
 export const notifier: Notifier = {
@@ -21,8 +33,16 @@ export const notifier: Notifier = {
   permission,
   openSettings: null,
 
-  async start(options) {
-    onTap = options.onTap;
+  async start({ onTap }) {
+    prepareChime();
+    navigator.serviceWorker?.addEventListener('message', ({ data }: MessageEvent<{ open?: AlertTarget }>) => {
+      if (data.open) onTap(data.open);
+    });
+  },
+
+  async serve(id) {
+    memberId = id;
+    standForLead(id && `alerts ${id}`);
   },
 
   async token() {
@@ -36,31 +56,39 @@ export const notifier: Notifier = {
     return permission();
   },
 
-  async show({ id, conversationId, title, body }) {
-    if ((await permission()) !== 'granted') return;
-    // The tag replaces an earlier one in place, also when another tab showed it.
-    const notification = new Notification(title, {
+  async show({ id, kind, target, title, body, sound = false }) {
+    if (!isLeadingTab()) return false;
+    // A phone in a pocket is left to the system, which can also vibrate and knows when to keep quiet.
+    const isPocketed = document.hidden && matchMedia('(pointer: coarse)').matches;
+    const hasChimed = sound && !isPocketed && (await playChime());
+    const needsTray = kind === 'test' || document.hidden || !document.hasFocus();
+    const worker = needsTray ? await permittedWorker() : null;
+    if (!worker) return false;
+    const rings = sound && !hasChimed;
+    const data = { memberId, target, path: alertPath(target) };
+    const options = {
       body,
+      data,
       tag: id,
-      renotify: shown.has(id),
-    } as NotificationOptions);
-    notification.onclick = () => {
-      window.focus();
-      notification.close();
-      onTap({ conversationId });
+      icon: '/icon-192.png',
+      badge: '/badge.png',
+      silent: !rings,
+      renotify: sound,
     };
-    shown.set(id, notification);
+    await worker.showNotification(title, options);
+    return true;
   },
 
   async keepOnly(ids) {
-    for (const [id, notification] of shown) {
-      if (ids.has(id)) continue;
-      notification.close();
-      shown.delete(id);
-    }
+    // Another tab may be a moment behind, and would close what this one has just shown.
+    const worker = isLeadingTab() ? await permittedWorker() : null;
+    for (const shown of (await worker?.getNotifications()) ?? [])
+      if (shown.data?.memberId === memberId && !ids.has(shown.tag)) shown.close();
   },
 
   async setBadge(count) {
-    await navigator.setAppBadge?.(count).catch(() => {});
+    showCountInTab(count);
+    // Only an installed app has an icon to mark.
+    navigator.setAppBadge?.(count).catch(() => {});
   },
 };

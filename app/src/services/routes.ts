@@ -7,6 +7,7 @@ export type RouteParams = {
   /** `onTop` keeps it a screen of its own on a wide screen too. */
   Chat: { conversationId: string; position?: string; onTop?: boolean };
   Notifications: undefined;
+  AlertChats: { alertId: string };
   Contacts: undefined;
   Contact: { contactId: string };
   Workload: undefined;
@@ -38,6 +39,7 @@ export const ROUTES: Record<RouteName, Route> = {
   Inbox: { path: 'inbox/:conversationId?', access: 'member' },
   Chat: { path: 'chats/:conversationId', access: 'member', parent: 'Inbox' },
   Notifications: { path: 'notifications', access: 'member', parent: 'Inbox' },
+  AlertChats: { path: 'notifications/:alertId', access: 'member', parent: 'Notifications' },
   Contacts: { path: 'contacts', access: 'member' },
   Contact: { path: 'contacts/:contactId', access: 'member', parent: 'Contacts' },
   Workload: { path: 'workload', access: 'member' },

@@ -159,3 +159,21 @@ export const ThreadItem = z.discriminatedUnion('type', [
   z.object({ type: z.literal('assignment'), data: Assignment }),
 ]);
 export type ThreadItem = z.infer<typeof ThreadItem>;
+
+/** What stands for a message that has no text, in a list or an alert. */
+export const MESSAGE_KIND_NAMES: Record<MessageKind, string> = {
+  text: 'Message',
+  image: 'Photo',
+  video: 'Video',
+  audio: 'Audio',
+  document: 'Document',
+  sticker: 'Sticker',
+  location: 'Location',
+  contact: 'Contact card',
+  template: 'Template',
+  order: 'Order',
+  form: 'Form answer',
+  call: 'Missed call',
+  unsupported: 'Unsupported message',
+  notice: 'Notice',
+};

@@ -36,13 +36,26 @@ export type AlertTarget = {
   screen?: 'broadcasts';
 };
 
+/** Those of which one alert can stand for several chats. */
+const GROUPED_KINDS: NotificationKind[] = [
+  'message',
+  'assignment',
+  'moved_away',
+  'handoff',
+  'payment',
+  'unanswered',
+  'unopened',
+  'closing',
+  'summary',
+];
+
 export function alertTarget(
   alert: Pick<Notification, 'id' | 'kind' | 'conversation_id' | 'position'>,
 ): AlertTarget {
   const { id, kind, conversation_id, position } = alert;
   if (conversation_id) return position ? { conversation_id, position } : { conversation_id };
   if (kind === 'broadcast') return { screen: 'broadcasts' };
-  return kind === 'test' || id === DIGEST_ID ? {} : { group_id: id };
+  return GROUPED_KINDS.includes(kind) && id !== DIGEST_ID ? { group_id: id } : {};
 }
 
 /** Its address in the web app. */

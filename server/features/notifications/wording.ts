@@ -1,25 +1,13 @@
 // A notification's title. The server words it, because a push to a closed app must be ready to show.
-import { departmentOf, type MessageKind, type NotificationKind } from '@team-inbox/contract';
+import {
+  departmentOf,
+  MESSAGE_KIND_NAMES,
+  type MessageKind,
+  type NotificationKind,
+} from '@team-inbox/contract';
 import type { NotificationRow } from '../../core/schema/rows';
 import type { Write } from '../../core/writes/write';
 import { excerpt } from '../conversations/messageRows';
-
-const KIND_NAMES: Record<MessageKind, string> = {
-  text: 'Message',
-  image: 'Photo',
-  video: 'Video',
-  audio: 'Audio',
-  document: 'Document',
-  sticker: 'Sticker',
-  location: 'Location',
-  contact: 'Contact card',
-  template: 'Template',
-  order: 'Order',
-  form: 'Form answer',
-  call: 'Missed call',
-  unsupported: 'A message that cannot be shown here',
-  notice: 'Notice',
-};
 
 export function previewOf({
   kind,
@@ -30,7 +18,7 @@ export function previewOf({
   body: string;
   deleted?: boolean;
 }): string {
-  return deleted ? 'This message was deleted' : excerpt(body) || KIND_NAMES[kind];
+  return deleted ? 'This message was deleted' : excerpt(body) || MESSAGE_KIND_NAMES[kind];
 }
 
 export function chats(count: number): string {

@@ -83,6 +83,7 @@ export const common = {
     Inbox: 'Inbox',
     Chat: 'Chat',
     Notifications: 'Notifications',
+    AlertChats: 'Chats in this alert',
     Contacts: 'Contacts',
     Contact: 'Contact',
     Workload: 'Workload',

@@ -1,4 +1,6 @@
-// The Inbox, and pushes that the app words itself.
+// The Inbox.
+import { MESSAGE_KIND_NAMES } from '@team-inbox/contract';
+
 export const inbox = {
   allChannels: 'All channels',
   switchChannel: 'Switch channel, now {{name}}',
@@ -75,22 +77,7 @@ export const inbox = {
     more: 'Actions for {{name}}',
     note: 'Internal note',
   },
-  kind: {
-    text: 'Message',
-    image: 'Photo',
-    video: 'Video',
-    audio: 'Audio',
-    document: 'Document',
-    sticker: 'Sticker',
-    location: 'Location',
-    contact: 'Contact card',
-    template: 'Template',
-    order: 'Order',
-    form: 'Form answer',
-    call: 'Missed call',
-    unsupported: 'Unsupported message',
-    notice: 'Notice',
-  },
+  kind: MESSAGE_KIND_NAMES,
   action: {
     take: 'Take',
     assign: 'Assign',
@@ -157,10 +144,5 @@ export const inbox = {
     pushAllow: 'Turn on',
     pushDenied: 'Notifications are blocked, so you may miss chats.',
     pushSettings: 'Settings',
-  },
-  push: {
-    channel: 'Chats and assignments',
-    summary_one: '{{count}} notification is waiting',
-    summary_other: '{{count}} notifications are waiting',
   },
 } as const;

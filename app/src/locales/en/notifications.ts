@@ -1,8 +1,46 @@
-// The Notifications screen. The server words each notification itself.
+// Alerts: their list, their banner and the test. The server words each stored alert itself.
 export const notifications = {
   clearAll: 'Clear all',
   dismiss: 'Dismiss: {{title}}',
   messages: '{{count}} messages',
   emptyTitle: 'You are all caught up',
   empty: 'New messages, chats assigned to you and mentions appear here until you open them.',
+  handledTitle: 'All handled',
+  handled: 'Each of these chats has been opened, answered or passed on.',
+  hide: 'Hide this alert',
+  several: '{{count}} new notifications',
+  waiting_one: '{{count}} notification is waiting',
+  waiting_other: '{{count}} notifications are waiting',
+  inherited_one: '{{count}} chat needs your attention',
+  inherited_other: '{{count}} chats need your attention',
+  channels: { loud: 'Chats and assignments', silent: 'Without sound', inApp: 'While the app is open' },
+  reach: {
+    title: 'Will I be reached?',
+    ways: 'An open app or tab alerts you at once. A closed browser is reached only by e-mail, and a closed phone app only through your server’s push gateway.',
+    device: {
+      name: 'This device',
+      works: 'Works. If no notification showed, check Do Not Disturb and the system’s notification settings.',
+      inAppOnly: 'Works only while you are looking at the app. Allow notifications, as described above.',
+      waiting: 'The test has not arrived yet. Check your connection.',
+    },
+    gateway: {
+      name: 'A closed phone app',
+      confirmed: 'Works. The gateway confirmed the push.',
+      none: 'Not set up. Whoever runs your server can add a push gateway.',
+      no_phone: 'No phone of yours is registered. Sign in to the phone app and allow notifications.',
+      unconfirmed:
+        'Sent, but the gateway does not confirm pushes, so you are e-mailed too. Whoever runs your server can turn on PUSH_GATEWAY_SYNC.',
+      no_answer: 'The gateway did not answer. If no push came, tell whoever runs your server.',
+      refused: 'The push was refused: {{error}}. Tell whoever runs your server.',
+      dead_token: 'Your phone no longer takes pushes. Open the phone app to register it again.',
+      not_sent: '{{error}}. Tell whoever runs your server.',
+    },
+    mail: {
+      name: 'E-mail',
+      sent: 'Sent to {{email}}. If it does not come, look in your spam folder.',
+      just_sent: 'A test went to {{email}} less than a minute ago.',
+      off: 'Switched off. Turn on “E-mail me what I miss” above.',
+      failed: 'The mail server refused it. Ask whoever runs your server to check SMTP_URL.',
+    },
+  },
 } as const;

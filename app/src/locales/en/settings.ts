@@ -15,21 +15,24 @@ export const settings = {
   },
   alerts: {
     title: 'Notifications',
-    undetermined: 'Notifications are not turned on for this device.',
+    undetermined: 'Turn on notifications to hear of customers while you are in another app or tab.',
     turnOn: 'Turn on',
     denied: 'Notifications are blocked on this device.',
     deniedInBrowser:
       'This browser blocks notifications. Allow them in the site settings, beside the address.',
     openSettings: 'Open settings',
     granted: 'Notifications are allowed on this device.',
-    unsupported: 'This device cannot show notifications. They still appear in the app.',
+    unsupported:
+      'This browser shows alerts only inside the app. On an iPhone or iPad, add Team Inbox to the Home Screen first.',
     choose: 'What to be told about',
     allKinds: 'Everything',
     someKinds: '{{on}} of {{all}} kinds',
     previews: 'Show previews',
-    previewsHint: 'Include the text of messages and notes.',
+    previewsHint: 'Include the text of messages and notes, in e-mail too.',
     test: 'Send a test',
-    testSent: 'Test sent',
+    sound: 'Sound',
+    mail: 'E-mail me what I miss',
+    mailHint: 'When no app has reached you after two minutes.',
     kinds: {
       message: 'Customers’ messages',
       assignment: 'Chats assigned to me',

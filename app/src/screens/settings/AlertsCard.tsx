@@ -1,13 +1,26 @@
 // Notification preferences, this device's permission, and a test.
-import { type AlertPreferences, api, NotificationKind } from '@team-inbox/contract';
+import { type AlertPreferences, api, NotificationKind, type ReachTest } from '@team-inbox/contract';
 import Bell from 'lucide-react-native/icons/bell';
 import { type ReactNode, useRef, useState } from 'react';
-import { Banner, Button, Card, SelectField, Sheet, SwitchRow, toggled, YStack } from '../../components/ui';
+import {
+  Banner,
+  Button,
+  Card,
+  Divider,
+  SelectField,
+  Sheet,
+  SwitchRow,
+  Text,
+  toggled,
+  XStack,
+  YStack,
+} from '../../components/ui';
 import { usePushPermission } from '../../hooks/selectors';
 import { t } from '../../locales';
 import { call } from '../../services/call';
 import { canOpenPushSettings, openPushSettings, requestPushPermission } from '../../services/push';
 import { toast } from '../../services/toast';
+import { ReachResults } from './ReachResults';
 
 const KINDS = NotificationKind.exclude(['test']).options;
 
@@ -58,26 +71,23 @@ function useEagerPreferences(
 }
 
 export function AlertsCard({ preferences }: { preferences: AlertPreferences }): ReactNode {
-  const [{ muted_kinds, show_previews }, change] = useEagerPreferences(preferences);
+  // A profile that 0.1.0 saved has neither of the last two.
+  const [{ muted_kinds, show_previews, sound = true, mail = true }, change] =
+    useEagerPreferences(preferences);
   const [choosing, setChoosing] = useState(false);
   const [testing, setTesting] = useState(false);
+  const [tested, setTested] = useState<ReachTest | null>(null);
   const on = KINDS.filter((kind) => !muted_kinds.includes(kind)).length;
 
   async function sendTest(): Promise<void> {
     setTesting(true);
-    await call(api.sendTestNotification, {}).then(
-      () => toast.success(t('settings.alerts.testSent')),
-      toast.failure,
-    );
+    setTested(null);
+    await call(api.sendTestNotification, {}).then(setTested, toast.failure);
     setTesting(false);
   }
 
   return (
-    <Card
-      title={t('settings.alerts.title')}
-      icon={Bell}
-      action={<Button kind="plain" label={t('settings.alerts.test')} loading={testing} onPress={sendTest} />}
-    >
+    <Card title={t('settings.alerts.title')} icon={Bell}>
       <PermissionBanner />
       <SelectField
         label={t('settings.alerts.choose')}
@@ -94,6 +104,26 @@ export function AlertsCard({ preferences }: { preferences: AlertPreferences }): 
         value={show_previews}
         onChange={(show) => change({ show_previews: show })}
       />
+      <SwitchRow label={t('settings.alerts.sound')} value={sound} onChange={(on) => change({ sound: on })} />
+      <SwitchRow
+        label={t('settings.alerts.mail')}
+        hint={t('settings.alerts.mailHint')}
+        value={mail}
+        onChange={(on) => change({ mail: on })}
+      />
+      <Divider />
+      <YStack>
+        <XStack gap={8}>
+          <Text role="heading" aria-level={3} weight={600} grow>
+            {t('notifications.reach.title')}
+          </Text>
+          <Button kind="plain" label={t('settings.alerts.test')} loading={testing} onPress={sendTest} />
+        </XStack>
+        <Text variant="small" color="muted">
+          {t('notifications.reach.ways')}
+        </Text>
+      </YStack>
+      {tested && <ReachResults test={tested} />}
       <Sheet open={choosing} title={t('settings.alerts.choose')} onClose={() => setChoosing(false)}>
         <YStack gap={4}>
           {KINDS.map((kind) => (

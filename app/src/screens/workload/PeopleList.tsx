@@ -82,7 +82,11 @@ function PersonRow({ member, carried, serves, onPress }: PersonRowProps): ReactN
       )}
       {carried?.unreachable && (
         <XStack>
-          <Badge tone="danger" icon={BellOff} label={t('workload.unreachable')} />
+          <Badge
+            tone={carried.mail_works ? 'warning' : 'danger'}
+            icon={BellOff}
+            label={t(carried.mail_works ? 'workload.mailOnly' : 'workload.unreachable')}
+          />
         </XStack>
       )}
     </ListRow>

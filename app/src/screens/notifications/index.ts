@@ -1,0 +1,3 @@
+// These screens load together.
+export { AlertChatsScreen } from './AlertChatsScreen';
+export { NotificationsScreen } from './NotificationsScreen';
