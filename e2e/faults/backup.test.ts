@@ -100,7 +100,15 @@ test.each(KINDS)(
     ])
       mkdirSync(join(daily, name), { recursive: true });
     skipTime(HOUR);
-    await vi.waitUntil(() => log().includes('The daily backup failed'), PATIENCE);
+    const alerts = async ({ call }) =>
+      (await call(api.listNotifications)).items.filter(({ kind }) => kind === 'backup');
+    const mails = () =>
+      site.mailbox.mails.filter(({ subject }) => subject.includes('The daily backup failed'));
+    await vi.waitUntil(() => mails().length > 0, PATIENCE);
+    expect([await alerts(owner), await alerts(site.agents[0])]).toMatchObject([
+      [{ title: 'The daily backup failed' }],
+      [],
+    ]);
     expect(kept()).toEqual(['by-hand', 'daily-2020-01-01', 'daily-2020-01-02', 'daily-2020-01-03']);
 
     skipTime(HOUR);
@@ -114,6 +122,9 @@ test.each(KINDS)(
     const today = join(daily, kept()[3]);
     expect(existsSync(join(today, 'manifest.json'))).toBe(true);
     expect(statSync(join(today, photo)).ino).toBe(statSync(join(home.dataDir, photo)).ino);
+
+    await expect.poll(() => alerts(owner)).toEqual([]);
+    expect(mails()).toMatchObject([{ to: 'olivia@example.com' }]);
 
     skipTime(2 * DAY);
     await vi.waitUntil(() => join(daily, kept().at(-1)) !== today, { ...PATIENCE, interval: 20 });

@@ -15,6 +15,7 @@ export const NotificationKind = z.enum([
   'unopened',
   'closing',
   'summary',
+  'backup',
   'test',
 ]);
 export type NotificationKind = z.infer<typeof NotificationKind>;

@@ -10,6 +10,7 @@ import { syncPath } from '../../adapters/syncToDisk';
 import type { Context } from '../../core/context';
 import { Chores } from '../../core/jobs/chores';
 import { hasWorkspace } from '../../core/records';
+import { clearFailedBackups, reportFailedBackup } from '../../features/notifications/backupAlerts';
 import { filesFolder, type Storage } from '../storage';
 import { backUp } from './backup';
 
@@ -71,8 +72,11 @@ async function backUpIfDue(context: Context, settings: DailySettings, signal: Ab
     log.info({ folder }, 'Made the daily backup');
   } catch (err) {
     if (signal.aborted) return;
-    log.error({ err, isFull: err instanceof NoRoom }, 'The daily backup failed');
+    log.error({ err }, 'The daily backup failed');
+    const cause = err instanceof NoRoom ? 'The disk is nearly full.' : 'The server’s log says why.';
+    return reportFailedBackup(context, cause);
   }
+  await clearFailedBackups(context);
 }
 
 /** The returned function gives up a backup that is under way. */

@@ -12,9 +12,13 @@ export interface RestoreGap {
 
 const toMinute = (time: string): string => time.slice(0, 16).replace('T', ' ');
 
-export function describeGap({ backed_up_at, restored_at }: RestoreGap): string {
+export function periodOf({ backed_up_at, restored_at }: RestoreGap): string {
+  return `from ${toMinute(backed_up_at)} to ${toMinute(restored_at)} UTC`;
+}
+
+export function describeGap(gap: RestoreGap): string {
   return (
-    `A backup was restored, so all from ${toMinute(backed_up_at)} to ${toMinute(restored_at)} UTC is missing, ` +
+    `A backup was restored, so everything ${periodOf(gap)} is missing, ` +
     'including opt-outs, removals of contacts and members, and which broadcasts were sent or cancelled. ' +
     'Repeat those opt-outs and removals before you resume a broadcast.'
   );

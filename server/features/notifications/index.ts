@@ -12,6 +12,7 @@ import { members, notifications } from '../../core/schema/tables';
 import { loadRoster } from '../../core/writes/roster';
 import { readListedChats } from '../conversations/listedChats';
 import { sendAlertMails } from './alertMail';
+import { tellBackupNews } from './backupAlerts';
 import { dismiss } from './dismiss';
 import { followUpByMail } from './followUp';
 import { inGroups } from './groupAlerts';
@@ -88,5 +89,6 @@ export function notificationsFeature(context: Context): void {
   addReachTest(context);
   followUpByMail(context);
   sendAlertMails(context);
+  tellBackupNews(context);
   sweepOldNotifications(context);
 }
