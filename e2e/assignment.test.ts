@@ -276,7 +276,7 @@ test('a snoozed chat leaves the list until its time, and an urgent one heads the
   await press(page, 'Show chats');
   await expect.poll(names).toEqual(['Ada']);
   await chatRow(page, 'Ada One').click();
-  await sees(page, 'snooze-line', 'You snoozed this chat until');
+  await sees(page, 'snooze-line', 'You snoozed this chat (until');
   await sees(page, 'snoozed', 'Snoozed until');
   system.advanceClock(HOUR);
   await page.getByTestId('snoozed').waitFor({ state: 'detached' });

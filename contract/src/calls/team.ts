@@ -94,6 +94,7 @@ export const teamCalls = {
     params: byId,
     response: z.object({
       open_chats: z.number(),
+      /** Leaves out lapsed waits, as going off does. */
       waiting_chats: z.number(),
       archived_chats: z.number(),
       contacts: z.number(),

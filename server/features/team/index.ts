@@ -46,7 +46,8 @@ export function teamFeature(context: Context): void {
           (select count(*) from messages where author_id = members.id and status = 'scheduled') as scheduled_messages,
           (select count(*) from sessions where member_id = members.id) as sign_ins
         from members, lateral (
-          select count(*) filter (where status = 'open') as open_chats, count(waiting_since) as waiting_chats,
+          select count(*) filter (where status = 'open') as open_chats,
+            count(*) filter (where wait_stage <> 'lapsed') as waiting_chats,
             count(*) filter (where status = 'archived') as archived_chats
           from conversations where assignee_id = members.id) held
         where members.id = ${params.id} and workspace_id = ${workspaceId}`),

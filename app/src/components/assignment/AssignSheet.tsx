@@ -118,9 +118,11 @@ function AssignOne({ seen, onClose, onAssigned }: Closing & { seen: Conversation
       />
     );
   };
-  const onlyTakeOver = (): ReactNode => (
-    <Text variant="small" color="muted">
-      {t('assignment.sheet.onlyTakeOver')}
+  // Chosen by how the chat was at first, so that the sheet keeps its height.
+  const remark = mayPassOn(seen) ? seen.waiting_since && t('assignment.needsReply.stays') : t('assignment.sheet.onlyTakeOver');
+  const remarkLine = (): ReactNode => (
+    <Text variant="small" color="muted" center>
+      {remark}
     </Text>
   );
   const destinations = mayPassOn(chat)
@@ -136,7 +138,7 @@ function AssignOne({ seen, onClose, onAssigned }: Closing & { seen: Conversation
       withNote
       title={t('assignment.sheet.titleNamed', { name: seen.contact.name })}
       notice={<Whereabouts chat={chat} hasMoved={hasMoved} />}
-      footer={mayPassOn(seen) ? needsReplySwitch : onlyTakeOver}
+      footer={remark ? remarkLine : needsReplySwitch}
       currentId={holderId}
       onChoose={(choice) => (mayPassOn(chat) || choice.memberId === myId ? choose(choice) : onClose())}
       onClose={onClose}

@@ -159,10 +159,12 @@ export function ChatRowBody({ chat, facts, hit, checked }: ChatRowBodyProps): Re
       <View style={styles.lines}>
         <View style={styles.line}>
           {chat.is_group && <Icon icon={Users} size={14} color="muted" />}
-          <Text weight={unread ? 700 : 500} numberOfLines={1} grow style={styles.start}>
-            {chat.contact.name}
-          </Text>
-          {chat.urgent && <UrgentMark />}
+          <View style={[styles.line, styles.grows]}>
+            <Text weight={unread ? 700 : 500} numberOfLines={1} style={styles.shrinks}>
+              {chat.contact.name}
+            </Text>
+            {chat.urgent && <UrgentMark />}
+          </View>
           <Text variant="caption" weight={unread ? 600 : 400} color={unread ? 'accent' : 'muted'}>
             {time}
           </Text>
@@ -227,6 +229,7 @@ const styles = StyleSheet.create({
   wait: { flexDirection: 'row', alignItems: 'center', gap: 3 },
   // Right-to-left text keeps its own direction, but lines up with the other rows.
   start: { textAlign: 'left' },
+  grows: { flex: 1 },
   shrinks: { flexShrink: 1 },
   assignee: { maxWidth: 64 },
   tickBox: { width: AVATAR, height: AVATAR, alignItems: 'center', justifyContent: 'center' },

@@ -1,5 +1,6 @@
 // Every way to narrow the list. A change applies at once.
 import { api, type InboxFilter } from '@team-inbox/contract';
+import { namesakesAmong } from '../assignment/memberFacts';
 import { type ReactNode, useState } from 'react';
 import { useDepartments } from '../../hooks/assignment/useDepartments';
 import { useCall } from '../../hooks/data/useCall';
@@ -25,7 +26,7 @@ import {
 
 const ANYONE = 'anyone';
 const TAG_CHIPS = 12;
-/** A chat is snoozed or archived but not both, and then has no wait, so these filters would empty the list. */
+/** A chat is snoozed or archived but not both, and then has no wait, so none of these applies. */
 const PUT_AWAY: InboxFilter = {
   status: undefined,
   snoozed: undefined,
@@ -33,6 +34,7 @@ const PUT_AWAY: InboxFilter = {
   queued: undefined,
   is_load: undefined,
   wait_stage: undefined,
+  sort: undefined,
 };
 
 interface EitherProps {
@@ -66,13 +68,15 @@ function AssigneeField({ assignee = ANYONE }: { assignee?: string }): ReactNode 
   const [open, setOpen] = useState(false);
   const myId = useMyId();
   const colleagues = useMembers().filter(({ id, status }) => id !== myId && status === 'active');
+  const namesakes = namesakesAmong(colleagues);
   const options = [
     { value: ANYONE, label: t('inbox.filter.anyone') },
     { value: 'me', label: t('inbox.filter.me') },
     { value: 'unassigned', label: t('inbox.tabs.unassigned') },
-    ...colleagues.map(({ id, display_name }) => ({
+    ...colleagues.map(({ id, display_name, email }) => ({
       value: id,
       label: display_name,
+      hint: namesakes.has(id) ? email : undefined,
       leading: <Avatar id={id} name={display_name} size={28} />,
     })),
   ];

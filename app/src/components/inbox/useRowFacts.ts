@@ -52,7 +52,8 @@ function waitOf(chat: Conversation, now: number, longWaitMinutes: number): RowFa
     const left = roughly(windowClosesAt(chat.last_inbound_at) - now);
     return { duration, tone: 'danger', windowLeft: t('inbox.row.windowLeft', { duration: left }) };
   }
-  return { duration, tone: ms >= longWaitMinutes * MINUTE ? 'warning' : 'neutral' };
+  const isStale = chat.wait_stage === 'stale' || chat.wait_stage === 'lapsed';
+  return { duration, tone: !isStale && ms >= longWaitMinutes * MINUTE ? 'warning' : 'neutral' };
 }
 
 export function useRowFacts(chat: Conversation): RowFacts {

@@ -14,6 +14,7 @@ export const assignment = {
     on: 'It waits until they answer',
     off: 'Nothing is owed to the customer',
     already: 'The customer is already waiting',
+    stays: 'It needs a reply, whoever gets it.',
   },
   holding: {
     notice: 'After this message, the chat still needs a reply.',

@@ -30,6 +30,6 @@ export const snooze = {
   undone: 'Snooze undone',
   wake: 'Wake now',
   woken: 'Back in the inbox',
-  line: '{{name}} snoozed this chat until {{when}}',
+  line: '{{name}} snoozed this chat (until {{when}})',
   endedLine: '{{name}} ended the snooze',
 } as const;

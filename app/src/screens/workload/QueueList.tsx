@@ -41,7 +41,6 @@ function QueueRow({ chat, reason, onAssign }: QueueRowProps): ReactNode {
       leading={<Avatar id={id} name={name} />}
       title={name}
       subtitle={facts.filter(Boolean).join(' · ')}
-      trailing={chat.urgent && <UrgentMark />}
       actions={
         <IconButton
           icon={UserPlus}
@@ -60,8 +59,9 @@ function QueueRow({ chat, reason, onAssign }: QueueRowProps): ReactNode {
       <Text variant="small" color="muted">
         {reason}
       </Text>
-      {left <= LIMITS.closingSoonMs && (
-        <XStack marginTop={2}>
+      <XStack flexWrap="wrap" gap={4}>
+{chat.urgent && <UrgentMark />}
+{left <= LIMITS.closingSoonMs && (
           <Badge
             icon={Timer}
             tone={left > 0 ? 'danger' : 'neutral'}
@@ -71,8 +71,8 @@ function QueueRow({ chat, reason, onAssign }: QueueRowProps): ReactNode {
                 : t('workload.windowClosed')
             }
           />
-        </XStack>
-      )}
+)}
+</XStack>
     </ListRow>
   );
 }
