@@ -58,7 +58,7 @@ test('routing goes from off to a drained queue, within the limit and longest wai
 
   await carls.getByRole('button', { name: /^Notifications/ }).click();
   await carls.getByTestId('notification').filter({ hasText: '2 chats' }).click();
-  await chatRow(carls, 'Cy Three').click();
+  await carls.getByTestId('alert-chat').filter({ hasText: 'Cy Three' }).click();
   await sees(carls, 'assignment-line', /Routing assigned this chat to you.*Passed over: 1 at their limit/);
   await expect
     .poll(async () =>

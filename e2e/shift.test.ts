@@ -43,8 +43,9 @@ async function backToList(page) {
 async function openFromBell(page, about = '') {
   await bell(page).click();
   await shown(page, 'notification').filter({ hasText: about }).first().click();
-  await shown(page, 'composer').or(shown(page, 'chat-row')).first().waitFor();
-  if (!(await shown(page, 'composer').isVisible())) await shown(page, 'chat-row').first().click();
+  const listed = shown(page, 'alert-chat').filter({ hasText: 'Waiting' }).first();
+  await shown(page, 'composer').or(listed).first().waitFor();
+  if (!(await shown(page, 'composer').isVisible())) await listed.click();
 }
 
 async function makeOwn(page) {
@@ -81,7 +82,11 @@ test.each([true, false])(
     const carlCole = await system.invite(team.owner, 'Carl Cole', 'agent');
     const danaDiaz = await system.invite(team.owner, 'Dana Diaz', 'agent');
     await team.admin.call(api.updateRouting, { body: { enabled } });
-    const [bea, carl, dana] = [await startWork(team.agent), await startWork(carlCole), await startWork(danaDiaz)];
+    const [bea, carl, dana] = [
+      await startWork(team.agent),
+      await startWork(carlCole),
+      await startWork(danaDiaz),
+    ];
     const waiting = async () =>
       (await team.admin.call(api.countConversations, { query: { needs_reply: true } })).all;
 

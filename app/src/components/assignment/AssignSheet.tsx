@@ -119,7 +119,9 @@ function AssignOne({ seen, onClose, onAssigned }: Closing & { seen: Conversation
     );
   };
   // Chosen by how the chat was at first, so that the sheet keeps its height.
-  const remark = mayPassOn(seen) ? seen.waiting_since && t('assignment.needsReply.stays') : t('assignment.sheet.onlyTakeOver');
+  const remark = mayPassOn(seen)
+    ? seen.waiting_since && t('assignment.needsReply.stays')
+    : t('assignment.sheet.onlyTakeOver');
   const remarkLine = (): ReactNode => (
     <Text variant="small" color="muted" center>
       {remark}

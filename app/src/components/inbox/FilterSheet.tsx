@@ -1,6 +1,5 @@
 // Every way to narrow the list. A change applies at once.
 import { api, type InboxFilter } from '@team-inbox/contract';
-import { namesakesAmong } from '../assignment/memberFacts';
 import { type ReactNode, useState } from 'react';
 import { useDepartments } from '../../hooks/assignment/useDepartments';
 import { useCall } from '../../hooks/data/useCall';
@@ -8,6 +7,7 @@ import { changeFilter, clearFilters, useInboxFilter } from '../../hooks/inbox/us
 import { useMembers, useMyId } from '../../hooks/selectors';
 import { t } from '../../locales';
 import { store } from '../../services/client';
+import { namesakesAmong } from '../assignment/memberFacts';
 import {
   Avatar,
   Button,

@@ -60,8 +60,8 @@ function QueueRow({ chat, reason, onAssign }: QueueRowProps): ReactNode {
         {reason}
       </Text>
       <XStack flexWrap="wrap" gap={4}>
-{chat.urgent && <UrgentMark />}
-{left <= LIMITS.closingSoonMs && (
+        {chat.urgent && <UrgentMark />}
+        {left <= LIMITS.closingSoonMs && (
           <Badge
             icon={Timer}
             tone={left > 0 ? 'danger' : 'neutral'}
@@ -71,8 +71,8 @@ function QueueRow({ chat, reason, onAssign }: QueueRowProps): ReactNode {
                 : t('workload.windowClosed')
             }
           />
-)}
-</XStack>
+        )}
+      </XStack>
     </ListRow>
   );
 }
