@@ -31,7 +31,7 @@ async function giveUpOnScheduledSends(db: Reader, now: string): Promise<void> {
     from messages where status = 'scheduled'`);
 }
 
-/** The AI may have answered since, or the customer paid. With no ticket and no time left, a flow just ends. */
+/** An answer or a payment may have come since. With no ticket and no time left, a flow just ends. */
 async function endWaitingFlows(db: Reader, now: string): Promise<void> {
   await db.rows(sql`update conversations
     set bot_state = (bot_state #- '{pause,ticket}') || jsonb_build_object('until', ${now}::text)
