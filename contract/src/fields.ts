@@ -31,6 +31,22 @@ export const timeField = z.iso
   .refine((time) => /^[12]/.test(time), 'That year is out of range')
   .transform((time) => new Date(time).toISOString());
 
+function isTimeZone(timeZone: string): boolean {
+  try {
+    return Boolean(new Intl.DateTimeFormat('en', { timeZone }));
+  } catch {
+    return false;
+  }
+}
+
+export const timeZoneField = textField(60).refine(isTimeZone, 'Give a time zone such as Europe/London');
+
+export const timeOfDayField = z
+  .string()
+  .trim()
+  .regex(/^(([01]?\d|2[0-3])[:.][0-5]\d|24[:.]00)$/, 'Give a time such as 09:00')
+  .overwrite((time) => time.replace('.', ':').padStart(5, '0'));
+
 const tagField = z
   .string()
   .normalize('NFC')

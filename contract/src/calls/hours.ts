@@ -1,6 +1,6 @@
 // Opening hours, and the fields that shifts share with them.
 import { z } from 'zod';
-import { textField } from '../fields';
+import { timeOfDayField, timeZoneField } from '../fields';
 import { LIMITS } from '../limits';
 import { Hours, type Weekday } from '../records/hours';
 import { overlappingDay } from '../rules/weeklySpans';
@@ -15,22 +15,6 @@ const DAY_NAMES: Record<Weekday, string> = {
   sat: 'Saturday',
   sun: 'Sunday',
 };
-
-function isTimeZone(timeZone: string): boolean {
-  try {
-    return Boolean(new Intl.DateTimeFormat('en', { timeZone }));
-  } catch {
-    return false;
-  }
-}
-
-export const timeZoneField = textField(60).refine(isTimeZone, 'Give a time zone such as Europe/London');
-
-export const timeOfDayField = z
-  .string()
-  .trim()
-  .regex(/^(([01]?\d|2[0-3])[:.][0-5]\d|24[:.]00)$/, 'Give a time such as 09:00')
-  .transform((time) => time.replace('.', ':').padStart(5, '0'));
 
 const daySpans = z
   .array(

@@ -1,9 +1,8 @@
 // Reports on reply times. Admins see everyone, and an agent their own.
 import { z } from 'zod';
-import { formatField, timeField } from '../fields';
+import { formatField, timeField, timeZoneField } from '../fields';
 import { Report, ReportGrouping } from '../records/reports';
 import type { Call } from './call';
-import { timeZoneField } from './hours';
 
 const periodQuery = z.object({ since: timeField, until: timeField, time_zone: timeZoneField }).partial();
 export type PeriodQuery = z.output<typeof periodQuery>;

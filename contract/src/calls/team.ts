@@ -10,6 +10,7 @@ import {
   pageQuery,
   queryFlag,
   timeField,
+  timeZoneField,
 } from '../fields';
 import { LIMITS } from '../limits';
 import { Availability, Member } from '../records/team';
@@ -73,6 +74,8 @@ export const teamCalls = {
         break_until: timeField.nullable(),
         off_until: timeField.nullable(),
         shifts: weekField.nullable(),
+        /** The zone of `shifts`. It counts only in a workspace that has no hours, shifts or zone yet. */
+        time_zone: timeZoneField,
         chat_limit: chatLimitField,
         ...leavingChoice.shape,
       })

@@ -1,7 +1,8 @@
 // A bot flow: what starts it, and its steps in order.
 import { z } from 'zod';
-import { idField, recordBase, textField } from '../fields';
+import { idField, recordBase, textField, timeOfDayField, timeZoneField } from '../fields';
 import { LIMITS } from '../limits';
+import { minuteOfDay } from '../rules/weeklySpans';
 import { amountField, currencyField } from './payments';
 
 export const FLOW_LIMITS = { flows: 200, nodes: 100, keywords: 20, choices: 10, faqChars: 20_000 } as const;
@@ -21,21 +22,12 @@ export const FlowTrigger = z.discriminatedUnion('type', [
 ]);
 export type FlowTrigger = z.infer<typeof FlowTrigger>;
 
-function isTimeZone(timeZone: string): boolean {
-  try {
-    return Boolean(new Intl.DateTimeFormat('en', { timeZone }));
-  } catch {
-    return false;
-  }
-}
-
 const nodeId = z.string().trim().max(40);
 /** A node's id or `END`. Null means the node below, or the end after the last. */
 const target = nodeId.nullable().default(null);
 /** The most that the provider allows above buttons. */
 const text = textField(LIMITS.captionChars);
 const fieldKey = z.string().min(1, 'Choose a field').max(60);
-const timeOfDay = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Give a time such as 09:00');
 const node = z.object({ id: nodeId.default(''), next: target });
 
 export const ConditionOperator = z.enum(['equals', 'contains', 'greater_than', 'less_than', 'is_set']);
@@ -78,11 +70,11 @@ export const FlowNode = z.discriminatedUnion('type', [
     .extend({
       type: z.literal('book_slot'),
       text: textField(900),
-      time_zone: textField(60).refine(isTimeZone, 'Give a time zone such as Europe/London'),
+      time_zone: timeZoneField,
       /** 0 is Sunday. */
       days: z.array(z.number().int().min(0).max(6)).min(1, 'Choose a day').max(7).default([1, 2, 3, 4, 5]),
-      from: timeOfDay.default('09:00'),
-      to: timeOfDay.default('17:00'),
+      from: timeOfDayField.default('09:00'),
+      to: timeOfDayField.default('17:00'),
       minutes: z.number().int().min(5).max(480).default(30),
     })
     .refine(({ from, to, minutes }) => minuteOfDay(from) + minutes <= minuteOfDay(to), {
@@ -101,10 +93,6 @@ export const FlowNode = z.discriminatedUnion('type', [
 ]);
 export type FlowNode = z.infer<typeof FlowNode>;
 export type NodeOf<Type extends FlowNode['type']> = Extract<FlowNode, { type: Type }>;
-
-export function minuteOfDay(time: string): number {
-  return Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
-}
 
 export const BotFlow = recordBase.extend({
   workspace_id: z.string(),

@@ -28,19 +28,27 @@ function localTime(timeZone: string, day: number, minute: number): number {
   return time;
 }
 
-function minutesIn(timeOfDay: string): number {
+export function minuteOfDay(timeOfDay: string): number {
   return Number(timeOfDay.slice(0, 2)) * 60 + Number(timeOfDay.slice(3));
 }
 
 /** In minutes from the start of its day. */
 function minutesOf([from, to]: [string, string]): Span {
-  return { start: minutesIn(from), end: minutesIn(to) + (to <= from ? DAY_MINUTES : 0) };
+  return { start: minuteOfDay(from), end: minuteOfDay(to) + (to <= from ? DAY_MINUTES : 0) };
+}
+
+function weekdayOf(day: number): Weekday {
+  return WEEKDAYS[(day + 3) % 7] as Weekday;
+}
+
+export function weekOf(spansOf: (day: Weekday) => Week[Weekday]): Week {
+  return Object.fromEntries(WEEKDAYS.map((day) => [day, spansOf(day)])) as Week;
 }
 
 /** A span belongs to the day on which it starts. */
 function spansOn({ time_zone, week, closed_dates }: Timetable, day: number): Span[] {
   if (closed_dates.includes(new Date(day * DAY).toISOString().slice(0, 10))) return [];
-  const spans = week?.[WEEKDAYS[(day + 3) % 7] as Weekday] ?? ALL_DAY;
+  const spans = week?.[weekdayOf(day)] ?? ALL_DAY;
   return spans.map(minutesOf).map(({ start, end }) => ({
     start: localTime(time_zone, day, start),
     end: localTime(time_zone, day, end),
@@ -71,6 +79,20 @@ export function standingAt(timetable: Timetable, now: number): { isOn: boolean; 
   const span = nextSpan(timetable, now);
   if (!span) return { isOn: false, until: null };
   return span.start <= now ? { isOn: true, until: span.end } : { isOn: false, until: span.start };
+}
+
+/** When someone who is off becomes available by the clock, if ever. Going off by hand holds until a shift next turns. */
+export function nextIn(
+  hours: Timetable,
+  { shifts, off_until }: { shifts: Week | null; off_until: string | null },
+  now: number,
+): number | null {
+  const absenceEnd = off_until ? Date.parse(off_until) : null;
+  if (!shifts) return absenceEnd;
+  const timetable = { ...hours, week: shifts };
+  const from = absenceEnd ?? standingAt(timetable, now).until ?? now;
+  const span = nextSpan(timetable, from);
+  return span ? Math.max(span.start, from) : null;
 }
 
 export function openMsBetween(timetable: Timetable, from: number, to: number): number {
@@ -107,4 +129,32 @@ export function overlappingDay(week: Week): Weekday | undefined {
     busyUntil -= DAY_MINUTES;
   }
   return undefined;
+}
+
+/** The opening time that none of the shifts covers. */
+export function uncoveredWeek(opening: Week | null, shifts: readonly Week[]): Week {
+  // Any seven days will do, in a zone whose clocks never change.
+  const spansOf = (week: Week | null, day: number): Span[] =>
+    spansOn({ time_zone: 'UTC', week, closed_dates: [] }, day);
+  const clockAt = (time: number): string => new Date(time).toISOString().slice(11, 16);
+  const gaps = weekOf(() => []);
+  for (let day = 1; day <= WEEKDAYS.length; day += 1) {
+    const covered = shifts
+      .flatMap((week) => [day - 1, day, day + 1].flatMap((near) => spansOf(week, near)))
+      .sort((a, b) => a.start - b.start);
+    for (const open of spansOf(opening, day)) {
+      let from = open.start;
+      for (const { start, end } of [...covered, { start: open.end, end: open.end }]) {
+        const to = Math.min(start, open.end);
+        if (from < to) gaps[weekdayOf(Math.floor(from / DAY))].push([clockAt(from), clockAt(to)]);
+        from = Math.max(from, end);
+      }
+    }
+  }
+  return weekOf((day) => gaps[day].sort());
+}
+
+/** Until something depends on the workspace's time zone, it is only a default, and a device's may replace it. */
+export function isZoneUnset(hours: Hours, members: readonly { shifts: Week | null }[]): boolean {
+  return hours.time_zone === 'UTC' && isAlwaysOpen(hours) && members.every(({ shifts }) => !shifts);
 }

@@ -1,6 +1,6 @@
 // The times that a Book slot step can offer. A workspace has one calendar, whichever flow books in it.
 import { TZDate } from '@date-fns/tz';
-import { MINUTE, minuteOfDay, type NodeOf } from '@team-inbox/contract';
+import { DAY, MINUTE, type NodeOf, spansBetween, WEEKDAYS, weekOf } from '@team-inbox/contract';
 import { format } from 'date-fns/format';
 import { iso } from '../../core/clock';
 import type { Slot } from './tables';
@@ -22,15 +22,12 @@ export function* freeSlots(
   now: number,
   after: number = now,
 ): Generator<Slot> {
-  const { time_zone, days, minutes } = node;
-  const today = new TZDate(now, time_zone);
-  const at = (day: number, minute: number): TZDate =>
-    new TZDate(today.getFullYear(), today.getMonth(), today.getDate() + day, 0, minute, time_zone);
+  const { time_zone, days, from, to, minutes } = node;
+  // A step counts its days from Sunday.
+  const week = weekOf((day) => (days.includes((WEEKDAYS.indexOf(day) + 1) % 7) ? [[from, to]] : []));
+  const openings = spansBetween({ time_zone, week, closed_dates: [] }, now, now + DAYS_AHEAD * DAY);
   const length = minutes * MINUTE;
-  for (let day = 0; day < DAYS_AHEAD; day += 1) {
-    if (!days.includes((today.getDay() + day) % 7)) continue;
-    const opens = at(day, minuteOfDay(node.from)).getTime();
-    const closes = at(day, minuteOfDay(node.to)).getTime();
+  for (const { start: opens, end: closes } of openings) {
     const hours = span(opens, closes);
     const bookedToday = booked.filter((other) => overlap(other, hours));
     for (let start = opens; start + length <= closes; start += length) {

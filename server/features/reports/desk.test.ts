@@ -1,5 +1,15 @@
 // A desk with opening hours and shifts, through a night and into its report.
-import { api, HOUR, MINUTE, openMsBetween, openTimeAgo, standingAt, WEEKDAYS } from '@team-inbox/contract';
+import {
+  api,
+  HOUR,
+  MINUTE,
+  nextIn,
+  openMsBetween,
+  openTimeAgo,
+  standingAt,
+  uncoveredWeek,
+  WEEKDAYS,
+} from '@team-inbox/contract';
 import { afterAll, expect, test } from 'vitest';
 import { startSystem } from '../../../e2e/support/system';
 import { customer, openShop, times } from '../../testing/shop';
@@ -83,6 +93,38 @@ test('spans hold across midnight, a daylight-saving change and a closed date', (
   expect(standingAt(nights, time('03-31T04:00'))).toEqual({ isOn: false, until: time('04-01T20:00') });
   expect(openMsBetween(nights, time('03-30T12:00'), time('04-01T21:00'))).toBe(8 * HOUR);
   expect(openTimeAgo(nights, time('04-01T20:10'), 30 * MINUTE)).toBe(time('03-31T03:40'));
+  const backAt = (off_until) => nextIn(nights, { shifts: nights.week, off_until }, time('03-30T22:00'));
+  expect([null, '2030-04-03T12:00:00Z', '2030-04-03T23:00:00Z'].map(backAt)).toEqual(
+    ['04-01T20:00', '04-03T20:00', '04-03T23:00'].map(time),
+  );
+});
+
+test('opening time is uncovered where no shift runs, across midnight and the week’s end', () => {
+  const nights = { ...daily(['22:00', '06:00']), sun: [] };
+  expect(uncoveredWeek(null, [daily(['06:00', '22:00']), nights])).toEqual({
+    ...daily(),
+    sun: [['22:00', '00:00']],
+    mon: [['00:00', '06:00']],
+  });
+  const split = daily(['08:00', '12:00'], ['13:00', '01:00']);
+  expect(uncoveredWeek(daily(['09:00', '02:00']), [split, daily(['10:00', '11:00'])])).toEqual(
+    daily(['01:00', '02:00'], ['12:00', '13:00']),
+  );
+});
+
+test('the first shifts give a workspace its time zone, and later ones leave it alone', async () => {
+  const shop = await openShop(system);
+  for (const time_zone of ['Asia/Tokyo', 'Europe/Paris'])
+    await shop.do(shop.agent, api.updateMember, shop.agent, { shifts: daily(['09:00', '17:00']), time_zone });
+  expect((await shop.admin.call(api.getHours)).time_zone).toBe('Asia/Tokyo');
+});
+
+test('a reply from Meta’s app is timed by its own stamp, however late it is reported', async () => {
+  const shop = await openShop(system);
+  await shop.write(customer(0), 'Hello', { at: now - 30 * HOUR });
+  await meta.echo(shop.number, customer(0), 'Hello to you', now - 29 * HOUR);
+  const { total } = await shop.admin.call(api.getReport, { query: {} });
+  expect(total).toMatchObject({ replied: 1, median_reply_seconds: 3600, windows_missed: 0 });
 });
 
 test('bad hours are refused with their cause', async () => {

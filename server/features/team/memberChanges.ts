@@ -1,5 +1,5 @@
 // What a member may change about themselves, and an admin about anyone.
-import { type api, type CheckedInput, isAdmin } from '@team-inbox/contract';
+import { type api, type CheckedInput, isAdmin, isZoneUnset } from '@team-inbox/contract';
 import { forbidden, invalid } from '../../core/errors';
 import type { MemberRow } from '../../core/schema/rows';
 import { members } from '../../core/schema/tables';
@@ -37,7 +37,7 @@ export async function changeMember(
   actorId: string,
   { params, body }: CheckedInput<typeof api.updateMember>,
 ): Promise<MemberRow> {
-  const { display_name, role, chat_limit, shifts } = body;
+  const { display_name, role, chat_limit, shifts, time_zone } = body;
   const actor = write.actor(actorId);
   if (!isAdmin(actor) && (params.id !== actor.id || chat_limit !== undefined)) {
     throw forbidden('Only admins can change other members, or a limit.');
@@ -47,6 +47,9 @@ export async function changeMember(
   if (changesRole) checkManages(actor, member);
   const { availability, until } = checkedAvailability(write, member, body);
 
+  const { hours } = write.workspace.routing;
+  if (shifts && time_zone && isZoneUnset(hours, [...write.members.values()]))
+    write.updateRouting({ hours: { ...hours, time_zone } });
   write.update(members, member, {
     display_name,
     role,

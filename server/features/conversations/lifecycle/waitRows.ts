@@ -46,8 +46,12 @@ export const waitRows = defineTable<WaitRow>({
 /** A snooze only interrupts a wait, and one that the team started is no customer's. */
 function rowOf(write: Write, chat: ChatRow, wait: EndedWait | null, { event }: Entry): WaitRow | null {
   if (!wait?.asked_at || wait.outcome === 'snoozed') return null;
+  // Word of a reply from Meta's own apps may arrive long after the customer had it.
+  const isFromMeta = event.type === 'replied' && !event.message.author_id;
+  const endedAt = isFromMeta ? later(wait.asked_at, event.message.created_at) : write.nowIso;
+  const end = Date.parse(endedAt);
   const secondsSince = (time: string): number =>
-    Math.round(openMsBetween(write.workspace.routing.hours, Date.parse(time), write.now) / 1000);
+    Math.round(openMsBetween(write.workspace.routing.hours, Date.parse(time), end) / 1000);
   const by = 'by' in event ? event.by : null;
   return {
     id: `${chat.workspace_id}:${wait.order}`,
@@ -56,10 +60,10 @@ function rowOf(write: Write, chat: ChatRow, wait: EndedWait | null, { event }: E
     department_id: chat.department_id,
     member_id: event.type === 'replied' ? event.message.author_id : by,
     started_at: wait.asked_at,
-    ended_at: write.nowIso,
+    ended_at: endedAt,
     outcome: wait.outcome,
     is_first: wait.is_first ?? false,
-    window_missed: wait.window_missed || !isWindowOpen(chat.last_inbound_at, write.now),
+    window_missed: wait.window_missed || !isWindowOpen(chat.last_inbound_at, end),
     seconds: secondsSince(wait.asked_at),
     held_seconds: secondsSince(later(chat.assigned_at, wait.asked_at)),
   };
