@@ -11,6 +11,9 @@ export interface Device {
   size?: keyof typeof SIZES;
   scheme?: 'light' | 'dark';
   permissions?: string[];
+  timeZone?: string;
+  /** The device's time as it opens. */
+  startsAt?: number;
   /** Lets the app keep its own files for offline starts, which hides their requests from a test. */
   serviceWorker?: boolean;
   /** A touch screen, and the name that Chrome gives itself there. */
@@ -53,9 +56,10 @@ export async function newVisitor(browser: Browser, baseURL: string, device: Devi
     permissions,
     serviceWorkers: device.serviceWorker ? 'allow' : 'block',
     locale: 'en-US',
-    timezoneId: 'UTC',
     ...(device.android && ANDROID),
+    timezoneId: device.timeZone ?? 'UTC',
   });
+  if (device.startsAt) await context.clock.setSystemTime(device.startsAt);
   context.setDefaultTimeout(ACTION_TIMEOUT_MS);
   const visitor: Visitor = { page: await context.newPage(), logs: [], crashes: [] };
   visitor.page.on('console', (message) => visitor.logs.push(message.text()));

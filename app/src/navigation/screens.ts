@@ -12,6 +12,7 @@ export const SCREENS: { [Name in RouteName]?: ComponentType<ScreenProps<Name>> }
   Notifications: lazyScreen(async () => (await import('../screens/notifications')).NotificationsScreen),
   AlertChats: lazyScreen(async () => (await import('../screens/notifications')).AlertChatsScreen),
   Workload: lazyScreen(async () => (await import('../screens/workload/WorkloadScreen')).WorkloadScreen),
+  Reports: lazyScreen(async () => (await import('../screens/reports/ReportsScreen')).ReportsScreen),
   Routing: lazyScreen(async () => (await import('../screens/routing/RoutingScreen')).RoutingScreen),
   AssignmentLog: lazyScreen(
     async () => (await import('../screens/assignmentLog/AssignmentLogScreen')).AssignmentLogScreen,

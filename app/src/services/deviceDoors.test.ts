@@ -1,22 +1,27 @@
 // The phone's side of picking files, shrinking photos, locating and the address book, on stand-ins for the native modules.
 import { Contact, requestPermissionsAsync } from 'expo-contacts';
 import { getDocumentAsync } from 'expo-document-picker';
+import { File } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import * as Location from 'expo-location';
+import { shareAsync } from 'expo-sharing';
 import { Linking } from 'react-native';
 import { pickAddressBookContact } from './addressBook';
 import { pickFiles, takePhoto } from './filePicker';
 import { currentPlace } from './location';
 import { explainFailure, PermissionDenied } from './permissions';
 import { fitPhoto } from './photos';
+import { saveCsv } from './saveCsv';
 import { toast } from './toast';
 
 const MB = 1024 * 1024;
 const mockSizes = {};
 jest.mock('expo-file-system', () => ({
   File: jest.fn((uri) => ({ name: uri.split('/').pop(), type: '', size: mockSizes[uri] })),
+  Paths: { cache: 'file:///cache' },
 }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
@@ -108,3 +113,11 @@ test.each([
     expect(openSettings).toHaveBeenCalled();
   },
 );
+
+test('a CSV is written to the cache and offered to the share sheet', async () => {
+  const write = jest.fn();
+  File.mockImplementationOnce((...parts) => ({ uri: parts.join('/'), create() {}, write }));
+  await saveCsv('report.csv', 'Zoë');
+  expect(write).toHaveBeenCalledWith('Zoë');
+  expect(shareAsync.mock.calls).toMatchObject([['file:///cache/report.csv', { mimeType: 'text/csv' }]]);
+});

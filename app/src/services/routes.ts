@@ -11,6 +11,7 @@ export type RouteParams = {
   Contacts: undefined;
   Contact: { contactId: string };
   Workload: undefined;
+  Reports: undefined;
   Routing: undefined;
   AssignmentLog: undefined;
   Team: undefined;
@@ -43,6 +44,7 @@ export const ROUTES: Record<RouteName, Route> = {
   Contacts: { path: 'contacts', access: 'member' },
   Contact: { path: 'contacts/:contactId', access: 'member', parent: 'Contacts' },
   Workload: { path: 'workload', access: 'member' },
+  Reports: { path: 'reports', access: 'member' },
   Routing: { path: 'routing', access: 'admin' },
   AssignmentLog: { path: 'assignment-log', access: 'admin' },
   Team: { path: 'team', access: 'admin' },

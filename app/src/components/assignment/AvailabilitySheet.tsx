@@ -1,4 +1,4 @@
-// Setting a member's availability. A break may end by itself, and going off asks about waiting chats.
+// Setting a member's availability. A break or an absence may end by itself, and going off asks about waiting chats.
 import { type Availability, api, HOUR, type LeavingChoice, type Member, MINUTE } from '@team-inbox/contract';
 import { addDays } from 'date-fns/addDays';
 import Check from 'lucide-react-native/icons/check';
@@ -12,6 +12,7 @@ import { call } from '../../services/call';
 import { haptic } from '../../services/haptics';
 import { toast } from '../../services/toast';
 import { formatDateTime, formatDuration } from '../../utils/format';
+import { AbsenceSheet } from '../hours/AbsenceSheet';
 import { Button, Chip, ChipRow, DateTimeField, type Glyph, Icon, ListRow, Sheet, YStack } from '../ui';
 import { LeavingSheet } from './LeavingSheet';
 import { availabilityText } from './memberFacts';
@@ -32,8 +33,8 @@ export function AvailabilitySheet({ memberId, open = true, onClose }: Availabili
 
 function Choices({ member, onClose }: { member: Member; onClose: () => void }): ReactNode {
   const isMine = useMyId() === member.id;
-  const [choosingEnd, setChoosingEnd] = useState(false);
-  const [waiting, setWaiting] = useState(0);
+  const [choosingEnd, setChoosingEnd] = useState<'break' | 'off' | null>(null);
+  const [leaving, setLeaving] = useState<{ count: number; until?: string } | null>(null);
 
   const params = { id: member.id };
 
@@ -42,19 +43,27 @@ function Choices({ member, onClose }: { member: Member; onClose: () => void }): 
     await call(api.updateMember, { params, body }).then(onClose, toast.failure);
   }
 
-  async function goOff(choice: LeavingChoice): Promise<void> {
+  async function goOff(choice: LeavingChoice, off_until?: string): Promise<void> {
     // Someone who is off already keeps the end of their absence.
-    const body = { ...choice, availability: member.availability === 'off' ? undefined : ('off' as const) };
+    const body = {
+      ...choice,
+      off_until,
+      availability: member.availability === 'off' ? undefined : ('off' as const),
+    };
     await call(api.updateMember, { params, body }).then(onClose, toast.failure);
+  }
+
+  async function startLeaving(until?: string): Promise<void> {
+    const { waiting_chats: count } = await call(api.memberHoldings, { params });
+    if (count > 0) setLeaving({ count, until });
+    else await goOff({}, until);
   }
 
   async function pick(availability: Availability): Promise<void> {
     haptic('select');
     if (availability !== 'off')
       return availability === member.availability ? onClose() : change(availability);
-    const { waiting_chats } = await call(api.memberHoldings, { params });
-    if (waiting_chats > 0) setWaiting(waiting_chats);
-    else await goOff({});
+    await startLeaving();
   }
 
   function choice(availability: Availability): ReactNode {
@@ -73,20 +82,31 @@ function Choices({ member, onClose }: { member: Member; onClose: () => void }): 
     );
   }
 
-  if (waiting > 0) {
-    const going = t(isMine ? 'assignment.leaving.goOff' : 'assignment.leaving.setOff');
+  const going = t(isMine ? 'assignment.leaving.goOff' : 'assignment.leaving.setOff');
+  const confirmLabel = member.availability === 'off' ? t('common.save') : going;
+  if (leaving) {
     return (
       <LeavingSheet
         member={member}
-        count={waiting}
-        confirmLabel={member.availability === 'off' ? t('common.save') : going}
-        onConfirm={goOff}
-        onClose={() => setWaiting(0)}
+        count={leaving.count}
+        confirmLabel={confirmLabel}
+        onConfirm={(choice) => goOff(choice, leaving.until)}
+        onClose={() => setLeaving(null)}
       />
     );
   }
-  if (choosingEnd)
-    return <BreakEnd onStart={(until) => change('break', until)} onClose={() => setChoosingEnd(false)} />;
+  if (choosingEnd === 'off') {
+    return (
+      <AbsenceSheet
+        member={member}
+        confirmLabel={confirmLabel}
+        onConfirm={(until) => startLeaving(until).catch(toast.failure)}
+        onClose={() => setChoosingEnd(null)}
+      />
+    );
+  }
+  if (choosingEnd === 'break')
+    return <BreakEnd onStart={(until) => change('break', until)} onClose={() => setChoosingEnd(null)} />;
   return (
     <Sheet
       body="rows"
@@ -108,10 +128,15 @@ function Choices({ member, onClose }: { member: Member; onClose: () => void }): 
               onPress={() => change('break', new Date(Date.now() + ms))}
             />
           ))}
-          <Chip label={t('assignment.availability.breakUntil')} onPress={() => setChoosingEnd(true)} />
+          <Chip label={t('assignment.availability.breakUntil')} onPress={() => setChoosingEnd('break')} />
         </ChipRow>
       </YStack>
       {choice('off')}
+      <YStack paddingLeft={48}>
+        <ChipRow>
+          <Chip label={t('hours.absence.open')} onPress={() => setChoosingEnd('off')} />
+        </ChipRow>
+      </YStack>
     </Sheet>
   );
 }

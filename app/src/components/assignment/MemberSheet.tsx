@@ -1,5 +1,6 @@
 // What can be done to a member, as far as the viewer's role allows. Team and Workload both open it.
 import { api, chatLimitField, isAdmin, type Member, mayManage } from '@team-inbox/contract';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Clock from 'lucide-react-native/icons/clock';
 import Gauge from 'lucide-react-native/icons/gauge';
 import Inbox from 'lucide-react-native/icons/inbox';
@@ -13,6 +14,8 @@ import { t } from '../../locales';
 import { call } from '../../services/call';
 import { confirm } from '../../services/confirm';
 import { toast } from '../../services/toast';
+import { ShiftsSheet } from '../hours/ShiftsSheet';
+import { weekText } from '../hours/weeks';
 import { ListRow, Sheet } from '../ui';
 import { AvailabilitySheet } from './AvailabilitySheet';
 import { MemberAvatar } from './MemberAvatar';
@@ -59,7 +62,7 @@ export function MemberSheet({ memberId, onClose }: { memberId: string; onClose: 
   const me = useMe();
   const member = useMember(memberId);
   const teamLimit = useRouting()?.limit ?? null;
-  const [step, setStep] = useState<'availability' | 'limit' | 'remove' | null>(null);
+  const [step, setStep] = useState<'availability' | 'shifts' | 'limit' | 'remove' | null>(null);
   if (!me || !member) return null;
   const name = member.display_name;
   const active = member.status === 'active';
@@ -77,6 +80,7 @@ export function MemberSheet({ memberId, onClose }: { memberId: string; onClose: 
   };
 
   if (step === 'availability') return <AvailabilitySheet memberId={memberId} onClose={onClose} />;
+  if (step === 'shifts') return <ShiftsSheet member={member} onClose={onClose} />;
   if (step === 'remove') return <RemoveMemberSheet member={member} onClose={onClose} />;
   if (step === 'limit') {
     return (
@@ -102,13 +106,22 @@ export function MemberSheet({ memberId, onClose }: { memberId: string; onClose: 
       />
       {active && <ListRow icon={Inbox} title={t('team.showChats')} onPress={showOpenChats} />}
       {active && (isAdmin(me) || memberId === me.id) && (
-        <ListRow
-          chevron
-          icon={Clock}
-          title={t('team.availability')}
-          subtitle={availabilityText(member)}
-          onPress={() => setStep('availability')}
-        />
+        <>
+          <ListRow
+            chevron
+            icon={Clock}
+            title={t('team.availability')}
+            subtitle={availabilityText(member)}
+            onPress={() => setStep('availability')}
+          />
+          <ListRow
+            chevron
+            icon={CalendarClock}
+            title={t('hours.shifts.title')}
+            subtitle={member.shifts ? weekText(member.shifts) : t('hours.shifts.none')}
+            onPress={() => setStep('shifts')}
+          />
+        </>
       )}
       {isAdmin(me) && (
         <ListRow

@@ -1,13 +1,18 @@
 // How a member's availability and load are worded and ordered.
-import type { Availability, Member } from '@team-inbox/contract';
+import { type Availability, DEFAULT_ROUTING, type Member, nextIn } from '@team-inbox/contract';
 import type { Carried } from '../../hooks/assignment/useWorkload';
 import { t } from '../../locales';
+import { store } from '../../services/client';
 import { formatUntil } from '../../utils/formatUntil';
 import { foldText } from '../../utils/search';
 
 const READINESS: Record<Availability, number> = { available: 0, break: 1, off: 2 };
 
-export function availabilityText({ availability, break_until }: Member): string {
+export function availabilityText(member: Member): string {
+  const { availability, break_until } = member;
+  const { hours } = store.getState().routing ?? DEFAULT_ROUTING;
+  const backAt = availability === 'off' && nextIn(hours, member, Date.now());
+  if (backAt) return t('hours.absence.until', { time: formatUntil(backAt) });
   return availability === 'break' && break_until
     ? t('assignment.breakUntil', { time: formatUntil(break_until) })
     : t(`common.availability.${availability}`);

@@ -2,6 +2,7 @@
 import { useDrawerStatus } from '@react-navigation/drawer';
 import BookUser from 'lucide-react-native/icons/book-user';
 import Bot from 'lucide-react-native/icons/bot';
+import ChartColumn from 'lucide-react-native/icons/chart-column';
 import FileText from 'lucide-react-native/icons/file-text';
 import Gauge from 'lucide-react-native/icons/gauge';
 import Inbox from 'lucide-react-native/icons/inbox';
@@ -29,6 +30,7 @@ const LINKS: [RouteName, Glyph][] = [
   ['Inbox', Inbox],
   ['Contacts', BookUser],
   ['Workload', Gauge],
+  ['Reports', ChartColumn],
   ['Routing', Split],
   ['AssignmentLog', ScrollText],
   ['Broadcasts', Megaphone],

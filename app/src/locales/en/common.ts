@@ -87,6 +87,7 @@ export const common = {
     Contacts: 'Contacts',
     Contact: 'Contact',
     Workload: 'Workload',
+    Reports: 'Reports',
     Routing: 'Routing',
     AssignmentLog: 'Assignment log',
     Team: 'Team',

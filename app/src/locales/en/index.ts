@@ -8,9 +8,11 @@ import { chat } from './chat';
 import { common } from './common';
 import { contacts } from './contacts';
 import { departments } from './departments';
+import { hours } from './hours';
 import { inbox } from './inbox';
 import { notifications } from './notifications';
 import { removals } from './removals';
+import { reports } from './reports';
 import { routing } from './routing';
 import { settings } from './settings';
 import { snooze } from './snooze';
@@ -29,6 +31,8 @@ export const en = {
   routing,
   team,
   workload,
+  hours,
+  reports,
   chat,
   common,
   contacts,

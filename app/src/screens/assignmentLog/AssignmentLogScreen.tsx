@@ -3,7 +3,9 @@ import { type Assignment, api, type CallResult, LIMITS } from '@team-inbox/contr
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import { type ReactNode, useDeferredValue, useState } from 'react';
 import { moveText } from '../../components/assignment/assignmentSentence';
+import { daysQuery } from '../../components/assignment/DaysSheet';
 import { MoveDetails } from '../../components/assignment/MoveDetails';
+import { ExportButton } from '../../components/ExportButton';
 import { EmptyState, ListRow, PagedList, Screen, SearchField, Text, YStack } from '../../components/ui';
 import { useDepartments } from '../../hooks/assignment/useDepartments';
 import { usePagedCall } from '../../hooks/data/usePagedCall';
@@ -11,7 +13,6 @@ import { useChannel, useMembersById, useMyId } from '../../hooks/selectors';
 import { t } from '../../locales';
 import { navigate, openChatOnTop } from '../../services/navigate';
 import { formatDateTime } from '../../utils/format';
-import { daysQuery } from './DaysSheet';
 import { type LogFilter, LogFilters } from './LogFilters';
 
 function openSubject({ conversation_id, contact_id }: Assignment): void {
@@ -59,7 +60,10 @@ export function AssignmentLogScreen(): ReactNode {
         }
       : { title: t('assignmentLog.emptyTitle'), message: t('assignmentLog.empty') };
   return (
-    <Screen title={t('common.screens.AssignmentLog')}>
+    <Screen
+      title={t('common.screens.AssignmentLog')}
+      actions={<ExportButton name="assignment-log" route={api.listAssignments} query={query} />}
+    >
       <YStack paddingHorizontal={16} paddingTop={12}>
         <SearchField
           label={t('assignmentLog.search')}

@@ -5,13 +5,13 @@ import ListFilter from 'lucide-react-native/icons/list-filter';
 import Network from 'lucide-react-native/icons/network';
 import User from 'lucide-react-native/icons/user';
 import { type ReactNode, useState } from 'react';
+import { type Days, DaysSheet, daysText } from '../../components/assignment/DaysSheet';
 import { namesakesAmong } from '../../components/assignment/memberFacts';
 import { Avatar, Chip, ChipRow, type Glyph, PickerSheet, YStack } from '../../components/ui';
 import { departmentName } from '../../hooks/assignment/names';
 import { useDepartments } from '../../hooks/assignment/useDepartments';
 import { useMember, useMembers, useMembersById } from '../../hooks/selectors';
 import { t } from '../../locales';
-import { type Days, DaysSheet, daysText } from './DaysSheet';
 
 export interface LogFilter {
   person?: string;

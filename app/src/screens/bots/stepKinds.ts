@@ -13,6 +13,7 @@ import TextCursorInput from 'lucide-react-native/icons/text-cursor-input';
 import type { Glyph } from '../../components/ui';
 import { findDepartment } from '../../hooks/assignment/names';
 import { t } from '../../locales';
+import { deviceZone } from '../../utils/deviceZone';
 
 export type StepType = FlowNode['type'];
 
@@ -47,7 +48,7 @@ export function blankStep(type: StepType): FlowNode {
     case 'ai_answer':
       return { ...common, type, faq: '' };
     case 'book_slot': {
-      const time_zone = Intl.DateTimeFormat().resolvedOptions().timeZone;
+      const time_zone = deviceZone();
       return { ...common, type, time_zone, days: [1, 2, 3, 4, 5], from: '09:00', to: '17:00', minutes: 30 };
     }
     case 'payment_link':

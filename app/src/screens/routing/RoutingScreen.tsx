@@ -1,4 +1,4 @@
-// Round-robin routing: the switch, what is waiting, the rules, the pools and the departments.
+// Round-robin routing: the switch, what is waiting, the rules, the hours, the pools and the departments.
 import type { Routing, Workload } from '@team-inbox/contract';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactNode } from 'react';
@@ -13,6 +13,7 @@ import { toast } from '../../services/toast';
 import { formatDuration, formatNumber } from '../../utils/format';
 import { changeRouting } from './changeRouting';
 import { DepartmentsCard } from './DepartmentsCard';
+import { HoursCard } from './HoursCard';
 import { PoolsCard } from './PoolsCard';
 import { RECOMMENDED_LIMIT, RulesCard } from './RulesCard';
 
@@ -72,6 +73,7 @@ export function RoutingScreen(): ReactNode {
         <>
           <SwitchCard routing={routing} queue={data?.queue} />
           <RulesCard routing={routing} />
+          <HoursCard />
           <PoolsCard routing={routing} turns={data?.channels ?? []} />
           <DepartmentsCard routing={routing} turns={data?.departments ?? []} />
         </>

@@ -1,11 +1,11 @@
-// Choosing the days that the log covers.
+// Choosing the days that the log or a report covers.
 import { addDays } from 'date-fns/addDays';
 import { endOfDay } from 'date-fns/endOfDay';
 import { startOfDay } from 'date-fns/startOfDay';
 import { type ReactNode, useState } from 'react';
-import { Button, Chip, ChipRow, DateTimeField, Sheet } from '../../components/ui';
 import { t } from '../../locales';
 import { formatDay } from '../../utils/format';
+import { Button, Chip, ChipRow, DateTimeField, Sheet } from '../ui';
 
 /** Both days are included, and either end may be open. */
 export interface Days {
