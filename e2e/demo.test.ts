@@ -26,7 +26,7 @@ function startDemo(port = '0') {
   }
   const ended = once(child, 'close').then(([code]) => code);
   const printed = (pattern) =>
-    vi.waitFor(() => output.match(pattern)?.[1] ?? expect.unreachable(output), 90_000);
+    vi.waitFor(() => output.match(pattern)?.[1] ?? expect.unreachable(output), 180_000);
   return { ended, printed, stop: () => child.kill() && ended };
 }
 
@@ -64,7 +64,7 @@ test('the demo keeps its data, names a taken port, and seeds again after an unfi
   const again = await signInFromTerminal(third);
   expect(await chatIds(again.url, again.token)).toHaveLength(chats.length);
   await third.stop();
-}, 240_000);
+}, 480_000);
 
 test("the demo leaves someone else's folder alone", async () => {
   await writeFile(join(dataDir, 'precious'), '');

@@ -37,7 +37,9 @@ test('the sample team has chats of every sort, a fortnight of history, and a num
 
   const since = new Date(Date.now() - HISTORY_MS).toISOString();
   const rowsBy = async (by) => (await call(api.getReport, { query: { since, by } })).rows;
-  expect((await rowsBy('day')).filter(({ waits, replied }) => replied > waits / 2).length).toBeGreaterThanOrEqual(14);
+  expect(
+    (await rowsBy('day')).filter(({ waits, replied }) => replied > waits / 2).length,
+  ).toBeGreaterThanOrEqual(14);
   expect(await rowsBy('department')).toHaveLength(3);
   await call(api.updateRouting, { body: { enabled: true } });
   await expect

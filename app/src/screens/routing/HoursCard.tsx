@@ -32,13 +32,15 @@ export function HoursCard(): ReactNode {
     closed_dates.length > 0 && t('hours.closedCount', { count: closed_dates.length }),
   ];
   return (
-    <Card flush title={t('hours.title')}
-        action={
-          !isAlwaysOpen(hours) && (
-            <Badge tone={isOn ? 'accent' : 'neutral'} label={t(isOn ? 'hours.openNow' : 'hours.closedNow')} />
-          )
-        }
->
+    <Card
+      flush
+      title={t('hours.title')}
+      action={
+        !isAlwaysOpen(hours) && (
+          <Badge tone={isOn ? 'accent' : 'neutral'} label={t(isOn ? 'hours.openNow' : 'hours.closedNow')} />
+        )
+      }
+    >
       <ListRow
         chevron
         icon={Store}
