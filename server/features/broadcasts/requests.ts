@@ -9,7 +9,7 @@ import type { z } from 'zod';
 import { sql } from '../../core/database/reader';
 import { conflict, invalid } from '../../core/errors';
 import { newId } from '../../core/ids';
-import { templates } from '../../core/schema/tables';
+import { mediaFiles, templates } from '../../core/schema/tables';
 import type { Write } from '../../core/writes/write';
 import { reachesAnyone } from './audience';
 import { halt, run } from './lifecycle';
@@ -37,6 +37,11 @@ async function templateFields(
   };
 }
 
+async function checkUpload(write: Write, mediaId: string | null | undefined): Promise<void> {
+  if (mediaId && !(await write.get(mediaFiles, mediaId)))
+    throw invalid('That upload is gone. Attach the file again.', 'media_id', 'upload_gone');
+}
+
 function checkTime(write: Write, sendAt: string | null | undefined): void {
   if (sendAt && scheduleProblem(Date.parse(sendAt), write.now)) {
     throw invalid('Choose a time between 1 minute and 30 days from now.', 'send_at');
@@ -50,6 +55,7 @@ async function checkSendable(write: Write, broadcast: BroadcastRow): Promise<voi
 
 /** A copy, with the template's text as it is now. */
 async function withChanges(write: Write, broadcast: BroadcastRow, changes: Changes): Promise<BroadcastRow> {
+  await checkUpload(write, changes.media_id);
   const templateId = changes.template_id ?? broadcast.template_id;
   return { ...broadcast, ...changes, ...(await templateFields(write, templateId, changes.channel_id)) };
 }
@@ -65,6 +71,7 @@ export async function createDraft(
   { parent_id = null, ...input }: Changes & { template_id: string; parent_id?: string | null },
 ): Promise<BroadcastRow> {
   checkTime(write, input.send_at);
+  await checkUpload(write, input.media_id);
   const parent = parent_id && (await write.get(broadcasts, parent_id));
   if (parent_id && (!parent || parent.started_at === null)) {
     throw invalid('Only a broadcast that has been sent can be re-targeted.', 'parent_id');

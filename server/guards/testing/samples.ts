@@ -29,7 +29,13 @@ function inputs(ids, { spare, number, checkout }) {
     is_group: false,
     tags: ['vip'],
   };
-  const broadcast = { channel_id: ids.channel, template_id: ids.template, ...tags, vars: { 1: 'you' } };
+  const broadcast = {
+    channel_id: ids.channel,
+    template_id: ids.template,
+    ...tags,
+    vars: { 1: 'you' },
+    media_id: ids.upload,
+  };
   const flow = {
     name: 'Desk',
     trigger: { type: 'keyword', keywords: ['menu'] },
