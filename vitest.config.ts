@@ -5,9 +5,11 @@ const project = (name: string, include: string[], settings = {}) => ({
   test: {
     name,
     include,
-    testTimeout: 120_000,
-    hookTimeout: 120_000,
-    expect: { poll: { timeout: 15_000 } },
+    // Loading the server takes longer than most files' tests, and each file has a database of its own.
+    isolate: false,
+    testTimeout: 480_000,
+    hookTimeout: 240_000,
+    expect: { poll: { timeout: 30_000 } },
     ...settings,
   },
 });

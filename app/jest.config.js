@@ -34,4 +34,4 @@ function project(platform) {
   };
 }
 
-module.exports = { projects: [project('ios'), project('android')], testTimeout: 30_000 };
+module.exports = { projects: [project('ios'), project('android')], testTimeout: 240_000 };

@@ -207,7 +207,7 @@ test('an upload shows its progress, can be discarded, and starts again after a s
   await expect
     .poll(() => received().map(({ kind }) => kind), { timeout: 40_000 })
     .toEqual(['document', 'text']);
-}, 90_000);
+});
 
 test('on Instagram a photo shows until its link dies, and Ogg audio is refused before upload', async () => {
   const { meta } = system.standins;

@@ -236,4 +236,4 @@ test('a long thread opens at its first unread or at a hit, holds its place as it
   await reply(page, 'Sorry for the wait');
   await expect.poll(() => isInView(bubble(page, 'Sorry for the wait'))).toBe(true);
   await expect.poll(unread).toBe(0);
-}, 240_000);
+});

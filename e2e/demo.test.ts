@@ -64,7 +64,7 @@ test('the demo keeps its data, names a taken port, and seeds again after an unfi
   const again = await signInFromTerminal(third);
   expect(await chatIds(again.url, again.token)).toHaveLength(chats.length);
   await third.stop();
-}, 480_000);
+});
 
 test("the demo leaves someone else's folder alone", async () => {
   await writeFile(join(dataDir, 'precious'), '');

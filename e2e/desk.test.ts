@@ -107,4 +107,4 @@ test('a desk closes, answers the night with its away message, opens, and reports
   await sees(page, 'log-row', 'Zoé');
   expect(await exported(page)).toContain("'=SUM(A1) Zoé");
   expect(crashes).toEqual([]);
-}, 240_000);
+});

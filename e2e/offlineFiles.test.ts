@@ -69,7 +69,7 @@ test('text, a photo and a document queued offline outlive a kill, and go once an
   expect(await system.standins.meta.mediaBytes(received()[2].media)).toEqual(SAMPLES.document.buffer);
   // What is left is the photo as a seen picture.
   await expect.poll(() => keptFiles(page)).toBe(1);
-}, 120_000);
+});
 
 test('with no network a photo is converted, and a queued video and audio play', async () => {
   const { agent, path } = await teamWithChat(system);

@@ -1,7 +1,8 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { existsSync, fdatasyncSync, utimesSync } from 'node:fs';
+import fs, { existsSync, utimesSync } from 'node:fs';
 import { mkdir, open, readdir, rename, rm, rmdir, utimes, writeFile } from 'node:fs/promises';
+import { syncBuiltinESMExports } from 'node:module';
 import { join } from 'node:path';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { createTestDatabase, testDatabaseKind } from '../../testing/databases';
@@ -9,11 +10,6 @@ import { connectEngine } from './embedded';
 import { copyRunningDatabase } from './embeddedCopy';
 import { startEngine } from './embeddedEngine';
 import { embeddedFolder } from './open';
-
-vi.mock('node:fs', async (original) => {
-  const fs = await original<typeof import('node:fs')>();
-  return { ...fs, fdatasyncSync: vi.fn(fs.fdatasyncSync) };
-});
 
 async function newHome() {
   const home = await createTestDatabase();
@@ -45,7 +41,12 @@ describe.runIf(testDatabaseKind === 'embedded')('the embedded database', () => {
       expect.unreachable,
     );
     await engine.exec('create table synced (id int)');
-    vi.mocked(fdatasyncSync).mockClear();
+    const fdatasyncSync = vi.spyOn(fs, 'fdatasyncSync');
+    syncBuiltinESMExports();
+    onTestFinished(() => {
+      fdatasyncSync.mockRestore();
+      syncBuiltinESMExports();
+    });
     for (let id = 0; id < 20; id++) await engine.exec(`insert into synced values (${id})`);
     expect(fdatasyncSync).toHaveBeenCalledTimes(20);
     await engine.close();
