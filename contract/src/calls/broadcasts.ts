@@ -1,6 +1,6 @@
 // Broadcasts, from draft to re-targeting.
 import { z } from 'zod';
-import { byId, idField, pageOf, pageQuery, queryTags, tagsField, timeField } from '../fields';
+import { byId, idField, pageOf, pageQuery, queryTags, repeatable, tagsField, timeField } from '../fields';
 import { LIMITS } from '../limits';
 import { Broadcast, BroadcastAudience, BroadcastFailure } from '../records/broadcasts';
 import type { Call } from './call';
@@ -60,7 +60,7 @@ export const broadcastCalls = {
     path: '/broadcasts',
     access: 'admin',
     summary: 'Save a draft. With `parent_id` it goes to those who did not reply to that broadcast',
-    body: broadcastBody.extend({ template_id: idField, parent_id: idField.nullish() }),
+    body: broadcastBody.extend({ ...repeatable, template_id: idField, parent_id: idField.nullish() }),
     response: Broadcast,
   },
   getBroadcast: readCall('/broadcasts/:id', 'admin', 'One broadcast, with its counts', Broadcast),

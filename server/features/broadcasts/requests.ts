@@ -1,6 +1,8 @@
 // What an admin can ask of a broadcast. Each request is checked whole, so a refused one changes nothing.
 import {
+  type api,
   type broadcastBody,
+  type CheckedInput,
   DEFAULT_NAME_FALLBACK,
   isUnstarted,
   scheduleProblem,
@@ -10,6 +12,7 @@ import { sql } from '../../core/database/reader';
 import { conflict, invalid } from '../../core/errors';
 import { newId } from '../../core/ids';
 import { mediaFiles, templates } from '../../core/schema/tables';
+import { createOnce } from '../../core/writes/createOnce';
 import type { Write } from '../../core/writes/write';
 import { reachesAnyone } from './audience';
 import { halt, run } from './lifecycle';
@@ -19,6 +22,7 @@ import { holdAfterRestore } from './restoreGap';
 import { type BroadcastRow, broadcasts, NO_COUNTS } from './table';
 
 type Changes = z.output<typeof broadcastBody>;
+type Draft = CheckedInput<typeof api.createBroadcast>['body'];
 
 async function templateFields(
   write: Write,
@@ -65,10 +69,10 @@ function save(write: Write, broadcast: BroadcastRow, { seq: _, ...edited }: Broa
   write.update(broadcasts, broadcast, edited);
 }
 
-export async function createDraft(
+async function insertDraft(
   write: Write,
   authorId: string,
-  { parent_id = null, ...input }: Changes & { template_id: string; parent_id?: string | null },
+  { parent_id = null, ...input }: Omit<Draft, 'client_id'>,
 ): Promise<BroadcastRow> {
   checkTime(write, input.send_at);
   await checkUpload(write, input.media_id);
@@ -115,6 +119,18 @@ export async function editBroadcast(write: Write, broadcast: BroadcastRow, chang
   if (edited.send_at === null) return save(write, broadcast, { ...edited, status: 'draft', error: null });
   if (edited.status === 'scheduled') await checkSendable(write, edited);
   save(write, broadcast, edited);
+}
+
+export function createDraft(write: Write, authorId: string, draft: Draft): Promise<BroadcastRow> {
+  return createOnce(write, broadcasts, draft, {
+    create: (fields) => insertDraft(write, authorId, fields),
+    async update(broadcast, { parent_id = null, ...changes }) {
+      if (parent_id !== broadcast.parent_id)
+        throw invalid('The broadcast that it re-targets cannot change.', 'parent_id');
+      await editBroadcast(write, broadcast, changes);
+      return broadcast;
+    },
+  });
 }
 
 async function launch(write: Write, broadcast: BroadcastRow, changes: Changes): Promise<void> {

@@ -130,12 +130,15 @@ test.each([
   ['QuickReply', 'QuickReplies', { shortcut: 'hours', body: '9 to 5' }, { body: '9 to 6' }],
   ['Segment', 'Segments', { name: 'Best' }, { include_tags: ['vip'] }],
   ['CustomField', 'CustomFields', { label: 'Size' }, { label: 'Shoe size' }],
+  ['Broadcast', 'Broadcasts', { vars: ['you'] }, { include_tags: ['vip'] }],
 ])(
   'creating a %s again after a lost answer makes one, with any edit since',
   async (one, many, first, edit) => {
-    const { admin } = await system.createTeam();
-    const client_id = randomUUID();
-    const create = (more) => admin.call(api[`create${one}`], { body: { ...first, ...more, client_id } });
+    const team = await system.createTeam();
+    const { admin } = team;
+    const needed = one === 'Broadcast' && { template_id: (await approvedTemplate(system, team)).id };
+    const body = { ...first, ...needed, client_id: randomUUID() };
+    const create = (more) => admin.call(api[`create${one}`], { body: { ...body, ...more } });
     const { id } = await create();
     expect(await create()).toMatchObject({ id });
     await create(edit);
@@ -228,4 +231,44 @@ test('after a phone edit a broadcast goes to the new number, and not into the ol
     expect(items.map((chat) => chat.customer_phone)).toEqual(['+12025550142', '+12025550177']);
   });
   expect(await shop.messages(old)).toHaveLength(1);
+});
+
+test.each([
+  ['is unchanged', api.getContact, undefined],
+  ['has another phone', api.updateContact, { phone: '+12025550177' }],
+  ['was erased', api.deleteContact, undefined],
+])('a stop follows a customer to their new number when their contact %s', async (_what, call, change) => {
+  const shop = await openShop(system);
+  const from = { name: 'Ana', phone: '+12025550142' };
+  const moved = { name: 'Ana', phone: '+12025550199' };
+  function post(message, fields = {}) {
+    const webhook = textWebhook(shop.number, [message], system.clock.now());
+    Object.assign(webhook.entry[0].changes[0].value.messages[0], fields);
+    return system.standins.meta.postWebhook(webhook);
+  }
+  await post({ from, body: 'STOP' });
+  await shop.do(shop.admin, call, (await shop.chats())[0].contact, change);
+  await post({ from }, { type: 'system', system: { type: 'user_changed_number', wa_id: '12025550199' } });
+  await post({ from: moved });
+  const [{ contact }] = await shop.chats();
+  const body = { phone: moved.phone, opted_in: true };
+  expect(await shop.do(shop.admin, api.updateContact, contact, body)).toMatchObject({
+    marketing_stopped: true,
+  });
+});
+
+test('neither another chat’s START nor a button that says Start lifts a phone’s stop', async () => {
+  const shop = await openShop(system);
+  const hidden = { name: 'Ana', userId: 'US.7000123' };
+  const byPhone = { name: 'Ana', phone: '+12025550177' };
+  async function contactAfter(from, content) {
+    await system.standins.meta.write(shop.number, from, content);
+    return (await shop.chats())[0].contact;
+  }
+  await shop.do(shop.agent, api.updateContact, await contactAfter(hidden, 'Hi'), { phone: byPhone.phone });
+  await system.standins.meta.write(shop.number, byPhone, 'STOP', { at: system.clock.now() - 60_000 });
+  expect((await contactAfter(hidden, 'START')).marketing_stopped).toBe(true);
+  const tap = { kind: 'choice', id: 'Start', title: 'Start' };
+  expect((await contactAfter(byPhone, tap)).marketing_stopped).toBe(true);
+  expect((await contactAfter(byPhone, 'START')).marketing_stopped).toBe(false);
 });

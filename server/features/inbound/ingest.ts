@@ -10,7 +10,8 @@ import type { ChatRow } from '../conversations/chatRow';
 import { heldChat } from '../conversations/chats';
 import { insertMessage, updateMessage } from '../conversations/messageRows';
 import { applyAccountEvent } from '../providers/health';
-import { recordChoices } from '../sending/consent';
+import { hasStopped, recordChoices } from '../sending/consent';
+import { addressOf } from '../sending/deliver';
 import { reportDelivery } from '../sending/delivery';
 import { applyTemplateReview } from '../templates/review';
 import { amend, applyWatermark } from './amend';
@@ -120,14 +121,14 @@ async function applyIdentity(
   { write, channel, customers, known }: Ingest,
   event: Extract<ProviderEvent, { type: 'identity' }>,
 ): Promise<void> {
+  if (known.get(channel.id, event.externalId)) return;
   const contact = customers.contact(channel, event.previous);
-  if (!contact || known.get(channel.id, event.externalId)) return;
   const chat = customers.chat(channel, event.previous);
-  customers.readdress(channel, contact, event.previous, event.current);
-  if (contact.marketing_stopped)
-    await recordChoices(write, [
-      { contact, address: event.current, stopped: true, at: eventTime(write, event) },
-    ]);
+  // The number is asked, since its contact may have been erased or given another.
+  const stopped = await hasStopped(write, chat ? [event.previous, addressOf(chat)] : [event.previous]);
+  if (contact) customers.readdress(channel, contact, event.previous, event.current);
+  if (stopped)
+    await recordChoices(write, [{ contact, address: event.current, stopped, at: eventTime(write, event) }]);
   if (!chat) return;
   const notice = insertMessage(write, chat, {
     direction: 'in',

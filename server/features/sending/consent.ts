@@ -9,7 +9,7 @@ import type { ContactRow } from '../../core/schema/rows';
 import { defineTable } from '../../core/schema/table';
 import { contacts, messages } from '../../core/schema/tables';
 import type { Write } from '../../core/writes/write';
-import { mayBeSamePhone } from '../conversations/chatNumbers';
+import { isSamePhone, mayBeSamePhone } from '../conversations/chatNumbers';
 import { heldChat, selectChats } from '../conversations/chats';
 import { allArrivals } from '../conversations/lifecycle/journal';
 import { consentWordIn } from './consentWords';
@@ -36,6 +36,27 @@ function idsOf(write: Write, { userId, phone }: CustomerAddress): string[] {
   );
 }
 
+/** Whether the latest choice made under any of these addresses is a stop. */
+export async function hasStopped(write: Write, addresses: CustomerAddress[]): Promise<boolean> {
+  const ids = addresses.flatMap((address) => idsOf(write, address));
+  const stored = await write.load(marketingChoices, ids);
+  const [latest] = ids.flatMap((id) => stored.get(id) ?? []).sort((a, b) => b.at.localeCompare(a.at));
+  return latest?.stopped ?? false;
+}
+
+/** A chat that shows no phone may be with the contact's, so it can stop them. It cannot lift that phone's stop. */
+async function showChoiceOfNumber(write: Write, contact: ContactRow): Promise<void> {
+  const chats = write.isNew(contacts, contact.id)
+    ? []
+    : await selectChats(write, sql`contact_id = ${contact.id}`);
+  const possible = [{ userId: null, phone: contact.phone }, ...chats.map(addressOf)].filter(({ phone }) =>
+    mayBeSamePhone(contact.phone, phone),
+  );
+  const certain = possible.filter(({ phone }) => isSamePhone(contact.phone, phone));
+  const marketing_stopped = (await hasStopped(write, possible)) || (await hasStopped(write, certain));
+  write.update(contacts, contact, { marketing_stopped });
+}
+
 /** One that is older than the number's last changes nothing. */
 export async function recordChoices(write: Write, choices: Choice[]): Promise<void> {
   const stored = await write.load(
@@ -50,8 +71,9 @@ export async function recordChoices(write: Write, choices: Choice[]): Promise<vo
       if (row) write.update(marketingChoices, row, { stopped, at });
       else write.insert(marketingChoices, { id, workspace_id: write.workspace.id, stopped, at });
     }
-    if (contact && mayBeSamePhone(contact.phone, address.phone))
-      write.update(contacts, contact, { marketing_stopped: stopped });
+    if (!contact || !mayBeSamePhone(contact.phone, address.phone)) continue;
+    if (stopped) write.update(contacts, contact, { marketing_stopped: true });
+    else if (contact.marketing_stopped) await showChoiceOfNumber(write, contact);
   }
 }
 
@@ -77,18 +99,6 @@ function refusedChoices(write: Write): Choice[] {
     const at = iso(new Date(row.created_at).setMilliseconds(0));
     return { contact: chat.contact, address: addressOf(chat), stopped: true, at };
   });
-}
-
-async function showChoiceOfNumber(write: Write, contact: ContactRow): Promise<void> {
-  const chats = write.isNew(contacts, contact.id)
-    ? []
-    : await selectChats(write, sql`contact_id = ${contact.id}`);
-  const ids = [{ userId: null, phone: contact.phone }, ...chats.map(addressOf)]
-    .filter((address) => mayBeSamePhone(contact.phone, address.phone))
-    .flatMap((address) => idsOf(write, address));
-  const stored = await write.load(marketingChoices, ids);
-  const [latest] = ids.flatMap((id) => stored.get(id) ?? []).sort((a, b) => b.at.localeCompare(a.at));
-  write.update(contacts, contact, { marketing_stopped: latest?.stopped ?? false });
 }
 
 /** A last step. It reads nothing for a new customer who writes in, since they have not opted in. */

@@ -36,5 +36,7 @@ function meaningOf(text = ''): ConsentWord | undefined {
 
 /** The word must be the whole message, or the payload of the button that was tapped. */
 export function consentWordIn({ body, meta }: Pick<MessageRow, 'body' | 'meta'>): ConsentWord | undefined {
+  // A button that says only "Start" begins a flow or a form, and is no word about marketing.
+  if (meta.choice_id !== undefined && lettersOf(body) === 'start') return undefined;
   return meaningOf(body) ?? meaningOf(meta.choice_id);
 }

@@ -17,6 +17,8 @@ export async function applyTemplateReview(
     templates,
     sql`channel_id = ${channelId} and external_id = ${templateId}`,
   );
+  // A review that we were not waiting for may be the only word of an edit made at the provider.
+  const mayBeEdited = template?.approval !== 'pending' && review?.approval !== 'rejected';
+  if (!template || !review || mayBeEdited) write.enqueue(syncTemplatesJob, { channelId });
   if (template && review) write.update(templates, template, review);
-  else write.enqueue(syncTemplatesJob, { channelId });
 }

@@ -69,6 +69,17 @@ test('existing templates are fetched, and numbers of one account share them', as
   expect((await listed(owner)).map(({ name }) => name)).toEqual(['next', 'next']);
 });
 
+test('an edit in WhatsApp Manager is read even if Meta announces only its approval', async () => {
+  const { admin, number } = await system.createTeam();
+  const original = meta.addTemplate(number, { name: 'sale', body: '' });
+  for (const body of ['Get 10% off today.', 'Get 50% off today.']) {
+    original.components = [{ type: 'BODY', text: body }];
+    await meta.reviewTemplate(original.id, 'APPROVED');
+    await system.server().context.jobs.idle();
+    expect(await listed(admin)).toMatchObject([{ body, approval: 'approved' }]);
+  }
+});
+
 test('two numbers of one business, connected without names, get different ones', async () => {
   const { owner } = await system.createTeam();
   const connect = ({ id, credential }) =>

@@ -15,6 +15,7 @@ import {
 } from '@team-inbox/contract';
 import { useEffect, useRef, useState } from 'react';
 import { ApiError } from '../../api/errors';
+import { newId } from '../../api/network';
 import { NO_TAGS, type TagFilter } from '../../components/contacts/tagFilter';
 import { slotProblem } from '../../components/templates/TemplateFields';
 import { useTemplates } from '../../hooks/selectors';
@@ -123,6 +124,7 @@ export function useBuilder(origin: Origin): Builder {
   const [finishedId, setFinishedId] = useState<string>();
   // A second try, or a second press, acts on the broadcast that the first one saved.
   const savedId = useRef(origin.existing?.id);
+  const [client_id] = useState(() => newId());
   const running = useRef(false);
   const isForRest = Boolean(origin.existing?.started_at);
   const steps = isForRest ? STEPS_FOR_THE_REST : STEPS;
@@ -159,7 +161,8 @@ export function useBuilder(origin: Origin): Builder {
     const send_at = (keepsTime && choices.sendAt?.toISOString()) || null;
     const body = isForRest ? message : { ...message, ...choices.filter, send_at };
     const isNew = !savedId.current;
-    savedId.current ??= (await call(api.createBroadcast, { body: { ...body, parent_id: parentId } })).id;
+    const draft = { ...body, client_id, parent_id: parentId };
+    savedId.current ??= (await call(api.createBroadcast, { body: draft })).id;
     const input = { params: { id: savedId.current }, body };
     if (how === 'send') await call(status === 'paused' ? api.resumeBroadcast : api.sendBroadcast, input);
     else if (!isNew) await call(api.updateBroadcast, input);
@@ -174,7 +177,8 @@ export function useBuilder(origin: Origin): Builder {
       setFinishedId(savedId.current);
     } catch (failure) {
       // An earlier press did start it, and only its answer was lost.
-      if (failure instanceof ApiError && failure.code === 'already_started') setFinishedId(savedId.current);
+      const hasStarted = failure instanceof ApiError && failure.code === 'already_started';
+      if (hasStarted && savedId.current) setFinishedId(savedId.current);
       else setError(errorText(failure));
     }
     running.current = false;
