@@ -20,7 +20,7 @@ import { searchSchema } from './v2/search.sql';
 import { templatePartsSchema } from './v2/templates.sql';
 import { threadOrderSchema } from './v2/threadOrder.sql';
 
-const MIGRATIONS: readonly string[] = [
+export const MIGRATIONS: readonly string[] = [
   [teamSchema, conversationsSchema, botsSchema, outreachSchema].join('\n'),
   [
     lifecycleSchema,
