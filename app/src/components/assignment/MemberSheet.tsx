@@ -50,7 +50,7 @@ async function cancelInvitation({ id, email }: Member): Promise<void> {
     title: t('team.invite.cancelTitle', { email }),
     message: t('team.invite.cancelMessage'),
     confirmLabel: t('team.invite.cancelConfirm'),
-    cancelLabel: t('team.invite.keep'),
+    cancelLabel: t('common.keep'),
     destructive: true,
   });
   if (!agreed) return;

@@ -110,7 +110,7 @@ function SendTime({ composer, at, onTemplates }: NoticeProps & { at: Date }): Re
       <Banner
         tone="accent"
         icon={CalendarClock}
-        message={t('chat.message.scheduledFor', { when: formatDateTime(at) })}
+        message={t('chat.schedule.chosen', { when: formatDateTime(at) })}
         action={{ label: t('common.clear'), onPress: () => composer.setSendAt(null) }}
       />
     </>

@@ -10,10 +10,11 @@ import { Text, YStack } from '../ui';
 interface TemplatePreviewProps {
   template: TemplateContent;
   values: string[];
+  fileName?: string;
   testID: string;
 }
 
-export function TemplatePreview({ template, values, testID }: TemplatePreviewProps): ReactNode {
+export function TemplatePreview({ template, values, fileName, testID }: TemplatePreviewProps): ReactNode {
   const { header, footer, buttons } = fillParts(template, values);
   const format = template.parts?.header?.format ?? 'text';
   return (
@@ -21,6 +22,7 @@ export function TemplatePreview({ template, values, testID }: TemplatePreviewPro
       {format !== 'text' && (
         <Text variant="small" color="muted">
           {t('templates.values.file', { kind: t(`chat.attach.${format}`) })}
+          {fileName && `: ${fileName}`}
         </Text>
       )}
       {header ? <Text weight={600}>{header}</Text> : null}

@@ -21,7 +21,8 @@ export function ConfirmedButton({
 }: ConfirmedButtonProps): ReactNode {
   const [busy, setBusy] = useState(false);
   async function ask(): Promise<void> {
-    if (!(await confirm({ ...question, confirmLabel, destructive: true }))) return;
+    if (!(await confirm({ ...question, confirmLabel, cancelLabel: t('common.keep'), destructive: true })))
+      return;
     setBusy(true);
     await onConfirmed().catch(toast.failure);
     setBusy(false);

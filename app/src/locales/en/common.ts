@@ -4,6 +4,7 @@ export const common = {
   add: 'Add',
   back: 'Back',
   cancel: 'Cancel',
+  keep: 'Keep it',
   clear: 'Clear',
   close: 'Close',
   continue: 'Continue',

@@ -15,7 +15,6 @@ export const team = {
     cancelTitle: 'Cancel the invitation to {{email}}?',
     cancelMessage: 'They will not be able to join unless you invite them again.',
     cancelConfirm: 'Cancel invitation',
-    keep: 'Keep it',
     cancelled: 'Invitation cancelled',
   },
   availability: 'Availability',

@@ -47,14 +47,16 @@ interface MessagePreviewProps {
   template: TemplateContent;
   vars: Broadcast['vars'];
   name?: string;
+  fileName?: string;
 }
 
-export function MessagePreview({ template, vars, name }: MessagePreviewProps): ReactNode {
+export function MessagePreview({ template, vars, name, fileName }: MessagePreviewProps): ReactNode {
   return (
     <TemplatePreview
       testID="broadcast-preview"
       template={template}
       values={broadcastValues(template, vars, name)}
+      fileName={fileName}
     />
   );
 }

@@ -141,7 +141,12 @@ export function AudienceStep(props: StepProps): ReactNode {
 function Preview({ template, choices }: StepProps): ReactNode {
   return (
     <Field label={t('broadcasts.builder.preview')}>
-      <MessagePreview template={template} vars={choices.vars} name={t('broadcasts.builder.sampleName')} />
+      <MessagePreview
+        template={template}
+        vars={choices.vars}
+        name={t('broadcasts.builder.sampleName')}
+        fileName={headerFile(template, choices)?.name}
+      />
     </Field>
   );
 }

@@ -37,7 +37,7 @@ export function ChannelHealth({ channel, onReplaceCredential }: ChannelHealthPro
           <Text variant="small" color="muted">
             {error ? errorText(error) : data ? lastEvent : t('common.loading')}
           </Text>
-          {channel.daily_limit ? (
+          {channel.daily_limit && !channel.error ? (
             <Text variant="small" color="muted">
               {t('settings.channels.dailyLimit', { limit: formatNumber(channel.daily_limit) })}
             </Text>
