@@ -14,6 +14,7 @@ import { messageCalls } from './calls/messages';
 import { notificationCalls } from './calls/notifications';
 import { paymentCalls } from './calls/payments';
 import { reportCalls } from './calls/reports';
+import { selectionCalls } from './calls/selections';
 import { teamCalls } from './calls/team';
 import { templateCalls } from './calls/templates';
 
@@ -22,6 +23,7 @@ export const api = {
   ...teamCalls,
   ...channelCalls,
   ...conversationCalls,
+  ...selectionCalls,
   ...messageCalls,
   ...assignmentCalls,
   ...departmentCalls,

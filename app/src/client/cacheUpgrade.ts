@@ -16,6 +16,8 @@ function newChatFields({ waiting_since, assignee_id, bot_flow_id }: Conversation
     handed_over_by: [],
     department_id: null,
     urgent: false,
+    blocked: false,
+    scheduled_count: 0,
     snoozed_until: null,
     wait_order: 0,
     wait_stage: isWaiting ? 'open' : null,

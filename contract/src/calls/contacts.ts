@@ -26,6 +26,7 @@ export const contactBody = z
     assignee_id: idField.nullable(),
     custom: z.record(z.string().max(60), z.union([z.string().max(1000), z.number(), z.null()])),
     opted_in: z.boolean(),
+    blocked: z.boolean(),
   })
   .partial();
 

@@ -18,6 +18,8 @@ export const inboxFilterQuery = z
     tags: queryTags,
     department_id: idField,
     snoozed: queryFlag,
+    scheduled: queryFlag,
+    blocked: queryFlag,
     queued: queryFlag,
     is_load: queryFlag,
     wait_stage: WaitStage,
@@ -46,6 +48,13 @@ export const conversationCalls = {
     summary: 'The size of each tab under a filter, capped at 1,000',
     query: inboxFilterQuery.omit({ assignee: true }),
     response: z.object({ mine: z.number(), unassigned: z.number(), all: z.number() }),
+  },
+  countWaiting: {
+    method: 'GET',
+    path: '/conversations/waiting',
+    access: 'member',
+    summary: 'How many chats need a reply, for each channel that has any',
+    response: pageOf(z.object({ channel_id: z.string(), count: z.number() })),
   },
   openConversation: {
     method: 'POST',

@@ -54,6 +54,7 @@ export const BroadcastAudience = z.object({
   recipients: z.number(),
   left_out: z.object({
     excluded: z.number(),
+    blocked: z.number(),
     stopped: z.number(),
     not_opted_in: z.number(),
     unreachable: z.number(),

@@ -16,6 +16,8 @@ export const Contact = recordBase.extend({
   opted_in: z.boolean(),
   /** The customer wrote STOP or stopped marketing at the provider. Overrides `opted_in`. */
   marketing_stopped: z.boolean(),
+  /** Their messages are kept, and call for nobody's attention. They get no broadcast. */
+  blocked: z.boolean(),
   created_at: z.string(),
 });
 export type Contact = z.infer<typeof Contact>;

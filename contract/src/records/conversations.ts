@@ -22,6 +22,10 @@ const Preview = z.object({
 export const WaitStage = z.enum(['open', 'closing', 'closed', 'stale', 'lapsed']);
 export type WaitStage = z.infer<typeof WaitStage>;
 
+/** The ways in which a selection of chats is cleared. */
+export const Clearing = z.enum(['archive', 'mark_read', 'no_reply_needed']);
+export type Clearing = z.infer<typeof Clearing>;
+
 export const Conversation = recordBase.extend({
   channel_id: z.string(),
   contact_id: z.string(),
@@ -39,6 +43,10 @@ export const Conversation = recordBase.extend({
   snoozed_until: z.string().nullable(),
   is_group: z.boolean(),
   status: z.enum(['open', 'archived']),
+  /** Its contact is blocked, so it stays archived and never waits. */
+  blocked: z.boolean(),
+  /** Messages that wait for their send time. */
+  scheduled_count: z.number(),
   unread_count: z.number(),
   /** A thread position at or before every unread message. Null if none is, as after Mark unread. */
   unread_from: z.string().nullable(),

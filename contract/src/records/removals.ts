@@ -12,6 +12,7 @@ export const Removal = recordBase.extend({
     'broadcast',
     'flow',
     'workspace',
+    'quiet_chats',
     'hand_over',
     'cover',
   ]),

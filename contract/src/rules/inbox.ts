@@ -5,7 +5,15 @@ import type { Conversation } from '../records/conversations';
 
 export type InboxFilter = z.output<typeof inboxFilterQuery>;
 
-const EXACT_FILTERS = ['channel_id', 'department_id', 'is_group', 'queued', 'is_load', 'wait_stage'] as const;
+const EXACT_FILTERS = [
+  'channel_id',
+  'department_id',
+  'is_group',
+  'queued',
+  'is_load',
+  'wait_stage',
+  'blocked',
+] as const;
 
 /** The usual lists hide snoozed chats. One over every status, as a search is, does not. */
 export function snoozedFilter({ snoozed, status }: InboxFilter): boolean | undefined {
@@ -23,6 +31,7 @@ export function matchesInboxFilter(chat: Conversation, filter: InboxFilter, memb
     (filter.unread === undefined || chat.unread_count > 0 === filter.unread) &&
     (filter.needs_reply === undefined || (chat.waiting_since !== null) === filter.needs_reply) &&
     (snoozed === undefined || (chat.snoozed_until !== null) === snoozed) &&
+    (filter.scheduled === undefined || chat.scheduled_count > 0 === filter.scheduled) &&
     EXACT_FILTERS.every((field) => filter[field] === undefined || filter[field] === chat[field]) &&
     (!filter.tags?.length || filter.tags.some((tag) => chat.contact.tags.includes(tag)))
   );

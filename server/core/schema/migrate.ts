@@ -19,6 +19,7 @@ import { removalsSchema } from './v2/removals.sql';
 import { searchSchema } from './v2/search.sql';
 import { templatePartsSchema } from './v2/templates.sql';
 import { threadOrderSchema } from './v2/threadOrder.sql';
+import { triageSchema } from './v2/triage.sql';
 
 export const MIGRATIONS: readonly string[] = [
   [teamSchema, conversationsSchema, botsSchema, outreachSchema].join('\n'),
@@ -37,6 +38,7 @@ export const MIGRATIONS: readonly string[] = [
     bookingsSchema,
     consentSchema,
     threadOrderSchema,
+    triageSchema,
   ].join('\n'),
 ];
 const MIGRATION_LOCK = 7_310_001;

@@ -10,6 +10,7 @@ import { fitting, splitCursor, toPage } from '../../core/paging';
 import { readOwn } from '../../core/records';
 import { createOnce } from '../../core/writes/createOnce';
 import type { Write } from '../../core/writes/write';
+import { unlessBlocked } from '../conversations/blocking';
 import type { ChatRow } from '../conversations/chatRow';
 import { getChat, selectChats } from '../conversations/chats';
 import { applyEvent } from '../conversations/lifecycle/applyEvent';
@@ -75,7 +76,8 @@ function addRoutes({ route, db, writes }: Context): void {
   route(api.runBotFlow, ({ workspaceId, params, body }) =>
     writes.run(
       workspaceId,
-      async (write) => startFlow(write, await getChat(write, params.id), await getFlow(write, body.flow_id)),
+      async (write) =>
+        startFlow(write, unlessBlocked(await getChat(write, params.id)), await getFlow(write, body.flow_id)),
       { alone: true },
     ),
   );

@@ -22,6 +22,7 @@ function isTargeted({ workspace_id, include_tags, parent_id }: Targeting): Sql {
 /** 'in', or the first reason for leaving the contact out. */
 function verdict({ exclude_tags }: Targeting, isReachable: Sql): Sql {
   return sql`case when tags && ${exclude_tags}::text[] then 'excluded'
+    when blocked then 'blocked'
     when marketing_stopped then 'stopped'
     when not opted_in then 'not_opted_in'
     when not is_group and ${isReachable} then 'in'
@@ -56,6 +57,7 @@ export async function countAudience(db: Reader, targeting: Targeting): Promise<B
     recipients: count('in'),
     left_out: {
       excluded: count('excluded'),
+      blocked: count('blocked'),
       stopped: count('stopped'),
       not_opted_in: count('not_opted_in'),
       unreachable: count('unreachable'),
@@ -75,7 +77,7 @@ export async function listMoreRecipients(write: Write, broadcast: BroadcastRow):
   if (broadcast.listed_up_to === null) return;
   const [step] = await write.execute<{ added: number; last: string | null }>(sql`
     with considered as materialized (
-      select id, workspace_id, tags, opted_in, marketing_stopped, is_group, phone from contacts
+      select id, workspace_id, tags, opted_in, marketing_stopped, blocked, is_group, phone from contacts
       where workspace_id = ${broadcast.workspace_id} and id > ${broadcast.listed_up_to}
       order by id limit ${CONTACTS_PER_STEP}),
     added as (

@@ -73,15 +73,16 @@ async function prepare(contactFields, draft = {}) {
 }
 
 test('the count says who is left out and why, and the broadcast agrees', async () => {
-  const fields = [{}, { opted_in: false }, { tags: ['vip', 'late'] }, { phone: null }, {}, { tags: [] }];
+  const fields = [{}, { opted_in: false }, { tags: ['vip', 'late'] }, { phone: null }, {}, { tags: [] }, {}];
   const { call, channel, number, people, send, becomes, received, agent } = await prepare(fields, {
     exclude_tags: ['late'],
   });
   await meta.write(number, people[4], 'STOP');
+  await call(api.updateContact, { params: people[6], body: { blocked: true } });
   const query = { channel_id: channel.id, include_tags: ['vip'], exclude_tags: ['late'] };
   expect(await call(api.countAudience, { query })).toEqual({
     recipients: 1,
-    left_out: { not_opted_in: 1, excluded: 1, unreachable: 1, stopped: 1 },
+    left_out: { not_opted_in: 1, excluded: 1, unreachable: 1, stopped: 1, blocked: 1 },
   });
 
   await Promise.all([send(), send()]);

@@ -67,7 +67,8 @@ export async function takeTurns(
 ): Promise<void> {
   if (turns.length === 0) return;
   const taken = turns.map(({ contactId: contact_id, contact, chat: known, earlier }) => {
-    if (!contact?.opted_in || contact.marketing_stopped || !(contact.phone || known?.customer_user_id)) {
+    const isWanted = contact?.opted_in && !contact.marketing_stopped && !contact.blocked;
+    if (!isWanted || !(contact.phone || known?.customer_user_id)) {
       addToCount(write, broadcast, 'recipients', -1);
       return { contact_id, status: 'cancelled' };
     }

@@ -7,8 +7,15 @@ import type { Write } from '../../core/writes/write';
 import { storedChats } from '../conversations/chats';
 import { conversations } from '../conversations/chatTable';
 
-function kindOf({ tags, opted_in, marketing_stopped, is_group, phone }: ContactRow): string {
-  return JSON.stringify({ tags: tags.toSorted(), opted_in, marketing_stopped, is_group, has_phone: !!phone });
+function kindOf({ tags, opted_in, marketing_stopped, is_group, phone, blocked }: ContactRow): string {
+  return JSON.stringify({
+    tags: tags.toSorted(),
+    opted_in,
+    marketing_stopped,
+    is_group,
+    has_phone: !!phone,
+    blocked: blocked || undefined,
+  });
 }
 
 export async function updateCensus(write: Write): Promise<void> {

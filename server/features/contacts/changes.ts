@@ -1,5 +1,5 @@
 // Creating, changing and erasing a contact at a person's request.
-import { type api, type CheckedInput, LIMITS } from '@team-inbox/contract';
+import { type api, type CallResult, type CheckedInput, LIMITS } from '@team-inbox/contract';
 import { sql } from '../../core/database/reader';
 import { invalid, Refusal } from '../../core/errors';
 import { withoutTrunkPrefix } from '../../core/phones';
@@ -9,6 +9,7 @@ import { contacts } from '../../core/schema/tables';
 import type { Write } from '../../core/writes/write';
 import { checkAssignable } from '../assignment/assignable';
 import { setUsualPerson } from '../assignment/usualPerson';
+import { followBlock } from '../conversations/blocking';
 import { withCustomValues } from './customFields';
 import { insertContact } from './insertContact';
 import { leaveOldNumber } from './phoneEdit';
@@ -70,7 +71,9 @@ export async function updateContact(
 ): Promise<ContactRow> {
   const fields = await checkedFields(write, input, contact);
   if (fields.phone !== undefined && fields.phone !== contact.phone) await leaveOldNumber(write, contact);
+  const wasBlocked = contact.blocked;
   write.update(contacts, contact, { ...fields, ...naming(contact, fields) });
+  if (contact.blocked !== wasBlocked) await followBlock(write, contact, by);
   const to = input.assignee_id;
   return to === undefined || to === contact.assignee_id
     ? contact
@@ -86,4 +89,20 @@ export function changeTags(
   if (tags.length > LIMITS.tagsPerContact)
     throw invalid(`A contact has at most ${LIMITS.tagsPerContact} tags.`, 'add');
   return write.update(contacts, contact, { tags });
+}
+
+export async function tagMany(
+  write: Write,
+  { contact_ids, add, remove }: CheckedInput<typeof api.tagMany>['body'],
+): Promise<CallResult<typeof api.tagMany>> {
+  const held = await write.load(contacts, contact_ids);
+  const outcome: CallResult<typeof api.tagMany> = { changed_ids: [], refused_ids: [] };
+  for (const id of new Set(contact_ids)) {
+    const contact = held.get(id);
+    const has = (tag: string): boolean => contact?.tags.includes(tag) ?? false;
+    if (contact && add.every(has) && !remove.some(has)) continue;
+    const tagged = contact && write.orRefusal(() => changeTags(write, contact, { add, remove }));
+    outcome[!tagged || tagged instanceof Refusal ? 'refused_ids' : 'changed_ids'].push(id);
+  }
+  return outcome;
 }

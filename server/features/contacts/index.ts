@@ -10,7 +10,7 @@ import { contacts } from '../../core/schema/tables';
 import { createOnce } from '../../core/writes/createOnce';
 import type { Write } from '../../core/writes/write';
 import { contactRemoval } from '../erasure/contactRemoval';
-import { changeTags, createContact, updateContact } from './changes';
+import { changeTags, createContact, tagMany, updateContact } from './changes';
 import { addCustomFieldRoutes } from './customFields';
 import { readContactPage, readTags } from './queries';
 import { addSegmentRoutes } from './segments';
@@ -44,6 +44,7 @@ export function contactsFeature(context: Context): void {
   route(api.changeTags, ({ workspaceId, params, body }) =>
     writes.run(workspaceId, async (write) => changeTags(write, await getContact(write, params.id), body)),
   );
+  route(api.tagMany, ({ workspaceId, body }) => writes.run(workspaceId, (write) => tagMany(write, body)));
   const removeContact = remover(context, contactRemoval);
   route(api.deleteContact, async ({ workspaceId, params }) => {
     await removeContact(workspaceId, async (write) => {

@@ -23,6 +23,7 @@ export function insertContact(
     custom: {},
     opted_in: false,
     marketing_stopped: false,
+    blocked: false,
     created_at: write.nowIso,
   };
   return write.insert(contacts, { ...defaults, ...fields }, options);

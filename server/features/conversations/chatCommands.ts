@@ -5,6 +5,7 @@ import type { Context } from '../../core/context';
 import { invalid } from '../../core/errors';
 import { defineJob } from '../../core/jobs/job';
 import type { Write } from '../../core/writes/write';
+import { unlessBlocked } from './blocking';
 import type { ChatRow } from './chatRow';
 import { chatBatch } from './chats';
 import { conversations } from './chatTable';
@@ -27,9 +28,9 @@ const COMMANDS = {
   markUnread: (write, chat) =>
     write.update(conversations, chat, { unread_count: Math.max(chat.unread_count, 1) }),
   archive: (write, chat, by) => applyEvent(write, chat, { type: 'archived', by }),
-  unarchive: (write, chat, by) => applyEvent(write, chat, { type: 'unarchived', by }),
+  unarchive: (write, chat, by) => applyEvent(write, unlessBlocked(chat), { type: 'unarchived', by }),
   noReplyNeeded: (write, chat, by) => applyEvent(write, chat, { type: 'noReplyNeeded', by }),
-  needsReply: (write, chat, by) => applyEvent(write, chat, { type: 'needsReply', by }),
+  needsReply: (write, chat, by) => applyEvent(write, unlessBlocked(chat), { type: 'needsReply', by }),
   undoSnooze(write, chat, by) {
     undoLast(write, chat, 'snooze', by);
     noteSnooze(write, chat, by);
@@ -47,7 +48,7 @@ function snooze(write: Write, chat: ChatRow, by: string, until: string | null): 
   if (until && Date.parse(until) > write.now + LIMITS.snoozeMaxMs) {
     throw invalid('A chat can be snoozed for at most 90 days.', 'until');
   }
-  applyEvent(write, chat, until ? { type: 'snoozed', by, until } : { type: 'woke', by });
+  applyEvent(write, unlessBlocked(chat), until ? { type: 'snoozed', by, until } : { type: 'woke', by });
   noteSnooze(write, chat, by);
 }
 

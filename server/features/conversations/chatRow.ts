@@ -11,9 +11,16 @@ export interface ChatRow extends Conversation, ChatState, InWorkspace {
   customer_user_id: string | null;
   /** The newest customer message for which no read mark has gone out. */
   unmarked_external_id: string | null;
+  /** The chat's `seq` when the customer last wrote. */
+  inbound_seq: number;
   /** When the thread last gained a row. */
   thread_end: string | null;
   away_sent_at: string | null;
   /** The alerts about several chats that count this one. */
   group_alerts: Partial<Record<AlertSlot, string[]>> | null;
+}
+
+/** `seenSeq` is the `seq` of the chat as someone last saw it. */
+export function hasWrittenSince(chat: ChatRow, seenSeq: number = chat.seq): boolean {
+  return chat.inbound_seq > seenSeq;
 }

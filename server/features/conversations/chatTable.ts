@@ -17,6 +17,7 @@ export const conversations = defineTable<ChatRow, keyof ChatState>({
     'workspace_id',
     'customer_user_id',
     'unmarked_external_id',
+    'inbound_seq',
     'thread_end',
     'away_sent_at',
     'group_alerts',

@@ -5,6 +5,7 @@ import { iso } from '../../core/clock';
 import { join, type Reader, raw, type Sql, sql } from '../../core/database/reader';
 import { WrittenJson } from '../../core/http/writtenJson';
 import { splitTimeCursor, toPage } from '../../core/paging';
+import { isNotHidden } from '../../core/records';
 import { type ListedChat, listedChatsQuery } from './listedChats';
 
 export const NEWEST_FIRST = sql`order by last_message_at desc, id desc`;
@@ -13,7 +14,7 @@ export const QUEUE_ORDER = sql`order by wait_rank, waiting_since, wait_order`;
 /** Fixed choices are spelled into the text, so that each prepared statement can use its partial index. */
 export function inboxCondition(member: Membership, filter: InboxFilter): Sql {
   const { assignee, channel_id, status = 'open', unread, is_group, needs_reply, tags } = filter;
-  const { department_id, queued, is_load, wait_stage } = filter;
+  const { department_id, queued, is_load, wait_stage, scheduled, blocked } = filter;
   const conditions = [
     sql`conversations.workspace_id = ${member.workspace_id} and last_message_at is not null`,
   ];
@@ -28,6 +29,9 @@ export function inboxCondition(member: Membership, filter: InboxFilter): Sql {
     conditions.push(raw(`waiting_since is ${needs_reply ? 'not null' : 'null'}`));
   const snoozed = snoozedFilter(filter);
   if (snoozed !== undefined) conditions.push(raw(`snoozed_until is ${snoozed ? 'not null' : 'null'}`));
+  if (scheduled !== undefined)
+    conditions.push(raw(scheduled ? 'scheduled_count > 0' : 'scheduled_count = 0'));
+  if (blocked !== undefined) conditions.push(raw(`${blocked ? '' : 'not '}conversations.blocked`));
   if (department_id) conditions.push(sql`department_id = ${department_id}`);
   if (queued !== undefined) conditions.push(raw(queued ? 'queued and line_id is not null' : 'not queued'));
   if (is_load !== undefined) conditions.push(raw(is_load ? 'is_load' : 'not is_load'));
@@ -100,4 +104,14 @@ export async function countTabs(db: Reader, member: Membership, filter: InboxFil
     sql`select ${count('me')} as mine, ${count('unassigned')} as unassigned, ${count()} as all`,
   );
   return counts as TabCounts;
+}
+
+export function countWaiting(
+  db: Reader,
+  workspaceId: string,
+): Promise<{ channel_id: string; count: number }[]> {
+  return db.rows(sql`select channel_id, count(*) from conversations
+    where workspace_id = ${workspaceId} and status = 'open' and waiting_since is not null
+      and ${isNotHidden('channel_id', 'contact_id')}
+    group by channel_id`);
 }

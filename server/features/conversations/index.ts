@@ -12,8 +12,10 @@ import { addChatCommands } from './chatCommands';
 import { currentChat } from './chatNumbers';
 import type { ChatRow } from './chatRow';
 import { getChat, insertChat, readChat, readChats, selectChats } from './chats';
-import { countTabs, readInboxPage } from './inboxQueries';
+import { addClearingRoutes } from './clearing';
+import { countTabs, countWaiting, readInboxPage } from './inboxQueries';
 import { insertNote } from './notes';
+import { addQuietChatRoutes } from './quietChats';
 import { searchChats } from './search';
 import { AFTER_EVERY_POSITION, readThread } from './thread';
 
@@ -33,11 +35,14 @@ async function findOrStartChat(write: Write, contactId: string, channelId: strin
 export function conversationsFeature(context: Context): void {
   const { route, db, writes } = context;
   addChatCommands(context);
+  addClearingRoutes(context);
+  addQuietChatRoutes(context);
 
   route(api.listConversations, ({ member, query: { q, ...query } }) =>
     q ? searchChats(db, member, q, query) : readInboxPage(db, member, query),
   );
   route(api.countConversations, ({ member, query }) => countTabs(db, member, query));
+  route(api.countWaiting, async ({ workspaceId }) => wholeList(await countWaiting(db, workspaceId)));
   route(api.getConversation, ({ workspaceId, params }) => readChat(db, workspaceId, params.id));
   route(api.getThread, ({ workspaceId, params, query }) => readThread(db, workspaceId, params.id, query));
 

@@ -49,6 +49,11 @@ function syncPreview(write: Write, chat: ChatRow, message: MessageRow): void {
   showInPreview(write, chat, message);
 }
 
+function countScheduled(write: Write, chat: ChatRow, message: MessageRow, wasScheduled: boolean): void {
+  const change = Number(message.status === 'scheduled') - Number(wasScheduled);
+  if (change !== 0) write.update(conversations, chat, { scheduled_count: chat.scheduled_count + change });
+}
+
 export function insertMessage(write: Write, chat: ChatRow, fields: MessageFields): MessageRow {
   const message: MessageRow = {
     id: newId(),
@@ -72,6 +77,7 @@ export function insertMessage(write: Write, chat: ChatRow, fields: MessageFields
     ...fields,
   };
   write.insert(messages, message, { quiet: isQuiet(message) });
+  countScheduled(write, chat, message, false);
   syncPreview(write, chat, message);
   return message;
 }
@@ -82,7 +88,9 @@ export function updateMessage(
   message: MessageRow,
   patch: Partial<MessageRow>,
 ): MessageRow {
+  const wasScheduled = message.status === 'scheduled';
   write.update(messages, message, patch, { quiet: isQuiet(message) });
+  countScheduled(write, chat, message, wasScheduled);
   syncPreview(write, chat, message);
   return message;
 }

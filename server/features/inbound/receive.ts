@@ -55,8 +55,7 @@ function requestCopies(
   });
 }
 
-function customerWrote(write: Write, chat: ChatRow, event: EventOf<'customerWrote'>): void {
-  const { message } = event;
+function countUnread(write: Write, chat: ChatRow, message: MessageRow): void {
   const at = message.created_at;
   const isLatest = at >= (chat.last_inbound_at ?? '') || chat.unmarked_external_id === null;
   write.update(conversations, chat, {
@@ -64,7 +63,12 @@ function customerWrote(write: Write, chat: ChatRow, event: EventOf<'customerWrot
     unread_from: unreadFromWith(chat.unread_from, message.position),
     unmarked_external_id: isLatest && !chat.is_group ? message.external_id : chat.unmarked_external_id,
   });
+}
+
+function customerWrote(write: Write, chat: ChatRow, event: EventOf<'customerWrote'>): void {
+  if (!chat.blocked) countUnread(write, chat, event.message);
   applyEvent(write, chat, event);
+  write.update(conversations, chat, { inbound_seq: chat.seq }, { quiet: true });
 }
 
 function customerCameBy(write: Write, chat: ChatRow, notice: MessageRow): void {

@@ -19,7 +19,7 @@ import type { MediaRow, MessageRow, TemplateRow } from '../../core/schema/rows';
 import { mediaFiles, messages, templates } from '../../core/schema/tables';
 import type { Write } from '../../core/writes/write';
 import type { Batch } from '../../core/writes/writeQueue';
-import type { ChatRow } from '../conversations/chatRow';
+import { type ChatRow, hasWrittenSince } from '../conversations/chatRow';
 import { heldChat, loadChats } from '../conversations/chats';
 import { applyEvent } from '../conversations/lifecycle/applyEvent';
 import { mediaPath } from '../media/links';
@@ -122,6 +122,12 @@ function contentOf(write: Write, chat: ChatRow, channel: ChannelKind, draft: Dra
   }
 }
 
+/** The author has gone on to another chat, so they are called back to a message that they never saw. */
+function archiveAnswered(write: Write, chat: ChatRow, by: string, seenSeq: number): void {
+  if (hasWrittenSince(chat, seenSeq)) applyEvent(write, chat, { type: 'needsReply', by: null });
+  else if (!chat.wait) applyEvent(write, chat, { type: 'archived', by });
+}
+
 function sendDraft(write: Write, { chatId, authorId, draft }: SendRequest): MessageRow {
   const chat = heldChat(write, chatId);
   const author = write.actor(authorId);
@@ -168,6 +174,7 @@ function sendDraft(write: Write, { chatId, authorId, draft }: SendRequest): Mess
       send_at,
       meta: holding,
     });
+  if (draft.archive) archiveAnswered(write, chat, author.id, draft.archive.seen_seq);
   return message;
 }
 

@@ -66,6 +66,7 @@ export const broadcasts = {
     willGet_other: '{{number}} contacts will get it',
     leftOut: {
       excluded: 'Left out by a tag: {{number}}',
+      blocked: 'Left out, blocked: {{number}}',
       stopped: 'Left out, asked to stop: {{number}}',
       not_opted_in: 'Left out, not opted in: {{number}}',
       unreachable: 'Left out, no WhatsApp number: {{number}}',

@@ -6,5 +6,6 @@ export const removals = {
   contact: 'Erasing a deleted contact’s messages: {{percent}}%',
   custom_field: 'Clearing {{name}} from your contacts: {{percent}}%',
   broadcast: 'Deleting the broadcast {{name}}: {{percent}}%',
+  quiet_chats: 'Archiving quiet chats: {{percent}}%',
   flow: 'Taking chats out of {{name}}: {{percent}}%',
 } as const;

@@ -56,7 +56,16 @@ export const emptyInbox: InboxSlice = {
 /** The same text for filters that mean the same. */
 export function filterKey(filter: InboxFilter): string {
   const { assignee, channel_id, status = 'open', unread, is_group, needs_reply, tags = [] } = filter;
-  const { department_id, queued, is_load, wait_stage, sort = 'newest' } = filter;
-  const narrowing = [department_id, queued, is_load, wait_stage, snoozedFilter(filter), [...tags].sort()];
+  const { department_id, queued, is_load, wait_stage, scheduled, blocked, sort = 'newest' } = filter;
+  const narrowing = [
+    department_id,
+    queued,
+    is_load,
+    wait_stage,
+    scheduled,
+    blocked,
+    snoozedFilter(filter),
+    [...tags].sort(),
+  ];
   return JSON.stringify([assignee, channel_id, status, unread, is_group, needs_reply, ...narrowing, sort]);
 }

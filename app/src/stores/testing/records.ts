@@ -51,6 +51,7 @@ export const aContact = (id, rest = {}) => ({
   custom: {},
   opted_in: false,
   marketing_stopped: false,
+  blocked: false,
   created_at: at(0),
   ...rest,
 });
@@ -78,6 +79,8 @@ export const aChat = (id, { contact = aContact(`contact-${id}`), ...rest } = {})
   handed_over_by: [],
   department_id: null,
   urgent: false,
+  blocked: false,
+  scheduled_count: 0,
   snoozed_until: null,
   preview: null,
   bot_flow_id: null,

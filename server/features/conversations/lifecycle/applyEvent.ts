@@ -33,10 +33,11 @@ function keepHistory(write: Write, chat: ChatRow, { before, event }: Entry): voi
   insertAssignment(write, subject, causeOf(event), nextPosition(write, chat));
 }
 
-/** A chat that wakes is unread and at the top of the list. One that waits is listed even with no message. */
+/** A chat that wakes or is unblocked is unread and heads the list. One that waits is listed even with no message. */
 function keepInView(write: Write, chat: ChatRow, { before, event }: Entry): void {
   if (!chat.wait) return;
-  const hasWoken = before.snoozed_until !== null && event.type !== 'undone' && event.type !== 'customerWrote';
+  const wasAway = before.snoozed_until !== null || before.blocked;
+  const hasWoken = wasAway && event.type !== 'undone' && event.type !== 'customerWrote';
   if (hasWoken) write.update(conversations, chat, { unread_count: Math.max(chat.unread_count, 1) });
   if (hasWoken || !chat.last_message_at) write.update(conversations, chat, { last_message_at: write.nowIso });
 }

@@ -392,3 +392,129 @@ test('case 31: a backlog of old thanks floods nobody, and holds up no new custom
     'a stuck queue is idle',
   ).toEqual([]);
 });
+
+const block = (shop, { contact }, blocked) => shop.do(shop.admin, api.updateContact, contact, { blocked });
+const waitOutcomes = async (shop) =>
+  (
+    await system.database.pool.query('select outcome from waits where workspace_id = $1', [shop.workspace.id])
+  ).rows.map(({ outcome }) => outcome);
+
+test('a blocked contact’s messages are kept and raise nothing, and unblocking gives them their place back', async () => {
+  const shop = await openShop(system);
+  const chat = await shop.write(customer(1));
+  await shop.write(customer(2));
+  await block(shop, chat, true);
+  const nodes = [{ type: 'message', text: 'Nine to five.' }];
+  const trigger = { type: 'keyword', keywords: ['menu'] };
+  await shop.admin.call(api.createBotFlow, { body: { name: 'Menu', active: true, trigger, nodes } });
+  await shop.route({ enabled: true });
+  await shop.write(customer(1), 'menu');
+  await shop.settle();
+
+  const quiet = { status: 'archived', waiting_since: null, unread_count: 0, assignee_id: null };
+  expect(await shop.fresh(chat)).toMatchObject(quiet);
+  expect((await shop.messages(chat)).map(({ body }) => body)).toEqual(['Hello', 'menu']);
+  expect((await shop.alerts(shop.agent)).map((alert) => alert.conversation_id)).not.toContain(chat.id);
+  expect(names(await shop.chats({ status: 'any', blocked: true }))).toEqual(['Customer 1']);
+  for (const call of [api.unarchive, api.needsReply])
+    await expect(shop.do(shop.agent, call, chat)).rejects.toMatchObject({ code: 'contact_blocked' });
+
+  await block(shop, chat, false);
+  await shop.settle();
+  expect(await shop.fresh(chat)).toMatchObject({
+    status: 'open',
+    waiting_since: chat.waiting_since,
+    unread_count: 1,
+    assignee_id: shop.agent.id,
+  });
+});
+
+test('unblocking starts a wait only for someone who wrote meanwhile', async () => {
+  const shop = await openShop(system);
+  const chats = [await shop.write(customer(1)), await shop.write(customer(2))];
+  for (const chat of chats) await shop.reply(shop.agent, chat).then(() => block(shop, chat, true));
+  await shop.write(customer(2), 'It was a real question');
+  await shop.do(shop.agent, api.archive, chats[1]);
+  for (const chat of chats) await block(shop, chat, false);
+  expect(await shop.chats()).toHaveLength(2);
+  expect(names(await shop.chats({ needs_reply: true }))).toEqual(['Customer 2']);
+  expect(await shop.alerts(shop.agent)).toMatchObject([{ conversation_id: chats[1].id }]);
+});
+
+test('send and archive leaves a chat waiting if its customer has written since, and a failure reopens it', async () => {
+  const shop = await openShop(system);
+  const [done, talking] = [await shop.write(customer(1)), await shop.write(customer(2))];
+  await shop.write(customer(2), 'One more thing');
+  for (const chat of [done, talking])
+    await shop.reply(shop.agent, chat, 'Bye', { archive: { seen_seq: chat.seq } });
+  await shop.settle();
+  expect(names(await shop.chats({ status: 'archived' }))).toEqual(['Customer 1']);
+  expect(names(await shop.chats({ needs_reply: true }))).toEqual(['Customer 2']);
+  expect(await shop.alerts(shop.agent)).toMatchObject([{ conversation_id: talking.id }]);
+
+  await meta.sendStatus(meta.received(shop.number, done.contact).at(-1).id, 'failed', 131026);
+  expect(await shop.fresh(done)).toMatchObject({ status: 'open', waiting_since: done.waiting_since });
+});
+
+test.each([
+  ['archive', { status: 'archived', waiting_since: null }],
+  ['no_reply_needed', { status: 'open', waiting_since: null }],
+  ['mark_read', { unread_count: 0 }],
+])(
+  '%s on a selection spares a customer who has just written, and is undone whole',
+  async (action, cleared) => {
+    const shop = await openShop(system);
+    await shop.write(customer(1));
+    const first = await shop.do(shop.admin, api.setUrgent, await shop.write(customer(1)), { urgent: true });
+    const second = await shop.write(customer(2));
+    await shop.write(customer(2), 'Hello?');
+    const chats = [first, second].map(({ id, seq }) => ({ id, seen_seq: seq }));
+    expect(await shop.agent.call(api.clearMany, { body: { action, chats } })).toMatchObject({
+      changed_ids: [first.id],
+      refused_ids: [second.id],
+      conversations: [cleared],
+    });
+    expect(await shop.alerts(shop.agent)).toHaveLength(1);
+
+    const body = { chats: [{ id: first.id }] };
+    expect((await shop.admin.call(api.undoClearMany, { body })).refused_ids).toEqual([first.id]);
+    await shop.agent.call(api.undoClearMany, { body });
+    expect(await shop.fresh(first)).toEqual({ ...first, seq: expect.any(Number) });
+    expect(await shop.alerts(shop.agent)).toHaveLength(2);
+    expect(await waitOutcomes(shop)).toEqual([]);
+  },
+);
+
+test('archiving quiet chats takes several commits, and spares the snoozed, the recent and by default the waiting', async () => {
+  const shop = await openShop(system);
+  await shop.writeMany(times(205, customer));
+  const [answered, snoozed] = await shop.chats();
+  await shop.do(shop.agent, api.noReplyNeeded, answered);
+  await shop.do(shop.agent, api.snooze, snoozed, { until: inMs(DAY) });
+  await shop.settle(HOUR);
+  const since = inMs(-MINUTE);
+  await shop.write(customer(300));
+  expect(await shop.admin.call(api.countQuiet, { query: { since } })).toEqual({ waiting: 203, settled: 1 });
+  expect((await shop.agent.call(api.countWaiting)).items).toEqual([
+    { channel_id: shop.channel.id, count: 204 },
+  ]);
+
+  await shop.admin.call(api.archiveQuiet, { body: { since } });
+  expect(names(await shop.chats({ status: 'archived' }))).toEqual(names([answered]));
+  const body = { since, include_waiting: true };
+  expect(await shop.admin.call(api.archiveQuiet, { body })).toEqual({ finished: true });
+  expect(names(await shop.chats())).toEqual(['Customer 300']);
+  expect(names(await shop.chats({ snoozed: true }))).toEqual(names([snoozed]));
+});
+
+test('a chat counts its scheduled messages until each is sent or cancelled', async () => {
+  const shop = await openShop(system);
+  const chat = await shop.write(customer(1));
+  await shop.write(customer(2));
+  const schedule = () => shop.reply(shop.agent, chat, 'Later', { send_at: inMs(5 * MINUTE) });
+  await schedule();
+  await shop.do(shop.agent, api.cancelMessage, await schedule());
+  expect(await shop.chats({ scheduled: true })).toMatchObject([{ id: chat.id, scheduled_count: 1 }]);
+  await shop.settle(6 * MINUTE);
+  expect(await shop.chats({ scheduled: true })).toEqual([]);
+});

@@ -1,6 +1,7 @@
 // Everything that can happen to a chat.
-import type { AssignmentReason, RoutingExplanation } from '@team-inbox/contract';
+import type { AssignmentReason, Clearing, RoutingExplanation } from '@team-inbox/contract';
 import type { MessageRow } from '../../../core/schema/rows';
+import type { Unread } from './state';
 
 export interface Move {
   to: string | null;
@@ -36,6 +37,10 @@ export type ChatEvent =
   | { type: 'seen'; by: string; opened: boolean }
   | { type: 'archived'; by: string }
   | { type: 'unarchived'; by: string }
+  /** One of a selection. `unread` is what marking it read took away. */
+  | { type: 'cleared'; by: string; action: Clearing; unread?: Unread }
+  | { type: 'blocked'; by: string }
+  | { type: 'unblocked'; by: string }
   | { type: 'snoozed'; by: string; until: string }
   | { type: 'woke'; by: string | null }
   | { type: 'urgencySet'; urgent: boolean }

@@ -102,6 +102,30 @@ function operations(shop, people, promise, desk) {
       },
     ],
     archive: [2, ({ who, chat }) => shop.do(who, api.archive, chat)],
+    sendAndArchive: [
+      1,
+      ({ who, chat }) => shop.reply(who, chat, 'Done', { archive: { seen_seq: chat.seq } }),
+    ],
+    clear: [
+      1,
+      async ({ who, chats, a, b }) => {
+        const chosen = chats.slice(a % 3).map(({ id }) => ({ id }));
+        const action = of(['archive', 'mark_read', 'no_reply_needed'], b);
+        const { changed_ids } = await who.call(api.clearMany, { body: { action, chats: chosen } });
+        if (a % 2) await who.call(api.undoClearMany, { body: { chats: changed_ids.map((id) => ({ id })) } });
+        else if (action === 'mark_read') for (const id of changed_ids) promise.seen({ id }, who);
+      },
+    ],
+    block: [2, ({ who, chat }) => shop.do(who, api.updateContact, chat.contact, { blocked: true })],
+    unblock: [
+      3,
+      async ({ who, chats }) => {
+        const chat = chats.find(({ blocked }) => blocked);
+        if (!chat) return;
+        await shop.do(who, api.updateContact, chat.contact, { blocked: false });
+        promise.news(chat, who);
+      },
+    ],
     unarchive: [1, toldOf(api.unarchive)],
     needsReply: [1, toldOf(api.needsReply)],
     noReplyNeeded: [1, ({ who, chat }) => shop.do(who, api.noReplyNeeded, chat)],

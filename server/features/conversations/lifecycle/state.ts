@@ -45,9 +45,9 @@ export interface Wait {
   alarms?: Partial<Record<Alarm, Signal | 'over'>>;
 }
 
-export type WaitOutcome = 'replied' | 'bot' | 'no_reply_needed' | 'archived' | 'snoozed';
+export type WaitOutcome = 'replied' | 'bot' | 'no_reply_needed' | 'archived' | 'snoozed' | 'blocked';
 
-/** Kept so that a failed reply, unarchiving or waking gives the customer their place back. */
+/** Kept so that a failed reply, unarchiving, waking or unblocking gives the customer their place back. */
 export interface EndedWait extends Wait {
   outcome: WaitOutcome;
   /** Replies that ended the wait. If all fail, it resumes. */
@@ -62,16 +62,20 @@ export interface HandOver {
   in_bulk?: boolean;
 }
 
+export type Unread = Pick<Conversation, 'unread_count' | 'unread_from'>;
+
 export interface Undo {
-  of: 'move' | 'snooze';
+  of: 'move' | 'snooze' | 'clearing' | 'block';
   by: string;
   at: string;
   earlier: Partial<ChatState>;
+  unread?: Unread;
 }
 
 type PublicState = Pick<
   Conversation,
   | 'status'
+  | 'blocked'
   | 'snoozed_until'
   | 'urgent'
   | 'department_id'
@@ -122,6 +126,7 @@ export const NO_BOT = { bot_flow_id: null, bot_node_id: null, bot_state: null } 
 
 export const NEW_CHAT_STATE: ChatState = {
   status: 'open',
+  blocked: false,
   snoozed_until: null,
   urgent: false,
   department_id: null,

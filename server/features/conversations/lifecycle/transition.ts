@@ -1,6 +1,7 @@
 // The one function that changes a chat's state. It is pure.
-import { departmentOf } from '@team-inbox/contract';
+import { type Clearing, departmentOf } from '@team-inbox/contract';
 import { later } from '../../../core/clock';
+import { blocked, unblocked, whileBlocked } from './blocking';
 import { deadlinePassed, stageAt, withoutExpired } from './deadlines';
 import type { ChatEvent, EventOf } from './events';
 import { customerWrote, needsReply, replied, withdrawReply } from './messages';
@@ -30,6 +31,21 @@ function replyFailed(state: ChatState, { message }: EventOf<'replyFailed'>, mome
     ? see(waiting, assignee_id, false)
     : waiting;
 }
+
+function archived(state: ChatState, by: string): ChatState {
+  const ended = endWait(state, 'archived', by);
+  return { ...ended, ...NO_BOT, status: 'archived', snoozed_until: null, urgent: false, busy_until: null };
+}
+
+function noReplyNeeded(state: ChatState, by: string): ChatState {
+  return { ...endWait(state, 'no_reply_needed', by), busy_until: null };
+}
+
+const CLEARINGS: Record<Clearing, (state: ChatState, by: string) => ChatState> = {
+  archive: archived,
+  no_reply_needed: noReplyNeeded,
+  mark_read: (state, by) => see(state, by, true),
+};
 
 function unarchived(state: ChatState, by: string, moment: Moment): ChatState {
   const { status, ended_wait } = state;
@@ -80,7 +96,7 @@ function react(state: ChatState, event: ChatEvent, moment: Moment): ChatState {
     case 'paid':
       return withNews(needsReply(state, null, moment), 'paid', null, moment);
     case 'noReplyNeeded':
-      return { ...endWait(state, 'no_reply_needed', event.by), busy_until: null };
+      return noReplyNeeded(state, event.by);
     case 'moved':
       return moved(state, event, moment);
     case 'undone': {
@@ -89,17 +105,14 @@ function react(state: ChatState, event: ChatEvent, moment: Moment): ChatState {
     }
     case 'seen':
       return see(state, event.by, event.opened);
-    case 'archived': {
-      const ended = endWait(state, 'archived', event.by);
-      return {
-        ...ended,
-        ...NO_BOT,
-        status: 'archived',
-        snoozed_until: null,
-        urgent: false,
-        busy_until: null,
-      };
-    }
+    case 'archived':
+      return archived(state, event.by);
+    case 'cleared':
+      return CLEARINGS[event.action](state, event.by);
+    case 'blocked':
+      return blocked(state, event.by);
+    case 'unblocked':
+      return unblocked(state, event.by, moment);
     case 'unarchived':
       return unarchived(state, event.by, moment);
     case 'snoozed': {
@@ -164,7 +177,7 @@ function announced(before: ChatState, state: ChatState, event: ChatEvent, moment
   return withNews(entered, state.assignee_id ? 'cover' : 'resumed', null, moment);
 }
 
-/** These leave a move or a snooze as easy to undo as it was. */
+/** These leave the last change as easy to undo as it was. */
 const HARMLESS: readonly ChatEvent['type'][] = ['seen', 'urgencySet', 'coverChanged', 'timerFired', 'moved'];
 
 function undoAfter(before: ChatState, after: ChatState, event: ChatEvent, { now }: Moment): Undo | null {
@@ -175,6 +188,9 @@ function undoAfter(before: ChatState, after: ChatState, event: ChatEvent, { now 
     queued: before.queued,
   });
   if (event.type === 'snoozed') return { of: 'snooze', by: event.by, at: now, earlier: earlier() };
+  if (event.type === 'blocked') return { of: 'block', by: event.by, at: now, earlier: earlier() };
+  if (event.type === 'cleared')
+    return { of: 'clearing', by: event.by, at: now, earlier: earlier(), unread: event.unread };
   if (event.type === 'moved' && changesPlace(before, event)) {
     if (event.by === null || event.manner === 'leaving' || event.reason === 'replied') return null;
     return { of: 'move', by: event.by, at: now, earlier: earlier() };
@@ -187,7 +203,11 @@ function undoAfter(before: ChatState, after: ChatState, event: ChatEvent, { now 
 }
 
 export function transition(before: ChatState, event: ChatEvent, moment: Moment): ChatState {
-  const after = announced(before, withConsequences(react(before, event, moment), moment), event, moment);
+  const reacted =
+    before.blocked && event.type !== 'unblocked'
+      ? whileBlocked(before, event, (state) => react(state, event, moment))
+      : react(before, event, moment);
+  const after = announced(before, withConsequences(reacted, moment), event, moment);
   const undo = undoAfter(before, after, event, moment);
   return undo === after.undo ? after : { ...after, undo };
 }

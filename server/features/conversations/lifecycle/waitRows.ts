@@ -43,9 +43,9 @@ export const waitRows = defineTable<WaitRow>({
   ],
 });
 
-/** A snooze only interrupts a wait, and one that the team started is no customer's. */
+/** A snooze or a block only interrupts a wait, and one that the team started is no customer's. */
 function rowOf(write: Write, chat: ChatRow, wait: EndedWait | null, { event }: Entry): WaitRow | null {
-  if (!wait?.asked_at || wait.outcome === 'snoozed') return null;
+  if (!wait?.asked_at || wait.outcome === 'snoozed' || wait.outcome === 'blocked') return null;
   // Word of a reply from Meta's own apps may arrive long after the customer had it.
   const isFromMeta = event.type === 'replied' && !event.message.author_id;
   const endedAt = isFromMeta ? later(wait.asked_at, event.message.created_at) : write.nowIso;
@@ -72,10 +72,10 @@ function rowOf(write: Write, chat: ChatRow, wait: EndedWait | null, { event }: E
 export function keepWaitRows(write: Write, chat: ChatRow, entry: Entry): void {
   const { before, after, event } = entry;
   const [was, is] = [before.ended_wait, after.ended_wait];
-  // Undo only puts back an ending that has its row already.
-  if (event.type === 'undone' || (was?.order === is?.order && was?.outcome === is?.outcome)) return;
-  const withdrawn = was?.order === after.wait?.order && rowOf(write, chat, was, entry);
+  if (was?.order === is?.order && was?.outcome === is?.outcome) return;
+  const withdrawn = [after.wait?.order, is?.order].includes(was?.order) && rowOf(write, chat, was, entry);
   if (withdrawn) write.delete(waitRows, withdrawn);
-  const ended = rowOf(write, chat, is, entry);
+  // Undo only puts back an ending that has its row already.
+  const ended = event.type !== 'undone' && rowOf(write, chat, is, entry);
   if (ended) write.insert(waitRows, ended);
 }

@@ -88,6 +88,8 @@ export function watchPromise(shop, people) {
     const assignee = world.members.get(chat.assignee_id);
     const isWithSomeone = assignee && assignee.availability !== 'off';
     if (!chat.waiting_since || isWithSomeone) facts.kept = false;
+    if (chat.contact.blocked && (chat.waiting_since || chat.bot_flow_id || chat.unread_count > 0))
+      return 'is blocked, and still calls for attention';
     if (!chat.waiting_since || chat.bot_flow_id) return chat.queued ? 'is queued for no reason' : null;
     if (chat.status !== 'open' || chat.snoozed_until) return 'needs a reply, and is put away';
     const quietMs =
