@@ -183,7 +183,7 @@ test('on a desktop: quick replies, Enter, quoting, a kept draft, tags and a fail
   await page.getByRole('switch', { name: 'Internal note' }).click();
   await fill(page, 'Note', 'Half a thought');
   await press(page, 'Tags');
-  await page.getByRole('textbox', { name: 'Tags' }).fill('VIP,');
+  await page.getByRole('dialog').getByRole('textbox', { name: 'Tags' }).fill('VIP,');
   await expect
     .poll(async () => (await agent.call(api.getConversation, { params })).contact.tags)
     .toEqual(['vip']);

@@ -44,7 +44,8 @@ test('a screen that the old app can no longer fetch offers a reload, which keeps
   const { page } = await system.open(agent, { path });
   await fill(page, 'Message', 'Half a thought');
   await upgrade('x');
-  await page.getByTestId('chat-contact').click();
+  await press(page, 'More actions');
+  await press(page, 'Contact profile');
   await page.getByText('Team Inbox has been updated').waitFor();
   await press(page, 'Reload');
   await page.getByText('+15555550101').filter({ visible: true }).first().waitFor();

@@ -1,5 +1,5 @@
 // What can be done to a chat. Each change shows at once, and rolls back and throws if refused.
-import { api, type CallResult, type Contact, type Conversation } from '@team-inbox/contract';
+import { api, type CallResult, type Clearing, type Contact, type Conversation } from '@team-inbox/contract';
 import { ApiError, noAnswer } from '../api/errors';
 import type { Update } from '../realtime/reducer';
 import type { Guess } from '../stores/slices/inbox';
@@ -9,6 +9,8 @@ import type { Attention } from './attention';
 import type { Context } from './context';
 
 export type BulkResult = CallResult<typeof api.assignMany>['results'][number];
+
+export type ClearingOutcome = CallResult<typeof api.clearMany>;
 
 /** A chat as a person saw it, or as a move left it. */
 type Versioned = Pick<Conversation, 'id' | 'assignment_version'>;
@@ -37,6 +39,9 @@ export interface ChatActions {
     options?: MoveOptions,
   ): Promise<BulkResult[]>;
   undoAssignMany(moved: readonly Versioned[]): Promise<BulkResult[]>;
+  /** A chat whose customer has written since it was `seen` is refused. */
+  clearMany(seen: readonly Conversation[], action: Clearing): Promise<ClearingOutcome>;
+  undoClearMany(chatIds: readonly string[]): Promise<ClearingOutcome>;
   /** From the selected channel, if there is one. */
   takeNext(): Promise<Conversation>;
   archive(chatId: string): Promise<Conversation>;
@@ -56,6 +61,14 @@ export interface ChatActions {
 type PlainCommand = 'archive' | 'unarchive' | 'markUnread' | 'noReplyNeeded' | 'needsReply' | 'undoSnooze';
 
 const NO_WAIT = { waiting_since: null, wait_stage: null, queued: false, is_load: false };
+
+const CLEARED: Record<Clearing, Guess['patch']> = {
+  archive: { ...NO_WAIT, status: 'archived', snoozed_until: null, urgent: false },
+  no_reply_needed: NO_WAIT,
+  mark_read: { unread_count: 0 },
+};
+
+const clearedChats = ({ conversations }: ClearingOutcome): Update[] => conversations.map(chatUpdate);
 
 const isLost = (error: unknown): boolean => error instanceof ApiError && error.kind === 'unreachable';
 
@@ -121,7 +134,7 @@ export function createChatActions(context: Context, attention: Attention): ChatA
   }
 
   return {
-    archive: simple('archive', { ...NO_WAIT, status: 'archived', snoozed_until: null, urgent: false }),
+    archive: simple('archive', CLEARED.archive),
     unarchive: simple('unarchive', { status: 'open' }),
     noReplyNeeded: simple('noReplyNeeded', NO_WAIT),
     undoSnooze: simple('undoSnooze', { snoozed_until: null }),
@@ -192,6 +205,17 @@ export function createChatActions(context: Context, attention: Attention): ChatA
       const input = { body: { chats: withVersions(moved) } };
       const answer = await guessing([], () => askingTwice(() => load(api.undoAssignMany, input, chatsIn)));
       return answer.results;
+    },
+
+    clearMany(seen, action) {
+      const body = { action, chats: seen.map(({ id, seq }) => ({ id, seen_seq: seq })) };
+      const guesses = seen.map(({ id }) => ({ chatId: id, patch: CLEARED[action] }));
+      return guessing(guesses, () => load(api.clearMany, { body }, clearedChats));
+    },
+
+    undoClearMany(chatIds) {
+      const body = { chats: chatIds.map((id) => ({ id })) };
+      return guessing([], () => load(api.undoClearMany, { body }, clearedChats));
     },
 
     takeNext() {

@@ -4,7 +4,7 @@ import { ChatScreen } from '../screens/chat/ChatScreen';
 import { InboxScreen } from '../screens/inbox/InboxScreen';
 import type { ScreenProps } from '../services/navigate';
 import type { RouteName } from '../services/routes';
-import { lazyScreen } from './lazyScreen';
+import { lazyScreen } from '../utils/lazyScreen';
 
 export const SCREENS: { [Name in RouteName]?: ComponentType<ScreenProps<Name>> } = {
   Inbox: InboxScreen,

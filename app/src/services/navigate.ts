@@ -79,6 +79,14 @@ export function openChatOnTop(conversationId: string): void {
   navigate('Chat', { conversationId, onTop: true });
 }
 
+/** The chat that the screen in front names, if any. */
+export function currentChat(): { id: string | undefined; isBesideList: boolean } {
+  const route = (navigationRef.isReady() ? navigationRef.getCurrentRoute() : undefined) as
+    | { name: string; params?: RouteParams['Inbox'] }
+    | undefined;
+  return { id: route?.params?.conversationId, isBesideList: route?.name === 'Inbox' };
+}
+
 /** Leaves the open chat, at either width. */
 export function closeChat(): void {
   if (navigationRef.getCurrentRoute()?.name === 'Chat') goBack();

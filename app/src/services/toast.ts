@@ -37,6 +37,13 @@ export const toast = {
   error: (title: string, extras?: Extras): void => show({ kind: 'error', title, ...extras }),
   /** Words a caught error: `.catch(toast.failure)`. */
   failure: (error: unknown): void => show({ kind: 'error', title: errorText(error) }),
+  /** Presses the button of the toast that is up, if it has this label. */
+  press(label: string): void {
+    const action = current && current.until > Date.now() ? current.content.action : undefined;
+    if (action?.label !== label) return;
+    toast.hide();
+    action.onPress();
+  },
   hide(): void {
     current = null;
     Toast.hide();

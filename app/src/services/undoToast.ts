@@ -11,3 +11,5 @@ export function toastWithUndo(title: string, detail: string | undefined, undo: (
   }
   toast.success(title, { detail, action });
 }
+
+export const pressUndo = (): void => toast.press(t('common.undo'));

@@ -1,4 +1,4 @@
-// The two widths at which the layout changes.
+// The widths at which the layout changes.
 import { useWindowDimensions } from 'react-native';
 import { WIDTH } from './tokens';
 
@@ -10,4 +10,9 @@ export function useIsWide(): boolean {
 /** Inbox shows the chat beside its list. */
 export function useIsSplit(): boolean {
   return useWindowDimensions().width >= WIDTH.split;
+}
+
+/** The customer's details fit beside that chat. */
+export function useFitsCustomer(): boolean {
+  return useWindowDimensions().width >= WIDTH.customer;
 }

@@ -96,6 +96,13 @@ export type TextVariant = keyof typeof TYPE;
 
 export const RADIUS = { small: 8, medium: 12, large: 16, bubble: 20, pill: 999 } as const;
 export const TARGET = 44;
-export const WIDTH = { permanentDrawer: 768, split: 1100, content: 760, dialog: 480, drawer: 264 } as const;
+export const WIDTH = {
+  permanentDrawer: 768,
+  split: 1100,
+  customer: 1280,
+  content: 760,
+  dialog: 480,
+  drawer: 264,
+} as const;
 export const SPRING = { damping: 25, stiffness: 300, mass: 0.8, overshootClamping: true } as const;
 export const FLOATING_SHADOW = '0 4px 16px rgba(0,0,0,0.18)';

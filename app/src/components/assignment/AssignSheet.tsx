@@ -19,6 +19,8 @@ import { agreesToMove } from './questions';
 interface Closing {
   onClose: () => void;
   onAssigned?: () => void;
+  /** One chat went to someone else, or to the queue. */
+  onHandedOn?: (seen: Conversation) => void;
 }
 
 interface AssignSheetProps extends Closing {
@@ -76,7 +78,7 @@ function agreesDespiteMove(chat: Conversation): Promise<boolean> {
   });
 }
 
-function AssignOne({ seen, onClose, onAssigned }: Closing & { seen: Conversation }): ReactNode {
+function AssignOne({ seen, onClose, onAssigned, onHandedOn }: Closing & { seen: Conversation }): ReactNode {
   const live = useChat(seen.id);
   const myId = useMyId();
   const isAdmin = useIsAdmin();
@@ -104,6 +106,7 @@ function AssignOne({ seen, onClose, onAssigned }: Closing & { seen: Conversation
     if (!moved) return;
     if (options.note) onClose();
     onAssigned?.();
+    if (memberId !== myId) onHandedOn?.(seen);
   };
 
   const needsReplySwitch = (note: string | undefined): ReactNode => {

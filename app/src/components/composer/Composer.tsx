@@ -34,15 +34,15 @@ function SendButton({
 }): ReactNode {
   const palette = usePalette();
   const later = mode === 'reply' && sendAt !== null;
+  const label = t(`chat.composer.${mode === 'note' ? 'addNote' : later ? 'sendLater' : 'send'}`);
   function press(): void {
     void send();
     if (Platform.OS === 'web') input.current?.focus();
   }
   return (
     <Tappable
-      aria-label={t(
-        mode === 'note' ? 'chat.composer.addNote' : later ? 'chat.composer.sendLater' : 'chat.composer.send',
-      )}
+      aria-label={label}
+      tooltip={label}
       feedback="dim"
       disabled={!canSend}
       onPress={press}

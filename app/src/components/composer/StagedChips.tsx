@@ -50,6 +50,7 @@ function Preview({ kind, file }: StagedFile): ReactNode {
         <Tappable
           feedback="dim"
           aria-label={t('chat.file.play', { name })}
+          tooltip={t('chat.file.play', { name })}
           onPress={() => setListening(true)}
         >
           <Disc icon={Play} />

@@ -10,10 +10,12 @@ import Zap from 'lucide-react-native/icons/zap';
 import type { ReactNode } from 'react';
 import type { ComposerState } from '../../hooks/chat/useComposer';
 import { useNow } from '../../hooks/inbox/useNow';
+import { keyFor, SEND_AND_ARCHIVE_KEYS } from '../../hooks/keys/shortcuts';
 import { t } from '../../locales';
 import { haptic } from '../../services/haptics';
+import { RADIUS, TARGET } from '../../theme';
 import { formatDuration } from '../../utils/format';
-import { Badge, IconButton, XStack } from '../ui';
+import { Badge, IconButton, Tappable, XStack } from '../ui';
 import type { ComposerSheet } from './sheetProps';
 
 function Countdown({ lastInboundAt }: { lastInboundAt: string | null }): ReactNode {
@@ -25,6 +27,25 @@ function Countdown({ lastInboundAt }: { lastInboundAt: string | null }): ReactNo
       tone={left < HOUR ? 'warning' : 'neutral'}
       label={t('chat.composer.windowLeft', { duration })}
     />
+  );
+}
+
+function SendAndArchive({ onPress }: { onPress(): void }): ReactNode {
+  return (
+    <Tappable
+      feedback="dim"
+      tooltip={SEND_AND_ARCHIVE_KEYS.join('+')}
+      onPress={onPress}
+      style={{
+        flexShrink: 1,
+        justifyContent: 'center',
+        minHeight: TARGET,
+        marginRight: -6,
+        borderRadius: RADIUS.medium,
+      }}
+    >
+      <Badge tone="accent" label={t('triage.sendAndArchive')} />
+    </Tappable>
   );
 }
 
@@ -52,6 +73,7 @@ export function Toolbar({
         icon={StickyNote}
         color="muted"
         label={t('chat.composer.noteMode')}
+        keys={mode === 'note' ? undefined : keyFor('note')}
         active={mode === 'note'}
         onPress={toggleNote}
       />
@@ -89,7 +111,8 @@ export function Toolbar({
         />
       )}
       <XStack flex={1} justifyContent="flex-end" paddingRight={4}>
-        {mode === 'reply' && <Countdown lastInboundAt={chat.last_inbound_at} />}
+        {composer.canFinish && <SendAndArchive onPress={composer.sendAndArchive} />}
+        {mode === 'reply' && !composer.canFinish && <Countdown lastInboundAt={chat.last_inbound_at} />}
         {mode === 'note' && <Badge icon={Lock} tone="warning" label={t('chat.composer.teamOnly')} />}
       </XStack>
     </XStack>

@@ -5,6 +5,7 @@ import { type ReactNode, useState } from 'react';
 import { useCall } from '../../hooks/data/useCall';
 import { t } from '../../locales';
 import { Chip, TagInput } from '../ui';
+import { useTagSuggestions } from './useTagSuggestions';
 
 export type TagFilter = Pick<Segment, 'include_tags' | 'exclude_tags'>;
 
@@ -19,10 +20,6 @@ export function isSameFilter(a: TagFilter, b: TagFilter): boolean {
   const same = (x: string[], y: string[]): boolean =>
     x.length === y.length && x.every((tag) => y.includes(tag));
   return same(a.include_tags, b.include_tags) && same(a.exclude_tags, b.exclude_tags);
-}
-
-export function useTagSuggestions(): string[] {
-  return useCall(api.listTags, {}).data?.items.map(({ tag }) => tag) ?? [];
 }
 
 export function useSegments(): { segments: Segment[]; refetch: () => Promise<void> } {

@@ -17,8 +17,10 @@ import type { ListSource } from '../../hooks/data/usePagedCall';
 import { useFoundChats } from '../../hooks/inbox/useFoundChats';
 import { usePrefetchThreads } from '../../hooks/inbox/usePrefetchThreads';
 import { useSteadyChats } from '../../hooks/inbox/useSteadyChats';
+import { useShortcuts } from '../../hooks/keys/useShortcuts';
 import { useConnection } from '../../hooks/selectors';
 import { t } from '../../locales';
+import { currentChat } from '../../services/navigate';
 import { filterKey } from '../../stores/slices/inbox';
 import { EmptyState, PagedList, Text } from '../ui';
 import { ChatRow } from './ChatRow';
@@ -48,6 +50,19 @@ const idOf = (chat: FoundConversation) => chat.id;
 const Rows = memo(function Rows(props: ListProps): ReactNode {
   const { list, source, empty, topic, typed, handlers, currentId, selectedIds, onScroll } = props;
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [list, topic]);
+
+  function step(by: 1 | -1): void {
+    // Not `currentId`, which lags behind a quick run of keys.
+    const { id } = currentChat();
+    const index = Math.max(0, source.items.findIndex((chat) => chat.id === id) + by);
+    const chat = source.items[index];
+    if (!chat) return;
+    handlers.open(chat.id, chat.match?.position);
+    const { startIndex = 0, endIndex = 0 } = list.current?.computeVisibleIndices() ?? {};
+    if (index <= startIndex || index >= endIndex)
+      void list.current?.scrollToIndex({ index, viewPosition: 0.5 });
+  }
+  useShortcuts({ nextChat: () => step(1), previousChat: () => step(-1) });
 
   const renderItem = useCallback(
     ({ item }: { item: FoundConversation }) => (

@@ -41,7 +41,9 @@ export const ChatRow = memo(function ChatRow(props: ChatRowProps): ReactNode {
   const showMenu = () => handlers.showMenu(chat.id);
   const pointer = usePointerMenu(showMenu);
   const showButton = pointer.showButton && !selecting;
-  const spoken = match ? `${facts.spoken}, ${match.body}` : facts.spoken;
+  const spoken = match
+    ? `${facts.spoken}, ${match.is_note ? t('triage.noteHit') : ''}${match.body}`
+    : facts.spoken;
   const marked = checked ?? current;
 
   function press(): void {
@@ -85,7 +87,7 @@ export const ChatRow = memo(function ChatRow(props: ChatRowProps): ReactNode {
                   chat={chat}
                   facts={showButton ? { ...facts, time: '' } : facts}
                   checked={checked}
-                  hit={match && { body: match.body, typed }}
+                  hit={match && { body: match.body, isNote: match.is_note, typed }}
                 />
               </View>
             </Tappable>

@@ -2,10 +2,13 @@
 import type { Conversation } from '@team-inbox/contract';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import Archive from 'lucide-react-native/icons/archive';
+import Ban from 'lucide-react-native/icons/ban';
 import Bot from 'lucide-react-native/icons/bot';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Check from 'lucide-react-native/icons/check';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Network from 'lucide-react-native/icons/network';
+import TimerOff from 'lucide-react-native/icons/timer-off';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
@@ -24,6 +27,7 @@ const MARKS_GAP = 6;
 
 export interface SearchHit {
   body: string;
+  isNote: boolean;
   typed: string;
 }
 
@@ -47,10 +51,15 @@ function Tick({ checked }: { checked: boolean }): ReactNode {
   );
 }
 
-function Hit({ body, typed }: SearchHit): ReactNode {
+function Hit({ body, isNote, typed }: SearchHit): ReactNode {
   const [before, word, after] = hitSnippet(body, typed);
   return (
     <Text variant="label" weight={400} color="muted" numberOfLines={1} grow style={styles.start}>
+      {isNote && (
+        <Text variant="label" color="noteLabel">
+          {t('triage.noteHit')}
+        </Text>
+      )}
       {before}
       <Text variant="label" weight={700}>
         {word}
@@ -103,7 +112,10 @@ function Marks({ chat, facts }: Pick<ChatRowBodyProps, 'chat' | 'facts'>): React
       <View style={[styles.marks, { height }]}>
         <View style={{ height, marginRight: -MARKS_GAP }} />
         {isNewToMe && <Pill solid label={t('inbox.row.newToYou')} />}
-        {chat.status === 'archived' && <Pill icon={Archive} label={t('inbox.filter.archived')} />}
+        {chat.blocked && <Pill icon={Ban} label={t('triage.block.mark')} />}
+        {chat.status === 'archived' && !chat.blocked && (
+          <Pill icon={Archive} label={t('inbox.filter.archived')} />
+        )}
         {chat.bot_flow_id !== null && <Pill icon={Bot} label={t('inbox.row.bot')} />}
         {snoozedUntil ? <Pill wide icon={AlarmClock} label={snoozedUntil} /> : null}
         {wait && (
@@ -118,6 +130,8 @@ function Marks({ chat, facts }: Pick<ChatRowBodyProps, 'chat' | 'facts'>): React
             </Text>
           </View>
         )}
+        {chat.scheduled_count > 0 && <Pill icon={CalendarClock} label={t('triage.scheduled')} />}
+        {facts.isWindowClosed && <Pill wide icon={TimerOff} label={t('triage.windowClosed')} />}
         {department && <Pill icon={Network} label={department} />}
         {shownTags.map((tag) => (
           <Pill key={tag} label={tag} />

@@ -30,6 +30,8 @@ const TAG_CHIPS = 12;
 const PUT_AWAY: InboxFilter = {
   status: undefined,
   snoozed: undefined,
+  scheduled: undefined,
+  blocked: undefined,
   needs_reply: undefined,
   queued: undefined,
   is_load: undefined,
@@ -202,10 +204,22 @@ export function FilterSheet({ onClose }: { onClose(): void }): ReactNode {
         onChange={(on) => changeFilter({ ...PUT_AWAY, snoozed: on || undefined })}
       />
       <SwitchRow
+        label={t('triage.scheduled')}
+        hint={t('triage.scheduledHint')}
+        value={filter.scheduled === true}
+        onChange={(on) => changeFilter({ ...PUT_AWAY, ...(on && { scheduled: true, status: 'any' }) })}
+      />
+      <SwitchRow
         label={t('inbox.filter.archived')}
         hint={t('inbox.filter.archivedHint')}
         value={filter.status === 'archived'}
         onChange={(on) => changeFilter({ ...PUT_AWAY, status: on ? 'archived' : undefined })}
+      />
+      <SwitchRow
+        label={t('triage.block.mark')}
+        hint={t('triage.block.filterHint')}
+        value={filter.blocked === true}
+        onChange={(on) => changeFilter({ ...PUT_AWAY, ...(on && { blocked: true, status: 'any' }) })}
       />
     </Sheet>
   );

@@ -6,7 +6,14 @@ import Coffee from 'lucide-react-native/icons/coffee';
 import Moon from 'lucide-react-native/icons/moon';
 import { memo, type ReactNode } from 'react';
 import { useShallow } from 'zustand/react/shallow';
-import { useChannels, useMe, usePreference, usePushPermission, useSelector } from '../../hooks/selectors';
+import {
+  useChannels,
+  useIsAdmin,
+  useMe,
+  usePreference,
+  usePushPermission,
+  useSelector,
+} from '../../hooks/selectors';
 import { t } from '../../locales';
 import { call } from '../../services/call';
 import { setPreferences } from '../../services/client';
@@ -15,6 +22,7 @@ import { canOpenPushSettings, openPushSettings, requestPushPermission } from '..
 import { toast } from '../../services/toast';
 import { formatUntil } from '../../utils/formatUntil';
 import { ChannelBanner } from '../channels/ChannelBanner';
+import { RemovalProgress } from '../RemovalProgress';
 import { Banner } from '../ui';
 import { ConnectionBanner } from '../ui/ConnectionBanner';
 
@@ -89,6 +97,7 @@ function PushBanner(): ReactNode {
 }
 
 export const InboxBanners = memo(function InboxBanners(): ReactNode {
+  const isAdmin = useIsAdmin();
   return (
     <>
       <ConnectionBanner />
@@ -96,6 +105,7 @@ export const InboxBanners = memo(function InboxBanners(): ReactNode {
       <RefusedBanner />
       <AwayBanner />
       <PushBanner />
+      {isAdmin && <RemovalProgress strip kind="quiet_chats" />}
     </>
   );
 });

@@ -3,6 +3,7 @@ import Hand from 'lucide-react-native/icons/hand';
 import { memo, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { changeFilter, QUEUE, useActiveFilters, useInboxFilter } from '../../hooks/inbox/useInboxFilter';
+import { useShortcuts } from '../../hooks/keys/useShortcuts';
 import { useCounts } from '../../hooks/selectors';
 import { t } from '../../locales';
 import { setInboxFilter } from '../../services/client';
@@ -34,6 +35,7 @@ export const InboxFilters = memo(function InboxFilters(): ReactNode {
   const tight = width / fontScale < FULL_TABS_WIDTH;
   const counts = useCounts(filter);
   const { takeNext, taking } = useTakeNext();
+  useShortcuts({ takeNext });
   return (
     <YStack paddingHorizontal={16}>
       <Segmented

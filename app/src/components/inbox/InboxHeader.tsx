@@ -2,13 +2,11 @@
 import Bell from 'lucide-react-native/icons/bell';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import Layers from 'lucide-react-native/icons/layers';
 import { memo, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { setIncognito } from '../../hooks/inbox/chatCommands';
 import {
   useChannel,
-  useChannels,
   useConnection,
   useMe,
   useNotificationCount,
@@ -16,27 +14,13 @@ import {
   useSelectedChannelId,
 } from '../../hooks/selectors';
 import { t } from '../../locales';
-import { selectChannel } from '../../services/client';
 import { navigate } from '../../services/navigate';
 import type { Connection } from '../../stores/slices/connection';
 import { RADIUS, TARGET, type Tone } from '../../theme';
 import { AvailabilitySheet } from '../assignment/AvailabilitySheet';
-import {
-  AVAILABILITY_TONES,
-  Avatar,
-  Badge,
-  CHANNEL_KINDS,
-  channelMark,
-  Header,
-  Icon,
-  IconButton,
-  PickerSheet,
-  StatusDot,
-  Tappable,
-  Text,
-} from '../ui';
+import { AVAILABILITY_TONES, Avatar, Header, Icon, IconButton, StatusDot, Tappable, Text } from '../ui';
+import { ChannelSheet } from './ChannelSheet';
 
-const ALL = 'all';
 const CONNECTION_TONES: Record<Connection, Tone> = {
   online: 'accent',
   connecting: 'warning',
@@ -44,7 +28,6 @@ const CONNECTION_TONES: Record<Connection, Tone> = {
 };
 
 function ChannelSwitcher(): ReactNode {
-  const channels = useChannels();
   const selected = useChannel(useSelectedChannelId());
   const connection = useConnection();
   const [open, setOpen] = useState(false);
@@ -63,23 +46,7 @@ function ChannelSwitcher(): ReactNode {
         </Text>
         <Icon icon={ChevronDown} size={16} color="muted" />
       </Tappable>
-      <PickerSheet
-        open={open}
-        onClose={() => setOpen(false)}
-        title={t('inbox.channelTitle')}
-        selected={selected?.id ?? ALL}
-        onPick={(id) => selectChannel(id === ALL ? null : id)}
-        options={[
-          { value: ALL, label: t('inbox.allChannels'), icon: Layers },
-          ...channels.map((channel) => ({
-            value: channel.id,
-            label: channel.label,
-            hint: `${CHANNEL_KINDS[channel.kind].label} · ${channel.address}`,
-            icon: CHANNEL_KINDS[channel.kind].icon,
-            trailing: channel.status !== 'connected' && <Badge {...channelMark(channel)} />,
-          })),
-        ]}
-      />
+      {open && <ChannelSheet onClose={() => setOpen(false)} />}
     </>
   );
 }
@@ -92,7 +59,7 @@ function OwnAvailability(): ReactNode {
   const dot = <StatusDot tone={AVAILABILITY_TONES[me.availability]} size={9} />;
   return (
     <>
-      <Tappable onPress={() => setOpen(true)} style={styles.avatar}>
+      <Tappable tooltip={label} onPress={() => setOpen(true)} style={styles.avatar}>
         <View role="img" aria-label={label}>
           <Avatar id={me.id} name={me.display_name} size={30} corner={dot} />
         </View>

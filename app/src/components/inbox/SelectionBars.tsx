@@ -1,4 +1,5 @@
 // The bars above and below the list while chats are being selected.
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
@@ -34,9 +35,10 @@ interface SelectionFooterProps {
   count: number;
   onAssign(): void;
   onSnooze(): void;
+  onMore(): void;
 }
 
-export function SelectionFooter({ count, onAssign, onSnooze }: SelectionFooterProps): ReactNode {
+export function SelectionFooter({ count, onAssign, onSnooze, onMore }: SelectionFooterProps): ReactNode {
   const { bottom } = useSafeAreaInsets();
   return (
     <XStack
@@ -56,6 +58,7 @@ export function SelectionFooter({ count, onAssign, onSnooze }: SelectionFooterPr
         disabled={count === 0}
         onPress={onAssign}
       />
+      <IconButton icon={Ellipsis} label={t('triage.selection.more')} onPress={onMore} />
     </XStack>
   );
 }

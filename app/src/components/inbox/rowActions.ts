@@ -18,6 +18,7 @@ import {
   archiveWithUndo,
   markNeedsReply,
   markNoReplyNeeded,
+  setBlocked,
   unarchive,
   wake,
 } from '../../hooks/inbox/chatCommands';
@@ -58,6 +59,7 @@ const ACTIONS = {
   markUnread: { icon: Mail },
   archive: { icon: Archive, swipe: true },
   unarchive: { icon: ArchiveRestore, swipe: true },
+  unblock: { icon: ArchiveRestore, swipe: true },
   select: { icon: ListChecks },
 };
 
@@ -76,6 +78,7 @@ function actionsOn(chat: Conversation) {
 /** Whether the chat needs a reply, and how badly. The chat's own menu has these too. */
 export function waitActions(chat: Conversation): RowAction[] {
   const action = actionsOn(chat);
+  if (chat.blocked) return [];
   const wait =
     chat.waiting_since === null
       ? action('needsReply', markNeedsReply)
@@ -88,6 +91,7 @@ export function waitActions(chat: Conversation): RowAction[] {
 
 export function rowActions(chat: Conversation, handlers: RowHandlers): RowAction[] {
   const action = actionsOn(chat);
+  if (chat.blocked) return [action('unblock', () => setBlocked(chat.contact, false))];
   const needsCover = chat.queued && !isMe(chat.assignee_id);
   return [
     (chat.assignee_id === null || needsCover) && action('take', handlers.take),

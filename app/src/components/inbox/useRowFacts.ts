@@ -3,6 +3,7 @@ import {
   type Channel,
   type Conversation,
   HOUR,
+  isWindowOpen,
   type Member,
   MINUTE,
   windowClosesAt,
@@ -29,6 +30,8 @@ export interface RowFacts {
   reason: string | undefined;
   snoozedUntil: string | null;
   department: string | undefined;
+  /** Not said of an archived chat, where it is the rule. */
+  isWindowClosed: boolean;
   isNewToMe: boolean;
   isMine: boolean;
   assignee: Member | undefined;
@@ -84,6 +87,7 @@ export function useRowFacts(chat: Conversation): RowFacts {
   const time = chat.last_message_at ? formatListTime(chat.last_message_at, now) : '';
   const wait = waitOf(chat, now, longWaitMinutes);
   const snoozedUntil = chat.snoozed_until && formatUntil(chat.snoozed_until, now);
+  const isWindowClosed = chat.status === 'open' && !isWindowOpen(chat.last_inbound_at, now);
   const isMine = chat.assignee_id === myId;
   const isNewToMe = isMine && chat.new_to_assignee;
   const whose = assignee
@@ -100,12 +104,14 @@ export function useRowFacts(chat: Conversation): RowFacts {
     time,
     wait && t('inbox.row.waiting', { duration: wait.duration }),
     wait?.windowLeft,
+    isWindowClosed && t('triage.windowClosed'),
+    chat.scheduled_count > 0 && t('triage.scheduled'),
     reason,
     snoozedUntil && t('snooze.done', { when: snoozedUntil }),
     department,
     isMine ? t('inbox.row.assignedToYou') : whose,
     channel?.label,
-    chat.status === 'archived' && t('inbox.filter.archived'),
+    chat.status === 'archived' && t(chat.blocked ? 'triage.block.mark' : 'inbox.filter.archived'),
     chat.contact.tags.length > 0 && t('inbox.row.tags', { tags: chat.contact.tags.join(', ') }),
   ]
     .filter(Boolean)
@@ -119,6 +125,7 @@ export function useRowFacts(chat: Conversation): RowFacts {
     reason,
     snoozedUntil,
     department,
+    isWindowClosed,
     isNewToMe,
     isMine,
     assignee,

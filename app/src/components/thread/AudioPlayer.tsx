@@ -47,6 +47,7 @@ export function AudioControls({
       <Tappable
         feedback="dim"
         aria-label={t(playing ? 'chat.file.pause' : 'chat.file.play', { name })}
+        tooltip={t(playing ? 'chat.file.pause' : 'chat.file.play', { name })}
         onPress={playing ? sound.pause : sound.play}
       >
         <Disc icon={playing ? Pause : Play} />

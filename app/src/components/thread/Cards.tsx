@@ -76,6 +76,7 @@ function Copyable({ icon, value }: { icon: Glyph; value: string }): ReactNode {
   return (
     <Tappable
       aria-label={t('common.copyNamed', { name: value })}
+      tooltip={t('common.copyNamed', { name: value })}
       onPress={() => copyText(value)}
       style={{
         flexDirection: 'row',

@@ -80,6 +80,8 @@ interface IconButtonProps {
   /** Makes it a toggle, tinted while on. */
   active?: boolean;
   count?: number;
+  /** The keys that do the same, for its tooltip. */
+  keys?: string;
   loading?: boolean;
   disabled?: boolean;
   testID?: string;
@@ -92,6 +94,7 @@ export function IconButton({
   color = 'text',
   active,
   count,
+  keys,
   loading,
   ...rest
 }: IconButtonProps): ReactNode {
@@ -101,6 +104,7 @@ export function IconButton({
       {...rest}
       role={active === undefined ? 'button' : 'switch'}
       aria-checked={active}
+      tooltip={keys ? `${label} (${keys})` : label}
       aria-label={count ? `${label}, ${count}` : label}
       onPress={loading ? undefined : () => onPress()}
       feedback={active ? 'dim' : 'fill'}

@@ -13,6 +13,8 @@ import { usePalette } from '../../theme';
 export interface TappableProps extends Omit<PressableProps, 'style' | 'children'> {
   /** `fill` shades a control with no background of its own; `dim` fades one that has. */
   feedback?: 'fill' | 'dim';
+  /** Shown by a browser while the pointer rests on it. */
+  tooltip?: string;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
@@ -29,7 +31,13 @@ function missingKey({ role = 'button', onPress }: TappableProps): object | null 
   };
 }
 
-export function Tappable({ feedback = 'fill', style, disabled, ...rest }: TappableProps): ReactNode {
+/** Pressable passes no `title` on to its element. */
+function titled(title: string | undefined): object | null {
+  if (Platform.OS !== 'web' || !title) return null;
+  return { ref: (element: HTMLElement | null) => element?.setAttribute('title', title) };
+}
+
+export function Tappable({ feedback = 'fill', tooltip, style, disabled, ...rest }: TappableProps): ReactNode {
   const palette = usePalette();
   const shade = ({ pressed, hovered }: { pressed: boolean; hovered?: boolean }): ViewStyle | null => {
     if (disabled) return { opacity: 0.4 };
@@ -42,6 +50,7 @@ export function Tappable({ feedback = 'fill', style, disabled, ...rest }: Tappab
       role="button"
       disabled={disabled}
       {...(!disabled && missingKey(rest))}
+      {...titled(tooltip)}
       {...rest}
       style={(state) => [style, shade(state)]}
     />

@@ -3,6 +3,7 @@ import type { ChannelKind } from '@team-inbox/contract';
 import { attention, drafts, outbox, store } from '../../services/client';
 import { haptic } from '../../services/haptics';
 import { toast } from '../../services/toast';
+import type { MessageInput } from '../../stores/slices/outbox';
 import { withMentions } from './mentions';
 import { type Part, partsOf } from './outgoing';
 import type { DraftEditor } from './useDraft';
@@ -62,21 +63,25 @@ export async function sendNote(sender: Sender): Promise<void> {
   });
 }
 
-export async function sendReply(sender: Sender): Promise<void> {
+/** `archive` travels with the last part, so it holds offline too. Resolves to whether everything was queued. */
+export async function sendReply(sender: Sender, archive?: MessageInput['archive']): Promise<boolean> {
   const { chatId, channel, editor } = sender;
   const files = stagedIn(chatId);
   const parts = partsOf(channel, editor.latest().text, files);
-  if (parts.length === 0) return;
+  const last = parts.at(-1);
+  if (!last) return false;
+  if (archive) last.input = { ...last.input, archive };
   editor.change({ text: '' });
   // The outbox takes the files before the draft lets go, or their copies would be removed.
   const queued = queue(sender, parts, { hasSequel: false });
   drafts.setFiles(chatId, []);
   const lost = await queued;
-  if (lost.length === 0) return;
+  if (lost.length === 0) return true;
   editor.putBack({
     text: lost.map((part) => part.input.body ?? '').join(''),
     files: files.filter(({ file }) => lost.some((part) => part.file === file)),
   });
+  return false;
 }
 
 /** A template, place or card. The send time and "Still needs reply" stay for the words that go with it. */

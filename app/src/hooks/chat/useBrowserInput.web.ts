@@ -6,6 +6,7 @@ import { t } from '../../locales';
 import { store } from '../../services/client';
 import { toast } from '../../services/toast';
 import type { StagedFile } from '../../stores/slices/outbox';
+import { isSteeringByKeys, useShortcuts } from '../keys/useShortcuts';
 import type { ComposerState } from './useComposer';
 import type { Suggestions } from './useSuggestions';
 
@@ -31,6 +32,7 @@ function allowFileDrop(event: DragEvent): void {
 export function useBrowserInput(composer: ComposerState, suggestions: Suggestions): void {
   const input = composer.input as { current: unknown } as { current: HTMLTextAreaElement | null };
   const { text } = composer.draft;
+  useShortcuts({ reply: () => composer.setNoteMode(false), note: () => composer.setNoteMode(true) });
 
   useLayoutEffect(() => {
     const field = input.current;
@@ -42,7 +44,11 @@ export function useBrowserInput(composer: ComposerState, suggestions: Suggestion
   function onKeyDown(event: KeyboardEvent): void {
     if (event.isComposing || event.keyCode === COMPOSING_KEY || event.shiftKey) return;
     if (suggestions.handleKey(event.key)) event.preventDefault();
-    else if (event.key === 'Enter' && isDesktop()) {
+    else if (event.key === 'Escape') input.current?.blur();
+    else if (event.key === 'Enter' && (event.ctrlKey || event.metaKey) && composer.canFinish) {
+      event.preventDefault();
+      void composer.sendAndArchive();
+    } else if (event.key === 'Enter' && isDesktop()) {
       event.preventDefault();
       void composer.send();
     }
@@ -70,7 +76,7 @@ export function useBrowserInput(composer: ComposerState, suggestions: Suggestion
     window.addEventListener('paste', fileListener, listening);
     window.addEventListener('drop', fileListener, listening);
     window.addEventListener('dragover', allowFileDrop, listening);
-    if (isDesktop()) field?.focus({ preventScroll: true });
+    if (isDesktop() && !isSteeringByKeys()) field?.focus({ preventScroll: true });
     field?.setSelectionRange(field.value.length, field.value.length);
     return () => listening.abort();
   }, [input, keyListener, fileListener]);

@@ -10,9 +10,13 @@ import {
   useState,
 } from 'react';
 import type { TextInput } from 'react-native';
+import { t } from '../../locales';
 import { attention } from '../../services/client';
+import { openChat } from '../../services/navigate';
+import { toast } from '../../services/toast';
 import { inMode, type Returned } from '../../stores/draftEdits';
 import type { Attachment, Draft, MessageInput } from '../../stores/slices/outbox';
+import { goOnFrom } from '../inbox/goOn';
 import { useNow } from '../inbox/useNow';
 import { useMyId } from '../selectors';
 import { lengthProblem } from './outgoing';
@@ -57,6 +61,9 @@ export interface ComposerState {
   problem: string | undefined;
   canSend: boolean;
   send(): Promise<void>;
+  /** There is a reply to send now, and it is no holding answer. */
+  canFinish: boolean;
+  sendAndArchive(): Promise<void>;
   /** Sends a template, place or card, and leaves the draft's text. False if nothing was queued. */
   sendOther(input: MessageInput, file?: Attachment): Promise<boolean>;
 }
@@ -77,6 +84,13 @@ export function useComposer({ chat, channel, ref, onSent }: ComposerOptions): Co
   const problem = lengthProblem(channel, draft);
   const hasContent = draft.text.trim() !== '' || (mode === 'reply' && staged.files.length > 0);
   const canSend = mode !== 'closed' && hasContent && !problem && !staged.preparing;
+  const canFinish =
+    canSend &&
+    mode === 'reply' &&
+    chat.status === 'open' &&
+    !isHandedOver &&
+    !draft.send_at &&
+    !draft.needs_reply;
   const sender: Sender = { chatId: chat.id, channel, editor, onSent };
 
   // After the drawing, by when the field is enabled and a closing sheet has given the focus back.
@@ -119,6 +133,7 @@ export function useComposer({ chat, channel, ref, onSent }: ComposerOptions): Co
     isHandedOver,
     problem,
     canSend,
+    canFinish,
     sendAt: draft.send_at ? new Date(draft.send_at) : null,
     setSendAt: (at) => change({ send_at: at?.toISOString() }),
     type(text) {
@@ -142,6 +157,13 @@ export function useComposer({ chat, channel, ref, onSent }: ComposerOptions): Co
       if (!canSend) return;
       if (mode === 'note') await sendNote(sender);
       else if (await mayReply(editor.latest().text)) await sendReply(sender);
+    },
+    async sendAndArchive() {
+      if (!canFinish || !(await mayReply(editor.latest().text))) return;
+      if (!(await sendReply(sender, { seen_seq: chat.seq }))) return;
+      const action = { label: t('triage.backToChat'), onPress: () => openChat(chat.id) };
+      toast.info(t('triage.sendingAndArchiving'), { detail: chat.contact.name, action });
+      await goOnFrom(chat);
     },
     sendOther: async (other, file) => (await mayReply()) && sendBeside(sender, { input: other, file }),
   };

@@ -63,6 +63,14 @@ export function useActiveFilters(): ActiveFilter[] {
     status === 'archived' && { label: t('inbox.filter.archived'), off: { status: undefined } },
     member !== undefined && { label: member.display_name, off: { assignee: undefined } },
     snoozed === true && { label: t('inbox.filter.snoozed'), off: { snoozed: undefined } },
+    filter.scheduled === true && {
+      label: t('triage.scheduled'),
+      off: { scheduled: undefined, status: undefined },
+    },
+    filter.blocked === true && {
+      label: t('triage.block.mark'),
+      off: { blocked: undefined, status: undefined },
+    },
     filter.department_id !== undefined && {
       label: department?.name ?? t('departments.deleted'),
       off: { department_id: undefined },

@@ -1,4 +1,4 @@
-// Choosing chats to assign or snooze together.
+// Choosing chats to act on together.
 import { type Conversation, type InboxFilter, LIMITS } from '@team-inbox/contract';
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { BackHandler, Platform } from 'react-native';
@@ -11,7 +11,7 @@ import { listSelector, shownChat } from '../../stores/views';
 export interface Selection {
   /** Null when not selecting. */
   ids: readonly string[] | null;
-  /** Each chat as it was when its row was ticked, so that a move made since is not overridden. */
+  /** Each chat as it was when its row was ticked, so that a move or a message since is not overridden. */
   ticked: readonly Conversation[];
   start(): void;
   stop(): void;

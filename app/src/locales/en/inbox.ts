@@ -83,6 +83,7 @@ export const inbox = {
     assign: 'Assign',
     archive: 'Archive',
     unarchive: 'Unarchive',
+    unblock: 'Unblock',
     markRead: 'Mark read',
     markReadPrivately: 'Mark read only for me',
     markUnread: 'Mark unread',

@@ -18,6 +18,7 @@ import { settings } from './settings';
 import { snooze } from './snooze';
 import { team } from './team';
 import { templates } from './templates';
+import { triage } from './triage';
 import { workload } from './workload';
 
 export const en = {
@@ -41,4 +42,5 @@ export const en = {
   bots,
   settings,
   inbox,
+  triage,
 };

@@ -17,6 +17,7 @@ import { assignWithUndo } from '../../components/assignment/assignWithUndo';
 import { UrgentMark } from '../../components/assignment/UrgentMark';
 import {
   Avatar,
+  Badge,
   Banner,
   Button,
   CHANNEL_KINDS,
@@ -30,17 +31,23 @@ import {
 import { useToastsBelowBar } from '../../components/ui/ToastHost';
 import { useDepartment } from '../../hooks/assignment/useDepartments';
 import { archiveWithUndo, setIncognito, unarchive, wake } from '../../hooks/inbox/chatCommands';
+import { goOnFrom } from '../../hooks/inbox/goOn';
+import { keyFor } from '../../hooks/keys/shortcuts';
+import { useShortcuts } from '../../hooks/keys/useShortcuts';
 import { useChannel, useConnection, useMember, useMyId, usePreference } from '../../hooks/selectors';
 import { t } from '../../locales';
-import { closeChat, navigate } from '../../services/navigate';
-import { RADIUS, TARGET } from '../../theme';
+import { setPreferences, store } from '../../services/client';
+import { pressUndo } from '../../services/undoToast';
+import { RADIUS, TARGET, useFitsCustomer } from '../../theme';
 import { formatUntil } from '../../utils/formatUntil';
 import { type HeaderSheet, HeaderSheets } from './HeaderSheets';
 
 function ContactTitle({
   chat: { contact, customer_phone, channel_id, is_group, urgent },
+  onPress,
 }: {
   chat: Conversation;
+  onPress: () => void;
 }): ReactNode {
   const channel = useChannel(channel_id);
   const address = is_group ? t('chat.header.group') : (customer_phone ?? contact.phone ?? contact.handle);
@@ -48,8 +55,9 @@ function ContactTitle({
   return (
     <Tappable
       testID="chat-contact"
-      accessibilityHint={t('chat.header.profile')}
-      onPress={() => navigate('Contact', { contactId: contact.id })}
+      accessibilityHint={t('triage.keys.customer')}
+      tooltip={`${t('triage.keys.customer')} (${keyFor('customer')})`}
+      onPress={onPress}
       style={styles.control}
     >
       <Avatar id={contact.id} name={contact.name} size={34} corner={corner} />
@@ -101,6 +109,18 @@ function AssigneeButton({ chat, onPress }: { chat: Conversation; onPress: () => 
   );
 }
 
+/** The tags take whatever room the assignee leaves. */
+function TagsButton({ tags, onPress }: { tags: string[]; onPress: () => void }): ReactNode {
+  if (tags.length === 0)
+    return <IconButton icon={Tag} color="muted" label={t('chat.header.tags')} onPress={onPress} />;
+  const label = t('inbox.row.tags', { tags: tags.join(', ') });
+  return (
+    <Tappable testID="chat-tags" aria-label={label} tooltip={label} onPress={onPress} style={styles.tags}>
+      <Badge label={tags.join(', ')} />
+    </Tappable>
+  );
+}
+
 interface ChatHeaderProps {
   chat: Conversation;
   /** Given beside the list, where the chat closes rather than goes back. */
@@ -112,35 +132,52 @@ export const ChatHeader = memo(function ChatHeader({ chat, onClose }: ChatHeader
   const incognito = usePreference('incognito');
   const offline = useConnection() === 'offline';
   const myId = useMyId();
+  const hasPanel = useFitsCustomer() && onClose !== undefined;
   useToastsBelowBar();
   function archive(): void {
     void archiveWithUndo(chat.id);
-    if (!offline) closeChat();
+    if (!offline) void goOnFrom(chat);
   }
+  function showCustomer(): void {
+    if (hasPanel) setPreferences({ customerHidden: !store.getState().preferences.customerHidden });
+    else setSheet('customer');
+  }
+  useShortcuts({
+    assign: () => setSheet('assign'),
+    snooze: chat.blocked ? undefined : () => setSheet('snooze'),
+    archive: chat.status === 'open' ? archive : undefined,
+    customer: showCustomer,
+    help: () => setSheet('keys'),
+    undo: pressUndo,
+  });
   const actions = (
     <>
       {(chat.assignee_id === null || (chat.queued && chat.assignee_id !== myId)) && myId && (
         <Button kind="plain" label={t('chat.header.take')} onPress={() => assignWithUndo(chat.id, myId)} />
       )}
-      <IconButton icon={AlarmClock} label={t('snooze.action')} onPress={() => setSheet('snooze')} />
+      <IconButton
+        icon={AlarmClock}
+        label={t('snooze.action')}
+        keys={keyFor('snooze')}
+        disabled={chat.blocked}
+        onPress={() => setSheet('snooze')}
+      />
       <IconButton icon={EllipsisVertical} label={t('chat.header.more')} onPress={() => setSheet('more')} />
       {onClose && <IconButton icon={X} label={t('chat.header.close')} onPress={onClose} />}
     </>
   );
   return (
     <>
-      <Header title={<ContactTitle chat={chat} />} leading={onClose ? 'none' : 'back'} actions={actions} />
+      <Header
+        title={<ContactTitle chat={chat} onPress={showCustomer} />}
+        leading={onClose ? 'none' : 'back'}
+        actions={actions}
+      />
       <XStack paddingLeft={onClose ? 16 : 8} paddingRight={4} borderBottomWidth={1} borderColor="divider">
-        <XStack flex={1}>
-          <AssigneeButton chat={chat} onPress={() => setSheet('assign')} />
+        <AssigneeButton chat={chat} onPress={() => setSheet('assign')} />
+        <XStack flexGrow={1} flexBasis={TARGET} minWidth={TARGET} justifyContent="flex-end">
+          <TagsButton tags={chat.contact.tags} onPress={() => setSheet('tags')} />
         </XStack>
-        <IconButton
-          icon={Tag}
-          color="muted"
-          label={t('chat.header.tags')}
-          count={chat.contact.tags.length}
-          onPress={() => setSheet('tags')}
-        />
         <IconButton
           icon={Workflow}
           color="muted"
@@ -155,12 +192,19 @@ export const ChatHeader = memo(function ChatHeader({ chat, onClose }: ChatHeader
           onPress={() => setIncognito(!incognito)}
         />
         {chat.status === 'open' ? (
-          <IconButton icon={Archive} color="muted" label={t('inbox.action.archive')} onPress={archive} />
+          <IconButton
+            icon={Archive}
+            color="muted"
+            label={t('inbox.action.archive')}
+            keys={keyFor('archive')}
+            onPress={archive}
+          />
         ) : (
           <IconButton
             icon={ArchiveRestore}
             color="muted"
             label={t('inbox.action.unarchive')}
+            disabled={chat.blocked}
             onPress={() => unarchive(chat.id)}
           />
         )}
@@ -180,6 +224,15 @@ export const ChatHeader = memo(function ChatHeader({ chat, onClose }: ChatHeader
 });
 
 const styles = StyleSheet.create({
+  tags: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    flexShrink: 1,
+    minWidth: TARGET,
+    minHeight: TARGET,
+    borderRadius: RADIUS.medium,
+  },
   control: {
     flexDirection: 'row',
     alignItems: 'center',

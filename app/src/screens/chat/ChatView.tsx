@@ -8,6 +8,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { WaitReasonStrip } from '../../components/assignment/WaitReasonStrip';
 import { RunningFlowStrip } from '../../components/bots/RunningFlowStrip';
 import { Composer } from '../../components/composer/Composer';
+import { BlockedBanner } from '../../components/contacts/BlockedBanner';
+import { NextChatBar, useOfferedChat } from '../../components/inbox/NextChatBar';
 import { Thread } from '../../components/thread/Thread';
 import { Banner, EmptyState, ErrorState, KeyboardAvoidingView, Screen, Skeleton } from '../../components/ui';
 import { ConnectionBanner } from '../../components/ui/ConnectionBanner';
@@ -16,7 +18,7 @@ import { useChatOnScreen } from '../../hooks/data/useThread';
 import { useOpenedThread } from '../../hooks/data/useUnread';
 import { useChannel, useChat, useIsDeleted } from '../../hooks/selectors';
 import { t } from '../../locales';
-import { closeChat } from '../../services/navigate';
+import { closeChat, replaceScreen } from '../../services/navigate';
 import { usePalette } from '../../theme';
 import { ChatHeader } from './ChatHeader';
 import { Presence } from './Presence';
@@ -27,6 +29,16 @@ interface ChatViewProps {
   position?: string;
   /** Given when the chat sits beside the list. */
   onClose?: () => void;
+}
+
+/** A chat that was handed on stays open on a phone, so that the customer can still be told. */
+function NextAfter({ chatId }: { chatId: string }): ReactNode {
+  const offered = useOfferedChat(chatId);
+  return (
+    offered && (
+      <NextChatBar chat={offered} onOpen={(conversationId) => replaceScreen('Chat', { conversationId })} />
+    )
+  );
 }
 
 /** Key it by `conversationId`. */
@@ -70,7 +82,10 @@ export function ChatView({ conversationId, position, onClose }: ChatViewProps): 
         style={{ flexGrow: 0, flexShrink: 0, maxHeight: '20%' }}
       >
         {!onClose && <ConnectionBanner />}
-        {chat.status === 'archived' && <Banner strip icon={Archive} message={t('chat.header.archived')} />}
+        <BlockedBanner strip contact={chat.contact} />
+        {chat.status === 'archived' && !chat.blocked && (
+          <Banner strip icon={Archive} message={t('chat.header.archived')} />
+        )}
         <RunningFlowStrip conversationId={conversationId} />
         <WaitReasonStrip conversationId={conversationId} />
       </ScrollView>
@@ -85,6 +100,7 @@ export function ChatView({ conversationId, position, onClose }: ChatViewProps): 
         sentCount={sentCount}
       />
       <View style={{ flexShrink: 1, paddingBottom: bottom }}>
+        <NextAfter chatId={conversationId} />
         <Presence chatId={conversationId} />
         <Composer ref={composer} chat={chat} channel={channel.kind} onSent={countSent} />
       </View>

@@ -8,15 +8,14 @@ import {
   customValueOf,
   nameField,
   phoneField,
-  readCustomValue,
   writeCustomValue,
 } from '@team-inbox/contract';
 import { type ReactNode, useState } from 'react';
 import { Controller, useController, useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { ApiError } from '../../api/errors';
-import { useTagSuggestions } from '../../components/contacts/tagFilter';
 import { useCustomFields } from '../../components/contacts/useCustomFields';
+import { useTagSuggestions } from '../../components/contacts/useTagSuggestions';
 import {
   Button,
   ControlledField,
@@ -30,7 +29,7 @@ import { t } from '../../locales';
 import { call } from '../../services/call';
 import { navigate } from '../../services/navigate';
 import { emptyAsAbsent } from '../../utils/emptyAsAbsent';
-import { CustomValueField, UNREADABLE_DATE } from './CustomValueField';
+import { CustomValueField, valueProblem } from './CustomValueField';
 
 const schema = contactBody
   .pick({ tags: true, opted_in: true })
@@ -43,12 +42,6 @@ const schema = contactBody
     edits: z.record(z.string(), z.string()),
   });
 type Values = z.output<typeof schema>;
-
-function valueProblem(field: CustomField, typed = ''): string | undefined {
-  if (typed === UNREADABLE_DATE) return t('contacts.unreadableDate');
-  const read = readCustomValue(field, typed);
-  return typed.trim() !== '' && 'problem' in read ? read.problem : undefined;
-}
 
 function schemaFor(fields: CustomField[]): typeof schema {
   const edits = schema.shape.edits.superRefine((typed, context) => {

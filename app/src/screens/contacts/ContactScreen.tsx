@@ -7,10 +7,12 @@ import UserX from 'lucide-react-native/icons/user-x';
 import { type ReactNode, useState } from 'react';
 import { ContactHistory } from '../../components/assignment/ContactHistory';
 import { UsualPersonSheet } from '../../components/assignment/UsualPersonSheet';
+import { BlockedBanner } from '../../components/contacts/BlockedBanner';
 import { useCustomFields } from '../../components/contacts/useCustomFields';
 import {
   Avatar,
   Badge,
+  Button,
   Card,
   ConfirmedButton,
   EmptyState,
@@ -24,6 +26,7 @@ import {
   YStack,
 } from '../../components/ui';
 import { useCall } from '../../hooks/data/useCall';
+import { setBlocked } from '../../hooks/inbox/chatCommands';
 import { useContact, useIsAdmin, useIsDeleted, useMember } from '../../hooks/selectors';
 import { t } from '../../locales';
 import { call } from '../../services/call';
@@ -96,10 +99,18 @@ function Profile({ contact }: { contact: Contact }): ReactNode {
   return (
     <>
       <Identity contact={contact} />
+      <BlockedBanner contact={contact} />
       <MessageButton contact={contact} chats={chats.data?.items} />
       <Details contact={contact} />
       <ContactChats chats={chats} />
       <ContactHistory contactId={contact.id} />
+      {!contact.blocked && (
+        <Button
+          kind="dangerPlain"
+          label={t('triage.block.action')}
+          onPress={() => setBlocked(contact, true)}
+        />
+      )}
       {isAdmin && (
         <ConfirmedButton
           label={t('contacts.delete')}

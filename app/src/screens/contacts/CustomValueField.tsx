@@ -1,5 +1,5 @@
 // The input for one custom field's value. An empty value clears it.
-import type { CustomField } from '@team-inbox/contract';
+import { type CustomField, readCustomValue } from '@team-inbox/contract';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { type ReactNode, useState } from 'react';
@@ -12,6 +12,8 @@ interface CustomValueFieldProps {
   value: string;
   error: string | undefined;
   onChange: (value: string) => void;
+  /** For text and numbers. */
+  onBlur?: () => void;
 }
 
 /** iOS's number pads have no minus sign. */
@@ -22,7 +24,13 @@ const FIGURES = Platform.select({
 } as const);
 
 /** The value of a date field that holds something, but no date. */
-export const UNREADABLE_DATE = '\0';
+const UNREADABLE_DATE = '\0';
+
+export function valueProblem(field: CustomField, typed = ''): string | undefined {
+  if (typed === UNREADABLE_DATE) return t('contacts.unreadableDate');
+  const read = readCustomValue(field, typed);
+  return typed.trim() !== '' && 'problem' in read ? read.problem : undefined;
+}
 
 function DateValueField({ field: { label }, value, error, onChange }: CustomValueFieldProps): ReactNode {
   // Only drawing it anew clears what is half typed in a browser's field.
@@ -50,7 +58,7 @@ function DateValueField({ field: { label }, value, error, onChange }: CustomValu
 }
 
 export function CustomValueField(props: CustomValueFieldProps): ReactNode {
-  const { field, value, error, onChange } = props;
+  const { field, value, error, onChange, onBlur } = props;
   const [picking, setPicking] = useState(false);
   const { label, type, options } = field;
   if (type === 'date') return <DateValueField {...props} />;
@@ -62,6 +70,7 @@ export function CustomValueField(props: CustomValueFieldProps): ReactNode {
         error={error}
         value={value}
         onChangeText={onChange}
+        onBlur={onBlur}
       />
     );
   }

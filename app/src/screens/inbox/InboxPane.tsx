@@ -3,7 +3,8 @@ import { LIMITS } from '@team-inbox/contract';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import { memo, type ReactNode, useEffect, useLayoutEffect, useMemo, useRef, useState } from 'react';
-import { Keyboard } from 'react-native';
+import { Keyboard, type TextInput } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AssignSheet } from '../../components/assignment/AssignSheet';
 import { assignWithUndo } from '../../components/assignment/assignWithUndo';
 import { FilteredChats, FoundChats } from '../../components/inbox/ChatLists';
@@ -12,6 +13,7 @@ import { InboxBanners } from '../../components/inbox/InboxBanners';
 import { NoChannel } from '../../components/inbox/InboxEmpty';
 import { InboxFilters } from '../../components/inbox/InboxFilters';
 import { InboxHeader } from '../../components/inbox/InboxHeader';
+import { NEXT_CHAT_HEIGHT, NextChatBar, useOfferedChat } from '../../components/inbox/NextChatBar';
 import { QueueReasons } from '../../components/inbox/QueueReasons';
 import { type RowHandlers, rowActions } from '../../components/inbox/rowActions';
 import {
@@ -20,18 +22,20 @@ import {
   SelectionHeader,
 } from '../../components/inbox/SelectionBars';
 import { closeSwipedRow } from '../../components/inbox/SwipeRow';
+import { SelectionMenu } from '../../components/inbox/selection/SelectionMenu';
 import { SnoozeSheet } from '../../components/snooze/SnoozeSheet';
 import { ActionSheet, IconButton, SearchField, XStack, YStack } from '../../components/ui';
 import { useToastsClearOfList } from '../../components/ui/ToastHost';
 import { useActiveFilters, useInboxFilter } from '../../hooks/inbox/useInboxFilter';
 import { useSelection } from '../../hooks/inbox/useSelection';
+import { useShortcuts } from '../../hooks/keys/useShortcuts';
 import { useChat, useSelector } from '../../hooks/selectors';
 import { t } from '../../locales';
 import { store } from '../../services/client';
 import { openChat } from '../../services/navigate';
 
 type OpenSheet =
-  | { type: 'filter' }
+  | { type: 'filter' | 'selection' }
   | { type: 'menu'; chatId: string }
   | { type: 'assign' | 'snooze'; chatIds: readonly string[] };
 
@@ -60,7 +64,11 @@ export const InboxPane = memo(function InboxPane({
   const closeSheet = () => setSheet(null);
   const typed = search.trim();
   const { ids } = selection;
-  useToastsClearOfList(ids ? SELECTION_FOOTER_HEIGHT : 0);
+  const offered = useOfferedChat();
+  const { bottom } = useSafeAreaInsets();
+  useToastsClearOfList(ids ? SELECTION_FOOTER_HEIGHT : offered ? NEXT_CHAT_HEIGHT : 0);
+  const searchField = useRef<TextInput>(null);
+  useShortcuts({ search: () => searchField.current?.focus() });
 
   // A search would hide the list that another screen has just asked for.
   const askedFor = useSelector((state) => state.inboxFilter);
@@ -101,7 +109,9 @@ export const InboxPane = memo(function InboxPane({
           <XStack paddingLeft={16} paddingRight={typed ? 16 : 4} paddingVertical={8} gap={4}>
             <YStack flex={1}>
               <SearchField
+                ref={searchField}
                 label={t('inbox.search')}
+                onKeyPress={({ nativeEvent }) => nativeEvent.key === 'Escape' && searchField.current?.blur()}
                 value={search}
                 onChangeText={setSearch}
                 maxLength={LIMITS.searchChars}
@@ -135,11 +145,16 @@ export const InboxPane = memo(function InboxPane({
           count={ids.length}
           onAssign={() => setSheet({ type: 'assign', chatIds: ids })}
           onSnooze={() => setSheet({ type: 'snooze', chatIds: ids })}
+          onMore={() => setSheet({ type: 'selection' })}
         />
       )}
+      {offered && !ids && <NextChatBar chat={offered} onOpen={handlers.open} paddingBottom={bottom} />}
 
       {sheet?.type === 'filter' && <FilterSheet onClose={closeSheet} />}
       {sheet?.type === 'menu' && <RowMenu chatId={sheet.chatId} handlers={handlers} onClose={closeSheet} />}
+      {sheet?.type === 'selection' && (
+        <SelectionMenu ticked={selection.ticked} onClose={closeSheet} onDone={selection.stop} />
+      )}
       {sheet?.type === 'snooze' && (
         <SnoozeSheet conversationIds={sheet.chatIds} onClose={closeSheet} onSnoozed={selection.stop} />
       )}

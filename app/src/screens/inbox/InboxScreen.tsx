@@ -1,21 +1,32 @@
 // The Inbox. Where there is room, the open chat sits beside the list.
 import MessageCircle from 'lucide-react-native/icons/message-circle';
-import { type ReactNode, useDeferredValue } from 'react';
+import { type ReactNode, useDeferredValue, useState } from 'react';
+import { Platform } from 'react-native';
+import { ShortcutsSheet } from '../../components/keys/ShortcutsSheet';
 import { EmptyState, XStack, YStack } from '../../components/ui';
+import { useShortcuts } from '../../hooks/keys/useShortcuts';
+import { usePreference } from '../../hooks/selectors';
 import { t } from '../../locales';
 import { closeChat, type ScreenProps } from '../../services/navigate';
-import { useIsSplit } from '../../theme';
+import { pressUndo } from '../../services/undoToast';
+import { useFitsCustomer, useIsSplit } from '../../theme';
 import { ChatView } from '../chat/ChatView';
+import { CustomerPanel } from '../chat/customer/CustomerPanel';
 import { WarmChat } from '../chat/WarmChat';
 import { InboxPane } from './InboxPane';
 
-const LIST_WIDTH = 390;
+const LIST_WIDTH = 376;
 
 export function InboxScreen({ route }: ScreenProps<'Inbox'>): ReactNode {
   const split = useIsSplit();
   const { conversationId, position } = route.params ?? {};
-  // The chat is drawn first, and its row is marked a moment later.
+  // The chat is drawn first, and its row and its customer follow a moment later.
   const currentId = useDeferredValue(split ? conversationId : undefined);
+  const fitsCustomer = useFitsCustomer();
+  const customerHidden = usePreference('customerHidden');
+  const [showsKeys, setShowsKeys] = useState(false);
+  const help = { label: t('triage.keys.title'), onPress: () => setShowsKeys(true) };
+  useShortcuts({ help: help.onPress, undo: pressUndo });
   return (
     <XStack flex={1} alignItems="stretch" backgroundColor="page">
       <YStack width={split ? LIST_WIDTH : '100%'}>
@@ -35,10 +46,13 @@ export function InboxScreen({ route }: ScreenProps<'Inbox'>): ReactNode {
               icon={MessageCircle}
               title={t('inbox.empty.pickChat')}
               message={t('inbox.empty.pickChatMessage')}
+              action={Platform.OS === 'web' ? help : undefined}
             />
           )}
         </YStack>
       )}
+      {conversationId && fitsCustomer && !customerHidden && <CustomerPanel chatId={currentId} />}
+      {showsKeys && <ShortcutsSheet onClose={() => setShowsKeys(false)} />}
       <WarmChat />
     </XStack>
   );

@@ -8,7 +8,11 @@ import { aChat, aContact, aMessage, byId, signedInAsAna } from '../../stores/tes
 import { renderInApp } from '../../testing/render';
 import { InboxScreen } from './InboxScreen';
 
-jest.mock('../../theme/layout', () => ({ useIsWide: () => true, useIsSplit: () => true }));
+jest.mock('../../theme/layout', () => ({
+  useIsWide: () => true,
+  useIsSplit: () => true,
+  useFitsCustomer: () => false,
+}));
 jest.mock('../../components/ui/Text', () => {
   const actual = jest.requireActual('../../components/ui/Text');
   return { ...actual, Text: jest.fn(actual.Text) };

@@ -4,6 +4,8 @@ export interface Preferences {
   theme: 'system' | 'light' | 'dark';
   haptics: boolean;
   incognito: boolean;
+  customerHidden?: boolean;
+  singleKeysOff?: boolean;
   /** The permission state whose banner the member has closed. */
   pushBannerClosed: PushPermission | null;
 }

@@ -1,0 +1,63 @@
+// The customer's details: beside the chat where there is room, and otherwise in a sheet.
+import type { Conversation } from '@team-inbox/contract';
+import PanelRightClose from 'lucide-react-native/icons/panel-right-close';
+import { memo, type ReactNode } from 'react';
+import { ScrollView, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { lazyPart } from '../../../components/lazyPart';
+import { HEADER_HEIGHT, IconButton, Sheet, Text, XStack, YStack } from '../../../components/ui';
+import { keyFor } from '../../../hooks/keys/shortcuts';
+import { useChat } from '../../../hooks/selectors';
+import { t } from '../../../locales';
+import { setPreferences } from '../../../services/client';
+
+const CustomerDetails = lazyPart(async () => (await import('./CustomerDetails')).CustomerDetails);
+
+const SHARE_OF_WINDOW = 0.19;
+const WIDEST = 340;
+
+export const CustomerPanel = memo(function CustomerPanel({
+  chatId,
+}: {
+  chatId: string | undefined;
+}): ReactNode {
+  const chat = useChat(chatId);
+  const width = Math.min(WIDEST, Math.round(useWindowDimensions().width * SHARE_OF_WINDOW));
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <YStack testID="customer" width={width} paddingTop={top} borderLeftWidth={1} borderColor="divider">
+      <XStack
+        minHeight={HEADER_HEIGHT + 1}
+        paddingLeft={16}
+        paddingRight={4}
+        borderBottomWidth={1}
+        borderColor="divider"
+      >
+        <Text role="heading" aria-level={2} variant="heading" grow>
+          {t('triage.customer.title')}
+        </Text>
+        <IconButton
+          icon={PanelRightClose}
+          color="muted"
+          label={t('triage.customer.hide')}
+          keys={keyFor('customer')}
+          onPress={() => setPreferences({ customerHidden: true })}
+        />
+      </XStack>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ gap: 16, padding: 16, paddingBottom: 16 + bottom }}
+      >
+        {chat && <CustomerDetails key={chat.id} chat={chat} />}
+      </ScrollView>
+    </YStack>
+  );
+});
+
+export function CustomerSheet({ chat, onClose }: { chat: Conversation; onClose(): void }): ReactNode {
+  return (
+    <Sheet title={chat.contact.name} onClose={onClose}>
+      <CustomerDetails chat={chat} onLeave={onClose} />
+    </Sheet>
+  );
+}
