@@ -70,6 +70,7 @@ export async function startRemoval<State>(
   if (!next) return null;
   const [id, workspace_id] = [newId(), write.workspace.id];
   const hidden_id = (await plan.hide?.(write, next)) ?? null;
+  if (hidden_id) write.setHidden(hidden_id, true);
   const [left] = await write.query<{ count: number }>(
     sql`select count(*) from ${plan.remaining(next, workspace_id)}`,
   );
@@ -87,6 +88,7 @@ async function nextStep<State>(write: Write, plan: RemovalPlan<State>, id: strin
       state: next,
       done: Math.min(removal.done + done, removal.total),
     });
+  if (removal.hidden_id) write.setHidden(removal.hidden_id, false);
   write.delete(removals, removal);
   return null;
 }

@@ -11,14 +11,17 @@ export interface Roster {
   workspace: WorkspaceRow;
   members: Map<string, MemberRow>;
   channels: Map<string, ChannelRow>;
+  /** Of the records whose removal is under way. */
+  hiddenIds: Set<string>;
 }
 
 export async function loadRoster(db: Reader, workspaceId: string): Promise<Roster> {
-  const { revision, ...workspace } = found(
-    await db.row<WorkspaceRow & { revision: string }>(
+  const { revision, hidden_ids, ...workspace } = found(
+    await db.row<WorkspaceRow & { revision: string; hidden_ids: string[] }>(
       sql`select id, name, owner_id, routing, created_at, revision, closed_since, hours_turn_at, due_at,
           (select coalesce(json_agg(json_build_object('id', id, 'trigger', trigger) order by id), '[]') from bot_flows
-            where workspace_id = workspaces.id and active and trigger->>'type' <> 'manual') as flow_triggers
+            where workspace_id = workspaces.id and active and trigger->>'type' <> 'manual') as flow_triggers,
+          array(select hidden_id::text from removals where workspace_id = workspaces.id and hidden_id is not null) as hidden_ids
         from workspaces where id = ${workspaceId}`,
     ),
     'workspace',
@@ -34,6 +37,7 @@ export async function loadRoster(db: Reader, workspaceId: string): Promise<Roste
     workspace,
     members: new Map(memberRows.map((member) => [member.id, member])),
     channels: new Map(channelRows.map((channel) => [channel.id, channel])),
+    hiddenIds: new Set(hidden_ids),
   };
 }
 

@@ -4,7 +4,7 @@ import type { Routing, Team } from '@team-inbox/contract';
 import type { Bus, Notice } from '../bus';
 import { iso } from '../clock';
 import { join, type Reader, raw, type Sql, sql } from '../database/reader';
-import { memberRemoved, Refusal } from '../errors';
+import { found, memberRemoved, Refusal } from '../errors';
 import { appendToLog, type Commit, loggedEvent } from '../eventLog';
 import { newId } from '../ids';
 import { insertJobs, type JobKind, type NewJob } from '../jobs/job';
@@ -22,6 +22,12 @@ export interface Counters {
 export interface ChangeOptions {
   /** No event and no new `seq`: for what clients never see, and for a broadcast's many messages. */
   quiet?: boolean;
+}
+
+interface Hideable {
+  id: string;
+  channel_id?: string;
+  contact_id?: string;
 }
 
 export class Write {
@@ -84,6 +90,24 @@ export class Write {
     const member = this.members.get(memberId);
     if (member?.status !== 'active') throw memberRemoved();
     return member;
+  }
+
+  /** Whether it, its channel or its contact is being removed. `isNotHidden` is the same test in SQL. */
+  isHidden({ id, channel_id = id, contact_id = id }: Hideable): boolean {
+    const { hiddenIds } = this.roster;
+    return hiddenIds.has(id) || hiddenIds.has(channel_id) || hiddenIds.has(contact_id);
+  }
+
+  /** As `found`, for a record that a request names. One that is being removed counts as gone. */
+  inUse<Row extends Hideable>(row: Row | undefined, what: string): Row {
+    return found(row && !this.isHidden(row) ? row : null, what);
+  }
+
+  setHidden(id: string, isHidden: boolean): void {
+    if (isHidden) this.roster.hiddenIds.add(id);
+    else this.roster.hiddenIds.delete(id);
+    // Gives the roster a new revision, so that other servers load it again.
+    this.updateWorkspace({});
   }
 
   /** Rises through the workspace's whole life, to order things by arrival. */

@@ -1,7 +1,7 @@
 // Routes that assign chats and contacts.
 import { api, type CallResult } from '@team-inbox/contract';
 import type { Context } from '../../core/context';
-import { found, Refusal } from '../../core/errors';
+import { Refusal } from '../../core/errors';
 import { fitting } from '../../core/paging';
 import { contacts } from '../../core/schema/tables';
 import type { Write } from '../../core/writes/write';
@@ -70,7 +70,7 @@ export function assignmentFeature(context: Context): void {
 
   route(api.assignContact, ({ workspaceId, member, params, body }) =>
     writes.run(workspaceId, async (write) => {
-      const contact = found(await write.get(contacts, params.id), 'contact');
+      const contact = write.inUse(await write.get(contacts, params.id), 'contact');
       return setUsualPerson(write, contact, { to: body.member_id, by: member.id, note: body.note });
     }),
   );

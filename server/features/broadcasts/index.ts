@@ -2,7 +2,6 @@
 import { api } from '@team-inbox/contract';
 import type { Context } from '../../core/context';
 import { empty, sql } from '../../core/database/reader';
-import { found } from '../../core/errors';
 import { OK } from '../../core/http/routes';
 import { remover } from '../../core/jobs/removals';
 import { splitCursor, toPage } from '../../core/paging';
@@ -33,7 +32,7 @@ export function broadcastsFeature(context: Context): void {
     step: Step,
   ): Promise<BroadcastRow> {
     return writes.run(workspaceId, async (write) => {
-      const broadcast = found(await write.get(broadcasts, params.id), 'broadcast');
+      const broadcast = write.inUse(await write.get(broadcasts, params.id), 'broadcast');
       await step(write, broadcast);
       return broadcast;
     });
@@ -67,7 +66,7 @@ export function broadcastsFeature(context: Context): void {
   const removeBroadcast = remover(context, broadcastRemoval);
   route(api.deleteBroadcast, async ({ workspaceId, params }) => {
     await removeBroadcast(workspaceId, async (write) => {
-      const broadcast = found(await write.get(broadcasts, params.id), 'broadcast');
+      const broadcast = write.inUse(await write.get(broadcasts, params.id), 'broadcast');
       await checkDeletable(write, broadcast);
       return { label: broadcast.template_name, state: { id: broadcast.id } };
     });

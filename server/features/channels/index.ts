@@ -126,7 +126,7 @@ export async function channelsFeature(context: Context): Promise<void> {
       const { kind, external_id } = found(await readChannel(db, workspaceId, params.id), 'channel');
       const account = credential && (await testCall(context, { kind, externalId: external_id, credential }));
       return writes.run(workspaceId, async (write) => {
-        const channel = found(write.channels.get(params.id), 'channel');
+        const channel = write.inUse(write.channels.get(params.id), 'channel');
         write.update(channels, channel, { label, app_secret_ref: app_secret && secrets.encrypt(app_secret) });
         if (credential && account) {
           write.update(channels, channel, {

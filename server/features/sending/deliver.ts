@@ -99,6 +99,7 @@ function start(write: Write, message: MessageRow | undefined): StartedSend | nul
   const channel = write.channels.get(message?.channel_id ?? '');
   if (message?.status !== 'queued' || !channel) return null;
   const chat = heldChat(write, message.conversation_id);
+  if (write.isHidden(chat)) return null;
   if (message.started_at !== null) {
     awaitStatus(write, message);
     return null;
