@@ -8,7 +8,8 @@ import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 import { npm, run, start, step } from './steps/shell.js';
 
-const START_LIMIT_MS = 180_000;
+/** The demo's first start also makes the sample team's history. */
+const START_LIMIT_MS = 360_000;
 
 const folder = mkdtempSync(join(tmpdir(), 'team-inbox-package-'));
 process.on('exit', () => rmSync(folder, { recursive: true, force: true }));

@@ -1,6 +1,7 @@
 // `team-inbox backup`: saves one snapshot of the database, then the files, in a new folder. The server may be running.
 import { existsSync } from 'node:fs';
 import { mkdir, readdir, rm, writeFile } from 'node:fs/promises';
+import { totalmem } from 'node:os';
 import { join } from 'node:path';
 import { syncPath } from '../../adapters/syncToDisk';
 import { connectEngine, openEmbedded } from '../../core/database/embedded';
@@ -17,12 +18,26 @@ import { type SavedTables, saveTables } from './tables';
 
 const scratchFolder = (backup: string): string => join(backup, 'scratch');
 
+/** For a second engine, and a little for the system. */
+const SPARE_MEMORY_MB = 350;
+
+/** Running out would end a server that makes its own backup, and again at each try. */
+function ensureMemory(): void {
+  const limit = Math.min(totalmem(), process.constrainedMemory() || Infinity);
+  if (limit - process.memoryUsage.rss() < SPARE_MEMORY_MB * 2 ** 20) {
+    throw new Error(
+      `A backup of the running embedded database needs ${SPARE_MEMORY_MB} MB of memory beside the server's. Add memory, or move to PostgreSQL.`,
+    );
+  }
+}
+
 /** A snapshot would hold a running server's only connection for minutes, so it is taken from a copy. */
 async function openEmbeddedOrCopy(folder: string, copy: string, signal?: AbortSignal): Promise<Database> {
   try {
     return await openEmbedded(folder, 0);
   } catch (error) {
     if (!(error instanceof FolderInUse)) throw error;
+    ensureMemory();
     await copyRunningDatabase(folder, copy, signal);
     return connectEngine({ folder: copy, isScratch: true });
   }
