@@ -121,7 +121,7 @@ test('broadcasts, old and new, wait until an admin has been told which days are 
   const { call, broadcasts, offer, subscriber, manifest } = scene;
   const since = manifest.created_at.slice(0, 10);
   const held = { status: 'paused', error: expect.stringMatching(`from ${since} .* opt-outs, removals`) };
-  const alert = { kind: 'backup', body: expect.stringContaining(`opt-outs and removals from ${since}`) };
+  const alert = { kind: 'server', body: expect.stringContaining(`opt-outs and removals from ${since}`) };
   await expect
     .poll(async () => (await call(api.listNotifications)).items)
     .toContainEqual(expect.objectContaining(alert));

@@ -101,7 +101,7 @@ test.each(KINDS)(
       mkdirSync(join(daily, name), { recursive: true });
     skipTime(HOUR);
     const alerts = async ({ call }) =>
-      (await call(api.listNotifications)).items.filter(({ kind }) => kind === 'backup');
+      (await call(api.listNotifications)).items.filter(({ kind }) => kind === 'server');
     const mails = () =>
       site.mailbox.mails.filter(({ subject }) => subject.includes('The daily backup failed'));
     await vi.waitUntil(() => mails().length > 0, PATIENCE);

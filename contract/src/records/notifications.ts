@@ -15,7 +15,7 @@ export const NotificationKind = z.enum([
   'unopened',
   'closing',
   'summary',
-  'backup',
+  'server',
   'test',
 ]);
 export type NotificationKind = z.infer<typeof NotificationKind>;

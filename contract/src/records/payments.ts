@@ -27,5 +27,10 @@ export const Payment = z.object({
 export type Payment = z.infer<typeof Payment>;
 
 /** The secret is never read back. It is set whenever `checkout_url` is. */
-export const PaymentSettings = z.object({ checkout_url: z.string().nullable(), webhook_url: z.string() });
+export const PaymentSettings = z.object({
+  checkout_url: z.string().nullable(),
+  /** The server's key has changed, so the secret must be entered again. */
+  secret_lost: z.boolean(),
+  webhook_url: z.string(),
+});
 export type PaymentSettings = z.infer<typeof PaymentSettings>;

@@ -1,7 +1,7 @@
 import { mkdir, mkdtemp, readFile, rm, truncate, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
+import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
 import { Bus } from '../../core/bus';
 import { lockFolder } from '../../core/database/embeddedLock';
 import { embeddedFolder } from '../../core/database/open';
@@ -61,7 +61,7 @@ function contentsOf(home) {
     };
     for (const { name } of await listTables(pool)) {
       const row = name === 'workspaces' ? `to_jsonb(t.*) - 'seq'` : 'to_jsonb(t.*)';
-      const own = name === 'jobs' ? `where kind <> 'tell_backup_news'` : '';
+      const own = name === 'jobs' ? `where kind <> 'tell_server_news'` : '';
       if (!REWRITTEN.includes(name))
         contents[name] = await read(`select md5((${row})::text) from ${name} t ${own}`);
     }
@@ -173,4 +173,12 @@ test('a backup never overwrites another, and never passes off a missing database
   const nowhere = join(scratch, 'nowhere');
   await expect(backUp({ DATA_DIR: nowhere }, nowhere)).rejects.toThrow('There is no database in');
   await expect(backUp(storageOf(await newTarget()), nowhere)).rejects.toThrow('holds no Team Inbox data');
+});
+
+test('a backup gives up rather than take the memory that its running server needs', async () => {
+  const storage = { DATA_DIR: join(scratch, 'running') };
+  await mkdir(embeddedFolder(storage.DATA_DIR), { recursive: true });
+  onTestFinished(await lockFolder(embeddedFolder(storage.DATA_DIR)));
+  vi.spyOn(process, 'constrainedMemory').mockReturnValueOnce(2 ** 28);
+  await expect(backUp(storage, join(scratch, 'cramped'))).rejects.toThrow('needs 350 MB of memory');
 });

@@ -4,7 +4,7 @@ import { iso } from '../../core/clock';
 import { Reader, sql } from '../../core/database/reader';
 import { insertJobs } from '../../core/jobs/job';
 import { describeGap, periodOf, type RestoreGap } from '../../features/broadcasts/restoreGap';
-import { backupNewsJob } from '../../features/notifications/backupAlerts';
+import { serverNewsJob } from '../../features/notifications/serverNews';
 import { giveUpJob } from '../../features/sending/deliver';
 import { releaseScheduledJob } from '../../features/sending/queue';
 
@@ -53,13 +53,13 @@ async function noteGaps(db: Reader, backedUpAt: string, now: string): Promise<vo
   for (const gap of gaps) {
     await db.rows(sql`update broadcasts set status = 'paused', error = ${describeGap(gap)}
       where workspace_id = ${gap.workspace_id} and status = 'scheduled'`);
-    const payload: typeof backupNewsJob.payload = {
+    const payload: typeof serverNewsJob.payload = {
       title: 'A backup was restored',
       body: `Repeat opt-outs and removals ${periodOf(gap)}.`,
       details: describeGap(gap),
     };
     await db.rows(
-      insertJobs(gap.workspace_id, [{ kind: backupNewsJob.kind, payload, lane: undefined, run_at: now }]),
+      insertJobs(gap.workspace_id, [{ kind: serverNewsJob.kind, payload, lane: undefined, run_at: now }]),
     );
   }
 }

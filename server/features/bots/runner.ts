@@ -8,7 +8,7 @@ import type { Write } from '../../core/writes/write';
 import { loadCustomFields } from '../contacts/customFields';
 import type { ChatRow } from '../conversations/chatRow';
 import { applyEvent } from '../conversations/lifecycle/applyEvent';
-import { readCheckout } from '../payments/checkout';
+import { workingCheckoutUrl } from '../payments/checkout';
 import { openPayment } from '../payments/payments';
 import { queueMessage } from '../sending/queue';
 import { handOff, isChoice, NO_PROGRESS, type Progress, pauseFlow, pauseOf, progressOf } from './botState';
@@ -56,7 +56,7 @@ export class FlowRunner {
       {
         fields: has('question') ? await loadCustomFields(write) : [],
         booked: has('book_slot') ? await write.query<Slot>(upcoming) : [],
-        checkoutUrl: has('payment_link') ? ((await readCheckout(write.stored, id))?.url ?? null) : null,
+        checkoutUrl: has('payment_link') ? await workingCheckoutUrl(write.stored, id) : null,
       },
       await loadSaid(write, answering),
     );

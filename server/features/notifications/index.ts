@@ -12,12 +12,12 @@ import { members, notifications } from '../../core/schema/tables';
 import { loadRoster } from '../../core/writes/roster';
 import { readListedChats } from '../conversations/listedChats';
 import { sendAlertMails } from './alertMail';
-import { tellBackupNews } from './backupAlerts';
 import { dismiss } from './dismiss';
 import { followUpByMail } from './followUp';
 import { inGroups } from './groupAlerts';
 import { listedFor } from './queries';
 import { addReachTest } from './reachTest';
+import { tellServerNews } from './serverNews';
 
 const KEPT_MS = 30 * DAY;
 const MAX_PER_SWEEP = 1000;
@@ -89,6 +89,6 @@ export function notificationsFeature(context: Context): void {
   addReachTest(context);
   followUpByMail(context);
   sendAlertMails(context);
-  tellBackupNews(context);
+  tellServerNews(context);
   sweepOldNotifications(context);
 }

@@ -19,7 +19,7 @@ export const MAILED_KINDS: NotificationKind[] = NotificationKind.exclude([
   'moved_away',
   'send_failed',
   'broadcast',
-  'backup',
+  'server',
   'test',
 ]).options;
 

@@ -1,24 +1,29 @@
 // Routes for the checkout's settings and a chat's payments, and the expiry of unpaid links.
 import { api, type PaymentSettings } from '@team-inbox/contract';
 import type { Context } from '../../core/context';
-import { sql } from '../../core/database/reader';
+import { type Reader, sql } from '../../core/database/reader';
 import { invalid } from '../../core/errors';
 import { wholeList } from '../../core/paging';
 import { readChat } from '../conversations/chats';
 import { readCheckout } from './checkout';
+import { findLostSecrets, reportLostSecret } from './lostSecret';
 import { expirePaymentJob, type PaymentRow, payments, settlePayment } from './payments';
 import { receivePaymentWebhooks, WEBHOOK_PATH } from './webhook';
 
 export async function paymentsFeature(context: Context): Promise<void> {
   const { route, db, writes, jobs, secrets, config } = context;
-  const settings = (workspaceId: string, checkout_url: string | null): PaymentSettings => ({
-    checkout_url,
-    webhook_url: `${config.publicUrl}${WEBHOOK_PATH}/${workspaceId}`,
-  });
+  await findLostSecrets(context);
 
-  route(api.getPaymentSettings, async ({ workspaceId }) =>
-    settings(workspaceId, (await readCheckout(db, workspaceId))?.url ?? null),
-  );
+  async function readSettings(reader: Reader, workspaceId: string): Promise<PaymentSettings> {
+    const checkout = await readCheckout(reader, workspaceId);
+    return {
+      checkout_url: checkout?.url ?? null,
+      secret_lost: checkout?.secret_lost ?? false,
+      webhook_url: `${config.publicUrl}${WEBHOOK_PATH}/${workspaceId}`,
+    };
+  }
+
+  route(api.getPaymentSettings, ({ workspaceId }) => readSettings(db, workspaceId));
 
   route(api.updatePaymentSettings, ({ workspaceId, body: { checkout_url, webhook_secret } }) =>
     writes.run(workspaceId, async (write) => {
@@ -29,7 +34,8 @@ export async function paymentsFeature(context: Context): Promise<void> {
         throw invalid('Paste the signing secret from your checkout.', 'webhook_secret');
       await write.execute(sql`insert into checkouts values (${workspaceId}, ${checkout_url}, ${secretRef})
         on conflict (workspace_id) do update set url = excluded.url, secret_ref = excluded.secret_ref`);
-      return settings(workspaceId, checkout_url);
+      await reportLostSecret(write, secrets);
+      return readSettings(write.stored, workspaceId);
     }),
   );
 

@@ -3,6 +3,7 @@ import { Webhook } from 'standardwebhooks';
 import { afterAll, expect, test } from 'vitest';
 import { botTeam } from '../../../e2e/support/botTeam';
 import { startSystem } from '../../../e2e/support/system';
+import { Secrets } from '../../core/secrets';
 
 const system = await startSystem();
 const { checkout } = system.standins;
@@ -146,7 +147,11 @@ test('settings are for admins, keep the secret unseen, and fill the address’s 
   await expect(save({ checkout_url }, team.agent)).rejects.toMatchObject({ status: 403 });
   await expect(save({ checkout_url: 'http://shop.example/pay' })).rejects.toThrow('https://');
   await expect(save({ checkout_url: 'https://shop.example/{price}' })).rejects.toThrow('placeholders');
-  expect(await save({ checkout_url })).toEqual({ checkout_url, webhook_url: expect.any(String) });
+  expect(await save({ checkout_url })).toEqual({
+    checkout_url,
+    secret_lost: false,
+    webhook_url: expect.any(String),
+  });
   expect(await team.customer().say('menu')).toEqual([
     expect.stringMatching(/\n1500 JPY\nhttps:\/\/shop.example\/pay\/[\w-]{36}\?sum=1500&in=JPY$/),
   ]);
@@ -159,4 +164,25 @@ test('an unpaid link expires, and the flow takes its other branch', async () => 
   expect((await payment()).status).toBe('expired');
   expect(await maya.notices()).toEqual(['Payment link expired: 12.50 EUR']);
   expect(said()).toEqual(['You can pay in the shop.']);
+});
+
+test('when a change of key loses the secret, admins are told once, and nobody is asked to pay until it is back', async () => {
+  const { team, report } = await askedToPay();
+  const { admin, workspace } = team;
+  await system.database.pool.query('update checkouts set secret_ref = $1 where workspace_id = $2', [
+    new Secrets('the key before').encrypt('whsec_old'),
+    workspace.id,
+  ]);
+  for (let starts = 0; starts < 2; starts++) await system.stopServer().then(system.startServer);
+  const news = async () =>
+    (await admin.call(api.listNotifications)).items.filter(({ kind }) => kind === 'server');
+
+  expect(await news()).toMatchObject([{ title: 'Enter your checkout’s secret again' }]);
+  expect(await admin.call(api.getPaymentSettings)).toMatchObject({ secret_lost: true });
+  const noor = team.customer('Noor');
+  expect([await noor.say('menu'), await noor.notes()]).toEqual([[], ['Bot handoff']]);
+
+  expect(await team.connectCheckout()).toMatchObject({ secret_lost: false });
+  expect(await news()).toEqual([]);
+  expect(await report('paid')).toBe(200);
 });

@@ -22,7 +22,7 @@ const KINDS: Record<NotificationKind, { icon: Glyph; tone: Tone }> = {
   handoff: { icon: Bot, tone: 'warning' },
   mention: { icon: AtSign, tone: 'accent' },
   send_failed: { icon: CircleAlert, tone: 'danger' },
-  backup: { icon: CircleAlert, tone: 'danger' },
+  server: { icon: CircleAlert, tone: 'danger' },
   unopened: { icon: Timer, tone: 'warning' },
   closing: { icon: Timer, tone: 'danger' },
   unanswered: { icon: Timer, tone: 'warning' },

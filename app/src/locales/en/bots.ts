@@ -118,6 +118,7 @@ export const bots = {
     secret: 'Webhook secret',
     secretHint: 'The signing secret that your checkout gave you. It starts with whsec_.',
     secretKept: 'A secret is saved. Leave this empty to keep it.',
+    secretLost: 'The server’s key has changed. A payment step hands off until the secret is entered again.',
     webhookUrl: 'Address for your checkout’s webhooks',
   },
 } as const;

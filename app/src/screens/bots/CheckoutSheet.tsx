@@ -41,6 +41,7 @@ function CheckoutForm({ settings, onSaved, onClose }: CheckoutFormProps): ReactN
     toast.success(t('common.saved'));
     onClose();
   });
+  const savedHint = settings.secret_lost ? 'bots.payments.secretLost' : 'bots.payments.secretKept';
   return (
     <EditorSheet title={t('bots.payments.title')} onClose={onClose} {...submit}>
       <ControlledField
@@ -56,7 +57,7 @@ function CheckoutForm({ settings, onSaved, onClose }: CheckoutFormProps): ReactN
         control={form.control}
         name="webhook_secret"
         label={t('bots.payments.secret')}
-        hint={t(settings.checkout_url ? 'bots.payments.secretKept' : 'bots.payments.secretHint')}
+        hint={t(settings.checkout_url ? savedHint : 'bots.payments.secretHint')}
       />
       <CopyField label={t('bots.payments.webhookUrl')} value={settings.webhook_url} />
     </EditorSheet>

@@ -152,6 +152,7 @@ function CheckoutWarning(): ReactNode {
       {data?.checkout_url === null && (
         <Banner tone="warning" message={t('bots.payments.missing')} action={setUp} />
       )}
+      {data?.secret_lost && <Banner tone="warning" message={t('bots.payments.secretLost')} action={setUp} />}
       {settingUp && <CheckoutSheet onClose={() => setSettingUp(false)} />}
     </>
   );

@@ -22,7 +22,7 @@ import { canOpenPushSettings, openPushSettings, requestPushPermission } from '..
 import { toast } from '../../services/toast';
 import { ReachResults } from './ReachResults';
 
-const KINDS = NotificationKind.exclude(['backup', 'test']).options;
+const KINDS = NotificationKind.exclude(['server', 'test']).options;
 
 function PermissionBanner(): ReactNode {
   switch (usePushPermission()) {
