@@ -43,6 +43,12 @@ async function cutShort(shop, remove) {
   };
 }
 
+const postponeJob = (kind) =>
+  pool.query('update jobs set run_at = $1 where kind = $2', [
+    new Date(system.clock.now() + 5 * MINUTE),
+    kind,
+  ]);
+
 const progress = async (shop) => (await shop.admin.call(api.listRemovals)).items;
 
 test('a removal of a few steps finishes in its own call', async () => {
@@ -79,9 +85,7 @@ test('a member with many chats is cut off at once, and each chat moves once, tho
   expect(await progress(shop)).toMatchObject([{ kind: 'member', label: agent.name, done: 200, total: 250 }]);
   expect(await shop.alerts(heir)).toMatchObject([{ count: 200 }]);
 
-  await pool.query(`update jobs set run_at = $1 where kind = 'remove_member'`, [
-    new Date(system.clock.now() + 5 * MINUTE),
-  ]);
+  await postponeJob('remove_member');
   await finish(() => shop.do(owner, api.removeMember, heir));
   expect(
     await count('conversations where workspace_id = $1 and assignee_id is null and queued', workspace.id),
@@ -136,9 +140,14 @@ test('a contact with a long history is gone at once, and what they write meanwhi
   expect([await shop.chats(), await allPages(admin, api.listContacts)]).toEqual([[], []]);
   await expect(shop.do(admin, api.getContact, old.contact)).rejects.toMatchObject(GONE);
   await expect(shop.do(admin, api.getThread, old)).rejects.toMatchObject(GONE);
+  const assignOld = () => shop.do(admin, api.assignContact, old.contact, { member_id: admin.id });
+  await expect(assignOld()).rejects.toMatchObject(GONE);
   const chat = await shop.write(customer(1), 'Back again');
 
-  await finish();
+  await postponeJob('remove_contact');
+  await finish(async () => {
+    await expect(assignOld()).rejects.toMatchObject(GONE);
+  });
   const repeated = ['wamid.copy1', 'wamid.copy2100'].map((id) => ({ from: customer(1), id }));
   await system.standins.meta.postWebhook(textWebhook(shop.number, repeated, system.clock.now()));
   expect(await count('contacts where workspace_id = $1', shop.workspace.id)).toBe(1);
