@@ -6,7 +6,7 @@ import { fitting } from '../../core/paging';
 import { contacts } from '../../core/schema/tables';
 import type { Write } from '../../core/writes/write';
 import type { ChatRow } from '../conversations/chatRow';
-import { chatBatch, heldChat, loadChats } from '../conversations/chats';
+import { chatBatch, chatInUse, loadChats } from '../conversations/chats';
 import { conversations } from '../conversations/chatTable';
 import { addHistoryRoutes } from './history';
 import { addLogRoute } from './log';
@@ -27,10 +27,11 @@ async function inBulk(
   );
   const bulk = { continuing: false };
   const results = chats.map(({ id, expected_version }) => {
-    const conversation = write.peek(conversations, id) ?? null;
+    const held = write.peek(conversations, id);
+    const conversation = held && !write.isHidden(held) ? held : null;
     const version = conversation?.assignment_version;
     const outcome = write.orRefusal(() =>
-      decide(write, heldChat(write, id), { ...shared, expected_version, bulk }),
+      decide(write, chatInUse(write, id), { ...shared, expected_version, bulk }),
     );
     const error = outcome instanceof Refusal ? { code: outcome.code, message: outcome.message } : null;
     return { id, moved: conversation?.assignment_version !== version, conversation, error };

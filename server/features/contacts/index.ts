@@ -1,7 +1,6 @@
 // Routes for contacts, their tags, segments and custom fields.
 import { api } from '@team-inbox/contract';
 import type { Context } from '../../core/context';
-import { found } from '../../core/errors';
 import { OK } from '../../core/http/routes';
 import { remover } from '../../core/jobs/removals';
 import { readOwn } from '../../core/records';
@@ -16,7 +15,7 @@ import { readContactPage, readTags } from './queries';
 import { addSegmentRoutes } from './segments';
 
 async function getContact(write: Write, id: string): Promise<ContactRow> {
-  return found(await write.get(contacts, id), 'contact');
+  return write.inUse(await write.get(contacts, id), 'contact');
 }
 
 export function contactsFeature(context: Context): void {

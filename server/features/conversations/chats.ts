@@ -54,9 +54,14 @@ export function heldChat(write: Write, id: string): ChatRow {
   return found(write.peek(conversations, id), 'chat');
 }
 
+/** For a chat that a request names, which may be in the middle of its removal. */
+export function chatInUse(write: Write, id: string): ChatRow {
+  return write.inUse(write.peek(conversations, id), 'chat');
+}
+
 export async function getChat(write: Write, id: string): Promise<ChatRow> {
   await loadChats(write, [id]);
-  return heldChat(write, id);
+  return chatInUse(write, id);
 }
 
 /** A batch whose requests each concern one chat and need nothing else loaded. */
@@ -68,7 +73,7 @@ export function chatBatch<Input extends { chatId: string }, Output>(
       write,
       inputs.map((input) => input.chatId),
     );
-    return inputs.map((input) => write.orRefusal(() => decide(write, heldChat(write, input.chatId), input)));
+    return inputs.map((input) => write.orRefusal(() => decide(write, chatInUse(write, input.chatId), input)));
   };
 }
 

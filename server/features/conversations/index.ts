@@ -2,7 +2,7 @@
 import { api } from '@team-inbox/contract';
 import type { Context } from '../../core/context';
 import { sql } from '../../core/database/reader';
-import { found, invalid } from '../../core/errors';
+import { invalid } from '../../core/errors';
 import { toPage, wholeList } from '../../core/paging';
 import { isNotHidden, readOwn } from '../../core/records';
 import type { MessageRow } from '../../core/schema/rows';
@@ -20,8 +20,8 @@ import { searchChats } from './search';
 import { AFTER_EVERY_POSITION, readThread } from './thread';
 
 async function findOrStartChat(write: Write, contactId: string, channelId: string): Promise<ChatRow> {
-  const contact = found(await write.get(contacts, contactId), 'contact');
-  const channel = found(write.channels.get(channelId), 'channel');
+  const contact = write.inUse(await write.get(contacts, contactId), 'contact');
+  const channel = write.inUse(write.channels.get(channelId), 'channel');
   const existing = currentChat(
     await selectChats(write, sql`contact_id = ${contact.id} and channel_id = ${channel.id}`),
   );

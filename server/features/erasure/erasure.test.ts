@@ -107,6 +107,22 @@ test('very many waiting chats are covered, and handed over, in steps', async () 
   expect(await count('conversations where assignee_id = $1', admin.id)).toBe(510);
 });
 
+async function expectNoWrites(shop, { id, contact_id, channel_id }) {
+  const { owner } = shop;
+  for (const [call, body] of [
+    [api.sendMessage, { body: 'Still there?' }],
+    [api.addNote, { body: 'Call back' }],
+    [api.assign, { member_id: owner.id }],
+    [api.archive],
+  ])
+    await expect(shop.do(owner, call, { id }, body)).rejects.toMatchObject(GONE);
+  await expect(owner.call(api.openConversation, { body: { contact_id, channel_id } })).rejects.toMatchObject(
+    GONE,
+  );
+  const { results } = await owner.call(api.assignMany, { body: { member_id: owner.id, chats: [{ id }] } });
+  expect(results).toMatchObject([{ moved: false, conversation: null, error: { code: 'not_found' } }]);
+}
+
 test('a large channel is gone at once, shows its progress, and is erased after a restart', async () => {
   const shop = await openShop(system);
   const { owner, channel, number } = shop;
@@ -116,9 +132,10 @@ test('a large channel is gone at once, shows its progress, and is erased after a
   expect(await progress(shop)).toMatchObject([{ kind: 'channel', label: 'Support', done: 200, total: 250 }]);
   expect((await owner.call(api.listChannels)).items).toEqual([]);
   expect([await shop.chats(), await shop.chats({ q: 'Hello' })]).toEqual([[], []]);
-  const [left] = (await pool.query('select id from conversations where channel_id = $1', [channel.id])).rows;
+  const [left] = (await pool.query('select * from conversations where channel_id = $1', [channel.id])).rows;
   for (const call of [api.getConversation, api.getThread, api.listMessages])
     await expect(shop.do(owner, call, left)).rejects.toMatchObject(GONE);
+  await expectNoWrites(shop, left);
   expect(await owner.call(api.changes, { query: { since: 1 } })).toMatchObject({ reload: true });
   await owner.call(api.connectChannel, { body: { external_id: number.id, credential: number.credential } });
   const chat = await shop.write(customer(1), 'Back again');
@@ -142,11 +159,13 @@ test('a contact with a long history is gone at once, and what they write meanwhi
   await expect(shop.do(admin, api.getThread, old)).rejects.toMatchObject(GONE);
   const assignOld = () => shop.do(admin, api.assignContact, old.contact, { member_id: admin.id });
   await expect(assignOld()).rejects.toMatchObject(GONE);
+  await expect(shop.do(admin, api.updateContact, old.contact, { name: 'Ana' })).rejects.toMatchObject(GONE);
   const chat = await shop.write(customer(1), 'Back again');
 
   await postponeJob('remove_contact');
   await finish(async () => {
     await expect(assignOld()).rejects.toMatchObject(GONE);
+    await expectNoWrites(shop, { ...old, contact_id: old.contact.id });
   });
   const repeated = ['wamid.copy1', 'wamid.copy2100'].map((id) => ({ from: customer(1), id }));
   await system.standins.meta.postWebhook(textWebhook(shop.number, repeated, system.clock.now()));

@@ -20,7 +20,7 @@ import { mediaFiles, messages, templates } from '../../core/schema/tables';
 import type { Write } from '../../core/writes/write';
 import type { Batch } from '../../core/writes/writeQueue';
 import { type ChatRow, hasWrittenSince } from '../conversations/chatRow';
-import { heldChat, loadChats } from '../conversations/chats';
+import { chatInUse, loadChats } from '../conversations/chats';
 import { applyEvent } from '../conversations/lifecycle/applyEvent';
 import { mediaPath } from '../media/links';
 import { partsProblem, slotProblem, templateMessage } from '../templates/message';
@@ -129,7 +129,7 @@ function archiveAnswered(write: Write, chat: ChatRow, by: string, seenSeq: numbe
 }
 
 function sendDraft(write: Write, { chatId, authorId, draft }: SendRequest): MessageRow {
-  const chat = heldChat(write, chatId);
+  const chat = chatInUse(write, chatId);
   const author = write.actor(authorId);
   const channel = found(write.channels.get(chat.channel_id), 'channel').kind;
   const send_at = draft.send_at ?? null;
@@ -198,7 +198,7 @@ export const sendDrafts: Batch<SendRequest, MessageRow> = async (write, requests
   );
   return requests.map((request) =>
     write.orRefusal(() => {
-      const key = `${heldChat(write, request.chatId).id} ${request.draft.client_id}`;
+      const key = `${chatInUse(write, request.chatId).id} ${request.draft.client_id}`;
       const message = sent.get(key) ?? sendDraft(write, request);
       if (message.client_id) sent.set(key, message);
       return message;
