@@ -119,7 +119,7 @@ test('typing redraws only the composer', async () => {
   expect(drawnTexts()).toEqual(expect.arrayContaining(['Maya', 'message 0', 'Ben']));
   ui.Text.mockClear();
   for (const text of ['H', 'He', 'Hey']) type(text);
-  expect(new Set(drawnTexts())).toEqual(new Set(['22 h to reply']));
+  expect(new Set(drawnTexts())).toEqual(new Set(['Send and archive']));
   expect(store.getState().drafts.get('a').text).toBe('Hey');
 });
 

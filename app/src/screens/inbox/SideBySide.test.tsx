@@ -41,7 +41,7 @@ test("typing redraws the composer and not the chat's row, which shows the draft 
   ui.Text.mockClear();
   for (const text of ['H', 'He', 'Hey']) fireEvent.changeText(screen.getByLabelText('Message'), text);
   const drawn = ui.Text.mock.calls.map(([{ children }]) => String(children));
-  expect(drawn.filter((text) => !text.endsWith('to reply'))).toEqual([]);
+  expect(new Set(drawn)).toEqual(new Set(['Send and archive']));
 
   screen.rerender(<InboxScreen route={{ params: {} }} />);
   expect(await screen.findByLabelText(/^Maya, Draft.*Hey/)).toBeTruthy();
