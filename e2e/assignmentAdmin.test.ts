@@ -244,16 +244,20 @@ test('an admin invites and manages agents, and only the owner manages admins', a
     .toEqual(expect.arrayContaining(['Make agent', 'Remove from the team']));
 });
 
-test('notifications are dismissed one by one or all at once', async () => {
+test('notifications say what happened, and are dismissed one by one or all at once', async () => {
   const team = await system.createTeam();
-  await customersWrite(system, team, 'Ada One', 'Ben Two', 'Cy Three');
+  const [ada] = await customersWrite(system, team, 'Ada One', 'Ben Two', 'Cy Three');
+  await assign(team.admin, ada, team.admin);
+  await assign(team.admin, ada, { id: null });
   const { page } = await system.open(team.agent, { path: '/app/notifications' });
   const rows = page.getByTestId('notification');
   await expect.poll(() => rows.count()).toBe(3);
   expect(await accessibilityFaults(page)).toEqual([]);
+  await sees(page, 'notification', 'Back in the queue: Ada One');
   await press(page, /^Dismiss.*Ben Two/);
   await expect.poll(() => rows.count()).toBe(2);
   await press(page, 'Clear all');
+  await press(page, 'Clear');
   await page.getByText('You are all caught up').waitFor();
   expect((await team.agent.call(api.listNotifications, { query: {} })).items).toEqual([]);
 });

@@ -10,6 +10,7 @@ import { Text } from './Text';
 export interface ListRowProps
   extends Pick<TappableProps, 'role' | 'aria-checked' | 'aria-label' | 'onLongPress' | 'testID'> {
   title: string;
+  titleLines?: number;
   subtitle?: string;
   icon?: Glyph;
   leading?: ReactNode;
@@ -44,6 +45,7 @@ const LINED_UP = { textAlign: 'left' } as const;
 export function ListRow(props: ListRowProps): ReactNode {
   const {
     title,
+    titleLines = 2,
     subtitle,
     icon,
     leading,
@@ -63,7 +65,12 @@ export function ListRow(props: ListRowProps): ReactNode {
       {leading}
       {icon && <Icon icon={icon} color={destructive ? 'danger' : 'muted'} />}
       <View style={{ flex: 1, gap: 2 }}>
-        <Text weight={500} color={destructive ? 'danger' : 'text'} numberOfLines={2} style={LINED_UP}>
+        <Text
+          weight={500}
+          color={destructive ? 'danger' : 'text'}
+          numberOfLines={titleLines}
+          style={LINED_UP}
+        >
           {title}
         </Text>
         {subtitle ? (

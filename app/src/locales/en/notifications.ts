@@ -1,6 +1,11 @@
 // Alerts: their list, their banner and the test. The server words each stored alert itself.
 export const notifications = {
   clearAll: 'Clear all',
+  clear: {
+    title: 'Clear all notifications?',
+    message: 'Chats that need a reply stay in the Inbox.',
+    confirm: 'Clear',
+  },
   dismiss: 'Dismiss: {{title}}',
   messages: '{{count}} messages',
   emptyTitle: 'You are all caught up',

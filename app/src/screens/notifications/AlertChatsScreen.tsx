@@ -1,8 +1,9 @@
 // The chats that one alert is about. Each leaves the list as it is opened, answered or moved on.
-import { api, type Conversation } from '@team-inbox/contract';
+import { api, type Conversation, inboxSortKey } from '@team-inbox/contract';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import type { ReactNode } from 'react';
 import { chatUpdate } from '../../client/answers';
+import { UrgentMark } from '../../components/assignment/UrgentMark';
 import { useRowFacts } from '../../components/inbox/useRowFacts';
 import { Avatar, EmptyState, ListRow, PagedList, Screen, Text, YStack } from '../../components/ui';
 import { usePagedCall } from '../../hooks/data/usePagedCall';
@@ -12,6 +13,9 @@ import type { ScreenProps } from '../../services/navigate';
 import { openAlert } from '../../services/openAlert';
 
 const GONE = 404;
+
+const inQueueOrder = (a: Conversation, b: Conversation): number =>
+  inboxSortKey(a, 'waiting') < inboxSortKey(b, 'waiting') ? 1 : -1;
 
 function CountedChat({ listed }: { listed: Conversation }): ReactNode {
   const chat = useChat(listed.id) ?? listed;
@@ -27,6 +31,7 @@ function CountedChat({ listed }: { listed: Conversation }): ReactNode {
       leading={<Avatar id={chat.contact_id} name={chat.contact.name} size={40} />}
       title={chat.contact.name}
       subtitle={`${line.lead?.text ?? ''}${line.text}`}
+      trailing={chat.urgent && <UrgentMark />}
       onPress={() => openAlert({ conversation_id: chat.id })}
     >
       <Text variant="caption" color="muted">
@@ -50,7 +55,7 @@ export function AlertChatsScreen({ route }: ScreenProps<'AlertChats'>): ReactNod
   return (
     <Screen title={t('common.screens.AlertChats')}>
       <PagedList
-        source={isOver ? { items: [] } : chats}
+        source={isOver ? { items: [] } : { ...chats, items: [...chats.items].sort(inQueueOrder) }}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <CountedChat listed={item} />}
         ListHeaderComponent={

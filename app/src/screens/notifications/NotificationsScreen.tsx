@@ -4,17 +4,38 @@ import Bell from 'lucide-react-native/icons/bell';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { AlertIcon } from '../../components/alerts/AlertIcon';
-import { Button, EmptyState, IconButton, ListRow, PagedList, Screen, Text } from '../../components/ui';
+import { UrgentMark } from '../../components/assignment/UrgentMark';
+import {
+  Button,
+  EmptyState,
+  IconButton,
+  ListRow,
+  PagedList,
+  Screen,
+  Text,
+  XStack,
+} from '../../components/ui';
 import { useNow } from '../../hooks/inbox/useNow';
 import { useChat, useDirectoryLoaded, useNotifications } from '../../hooks/selectors';
 import { t } from '../../locales';
 import { chats } from '../../services/client';
+import { confirm } from '../../services/confirm';
 import { openAlert } from '../../services/openAlert';
 import { toast } from '../../services/toast';
 import { formatAgo } from '../../utils/format';
 
 function dismiss(ids?: string[]): void {
   chats.dismissNotifications(ids).catch(toast.failure);
+}
+
+/** On a phone the button lies where the bell was, so a double tap would empty the list unread. */
+async function dismissAll(): Promise<void> {
+  const isSure = await confirm({
+    title: t('notifications.clear.title'),
+    message: t('notifications.clear.message'),
+    confirmLabel: t('notifications.clear.confirm'),
+  });
+  if (isSure) dismiss();
 }
 
 function open(notification: Notification): void {
@@ -24,10 +45,10 @@ function open(notification: Notification): void {
 }
 
 function NotificationRow({ notification }: { notification: Notification }): ReactNode {
-  const { id, kind, body, count, at } = notification;
-  // A Messenger or Instagram customer gets their name a moment after their first message.
-  const name = useChat(notification.conversation_id)?.contact.name;
-  const title = (kind === 'message' && name) || notification.title;
+  const { id, kind, title, body, count, at } = notification;
+  const chat = useChat(notification.conversation_id);
+  // A customer's name can arrive or change after the server has worded the title.
+  const newName = chat && !title.includes(chat.contact.name) && chat.contact.name;
   const now = useNow();
   const messages =
     kind === 'message' && notification.conversation_id && count > 1 && t('notifications.messages', { count });
@@ -37,6 +58,7 @@ function NotificationRow({ notification }: { notification: Notification }): Reac
       testID="notification"
       leading={<AlertIcon kind={kind} />}
       title={title}
+      titleLines={4}
       subtitle={body}
       actions={
         <IconButton
@@ -48,9 +70,12 @@ function NotificationRow({ notification }: { notification: Notification }): Reac
       }
       onPress={() => open(notification)}
     >
-      <Text variant="caption" color="muted">
-        {[formatAgo(at, now), messages].filter(Boolean).join(' · ')}
-      </Text>
+      <XStack flexWrap="wrap" gap={6}>
+        {chat?.urgent && <UrgentMark />}
+        <Text variant="caption" color="muted">
+          {[newName, formatAgo(at, now), messages].filter(Boolean).join(' · ')}
+        </Text>
+      </XStack>
     </ListRow>
   );
 }
@@ -62,9 +87,7 @@ export function NotificationsScreen(): ReactNode {
     <Screen
       title={t('common.screens.Notifications')}
       actions={
-        items.length > 0 && (
-          <Button kind="plain" label={t('notifications.clearAll')} onPress={() => dismiss()} />
-        )
+        items.length > 0 && <Button kind="plain" label={t('notifications.clearAll')} onPress={dismissAll} />
       }
     >
       <PagedList
