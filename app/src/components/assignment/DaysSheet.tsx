@@ -35,14 +35,17 @@ export function daysQuery({ first, last }: Days): { since?: string; until?: stri
 }
 
 export function DaysSheet({
+  initial,
   onPick,
   onClose,
 }: {
+  /** The days to adjust, from a screen that offers the presets itself. */
+  initial?: Days;
   onPick: (days: Days) => void;
   onClose: () => void;
 }): ReactNode {
-  const [first, setFirst] = useState<Date | null>(null);
-  const [last, setLast] = useState<Date | null>(null);
+  const [first, setFirst] = useState(initial?.first ?? null);
+  const [last, setLast] = useState(initial?.last ?? null);
   const backwards = first !== null && last !== null && startOfDay(last) < startOfDay(first);
 
   function pick(days: Days): void {
@@ -52,15 +55,17 @@ export function DaysSheet({
 
   return (
     <Sheet title={t('assignmentLog.date')} onClose={onClose}>
-      <ChipRow>
-        {PRESETS.map(({ label, from, to }) => (
-          <Chip
-            key={label}
-            label={label}
-            onPress={() => pick({ first: addDays(new Date(), from), last: addDays(new Date(), to) })}
-          />
-        ))}
-      </ChipRow>
+      {!initial && (
+        <ChipRow>
+          {PRESETS.map(({ label, from, to }) => (
+            <Chip
+              key={label}
+              label={label}
+              onPress={() => pick({ first: addDays(new Date(), from), last: addDays(new Date(), to) })}
+            />
+          ))}
+        </ChipRow>
+      )}
       <DateTimeField mode="date" label={t('assignmentLog.from')} value={first} onChange={setFirst} />
       <DateTimeField
         mode="date"

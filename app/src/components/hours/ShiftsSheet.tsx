@@ -38,7 +38,7 @@ export function ShiftsSheet({ member, onClose }: { member: Member; onClose: () =
   const { time_zone } = hours;
   const form = useForm({ resolver: zodResolver(shiftsForm), defaultValues: { shifts: member.shifts } });
   const { field, fieldState } = useController({ control: form.control, name: 'shifts' });
-  const switchWeek = useWeekSwitch(field, hours.week ?? USUAL_WEEK);
+  const switchWeek = useWeekSwitch(field, USUAL_WEEK);
   const submit = useSubmit(form, async ({ shifts }) => {
     const saved = await call(api.updateMember, { params: { id: member.id }, body: { shifts, time_zone } });
     onClose();

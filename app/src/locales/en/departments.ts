@@ -12,6 +12,7 @@ export const departments = {
   size_one: '{{count}} person',
   size_other: '{{count}} people',
   tags: 'Tags (optional)',
+  tagged: 'Contacts tagged {{tags}}',
   tagsHint: 'An unassigned chat comes here by itself if its contact has one of these tags.',
   delete: 'Delete department',
   deleteTitle: 'Delete {{name}}?',

@@ -12,7 +12,7 @@ const HEIGHT = 112;
 /** Half a line of the scale's text, which then sits level with its rule. */
 const MARGIN = 8;
 const FLOOR = HEIGHT - MARGIN;
-const SCALE_WIDTH = 68;
+const SCALE_WIDTH = 74;
 const MOST_NAMED_DAYS = 7;
 
 const weekday = new Intl.DateTimeFormat(undefined, { weekday: 'short', timeZone: 'UTC' });
@@ -64,7 +64,7 @@ export function DayChart({ days, figure, shape }: DayChartProps): ReactNode {
         {name}
       </Text>
       <XStack alignItems="stretch">
-        <YStack width={SCALE_WIDTH} justifyContent="space-between">
+        <YStack width={SCALE_WIDTH} paddingRight={6} alignItems="flex-end" justifyContent="space-between">
           {[figureText(figure, top), '0'].map((mark) => (
             <Text key={mark} variant="caption" color="muted" maxFontSizeMultiplier={1.3}>
               {mark}

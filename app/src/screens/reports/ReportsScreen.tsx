@@ -127,6 +127,7 @@ export function ReportsScreen(): ReactNode {
       </Loaded>
       {choosingRange && (
         <DaysSheet
+          initial={period}
           onPick={({ first, last }) =>
             setChosen({ first: first ?? last ?? new Date(), last: last ?? new Date() })
           }

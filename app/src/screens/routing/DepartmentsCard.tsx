@@ -23,13 +23,14 @@ export function DepartmentsCard({
       {routing.departments.map((department) => {
         const turn = turns.find(({ department_id }) => department_id === department.id);
         const count = members.filter(({ id }) => department.member_ids.includes(id)).length;
+        const tags = department.tags.join(', ');
         return (
           <ListRow
             key={department.id}
             chevron
             icon={Network}
             title={department.name}
-            subtitle={[t('departments.size', { count }), department.tags.join(', ')]
+            subtitle={[t('departments.size', { count }), tags && t('departments.tagged', { tags })]
               .filter(Boolean)
               .join(' · ')}
             onPress={() => setEditing({ department })}

@@ -39,7 +39,7 @@ function MemberRow({ member, onPress }: { member: Member; onPress: () => void })
       trailing={<Badge tone={role === 'agent' ? 'neutral' : 'accent'} label={t(`common.role.${role}`)} />}
       onPress={onPress}
     >
-      <Text variant="small" color="muted" numberOfLines={1}>
+      <Text variant="small" color="muted" numberOfLines={2}>
         {`${standingOf(member)} · ${member.email}`}
       </Text>
     </ListRow>
