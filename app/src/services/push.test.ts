@@ -211,18 +211,26 @@ test('the server hears of each coming to the front, but not of a reconnection', 
   expect(call.mock.calls.map(([{ path }]) => path)).toEqual(['/me/active', '/me/active']);
 });
 
-test('permission is asked only on request, and the device is registered once it is given', async () => {
+test('permission is asked only on request, and the device is registered only while it is given', async () => {
   mockPermission = { granted: false, canAskAgain: true };
   const { push, client, call, system } = await launch();
   const { OS } = require('react-native').Platform;
   expect(client.store.getState().pushPermission).toBe('undetermined');
   expect(system.requestPermissionsAsync).not.toHaveBeenCalled();
-  expect(call).not.toHaveBeenCalled();
+  const methods = () => call.mock.calls.map(([{ method }]) => method);
+  expect(methods()).not.toContain('POST');
   expect(system.setNotificationChannelAsync).toHaveBeenCalledTimes(OS === 'android' ? 3 : 0);
 
+  call.mockClear();
+  mockPermission = { granted: true };
   await push.requestPushPermission();
   await settle();
   expect(call.mock.calls.map(([, input]) => input.body)).toEqual([
     { push_token: 'device-token', platform: OS },
   ]);
+
+  mockPermission = { granted: false };
+  for (const inFront of [false, true]) client.store.setState({ inFront });
+  await settle();
+  expect(methods()).toEqual(['POST', 'DELETE']);
 });

@@ -48,19 +48,24 @@ export async function openPushSettings(): Promise<void> {
 export function startPush(started: Client): void {
   client = started;
   const { store, call, faults } = started;
-  let registeredAt: number | undefined;
+  let reported: { epoch: number; mayShow: boolean } | undefined;
 
   const readPermission = async () => store.setState({ pushPermission: await notifier.permission() });
 
   async function registerDevice(): Promise<void> {
-    const { epoch, pushPermission } = store.getState();
-    // The server takes a phone's token to mean that the member can be reached.
-    if (registeredAt === epoch || (notifier.platform !== 'web' && pushPermission !== 'granted')) return;
     const push_token = await pushService.register();
     if (!push_token) return;
     const { gateway } = await call(api.registerDevice, { body: { push_token, platform: notifier.platform } });
     viaGateway = gateway;
-    registeredAt = epoch;
+  }
+
+  /** Apple and Google accept a push that the phone may not show, and the server would count it as seen. */
+  async function reportDevice(): Promise<void> {
+    const mayShow = notifier.platform === 'web' || (await notifier.permission()) === 'granted';
+    const { epoch } = store.getState();
+    if (reported?.epoch === epoch && reported.mayShow === mayShow) return;
+    await (mayShow ? registerDevice() : call(api.forgetDevice));
+    reported = { epoch, mayShow };
   }
 
   store.subscribe((state, previous) => {
@@ -68,7 +73,7 @@ export function startPush(started: Client): void {
     const changed =
       state.syncCount !== previous.syncCount || state.pushPermission !== previous.pushPermission;
     // A failure is reported like any call's, and the next connection tries again.
-    if (changed && state.syncCount > 0) registerDevice().catch(() => {});
+    if (changed && state.syncCount > 0) reportDevice().catch(() => {});
   });
 
   followAlerts(started, { ...notifier, send: pushService.send });

@@ -109,6 +109,13 @@ export const accountCalls = {
     /** `gateway` says whether the server sends pushes itself, which a phone then need not repeat. */
     response: done.extend({ gateway: z.boolean() }),
   },
+  forgetDevice: {
+    method: 'DELETE',
+    path: '/devices',
+    access: 'member',
+    summary: 'Stop pushes to the devices that this token registered',
+    response: done,
+  },
   changes: {
     method: 'GET',
     path: '/changes',

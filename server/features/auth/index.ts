@@ -78,6 +78,11 @@ export async function authFeature(context: Context): Promise<void> {
     return { ...OK, gateway: context.adapters.push !== null };
   });
 
+  route(api.forgetDevice, async ({ caller }) => {
+    await db.rows(sql`delete from devices where session_id = ${caller.sessionId}`);
+    return OK;
+  });
+
   chores.every(HOUR, 'forget old codes and tokens', async () => {
     await forgetOldCodes(context);
     await db.rows(sql`delete from sessions where used_at < ${iso(clock.now() - SESSION_IDLE_MS)}`);

@@ -61,6 +61,15 @@ test('an open socket reaches nobody; a shown alert or a confirmed push does', as
   expect((await rowOf(shop.admin, suspended)).unreachable).toBe(false);
 });
 
+test('a phone that may no longer show notifications is not pushed to, so its owner is mailed', async () => {
+  const shop = await openShop(system);
+  await addPhone(shop.agent);
+  await shop.agent.call(api.forgetDevice);
+  const { id } = await given(shop, 1, shop.agent);
+  await shop.settle(GRACE);
+  expect([pushesTo(shop.agent), linked(shop.agent)]).toEqual([[], [[id]]]);
+});
+
 test('each wait, mention and escalation is mailed once, in at most one mail per 30 minutes', async () => {
   const shop = await openShop(system);
   const { agent, admin } = shop;

@@ -54,6 +54,7 @@ function inputs(ids, { spare, number, checkout }) {
     renameWorkspace: { body: { name: 'Corner Shop' } },
     listRemovals: {},
     registerDevice: { body: { push_token: randomUUID(), platform: 'android' } },
+    forgetDevice: {},
     changes: { query: { since: 0 } },
 
     listMembers: { query: { ...page, include_removed: true } },
