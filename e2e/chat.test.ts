@@ -76,7 +76,12 @@ test('acceptance check 6: closed window', async () => {
     .toBe('approved');
   const { page } = await system.open(agent, { path });
   await page.getByText('The 24-hour window has closed').waitFor();
-  expect(await page.getByLabel('Message', { exact: true }).isDisabled()).toBe(true);
+  const field = page.getByLabel('Message', { exact: true });
+  expect(await field.isEditable()).toBe(false);
+  await field.focus();
+  await page.keyboard.type('a');
+  expect(await page.getByRole('dialog').count(), 'typing there is no shortcut').toBe(0);
+  expect(await field.evaluate((element) => element === document.activeElement)).toBe(true);
   await screenshot(page, 'chat-closed');
 
   await press(page, 'Choose a template');

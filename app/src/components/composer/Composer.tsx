@@ -119,10 +119,11 @@ export const Composer = memo(function Composer(options: ComposerOptions): ReactN
         <BareInput
           ref={composer.input}
           multiline
-          {...(Platform.OS === 'web' && { rows: 1, disabled: locked })}
+          {...(Platform.OS === 'web' && { rows: 1 })}
           aria-label={t(mode === 'note' ? 'chat.composer.note' : 'chat.composer.message')}
           aria-invalid={Boolean(composer.problem)}
           placeholder={placeholderOf(composer)}
+          // Not disabled: it would lose the focus, and the next letters typed would act as shortcuts.
           editable={!locked}
           value={draft.text}
           onChangeText={composer.type}

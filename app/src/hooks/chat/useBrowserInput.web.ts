@@ -43,7 +43,8 @@ export function useBrowserInput(composer: ComposerState, suggestions: Suggestion
 
   function onKeyDown(event: KeyboardEvent): void {
     if (event.isComposing || event.keyCode === COMPOSING_KEY || event.shiftKey) return;
-    if (suggestions.handleKey(event.key)) event.preventDefault();
+    // An Enter that is held down would send the reply that it has just picked, or the next chat's draft.
+    if ((event.key === 'Enter' && event.repeat) || suggestions.handleKey(event.key)) event.preventDefault();
     else if (event.key === 'Escape') input.current?.blur();
     else if (event.key === 'Enter' && (event.ctrlKey || event.metaKey) && composer.canFinish) {
       event.preventDefault();

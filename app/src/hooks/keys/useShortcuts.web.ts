@@ -30,7 +30,7 @@ function letterOf({ key, code }: KeyboardEvent): string {
 
 function shortcutOf(event: KeyboardEvent): Shortcut | undefined {
   if (event.ctrlKey || event.metaKey || event.isComposing) return undefined;
-  if (event.altKey) return WITH_ALT[event.key];
+  if (event.altKey) return event.shiftKey ? undefined : WITH_ALT[event.key];
   if (isField(event.target) || store.getState().preferences.singleKeysOff) return undefined;
   const shortcut = BY_KEY.get(letterOf(event));
   // A key that is held down must not archive one chat after another.
