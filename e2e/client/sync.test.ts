@@ -1,5 +1,5 @@
 // The cache, catching up, paging, read marks and presence, against the real server.
-import { api } from '@team-inbox/contract';
+import { api, DAY } from '@team-inbox/contract';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { itemsInRange } from '../../app/src/stores/slices/threads';
 import { listSelector, shownChat } from '../../app/src/stores/views';
@@ -135,6 +135,30 @@ test('a chat read offline is marked on reconnect', async () => {
   expect(await unreadOnServer()).toBe(1);
   device.setNetwork(true);
   await expect.poll(unreadOnServer).toBe(0);
+});
+
+test('a message that the device has yet to hear of is not read or put away with the rest', async () => {
+  const { team, id, device, unreadOnServer, unreadHere } = await opened();
+  device.network.frames.hold();
+  await team.customerWrites(1, 'One more thing');
+  const { archive, noReplyNeeded, snooze } = device.chats;
+  for (const putAway of [archive, noReplyNeeded, () => snooze(id, new Date(Date.now() + DAY).toISOString())])
+    await expect(putAway(id)).rejects.toMatchObject({ code: 'customer_wrote' });
+  watchEnd(device, id)();
+  await expect.poll(() => device.state().localReads.size).toBe(0);
+  device.network.frames.release();
+  await expectLevelWithServer(device);
+  expect([await unreadOnServer(), unreadHere()]).toEqual([2, 2]);
+});
+
+test('a message that arrives out of view keeps the open chat from being archived until it is seen', async () => {
+  const { team, id, device, unreadHere } = await opened();
+  device.attention.show(id);
+  await team.customerWrites(1, 'One more thing');
+  await expect.poll(unreadHere).toBe(2);
+  await expect(device.chats.archive(id)).rejects.toMatchObject({ code: 'customer_wrote' });
+  device.attention.caughtUp(id);
+  expect(await device.chats.archive(id)).toMatchObject({ status: 'archived' });
 });
 
 test('colleagues see who is viewing and typing, again after a reconnect', async () => {

@@ -16,6 +16,8 @@ export interface Attention {
   setTyping(typing: boolean): void;
   /** Says that whatever is unread in the chat, as it is now, has been in view. Until then it stays unread. */
   caughtUp(chatId: string): void;
+  /** The chat's `seq` as the member knows it. On screen, what has arrived out of view is left out. */
+  seenSeq(chatId: string): number | undefined;
   markRead(chatId: string): void;
   forgetLocalRead(chatId: string): void;
 }
@@ -35,6 +37,7 @@ function hasAlerts(state: AppState, chat: Conversation): boolean {
 
 export function createAttention({ store, call }: Context, sync: Sync): Attention {
   const caughtUpWith = new WeakSet<Conversation>();
+  let seenOnScreen: Conversation | undefined;
   let lastSeen = '';
   let typingSentAt = 0;
   let typingLapse: ReturnType<typeof setTimeout> | undefined;
@@ -46,9 +49,9 @@ export function createAttention({ store, call }: Context, sync: Sync): Attention
     store.setState({ localReads });
   }
 
-  function tellServer(chatId: string): void {
+  function tellServer({ id: chatId, seq }: Conversation): void {
     const read = store.getState().localReads.get(chatId);
-    call(api.markRead, { params: { id: chatId } }).then(
+    call(api.markRead, { params: { id: chatId }, query: { seen_seq: seq } }).then(
       () => store.getState().localReads.get(chatId) === read && setLocalRead(chatId, null),
       // It stays owed, and goes on the next connection.
       () => {},
@@ -61,11 +64,12 @@ export function createAttention({ store, call }: Context, sync: Sync): Attention
     if (!chat || (chat.unread_count === 0 && !hasAlerts(state, chat))) return;
     const owed = !state.preferences.incognito;
     // If this fails the alerts stay, and opening the chat tries again.
-    if (!owed && hasAlerts(state, chat)) call(api.markSeen, { params: { id: chatId } }).catch(() => {});
+    if (!owed && hasAlerts(state, chat))
+      call(api.markSeen, { params: { id: chatId }, query: { seen_seq: chat.seq } }).catch(() => {});
     if (!owed && chat.unread_count === 0) return;
     const unreadFrom = chat.preview && `${chat.preview.position}~`;
     setLocalRead(chatId, { count: chat.unread_count, lastInboundAt: chat.last_inbound_at, unreadFrom, owed });
-    if (owed) tellServer(chatId);
+    if (owed) tellServer(chat);
   }
 
   /** A mark made offline is not sent if more has arrived since: nobody has read that. */
@@ -74,7 +78,7 @@ export function createAttention({ store, call }: Context, sync: Sync): Attention
     for (const [id, read] of localReads) {
       const chat = chats.get(id);
       const nothingSince = chat?.unread_count === read.count && chat.last_inbound_at === read.lastInboundAt;
-      if (read.owed && nothingSince) tellServer(id);
+      if (read.owed && nothingSince) tellServer(chat);
     }
   }
 
@@ -117,13 +121,19 @@ export function createAttention({ store, call }: Context, sync: Sync): Attention
   return {
     markRead,
     forgetLocalRead: (chatId) => setLocalRead(chatId, null),
+    seenSeq(chatId) {
+      const { chats, chatOnScreen } = store.getState();
+      return ((chatOnScreen === chatId && seenOnScreen) || chats.get(chatId))?.seq;
+    },
     caughtUp(chatId) {
       const chat = store.getState().chats.get(chatId);
+      if (store.getState().chatOnScreen === chatId) seenOnScreen = chat;
       if (!chat || caughtUpWith.has(chat)) return;
       caughtUpWith.add(chat);
       readWhatIsNew(store.getState());
     },
     show(chatId) {
+      seenOnScreen = store.getState().chats.get(chatId);
       store.setState({ chatOnScreen: chatId });
       return () => {
         if (store.getState().chatOnScreen === chatId) store.setState({ chatOnScreen: null });

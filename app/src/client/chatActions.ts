@@ -58,7 +58,7 @@ export interface ChatActions {
   dismissNotifications(ids?: string[]): Promise<void>;
 }
 
-type PlainCommand = 'archive' | 'unarchive' | 'markUnread' | 'noReplyNeeded' | 'needsReply' | 'undoSnooze';
+type PlainCommand = 'unarchive' | 'markUnread' | 'needsReply' | 'undoSnooze';
 
 const NO_WAIT = { waiting_since: null, wait_stage: null, queued: false, is_load: false };
 
@@ -133,10 +133,19 @@ export function createChatActions(context: Context, attention: Attention): ChatA
       guessing([{ chatId, patch }], () => call(api[name], { params: { id: chatId } }));
   }
 
+  const asSeen = (id: string) => ({ params: { id }, query: { seen_seq: attention.seenSeq(id) } });
+
+  function puttingAway(name: 'archive' | 'noReplyNeeded', patch: Guess['patch']) {
+    return (chatId: string) => {
+      const input = asSeen(chatId);
+      return guessing([{ chatId, patch }], () => call(api[name], input));
+    };
+  }
+
   return {
-    archive: simple('archive', CLEARED.archive),
+    archive: puttingAway('archive', CLEARED.archive),
     unarchive: simple('unarchive', { status: 'open' }),
-    noReplyNeeded: simple('noReplyNeeded', NO_WAIT),
+    noReplyNeeded: puttingAway('noReplyNeeded', NO_WAIT),
     undoSnooze: simple('undoSnooze', { snoozed_until: null }),
 
     needsReply(chatId) {
@@ -146,9 +155,8 @@ export function createChatActions(context: Context, attention: Attention): ChatA
 
     snooze(chatId, until) {
       const patch = { ...(until && NO_WAIT), snoozed_until: until };
-      return guessing([{ chatId, patch }], () =>
-        askingTwice(() => call(api.snooze, { params: { id: chatId }, body: { until } })),
-      );
+      const input = { ...asSeen(chatId), body: { until } };
+      return guessing([{ chatId, patch }], () => askingTwice(() => call(api.snooze, input)));
     },
 
     setUrgent(chatId, urgent) {

@@ -28,6 +28,9 @@ export const inboxFilterQuery = z
   })
   .partial();
 
+/** The chat's `seq` as the person saw it. */
+const asSeen = z.object({ seen_seq: z.coerce.number<number>().int().min(0).optional() });
+
 export const conversationCalls = {
   listConversations: {
     method: 'GET',
@@ -107,16 +110,20 @@ export const conversationCalls = {
     method: 'POST',
     path: '/conversations/:id/read',
     access: 'member',
-    summary: "Clear the unread count and the caller's alerts, and send the read mark",
+    summary:
+      "Clear the unread count and the caller's alerts, and send the read mark. It does nothing if the customer has written since `seen_seq`",
     params: byId,
+    query: asSeen,
     response: Conversation,
   },
   markSeen: {
     method: 'POST',
     path: '/conversations/:id/seen',
     access: 'member',
-    summary: 'Clear only the caller’s alerts and "New to you", as opening a chat in incognito does',
+    summary:
+      'Clear only the caller’s alerts and "New to you", as opening a chat in incognito does. It does nothing if the customer has written since `seen_seq`',
     params: byId,
+    query: asSeen,
     response: Conversation,
   },
   markUnread: {
@@ -131,8 +138,10 @@ export const conversationCalls = {
     method: 'POST',
     path: '/conversations/:id/archive',
     access: 'member',
-    summary: 'Archive the chat, which ends its wait and keeps its assignee',
+    summary:
+      'Archive the chat, which ends its wait and keeps its assignee. It is refused if the customer has written since `seen_seq`',
     params: byId,
+    query: asSeen,
     response: Conversation,
   },
   unarchive: {
@@ -147,8 +156,9 @@ export const conversationCalls = {
     method: 'POST',
     path: '/conversations/:id/no-reply-needed',
     access: 'member',
-    summary: 'End the wait without replying',
+    summary: 'End the wait without replying. It is refused if the customer has written since `seen_seq`',
     params: byId,
+    query: asSeen,
     response: Conversation,
   },
   needsReply: {
@@ -163,8 +173,10 @@ export const conversationCalls = {
     method: 'POST',
     path: '/conversations/:id/snooze',
     access: 'member',
-    summary: 'Put the chat away for up to 90 days, or wake it with null',
+    summary:
+      'Put the chat away for up to 90 days, or wake it with null. It is refused if the customer has written since `seen_seq`',
     params: byId,
+    query: asSeen,
     body: z.object({ until: timeField.nullable() }),
     response: Conversation,
   },

@@ -1,5 +1,6 @@
 // A chat as the server holds it.
 import type { Conversation } from '@team-inbox/contract';
+import { conflict } from '../../core/errors';
 import type { ContactRow, InWorkspace } from '../../core/schema/rows';
 import type { Alarm, ChatState } from './lifecycle/state';
 
@@ -23,4 +24,10 @@ export interface ChatRow extends Conversation, ChatState, InWorkspace {
 /** `seenSeq` is the `seq` of the chat as someone last saw it. */
 export function hasWrittenSince(chat: ChatRow, seenSeq: number = chat.seq): boolean {
   return chat.inbound_seq > seenSeq;
+}
+
+/** For a request that would put away a message which its caller has not seen. */
+export function refuseIfWrittenSince(chat: ChatRow, seenSeq: number | undefined): void {
+  if (hasWrittenSince(chat, seenSeq))
+    throw conflict('customer_wrote', `${chat.contact.name} has written again. Read that first.`);
 }

@@ -1,10 +1,10 @@
 // Archives a selection of chats, or marks it read or as needing no reply, and takes that back.
 import { api, type CallResult, type Clearing } from '@team-inbox/contract';
 import type { Context } from '../../core/context';
-import { conflict, Refusal } from '../../core/errors';
+import { Refusal } from '../../core/errors';
 import { fitting } from '../../core/paging';
 import type { Write } from '../../core/writes/write';
-import { type ChatRow, hasWrittenSince } from './chatRow';
+import { type ChatRow, refuseIfWrittenSince } from './chatRow';
 import { heldChat, loadChats } from './chats';
 import { conversations } from './chatTable';
 import { applyEvent } from './lifecycle/applyEvent';
@@ -20,7 +20,7 @@ const IS_LEFT_TO_DO: Record<Clearing, (chat: ChatRow) => boolean> = {
 /** Nobody has opened the chat, so the customer gets no read receipt. */
 function clear(write: Write, chat: ChatRow, by: string, action: Clearing, seenSeq?: number): boolean {
   if (!IS_LEFT_TO_DO[action](chat)) return false;
-  if (hasWrittenSince(chat, seenSeq)) throw conflict('customer_wrote', 'The customer has written since.');
+  refuseIfWrittenSince(chat, seenSeq);
   const { unread_count, unread_from } = chat;
   const unread = action === 'mark_read' ? { unread_count, unread_from } : undefined;
   applyEvent(write, chat, { type: 'cleared', by, action, unread });

@@ -159,8 +159,9 @@ export function useComposer({ chat, channel, ref, onSent }: ComposerOptions): Co
       else if (await mayReply(editor.latest().text)) await sendReply(sender);
     },
     async sendAndArchive() {
+      const seen_seq = attention.seenSeq(chat.id) ?? chat.seq;
       if (!canFinish || !(await mayReply(editor.latest().text))) return;
-      if (!(await sendReply(sender, { seen_seq: chat.seq }))) return;
+      if (!(await sendReply(sender, { seen_seq }))) return;
       const action = { label: t('triage.backToChat'), onPress: () => openChat(chat.id) };
       toast.info(t('triage.sendingAndArchiving'), { detail: chat.contact.name, action });
       await goOnFrom(chat);
