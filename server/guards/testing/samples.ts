@@ -92,6 +92,7 @@ function inputs(ids, { spare, number, checkout }) {
       { query: { ...filter, ...page, assignee: ids.member } },
       { query: { ...page, q: 'maya', channel_id: ids.channel, assignee: ids.member } },
       { query: { q: 'hello' } },
+      { query: { q: 'hello', except_channel_id: ids.channel } },
       {
         query: { ...page, sort: 'waiting', queued: true, snoozed: false, is_load: false, wait_stage: 'open' },
       },
