@@ -23,7 +23,8 @@ function isQuiet({ meta }: Partial<MessageRow>): boolean {
 
 export function showInPreview(write: Write, chat: ChatRow, message: MessageRow): void {
   const { id, position, direction, author_id, kind, status, meta } = message;
-  const body = excerpt(message.body || meta.files?.[0]?.filename || meta.location?.name || '');
+  const filename = meta.files?.find((file) => !file.voice)?.filename;
+  const body = excerpt(message.body || filename || meta.location?.name || '');
   const deleted = meta.deleted ?? false;
   const shown = chat.preview;
   if (

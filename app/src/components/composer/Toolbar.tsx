@@ -15,7 +15,7 @@ import { t } from '../../locales';
 import { haptic } from '../../services/haptics';
 import { RADIUS, TARGET } from '../../theme';
 import { formatDuration } from '../../utils/format';
-import { Badge, IconButton, Tappable, XStack } from '../ui';
+import { Badge, IconButton, Tappable, Text, XStack } from '../ui';
 import type { ComposerSheet } from './sheetProps';
 
 function Countdown({ lastInboundAt }: { lastInboundAt: string | null }): ReactNode {
@@ -44,7 +44,17 @@ function SendAndArchive({ onPress }: { onPress(): void }): ReactNode {
         borderRadius: RADIUS.medium,
       }}
     >
-      <Badge tone="accent" label={t('triage.sendAndArchive')} />
+      <XStack
+        paddingHorizontal={8}
+        paddingVertical={6}
+        borderRadius={RADIUS.pill}
+        borderWidth={1}
+        borderColor="accent"
+      >
+        <Text variant="caption" weight={600} color="accent" numberOfLines={1} style={{ flexShrink: 1 }}>
+          {t('triage.sendAndArchive')}
+        </Text>
+      </XStack>
     </Tappable>
   );
 }

@@ -122,8 +122,17 @@ export const FilteredChats = memo(function FilteredChats({
   return <Rows {...rows} list={list} source={source} topic={topic} empty={empty} onScroll={onScroll} />;
 });
 
-export function FoundChats({ typed, ...rows }: RowsProps & { typed: string }): ReactNode {
+interface FoundProps extends RowsProps {
+  typed: string;
+  /** Called once the search has answered, with its first hit if there is one. */
+  onAnswer?(first: FoundConversation | undefined): void;
+}
+
+export function FoundChats({ typed, onAnswer, ...rows }: FoundProps): ReactNode {
   const source = useFoundChats(typed);
+  useEffect(() => {
+    if (!source.loading) onAnswer?.(source.error ? undefined : source.items[0]);
+  });
   const list = useRef<FlashListRef<FoundConversation>>(null);
   const offline = useConnection() === 'offline';
   const empty = (

@@ -153,7 +153,7 @@ export const chat = {
   schedule: {
     when: 'Date and time',
     set: 'Set time',
-    chosen: 'Scheduled once you send it · {{when}}',
+    chosen: 'Scheduled once you send it:\n{{when}}',
     inAnHour: 'In an hour',
     too_soon: 'Choose a time at least 1 minute from now.',
     too_far: 'Choose a time within 30 days.',

@@ -40,17 +40,12 @@ import { setPreferences, store } from '../../services/client';
 import { pressUndo } from '../../services/undoToast';
 import { RADIUS, TARGET, useFitsCustomer } from '../../theme';
 import { formatUntil } from '../../utils/formatUntil';
+import { addressOf } from './addressOf';
 import { type HeaderSheet, HeaderSheets } from './HeaderSheets';
 
-function ContactTitle({
-  chat: { contact, customer_phone, channel_id, is_group, urgent },
-  onPress,
-}: {
-  chat: Conversation;
-  onPress: () => void;
-}): ReactNode {
+function ContactTitle({ chat, onPress }: { chat: Conversation; onPress: () => void }): ReactNode {
+  const { contact, channel_id, urgent } = chat;
   const channel = useChannel(channel_id);
-  const address = is_group ? t('chat.header.group') : (customer_phone ?? contact.phone ?? contact.handle);
   const corner = channel && <Icon icon={CHANNEL_KINDS[channel.kind].icon} size={12} color="muted" />;
   return (
     <Tappable
@@ -62,13 +57,13 @@ function ContactTitle({
     >
       <Avatar id={contact.id} name={contact.name} size={34} corner={corner} />
       <View style={{ flexShrink: 1 }}>
-        <Text role="heading" aria-level={1} variant="heading" numberOfLines={1}>
+        <Text role="heading" aria-level={1} variant="heading" numberOfLines={1} style={{ textAlign: 'left' }}>
           {contact.name}
         </Text>
         <XStack gap={6}>
           {urgent && <UrgentMark />}
           <Text variant="caption" color="muted" numberOfLines={1} style={{ flexShrink: 1 }}>
-            {[channel?.label, address !== contact.name && address].filter(Boolean).join(' · ')}
+            {[channel?.label, addressOf(chat)].filter(Boolean).join(' · ')}
           </Text>
         </XStack>
       </View>

@@ -1,5 +1,5 @@
 // The list side of the Inbox: its bars, search, rows and their sheets.
-import { LIMITS } from '@team-inbox/contract';
+import { type FoundConversation, LIMITS } from '@team-inbox/contract';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import { memo, type ReactNode, useEffect, useLayoutEffect, useMemo, useRef, useState } from 'react';
@@ -33,6 +33,7 @@ import { useChat, useSelector } from '../../hooks/selectors';
 import { t } from '../../locales';
 import { store } from '../../services/client';
 import { openChat } from '../../services/navigate';
+import { useIsSplit } from '../../theme';
 
 type OpenSheet =
   | { type: 'filter' | 'selection' }
@@ -98,6 +99,14 @@ export const InboxPane = memo(function InboxPane({
   );
   const rows = { handlers, currentId, selectedIds: ids };
 
+  // On a phone, the search key only puts the keyboard away from the hits.
+  const split = useIsSplit();
+  const [opensHit, setOpensHit] = useState(false);
+  function openHit(hit: FoundConversation | undefined): void {
+    setOpensHit(false);
+    if (hit) handlers.open(hit.id, hit.match?.position);
+  }
+
   return (
     <YStack flex={1} backgroundColor="page">
       {ids ? <SelectionHeader selection={selection} offerAll={!typed} /> : <InboxHeader />}
@@ -113,7 +122,11 @@ export const InboxPane = memo(function InboxPane({
                 label={t('inbox.search')}
                 onKeyPress={({ nativeEvent }) => nativeEvent.key === 'Escape' && searchField.current?.blur()}
                 value={search}
-                onChangeText={setSearch}
+                onChangeText={(text) => {
+                  setSearch(text);
+                  setOpensHit(false);
+                }}
+                onSubmitEditing={() => setOpensHit(split && !ids)}
                 maxLength={LIMITS.searchChars}
               />
             </YStack>
@@ -136,7 +149,11 @@ export const InboxPane = memo(function InboxPane({
           </XStack>
           {!typed && <InboxFilters />}
           <QueueReasons isQueue={filter.queued === true && !typed}>
-            {typed ? <FoundChats {...rows} typed={typed} /> : <FilteredChats {...rows} filter={filter} />}
+            {typed ? (
+              <FoundChats {...rows} typed={typed} onAnswer={opensHit ? openHit : undefined} />
+            ) : (
+              <FilteredChats {...rows} filter={filter} />
+            )}
           </QueueReasons>
         </YStack>
       )}

@@ -10,11 +10,23 @@ import { keyFor } from '../../../hooks/keys/shortcuts';
 import { useChat } from '../../../hooks/selectors';
 import { t } from '../../../locales';
 import { setPreferences } from '../../../services/client';
+import { addressOf } from '../addressOf';
 
 const CustomerDetails = lazyPart(async () => (await import('./CustomerDetails')).CustomerDetails);
 
 const SHARE_OF_WINDOW = 0.19;
 const WIDEST = 340;
+
+/** In full and ready to copy, since the header cuts it short. */
+function Address({ chat }: { chat: Conversation }): ReactNode {
+  const address = addressOf(chat);
+  if (!address) return null;
+  return (
+    <Text selectable color="muted">
+      {address}
+    </Text>
+  );
+}
 
 export const CustomerPanel = memo(function CustomerPanel({
   chatId,
@@ -48,7 +60,17 @@ export const CustomerPanel = memo(function CustomerPanel({
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ gap: 16, padding: 16, paddingBottom: 16 + bottom }}
       >
-        {chat && <CustomerDetails key={chat.id} chat={chat} />}
+        {chat && (
+          <>
+            <YStack>
+              <Text selectable weight={600} style={{ textAlign: 'left' }}>
+                {chat.contact.name}
+              </Text>
+              <Address chat={chat} />
+            </YStack>
+            <CustomerDetails key={chat.id} chat={chat} />
+          </>
+        )}
       </ScrollView>
     </YStack>
   );
@@ -57,6 +79,7 @@ export const CustomerPanel = memo(function CustomerPanel({
 export function CustomerSheet({ chat, onClose }: { chat: Conversation; onClose(): void }): ReactNode {
   return (
     <Sheet title={chat.contact.name} onClose={onClose}>
+      <Address chat={chat} />
       <CustomerDetails chat={chat} onLeave={onClose} />
     </Sheet>
   );
