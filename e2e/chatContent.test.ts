@@ -103,6 +103,13 @@ test("a customer's photo opens, audio plays and a document downloads whole", asy
   const shown = page.getByRole('dialog').locator('img');
   await expect.poll(() => shown.evaluate((image) => image.naturalWidth)).toBe(1024);
   await screenshot(page, 'chat-viewer');
+  const { width } = await shown.boundingBox();
+  await expect
+    .poll(async () => {
+      await page.mouse.dblclick(195, 420);
+      return (await shown.boundingBox()).width;
+    })
+    .toBeGreaterThan(width);
   await press(page, 'Close');
 
   await press(page, /^(Audio|Voice message)/);

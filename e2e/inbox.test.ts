@@ -111,6 +111,34 @@ test('a swipe archives with undo, and takes a chat in one tap', async () => {
     .toMatchObject({ assignee_id: agent.id });
 });
 
+test('a finger opens a row and a tap closes it, and dragging a sheet down dismisses it', async () => {
+  const { agent } = await busyTeam();
+  const { page } = await system.open(agent, { android: true });
+  const session = await page.context().newCDPSession(page);
+  async function drag(target, dx, dy) {
+    await target.tap({ trial: true });
+    const box = await target.boundingBox();
+    const at = (share) => [{ x: box.x + 280 + dx * share, y: box.y + box.height / 2 + dy * share }];
+    await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: at(0) });
+    for (const share of [0.1, 0.2, 0.5, 1])
+      await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: at(share) });
+    await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+    return box;
+  }
+
+  const archive = page.getByRole('button', { name: 'Archive', exact: true });
+  const { y } = await drag(row(page, MARIA), -200, 0);
+  await archive.tap({ trial: true });
+  await screenshot(page, 'inbox-swiped');
+  await page.touchscreen.tap(30, y + 30);
+  await archive.waitFor({ state: 'detached' });
+
+  await row(page, LENA).click({ button: 'right' });
+  await drag(page.getByRole('dialog').getByRole('heading'), 0, 220);
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
+  await expectRows(page, [MARIA, OMAR, LENA]);
+});
+
 test("a row's menu marks unread and ends a wait", async () => {
   const { agent } = await busyTeam();
   const { page } = await system.open(agent);

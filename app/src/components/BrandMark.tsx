@@ -1,6 +1,6 @@
 // The app's icon, for Sign-in.
 import type { ReactNode } from 'react';
-import Svg, { Path, Rect } from 'react-native-svg';
+import { Path, Rect, Svg } from './ui/svg';
 import { BRAND } from '../theme/brand';
 
 export function BrandMark(): ReactNode {

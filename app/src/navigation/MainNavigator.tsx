@@ -12,7 +12,7 @@ import {
   useState,
 } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import { useReducedMotion } from '../components/ui/motion';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { AlertBanner } from '../components/alerts/AlertBanner';
 import { DrawerPanel } from '../components/drawer/DrawerPanel';

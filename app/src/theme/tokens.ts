@@ -105,4 +105,6 @@ export const WIDTH = {
   drawer: 264,
 } as const;
 export const SPRING = { damping: 25, stiffness: 300, mass: 0.8, overshootClamping: true } as const;
+/** The opacity of a placeholder for what is loading. */
+export const PULSE = { from: 0.8, to: 0.4, ms: 1200 };
 export const FLOATING_SHADOW = '0 4px 16px rgba(0,0,0,0.18)';

@@ -1,12 +1,12 @@
 // Slides a row aside to show its actions. Only one row is open at a time.
 import { type ReactNode, type RefObject, useLayoutEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import useLatestCallback from 'use-latest-callback';
 import { haptic } from '../../services/haptics';
 import { usePalette } from '../../theme';
 import { Icon, Tappable, Text } from '../ui';
 import type { RowAction } from './rowActions';
+import { Swipeable, type SwipeableMethods } from './Swipeable';
 
 const ACTION_WIDTH = 76;
 const TINTED = ['take', 'assign'];

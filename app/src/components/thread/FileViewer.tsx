@@ -5,13 +5,13 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ShownFile } from '../../hooks/chat/fileLinks';
 import { saveFile, useFileUrl } from '../../hooks/chat/fileLinks';
 import { t } from '../../locales';
-import { AlwaysDark, SPRING } from '../../theme';
+import { AlwaysDark } from '../../theme';
 import { Button, IconButton, Overlay, Spinner, Text, XStack } from '../ui';
+import { Moving, springTo, useMotionValue } from '../ui/motion';
 import { UnplayableActions, useUnplayableReason } from './Unplayable';
 import { VideoPlayer } from './VideoPlayer';
 import { fileTitle } from './wording';
@@ -29,16 +29,13 @@ function ZoomablePhoto({
   label: string;
   onClose: () => void;
 }): ReactNode {
-  const scale = useSharedValue(1);
-  const x = useSharedValue(0);
-  const y = useSharedValue(0);
-  const placed = useAnimatedStyle(() => ({
-    transform: [{ translateX: x.get() }, { translateY: y.get() }, { scale: scale.get() }],
-  }));
+  const scale = useMotionValue(1);
+  const x = useMotionValue(0);
+  const y = useMotionValue(0);
   function zoomTo(zoom: number): void {
-    scale.set(withSpring(zoom, SPRING));
-    x.set(withSpring(0, SPRING));
-    y.set(withSpring(0, SPRING));
+    springTo(scale, zoom);
+    springTo(x, 0);
+    springTo(y, 0);
   }
   const pinch = Gesture.Pinch()
     .runOnJS(true)
@@ -60,7 +57,7 @@ function ZoomablePhoto({
     .onEnd(() => zoomTo(scale.get() > 1 ? 1 : TAP_ZOOM));
   return (
     <GestureDetector gesture={Gesture.Simultaneous(pinch, drag, doubleTap)}>
-      <Animated.View style={[StyleSheet.absoluteFill, placed]}>
+      <Moving x={x} y={y} scale={scale} style={StyleSheet.absoluteFill}>
         <Image
           source={{ uri: url }}
           accessibilityLabel={label}
@@ -69,7 +66,7 @@ function ZoomablePhoto({
           draggable={false}
           style={{ flex: 1 }}
         />
-      </Animated.View>
+      </Moving>
     </GestureDetector>
   );
 }

@@ -3,13 +3,13 @@ import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useEffect } from 'react';
 import { Pressable, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '../../locales';
-import { FLOATING_SHADOW, RADIUS, SPRING, useIsWide, usePalette, WIDTH } from '../../theme';
+import { FLOATING_SHADOW, RADIUS, useIsWide, usePalette, WIDTH } from '../../theme';
 import { IconButton } from './Button';
 import { FormScrollView } from './FormScrollView';
 import { KeyboardAvoidingView } from './keyboard';
+import { Moving, springTo, useMotionValue } from './motion';
 import { Overlay } from './Overlay';
 import { XStack, YStack } from './Stack';
 import { Text } from './Text';
@@ -42,16 +42,15 @@ function Panel({ onClose, title, header, footer, body = 'form', children }: Shee
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const centred = useIsWide();
-  const offset = useSharedValue(centred ? 12 : 160);
-  useEffect(() => offset.set(withSpring(0, SPRING)), [offset]);
-  const slide = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
+  const offset = useMotionValue(centred ? 12 : 160);
+  useEffect(() => springTo(offset, 0), [offset]);
   const drag = Gesture.Pan()
     .enabled(!centred)
     .runOnJS(true)
     .activeOffsetY(10)
     .onUpdate((event) => offset.set(Math.max(0, event.translationY)))
     .onEnd((event) => {
-      offset.set(withSpring(0, SPRING));
+      springTo(offset, 0);
       if (event.translationY > DISMISS_DRAG) onClose();
     });
   const shape: ViewStyle = centred
@@ -73,7 +72,8 @@ function Panel({ onClose, title, header, footer, body = 'form', children }: Shee
         backgroundColor: palette.scrim,
       }}
     >
-      <Animated.View
+      <Moving
+        y={offset}
         style={[
           {
             width: '100%',
@@ -85,7 +85,6 @@ function Panel({ onClose, title, header, footer, body = 'form', children }: Shee
           },
           body === 'list' && { height: 640 },
           shape,
-          slide,
         ]}
       >
         <GestureDetector gesture={drag}>
@@ -121,7 +120,7 @@ function Panel({ onClose, title, header, footer, body = 'form', children }: Shee
             {footer}
           </YStack>
         )}
-      </Animated.View>
+      </Moving>
       {/* Last, so that a browser gives the first focus to the sheet's own controls. */}
       <Pressable
         aria-hidden

@@ -1,11 +1,11 @@
 // What stands in for content that is empty, on its way, or failed to load.
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import { type ReactNode, useEffect } from 'react';
-import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
+import type { ReactNode } from 'react';
 import { t } from '../../locales';
 import { errorText } from '../../utils/errorText';
 import { Button } from './Button';
 import { type Glyph, Icon } from './Icon';
+import { Pulsing } from './motion';
 import { XStack, YStack } from './Stack';
 import { Text } from './Text';
 
@@ -58,12 +58,8 @@ export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => 
 }
 
 export function Skeleton({ rows = 6 }: { rows?: number }): ReactNode {
-  const opacity = useSharedValue(0.8);
-  // Reanimated skips the pulse under reduced motion.
-  useEffect(() => opacity.set(withRepeat(withTiming(0.4, { duration: 1200 }), -1, true)), [opacity]);
-  const pulse = useAnimatedStyle(() => ({ opacity: opacity.get() }));
   return (
-    <Animated.View accessible role="progressbar" aria-label={t('common.loading')} style={pulse}>
+    <Pulsing accessible role="progressbar" aria-label={t('common.loading')}>
       {[...Array(rows).keys()].map((row) => (
         <XStack key={row} gap={12} padding={16}>
           <YStack width={40} height={40} borderRadius={20} backgroundColor="track" />
@@ -73,6 +69,6 @@ export function Skeleton({ rows = 6 }: { rows?: number }): ReactNode {
           </YStack>
         </XStack>
       ))}
-    </Animated.View>
+    </Pulsing>
   );
 }

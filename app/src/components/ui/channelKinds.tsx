@@ -1,7 +1,7 @@
 // The kinds of channel as data, each with an outline icon of our own drawing.
 import type { Channel, ChannelKind, Member } from '@team-inbox/contract';
 import type { ReactNode } from 'react';
-import Svg, { Path } from 'react-native-svg';
+import { Path, Svg } from './svg';
 import { t } from '../../locales';
 import type { Tone } from '../../theme';
 import type { Glyph, GlyphProps } from './Icon';
