@@ -25,7 +25,11 @@ export async function bundleServer(outdir) {
   const { build } = await import('esbuild');
   const { metafile } = await build({
     absWorkingDir: root,
-    entryPoints: { main: 'server/main.ts', embeddedWorker: 'server/core/database/embeddedWorker.ts', embeddedInit: 'server/core/database/embeddedInit.ts' },
+    entryPoints: {
+      main: 'server/main.ts',
+      embeddedWorker: 'server/core/database/embeddedWorker.ts',
+      embeddedInit: 'server/core/database/embeddedInit.ts',
+    },
     outdir,
     bundle: true,
     // Keeps the stand-ins in a file that only `demo` loads.

@@ -1,7 +1,7 @@
 // The app's icon, for Sign-in.
 import type { ReactNode } from 'react';
-import { Path, Rect, Svg } from './ui/svg';
 import { BRAND } from '../theme/brand';
+import { Path, Rect, Svg } from './ui/svg';
 
 export function BrandMark(): ReactNode {
   return (

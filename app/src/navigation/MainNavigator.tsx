@@ -12,12 +12,12 @@ import {
   useState,
 } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { useReducedMotion } from '../components/ui/motion';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { AlertBanner } from '../components/alerts/AlertBanner';
 import { DrawerPanel } from '../components/drawer/DrawerPanel';
 import { ErrorBoundary } from '../components/ErrorBoundary';
 import { Header, Screen, Skeleton } from '../components/ui';
+import { useReducedMotion } from '../components/ui/motion';
 import { useOpenRoutes } from '../hooks/ui/useOpenRoutes';
 import { t } from '../locales';
 import { closeChat, navigationRef, openChat, runWaitingMove, type ShellParams } from '../services/navigate';

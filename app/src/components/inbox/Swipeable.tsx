@@ -1,2 +1,5 @@
 // A row that slides aside. The web twin does without Reanimated.
-export { default as Swipeable, type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+export {
+  default as Swipeable,
+  type SwipeableMethods,
+} from 'react-native-gesture-handler/ReanimatedSwipeable';

@@ -26,7 +26,13 @@ interface Slide {
 const CLOSED: Slide = { phase: 'closed', x: 0 };
 const CLOSING: Slide = { phase: 'closing', x: 0 };
 
-export function Swipeable({ ref, enabled, renderRightActions, children, ...props }: SwipeableProps): ReactNode {
+export function Swipeable({
+  ref,
+  enabled,
+  renderRightActions,
+  children,
+  ...props
+}: SwipeableProps): ReactNode {
   const { rightThreshold, dragOffsetFromLeftEdge, onSwipeableOpenStartDrag, onSwipeableClose } = props;
   const [{ phase, x }, setSlide] = useState(CLOSED);
   const actions = useRef<View & HTMLElement>(null);
@@ -75,9 +81,7 @@ export function Swipeable({ ref, enabled, renderRightActions, children, ...props
           }}
         >
           {children}
-          {phase === 'open' && (
-            <View style={StyleSheet.absoluteFill} onPointerUp={() => setSlide(CLOSING)} />
-          )}
+          {phase === 'open' && <View style={StyleSheet.absoluteFill} onPointerUp={() => setSlide(CLOSING)} />}
         </div>
       </View>
     </GestureDetector>

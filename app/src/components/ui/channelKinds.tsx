@@ -1,10 +1,10 @@
 // The kinds of channel as data, each with an outline icon of our own drawing.
 import type { Channel, ChannelKind, Member } from '@team-inbox/contract';
 import type { ReactNode } from 'react';
-import { Path, Svg } from './svg';
 import { t } from '../../locales';
 import type { Tone } from '../../theme';
 import type { Glyph, GlyphProps } from './Icon';
+import { Path, Svg } from './svg';
 
 function outline(path: string): Glyph {
   return ({ size, color, ...rest }: GlyphProps): ReactNode => (
