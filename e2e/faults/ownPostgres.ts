@@ -5,7 +5,7 @@ import { tmpdir } from 'node:os';
 import { delimiter, join } from 'node:path';
 import { promisify } from 'node:util';
 import { onTestFinished } from 'vitest';
-import { checkPort } from '../../server/cli/running';
+import { freePort } from '../support/freePort';
 
 const DEBIAN = '/usr/lib/postgresql';
 const onDebian = existsSync(DEBIAN) ? readdirSync(DEBIAN).map((version) => join(DEBIAN, version, 'bin')) : [];
@@ -16,7 +16,7 @@ export const postgresPrograms = [...onDebian, ...process.env.PATH.split(delimite
 export async function startPostgres() {
   const folder = mkdtempSync(join(tmpdir(), 'team-inbox-faults-'));
   chmodSync(folder, 0o777);
-  const port = await checkPort('127.0.0.1', 0, 'try again');
+  const port = await freePort();
   // PostgreSQL refuses to run as root.
   const asUser = process.getuid() === 0 ? ['runuser', '-u', 'postgres', '--'] : [];
   const run = (program, ...args) => {

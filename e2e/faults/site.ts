@@ -10,7 +10,7 @@ import { api } from '@team-inbox/contract';
 import fc from 'fast-check';
 import { onTestFinished, vi } from 'vitest';
 import { bundleServer } from '../../scripts/steps/buildServer';
-import { checkPort } from '../../server/cli/running';
+import { freePort } from '../support/freePort';
 import { startStandins } from '../../standins';
 import { callerFor } from '../support/person';
 import { startFront } from './front';
@@ -102,7 +102,7 @@ export async function startSite({
   function newServer() {
     const server = { up: false, port: 0, url: '', child: null, exited: null, start, stop };
     async function start() {
-      server.port = await checkPort('127.0.0.1', 0, 'try again');
+      server.port = await freePort();
       server.url = `http://127.0.0.1:${server.port}`;
       const child = launch(['serve'], { PORT: String(server.port) }, stdout);
       Object.assign(server, { child, exited: once(child, 'exit') });

@@ -1,7 +1,8 @@
 // The whole product for one test file: real server and database, stand-ins, built web app and Chromium.
 import { api } from '@team-inbox/contract';
+import { freePort } from './freePort';
 import type { Browser, Page } from 'playwright-core';
-import { checkPort, findWebApp } from '../../server/cli/running';
+import { findWebApp } from '../../server/cli/running';
 import type { Config } from '../../server/core/config';
 import { startLocalSystem } from '../../server/demo/localSystem';
 import { createTestDatabase, type TestDatabase } from '../../server/testing/databases';
@@ -34,7 +35,7 @@ export async function startSystem(options: SystemOptions = {}) {
     database,
     dataDir: home.dataDir,
     host: '127.0.0.1',
-    port: await checkPort('127.0.0.1', options.port ?? 0, 'try again'),
+    port: options.port ?? (await freePort()),
     clock,
     config: { secretKey: 'k'.repeat(32), webRoot, logLevel: 'error', ...options.config },
     standins: { appSecret: 'test-app-secret', ...options.standins },
