@@ -1,10 +1,12 @@
 // Replay equals refetch: after any change, the app's state is what a fresh fetch gives.
-import { api } from '@team-inbox/contract';
+import { api, HOUR } from '@team-inbox/contract';
 import fc from 'fast-check';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { listSelector } from '../../app/src/stores/views';
 import { startOffice } from './office';
 import { expectLevelWithServer, loadEverything } from './pictures';
+
+const inAnHour = () => new Date(Date.now() + HOUR).toISOString();
 
 let office = null;
 beforeAll(async () => {
@@ -28,6 +30,11 @@ function changes(device, { id, contact_id, channel_id }, { ana, ben }, round) {
     archive: () => chats.archive(id),
     unarchive: () => chats.unarchive(id),
     noReplyNeeded: () => chats.noReplyNeeded(id),
+    needsReply: () => call(api.needsReply, { params: { id } }),
+    urgent: () => call(api.setUrgent, { params: { id }, body: { urgent: true } }),
+    snooze: () => call(api.snooze, { params: { id }, body: { until: inAnHour() } }),
+    wake: () => call(api.snooze, { params: { id }, body: { until: null } }),
+    department: () => call(api.createDepartment, { body: { name: 'Billing', member_ids: [ana.id] } }),
     tag: () => chats.changeTags(contact_id, { add: ['vip'] }),
     rename: () => call(api.updateContact, { params: { id: contact_id }, body: { name: round } }),
     note: () => outbox.sendNote(id, { body: 'Look', mention_ids: [ana.id] }).then(emptied),
@@ -106,7 +113,12 @@ function operations(team, devices, chatIds) {
       ),
     (device, a, b) =>
       device.chats[of(['archive', 'unarchive', 'markUnread', 'noReplyNeeded'], b)](of(chatIds, a)),
-    (device, a) => device.call(api.markRead, { params: { id: of(chatIds, a) } }),
+    (device, a, b) =>
+      device.call(of([api.markRead, api.markSeen, api.needsReply], b), { params: { id: of(chatIds, a) } }),
+    (device, a, b) =>
+      device.call(api.snooze, { params: { id: of(chatIds, a) }, body: { until: of([inAnHour(), null], b) } }),
+    (device, a, b) =>
+      device.call(api.setUrgent, { params: { id: of(chatIds, a) }, body: { urgent: b % 2 === 0 } }),
     (device, a) => device.outbox.sendMessage(of(chatIds, a), { body: 'Reply' }),
     (device, a, b) =>
       device.outbox.sendNote(of(chatIds, a), { body: 'Note', mention_ids: [of(people, b).id] }),

@@ -10,8 +10,8 @@ import { api } from '@team-inbox/contract';
 import fc from 'fast-check';
 import { onTestFinished, vi } from 'vitest';
 import { bundleServer } from '../../scripts/steps/buildServer';
-import { freePort } from '../support/freePort';
 import { startStandins } from '../../standins';
+import { freePort } from '../support/freePort';
 import { callerFor } from '../support/person';
 import { startFront } from './front';
 

@@ -1,6 +1,5 @@
 // The whole product for one test file: real server and database, stand-ins, built web app and Chromium.
 import { api } from '@team-inbox/contract';
-import { freePort } from './freePort';
 import type { Browser, Page } from 'playwright-core';
 import { findWebApp } from '../../server/cli/running';
 import type { Config } from '../../server/core/config';
@@ -8,6 +7,7 @@ import { startLocalSystem } from '../../server/demo/localSystem';
 import { createTestDatabase, type TestDatabase } from '../../server/testing/databases';
 import type { StandinOptions } from '../../standins';
 import { type Device, launchBrowser, newVisitor, type Visitor } from './browser';
+import { freePort } from './freePort';
 import { callerFor, type Person } from './person';
 
 /** Where the web app keeps its token. */

@@ -52,7 +52,8 @@ const fieldsOf = ({ input }) => pathsIn(input).filter((path) => path.length > 1 
 
 test('every field of every call takes every odd value', async () => {
   const team = await furnish(system);
-  for (const sample of samplesFor(team)) {
+  // Signing out would end the token on which the other values are tried.
+  for (const sample of samplesFor(team).filter(({ name }) => name !== 'signOut')) {
     const changes = fieldsOf(sample).flatMap((path) =>
       (path[0] === 'params' ? UNSTORABLE : ODD_VALUES).map((value) => ({ path, value })),
     );

@@ -178,7 +178,10 @@ export function createOutbox(context: Context): Outbox {
 
   return {
     resume,
-    sendMessage: (chatId, input, file) => enqueue(chatId, { type: 'message', input, file }),
+    sendMessage(chatId, input, file) {
+      const written_after = store.getState().chats.get(chatId)?.last_inbound_at;
+      return enqueue(chatId, { type: 'message', input: { ...input, written_after }, file });
+    },
     sendNote: (chatId, input) => enqueue(chatId, { type: 'note', input }),
     async retry(clientId, options) {
       const entry = find(clientId);

@@ -42,6 +42,8 @@ export const sendMessageBody = z.object({
   send_at: timeField.nullish(),
   /** A holding answer, after which the chat still needs a reply. */
   needs_reply: z.boolean().optional(),
+  /** The chat's `last_inbound_at` as its author saw it. The reply answers no later message. */
+  written_after: timeField.nullish(),
   /** Archives the chat too, unless it still needs a reply or the customer has written since the chat's `seen_seq`. */
   archive: z.object({ seen_seq: z.number().int().min(0) }).optional(),
 });

@@ -104,6 +104,8 @@ export const MessageMeta = z
     source: z.enum(['bot', 'broadcast', 'away', 'provider_app']),
     /** Sent as "Still needs reply". */
     holding: z.boolean(),
+    /** It answers no customer message later than this, having waited in an outbox or failed at first. */
+    written_after: z.string(),
     broadcast_id: z.string(),
     /** On the first message of a bot's turn: its flow, and the step at which that had been waiting. */
     bot_turn: z.string(),

@@ -43,9 +43,8 @@ export function reachOf(to: Addressing, { members, routing }: Team): Reach {
   const poolId = poolIdOf(to, routing);
   let reach: Reach = 'anyone';
   for (const member of members.values()) {
-    if (member.id === to.except_id || member.status !== 'active') continue;
-    const serves =
-      member.availability !== 'off' && !member.not_responding && isInPool(member, poolId, routing);
+    if (member.id === to.except_id || member.status !== 'active' || member.availability === 'off') continue;
+    const serves = !member.not_responding && isInPool(member, poolId, routing);
     if (serves && member.availability === 'available') return 'available';
     if (serves || isAdmin(member)) reach = 'backup';
   }

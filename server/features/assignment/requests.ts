@@ -116,7 +116,14 @@ export async function takeNextChat(
   // A chat that they gave up themselves comes only when there is no other.
   for (const condition of [sql`${takeable} and ${actor.id} <> all(passed_over)`, takeable]) {
     const [chat] = await selectChats(write, lineHead(lines, condition, 1));
-    if (chat) return applyEvent(write, chat, { type: 'moved', to: actor.id, by: actor.id, reason: 'taken' });
+    if (chat)
+      return applyEvent(write, chat, {
+        type: 'moved',
+        to: actor.id,
+        by: actor.id,
+        reason: 'taken',
+        manner: 'unseen',
+      });
   }
   throw conflict('queue_empty', 'No chat is waiting.');
 }

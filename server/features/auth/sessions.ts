@@ -44,10 +44,15 @@ export async function endSession(
   { sessionId, member }: Caller,
   choice: LeavingChoice = {},
 ): Promise<void> {
-  await db.rows(sql`delete from sessions where id = ${sessionId}`);
-  await bus.publish({ topic: 'callers', sessionId });
-  if (!member) return;
+  const deletion = sql`delete from sessions where id = ${sessionId}`;
+  if (!member) {
+    await db.rows(deletion);
+    return bus.publish({ topic: 'callers', sessionId });
+  }
+  // In one commit, since a sign-out cannot be repeated once its token is gone.
   await writes.run(member.workspace_id, async (write) => {
+    await write.execute(deletion);
+    write.notify({ topic: 'callers', sessionId });
     const others = await write.query(sql`select 1 from sessions where member_id = ${member.id} limit 1`);
     if (others.length === 0) await goOffOnSignOut(write, write.actor(member.id), choice);
   });

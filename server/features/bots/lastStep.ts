@@ -81,7 +81,8 @@ function handOffFailedSends(write: Write): void {
     if (message.meta.source !== 'bot' || message.status !== 'failed' || before?.status === 'failed') continue;
     const chat = heldChat(write, message.conversation_id);
     const personTookOver = chat.last_reply_at !== null && chat.last_reply_at >= message.created_at;
-    if (!personTookOver && (chat.bot_flow_id !== null || chat.waiting_since === null)) handOff(write, chat);
+    if (!personTookOver && (chat.bot_flow_id !== null || chat.waiting_since === null))
+      handOff(write, chat, { unsent: true });
   }
 }
 

@@ -3,6 +3,7 @@ import { isListedFor } from '@team-inbox/contract';
 import { sql } from '../../core/database/reader';
 import { notifications } from '../../core/schema/tables';
 import type { Write } from '../../core/writes/write';
+import type { ChatRow } from '../conversations/chatRow';
 import { selectChats } from '../conversations/chats';
 import { applyEvent } from '../conversations/lifecycle/applyEvent';
 import { SLOT_OF_KIND } from './chatAlerts';
@@ -33,6 +34,11 @@ export async function dismiss(write: Write, memberId: string, ids: string[] | un
       sql`${inGroups(aboutState.filter((row) => !row.conversation_id).map(({ id }) => id))} limit ${PER_COMMIT}`,
     )),
   ];
-  for (const chat of chats) applyEvent(write, chat, { type: 'seen', by: member.id, opened: false });
+  // A summary also counts chats that have alerts of their own, and those stay.
+  const dismissed = new Set(rows.map((row) => row.conversation_id ?? row.id));
+  const isDismissed = ({ id, group_alerts }: ChatRow): boolean =>
+    [id, ...Object.values({ ...group_alerts, summary: [] }).flat()].some((key) => dismissed.has(key));
+  for (const chat of chats.filter(isDismissed))
+    applyEvent(write, chat, { type: 'seen', by: member.id, opened: false });
   return rows.length === PER_COMMIT;
 }

@@ -231,3 +231,21 @@ test('case 30: a known day’s figures, which outlast an erased contact, and a C
   now += MINUTE;
   expect((await report('day')).total).toMatchObject({ waits: 5, replied: 3 });
 });
+
+test('shortening the shift under way ends it, and a closing window that made no sound overnight does at opening', async () => {
+  const shop = await openShop(system);
+  await goTo(shop, '10:00');
+  await shop.admin.call(api.updateHours, { body: { week: daily(['09:00', '17:00']) } });
+  await shop.route({ enabled: true });
+  await shop.set(shop.agent, 'available', { shifts: daily(['09:00', '17:00']) });
+  expect((await shop.set(shop.agent, undefined, { shifts: daily(['09:00', '09:30']) })).availability).toBe(
+    'off',
+  );
+  await shop.write(customer(1));
+  for (const time of ['06:30', '09:00', '09:01']) await goTo(shop, time);
+  for (const person of [shop.agent, shop.admin]) {
+    expect((await shop.alerts(person)).filter(({ kind }) => kind === 'closing')).toMatchObject([
+      { silent: false },
+    ]);
+  }
+});

@@ -148,7 +148,9 @@ function sendDraft(write: Write, { chatId, authorId, draft }: SendRequest): Mess
   if (!send_at && chat.assignee_id === null && !hasHandedOver(chat, author.id)) {
     applyEvent(write, chat, { type: 'moved', to: author.id, by: author.id, reason: 'replied' });
   }
-  const holding = draft.needs_reply ? { holding: true } : {};
+  const { needs_reply, written_after } = draft;
+  const isBehind = written_after && written_after < (chat.last_inbound_at ?? '');
+  const forWait = { ...(needs_reply && { holding: true }), ...(isBehind && { written_after }) };
   const quoted = write.peek(messages, draft.reply_to_id ?? '');
   const id = newId();
   const upload = write.peek(mediaFiles, content.meta?.files?.[0]?.id ?? '');
@@ -162,7 +164,7 @@ function sendDraft(write: Write, { chatId, authorId, draft }: SendRequest): Mess
     body: captionApart ? '' : content.body,
     meta: {
       ...content.meta,
-      ...holding,
+      ...forWait,
       ...(quoted?.conversation_id === chat.id && { reply_to_id: quoted.id }),
     },
   });
@@ -172,7 +174,7 @@ function sendDraft(write: Write, { chatId, authorId, draft }: SendRequest): Mess
       body: content.body,
       author_id: author.id,
       send_at,
-      meta: holding,
+      meta: forWait,
     });
   if (draft.archive) archiveAnswered(write, chat, author.id, draft.archive.seen_seq);
   return message;

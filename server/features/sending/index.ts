@@ -43,7 +43,7 @@ function retry(write: Write, chat: ChatRow, message: MessageRow, confirmed: bool
     );
   }
   checkWindow(write, chat, message.kind);
-  const { failure: _, ...meta } = message.meta;
+  const { failure: _, ...meta } = { written_after: message.created_at, ...message.meta };
   const fresh = { meta, error: null, external_id: null, started_at: null, created_at: write.nowIso };
   return queueAgain(write, chat, message, { ...fresh, resends: message.resends + 1 });
 }

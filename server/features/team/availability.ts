@@ -8,8 +8,8 @@ import { checkAssignable } from '../assignment/assignable';
 import { returnedMembers } from '../notifications/raise';
 import { startCovering, startHandOver } from './waitingChats';
 
-/** Members who have gone off or come back in this write, and whether each keeps their chats. */
-const coverChanges = perWrite(() => new Map<string, boolean | null>());
+/** Members who have gone off or come back in this write, and up to which news each keeps their chats. */
+const coverChanges = perWrite(() => new Map<string, number | null>());
 
 export function setAvailability(
   write: Write,
@@ -57,7 +57,8 @@ export async function followChoice(
 ): Promise<void> {
   if (choice.hand_over_to !== undefined)
     await startHandOver(write, { from: member.id, to: choice.hand_over_to, by });
-  else if (choice.keep_chats !== undefined) coverChanges(write).set(member.id, choice.keep_chats);
+  else if (choice.keep_chats !== undefined)
+    coverChanges(write).set(member.id, choice.keep_chats ? write.nextOrdinal() : 0);
 }
 
 /** Signing out of the last device sets a member off, so that chats are not routed to nobody. It is never refused. */

@@ -6,7 +6,7 @@ import { members } from '../../core/schema/tables';
 import type { Write } from '../../core/writes/write';
 import { checkHeir, followChoice, setAvailability } from './availability';
 import { checkManages, currentMember } from './membership';
-import { followShifts } from './timetable';
+import { changeShifts } from './timetable';
 import { startHandOver } from './waitingChats';
 
 type Change = CheckedInput<typeof api.updateMember>['body'];
@@ -54,11 +54,10 @@ export async function changeMember(
     display_name,
     role,
     chat_limit,
-    shifts,
     has_name: display_name ? true : undefined,
   });
   if (changesRole) write.notify({ topic: 'callers', memberId: member.id });
-  if (shifts !== undefined) followShifts(write, member);
+  if (shifts !== undefined) changeShifts(write, member, shifts);
   if (body.availability || body.break_until !== undefined || body.off_until !== undefined) {
     setAvailability(write, member, availability, until);
   }

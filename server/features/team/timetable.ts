@@ -10,10 +10,13 @@ import { setAvailability } from './availability';
 
 const TURNS = ['break_until', 'off_until', 'shift_turn_at'] as const;
 
+function shiftStanding(write: Write, { shifts: week }: MemberRow): ReturnType<typeof standingAt> | null {
+  return week && standingAt({ ...write.workspace.routing.hours, week }, write.now);
+}
+
 /** Notes when their shift next starts or ends, and returns whether they are on one. With no shifts they always are. */
-export function followShifts(write: Write, member: MemberRow): boolean {
-  const { shifts: week } = member;
-  const standing = week && standingAt({ ...write.workspace.routing.hours, week }, write.now);
+function followShifts(write: Write, member: MemberRow): boolean {
+  const standing = shiftStanding(write, member);
   write.update(
     members,
     member,
@@ -21,6 +24,25 @@ export function followShifts(write: Write, member: MemberRow): boolean {
     { quiet: true },
   );
   return standing?.isOn ?? true;
+}
+
+/** An edit that ends or starts the shift under way counts as that end or start. */
+function followEdit(write: Write, member: MemberRow, wasOn: boolean | undefined): void {
+  const isOn = followShifts(write, member);
+  if (
+    wasOn === undefined ||
+    wasOn === isOn ||
+    !member.shifts ||
+    member.off_until ||
+    member.status !== 'active'
+  )
+    return;
+  setAvailability(write, member, isOn ? 'available' : 'off');
+}
+
+export function changeShifts(write: Write, member: MemberRow, shifts: MemberRow['shifts']): void {
+  const wasOn = shiftStanding(write, member)?.isOn;
+  followEdit(write, write.update(members, member, { shifts }), wasOn);
 }
 
 /** `closedSince` is when the closed period began, should the business be closed now. */
@@ -67,9 +89,12 @@ export function planTurns(write: Write): void {
 }
 
 function changeHours(write: Write, patch: Partial<Hours>): Hours {
+  const wasOnShift = new Map(
+    Array.from(write.members.values(), (member) => [member, shiftStanding(write, member)?.isOn]),
+  );
   const { hours } = write.updateRouting({ hours: { ...write.workspace.routing.hours, ...patch } });
   followHours(write, write.workspace.closed_since ?? write.nowIso);
-  for (const member of write.members.values()) followShifts(write, member);
+  for (const [member, wasOn] of wasOnShift) followEdit(write, member, wasOn);
   return hours;
 }
 

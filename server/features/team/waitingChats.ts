@@ -19,8 +19,8 @@ export interface HandOver {
   by: string;
 }
 
-/** By member: whether they chose to keep their chats, or null if they did not say. */
-type Keeps = Record<string, boolean | null>;
+/** By member: they keep the chats whose news is older than this ordinal. Null if they did not say. */
+type Keeps = Record<string, number | null>;
 
 interface Walk {
   after: string;
@@ -72,10 +72,10 @@ export const covering: RemovalPlan<{ keeps: Keeps } & Walk> = {
   kind: 'cover',
   remaining: (state) => sql`conversations where ${waitingWith(Object.keys(state.keeps), state)}`,
   step: (write, state) =>
-    walk(write, Object.keys(state.keeps), state, (chat) => ({
-      type: 'coverChanged',
-      keep: state.keeps[chat.assignee_id ?? ''] ?? undefined,
-    })),
+    walk(write, Object.keys(state.keeps), state, ({ assignee_id, news }) => {
+      const keptUpTo = state.keeps[assignee_id ?? ''] ?? null;
+      return { type: 'coverChanged', keep: keptUpTo === null ? undefined : (news?.order ?? 0) < keptUpTo };
+    }),
 };
 
 /** Resolves to how many move. */

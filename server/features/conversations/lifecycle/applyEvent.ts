@@ -48,6 +48,7 @@ export function applyEvent(write: Write, chat: ChatRow, event: ChatEvent, occasi
     now: write.nowIso,
     order: write.nextOrdinal(),
     team: write.team,
+    isClosed: write.workspace.closed_since !== null,
     contactTags: chat.contact.tags,
   };
   const entry = { event, order: moment.order, before, after: transition(before, event, moment), occasion };

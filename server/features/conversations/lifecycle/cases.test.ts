@@ -518,3 +518,44 @@ test('a chat counts its scheduled messages until each is sent or cancelled', asy
   await shop.settle(6 * MINUTE);
   expect(await shop.chats({ scheduled: true })).toEqual([]);
 });
+
+test('a reply that waited in an outbox, or is retried, does not answer what the customer wrote since', async () => {
+  const shop = await openShop(system);
+  const chat = await shop.write(customer(1));
+  const failed = await shop.reply(shop.agent, chat);
+  await shop.settle(MINUTE);
+  await meta.sendStatus(meta.received(shop.number, customer(1))[0].id, 'failed', 131026);
+  await shop.write(customer(1), 'One more thing');
+  await shop.do(shop.agent, api.retryMessage, failed, {});
+  await shop.reply(shop.agent, chat, 'Written offline', { written_after: chat.last_inbound_at });
+  expect((await shop.fresh(chat)).waiting_since).toBe(chat.waiting_since);
+});
+
+test('the only person at work hears of a chat that they released', async () => {
+  const shop = await openShop(system);
+  for (const person of [shop.owner, shop.admin]) await shop.set(person, 'off');
+  await shop.assign(shop.agent, await taken(shop, shop.agent, 1), null);
+  expect([await kinds(shop, shop.agent), await kinds(shop, shop.admin)]).toEqual([['message'], ['message']]);
+});
+
+test('a chat from Take next that is never opened is not forgotten', async () => {
+  const shop = await openShop(system, { agents: 2 });
+  await shop.write(customer(1));
+  expect(await shop.agent.call(api.takeNext)).toMatchObject({ new_to_assignee: true });
+  await shop.settle(61 * MINUTE);
+  expect(await kinds(shop, shop.agents[1])).toEqual(['unopened']);
+});
+
+test('dismissing the summary on return leaves a hand-over’s note, and old chats stay old when their holder leaves', async () => {
+  const shop = await openShop(system);
+  const { agent, admin } = shop;
+  await shop.set(agent, 'off');
+  const chat = await shop.assign(admin, await shop.write(customer(1)), agent, { note: 'For Monday' });
+  await shop.set(agent, 'available');
+  const summary = (await shop.alerts(agent)).find(({ kind }) => kind === 'summary');
+  await agent.call(api.dismissNotifications, { body: { ids: [summary.id] } });
+  expect(await shop.alerts(agent)).toMatchObject([{ body: 'For Monday' }]);
+  await shop.settle(3 * DAY);
+  await shop.do(admin, api.removeMember, agent);
+  expect(await shop.fresh(chat)).toMatchObject({ queued: true, wait_stage: 'stale' });
+});

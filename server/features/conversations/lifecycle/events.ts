@@ -13,8 +13,8 @@ export interface Move {
   note?: string | null;
   /** Only the router gives one. */
   explanation?: RoutingExplanation;
-  /** One chat passed on by a person, one of a selection, or one of those held by someone who is leaving. */
-  manner?: 'handOver' | 'bulk' | 'leaving';
+  /** One chat passed on by a person, one of a selection, one held by someone who is leaving, or Take next. */
+  manner?: 'handOver' | 'bulk' | 'leaving' | 'unseen';
   needsReply?: boolean;
 }
 

@@ -45,9 +45,11 @@ function isAutomatic({ last_inbound_at }: ChatState, { author_id, created_at }: 
 
 /** A reply written before the customer's last message or a hand-over, as a scheduled one may be, does not. */
 export function answers(state: ChatState, message: MessageRow): boolean {
-  const { author_id, created_at } = message;
-  const mustFollow = later(state.hand_over && state.assigned_at, state.last_inbound_at ?? '');
-  return created_at >= mustFollow && !isAutomatic(state, message) && !hasHandedOver(state, author_id ?? '');
+  const { author_id, created_at, meta } = message;
+  const isCurrent =
+    (meta.written_after ?? created_at) >= (state.last_inbound_at ?? '') &&
+    created_at >= ((state.hand_over && state.assigned_at) ?? '');
+  return isCurrent && !isAutomatic(state, message) && !hasHandedOver(state, author_id ?? '');
 }
 
 export function replied(state: ChatState, message: MessageRow, moment: Moment): ChatState {

@@ -20,6 +20,7 @@ function skipped(from: string | null, { to, by, reason, manner }: Move): string[
 function waitAfter(wait: Wait, from: string | null, move: Move, { now, team }: Moment): Partial<Wait> {
   const { to, by, reason, manner } = move;
   const newSkips = skipped(from, move).map((id) => [id, shifted(now, LIMITS.skipMs)]);
+  const closing = wait.alarms?.closing;
   const hasLeft = manner === 'leaving' && isOff(from, team);
   return {
     kept: (by !== null && isOff(to, team)) || undefined,
@@ -29,8 +30,12 @@ function waitAfter(wait: Wait, from: string | null, move: Move, { now, team }: M
     held_by: from === null ? wait.held_by : [...new Set([...(wait.held_by ?? []), from])],
     timer_moves: reason === 'unanswered' ? (wait.timer_moves ?? 0) + 1 : wait.timer_moves,
     unopened_since: undefined,
-    // The unanswered timer runs again for each holder.
-    alarms: wait.alarms && { ...wait.alarms, unanswered: undefined },
+    // The unanswered timer runs again for each holder, as does an alarm that made no sound.
+    alarms: wait.alarms && {
+      ...wait.alarms,
+      unanswered: undefined,
+      closing: closing !== 'over' && closing?.while_closed ? undefined : closing,
+    },
   };
 }
 
@@ -67,6 +72,7 @@ export function moved(state: ChatState, move: Move, moment: Moment): ChatState {
   if (needsReply) next = startWait(next, moment.now, moment);
   if (next.wait) next = withWait(next, waitAfter(next.wait, to === from ? null : from, move, moment));
   next = withNews(withHandOver(endAlarms(next, ['unopened', 'closing']), from, move), 'moved', by, moment);
+  if (manner === 'unseen') next = withWait(next, { unopened_since: moment.now });
   // Whoever lost it to the queue hears so in an alert of their own.
   if (to === null && from !== null && by !== null && from !== by && manner !== 'leaving') {
     next = see(next, from, false);
@@ -75,8 +81,9 @@ export function moved(state: ChatState, move: Move, moment: Moment): ChatState {
     ...next,
     // A tag does not overrule a person who took the chat out of its department.
     department_id: move.departmentId === null ? null : next.department_id,
-    new_to_assignee: to !== null && to !== by,
+    new_to_assignee: to !== null && (to !== by || manner === 'unseen'),
     assigned_at: moment.now,
-    active_at: moment.now,
+    // Or clearing out someone's old chats would put them all ahead of today's customers.
+    active_at: manner === 'leaving' || (manner === 'bulk' && to === null) ? state.active_at : moment.now,
   };
 }

@@ -47,11 +47,13 @@ export function endAlarms(state: ChatState, which: readonly Alarm[]): ChatState 
   return withAlarms(state, which, () => 'over');
 }
 
-export function raiseAlarm(state: ChatState, alarm: Alarm, { order }: Moment): ChatState {
+export function raiseAlarm(state: ChatState, alarm: Alarm, { order, isClosed }: Moment): ChatState {
   const alarms = state.wait?.alarms;
   return alarms?.[alarm]
     ? state
-    : withWait(state, { alarms: { ...alarms, [alarm]: { order, seen_by: [] } } });
+    : withWait(state, {
+        alarms: { ...alarms, [alarm]: { order, seen_by: [], while_closed: isClosed || undefined } },
+      });
 }
 
 export function see(state: ChatState, by: string, opened: boolean): ChatState {

@@ -5,6 +5,7 @@ import type { Conversation, Team } from '@team-inbox/contract';
 export interface Signal {
   order: number;
   seen_by: string[];
+  while_closed?: boolean;
 }
 
 export type NewsCause = 'message' | 'moved' | 'cover' | 'handoff' | 'woke' | 'flagged' | 'paid' | 'resumed';
@@ -119,6 +120,7 @@ export interface Moment {
   /** Higher for every event in the workspace. */
   order: number;
   team: Team;
+  isClosed: boolean;
   contactTags: readonly string[];
 }
 
