@@ -112,11 +112,15 @@ async function updateField(write: Write, id: string, input: FieldInput): Promise
   return write.update(customFields, field, changed);
 }
 
+const MAX_FLOWS_NAMED = 5;
+
 async function refuseToBreakFlows(write: Write, { key }: CustomField): Promise<void> {
   const flows = await write.query<{ name: string }>(sql`select name from bot_flows
     where workspace_id = ${write.workspace.id} and active and nodes @> ${JSON.stringify([{ field: key }])} order by id`);
   if (flows.length === 0) return;
-  const names = new Intl.ListFormat('en').format(flows.map(({ name }) => `“${name}”`));
+  const named = flows.slice(0, MAX_FLOWS_NAMED).map(({ name }) => `“${name}”`);
+  const rest = flows.length > named.length ? [`${flows.length - named.length} more`] : [];
+  const names = new Intl.ListFormat('en').format([...named, ...rest]);
   const which = flows.length === 1 ? 'flow' : 'flows';
   throw conflict('field_in_use', `The ${which} ${names} would stop working without this field.`);
 }
