@@ -104,3 +104,8 @@ export function mediaProblem(
   if (file.size === 0) return 'empty';
   return file.size > maxMediaBytes(channel, file.kind) ? 'too_large' : null;
 }
+
+/** Whether the channel shows words with a file of this kind. */
+export function takesCaption(channel: ChannelKind, kind: Message['kind'] | undefined): boolean {
+  return channel === 'whatsapp' && kind !== 'audio';
+}

@@ -1,8 +1,16 @@
 // Runs parameterised SQL on the pool or on a transaction's connection, as prepared statements.
 import type { Pool, PoolClient } from 'pg';
-import { raw, type Sql } from 'sql-template-tag';
+import sql, { raw, type Sql } from 'sql-template-tag';
 
 export { default as sql, empty, join, raw, type Sql } from 'sql-template-tag';
+
+export interface RowSource<Row> {
+  name: string;
+  /** The columns, qualified by the table's name, for a select list. */
+  all: Sql;
+  /** Only carries the type. */
+  row?: Row;
+}
 
 const statementNames = new Map<string, string>();
 
@@ -23,6 +31,15 @@ export class Reader {
 
   async row<Row>(query: Sql): Promise<Row | undefined> {
     return (await this.rows<Row>(query))[0];
+  }
+
+  /** Whole rows of a table, which gives their type. `condition` follows `where`. */
+  select<Row>(table: RowSource<Row>, condition: Sql): Promise<Row[]> {
+    return this.rows(sql`select ${table.all} from ${raw(table.name)} where ${condition}`);
+  }
+
+  async selectOne<Row>(table: RowSource<Row>, condition: Sql): Promise<Row | undefined> {
+    return (await this.select(table, condition))[0];
   }
 
   /** Planned for the values given. For queries whose best plan depends on them, such as search. */

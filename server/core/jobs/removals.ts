@@ -48,7 +48,7 @@ interface RemovalRow extends Removal {
   hidden_id: string | null;
 }
 
-export const removals = defineTable<RemovalRow>({
+export const removals = defineTable<RemovalRow>()({
   name: 'removals',
   columns: [...Removal.keyof().options, 'workspace_id', 'state', 'hidden_id'],
   announce: (row) => ({ type: 'removal.updated', data: Removal.parse(row) }),

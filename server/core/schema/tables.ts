@@ -27,13 +27,13 @@ const PUBLIC = {
   notification: z.compile(Notification),
 };
 
-export const members = defineTable<Rows.MemberRow>({
+export const members = defineTable<Rows.MemberRow>()({
   name: 'members',
   columns: [...Member.keyof().options, 'last_turn', 'shift_turn_at', 'signed_out', 'preferences'],
   announce: (row) => ({ type: 'member.updated', data: Member.parse(row) }),
 });
 
-export const channels = defineTable<Rows.ChannelRow>({
+export const channels = defineTable<Rows.ChannelRow>()({
   name: 'channels',
   columns: [
     ...Channel.keyof().options,
@@ -48,7 +48,7 @@ export const channels = defineTable<Rows.ChannelRow>({
   announceDeletion: ({ id }) => ({ type: 'channel.deleted', data: { id } }),
 });
 
-export const contacts = defineTable<Rows.ContactRow>({
+export const contacts = defineTable<Rows.ContactRow>()({
   name: 'contacts',
   columns: [...Contact.keyof().options, 'named_by'],
   derived: {
@@ -60,12 +60,12 @@ export const contacts = defineTable<Rows.ContactRow>({
   announceDeletion: ({ id }) => ({ type: 'contact.deleted', data: { id } }),
 });
 
-export const identities = defineTable<Rows.IdentityRow>({
+export const identities = defineTable<Rows.IdentityRow>()({
   name: 'contact_identities',
   columns: ['id', 'contact_id', 'replaced_by'],
 });
 
-export const messages = defineTable<Rows.MessageRow>({
+export const messages = defineTable<Rows.MessageRow>()({
   name: 'messages',
   columns: [...Message.keyof().options, 'workspace_id', 'channel_id', 'resends', 'started_at'],
   derived: { search: messageSearch },
@@ -75,12 +75,12 @@ export const messages = defineTable<Rows.MessageRow>({
   },
 });
 
-export const parkedEvents = defineTable<Rows.ParkedRow>({
+export const parkedEvents = defineTable<Rows.ParkedRow>()({
   name: 'parked_events',
   columns: ['id', 'channel_id', 'external_id', 'event', 'at'],
 });
 
-export const mediaFiles = defineTable<Rows.MediaRow>({
+export const mediaFiles = defineTable<Rows.MediaRow>()({
   name: 'media_files',
   columns: [
     'id',
@@ -97,14 +97,14 @@ export const mediaFiles = defineTable<Rows.MediaRow>({
   ],
 });
 
-export const notes = defineTable<Note>({
+export const notes = defineTable<Note>()({
   name: 'notes',
   columns: Note.keyof().options,
   derived: { search: noteSearch },
   announce: (row) => ({ type: 'note.created', data: Note.parse(row) }),
 });
 
-export const assignments = defineTable<Rows.AssignmentRow>({
+export const assignments = defineTable<Rows.AssignmentRow>()({
   name: 'assignments',
   columns: [...Assignment.keyof().options, 'workspace_id', 'channel_id'],
   announce: (row) => ({ type: 'assignment.created', data: PUBLIC.assignment.parse(row) }),
@@ -114,7 +114,7 @@ function addressing({ member_id, audience, channel_id, department_id, except_id 
   return { member_id, audience, channel_id, department_id, except_id };
 }
 
-export const notifications = defineTable<Rows.NotificationRow>({
+export const notifications = defineTable<Rows.NotificationRow>()({
   name: 'notifications',
   columns: [
     ...Notification.keyof().options,
@@ -137,7 +137,7 @@ export const notifications = defineTable<Rows.NotificationRow>({
   }),
 });
 
-export const templates = defineTable<Rows.TemplateRow>({
+export const templates = defineTable<Rows.TemplateRow>()({
   name: 'templates',
   columns: [...Template.keyof().options, 'workspace_id', 'external_id'],
   announce: (row) => ({ type: 'template.updated', data: Template.parse(row) }),

@@ -12,7 +12,7 @@ const REMEMBERED_MS = 7 * DAY;
 type OwnRow = TableRow & InWorkspace;
 type Repeatable = { client_id?: string };
 
-const creations = defineTable<OwnRow & { record_id: string; input_digest: string; at: string }>({
+const creations = defineTable<OwnRow & { record_id: string; input_digest: string; at: string }>()({
   name: 'creations',
   columns: ['id', 'workspace_id', 'record_id', 'input_digest', 'at'],
 });

@@ -26,12 +26,8 @@ export async function loadRoster(db: Reader, workspaceId: string): Promise<Roste
     ),
     'workspace',
   );
-  const memberRows = await db.rows<MemberRow>(
-    sql`select ${members.all} from members where workspace_id = ${workspaceId} order by id`,
-  );
-  const channelRows = await db.rows<ChannelRow>(
-    sql`select ${channels.all} from channels where workspace_id = ${workspaceId} order by id`,
-  );
+  const memberRows = await db.select(members, sql`workspace_id = ${workspaceId} order by id`);
+  const channelRows = await db.select(channels, sql`workspace_id = ${workspaceId} order by id`);
   return {
     revision,
     workspace,

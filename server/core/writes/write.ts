@@ -121,7 +121,7 @@ export class Write {
     return `${positionAt(time)}-${this.nextOrdinal().toString(36).padStart(9, '0')}`;
   }
 
-  insert<Row extends TableRow>(table: Table<Row>, row: Row, options: ChangeOptions = {}): Row {
+  insert<Row extends TableRow>(table: Table<Row>, row: NoInfer<Row>, options: ChangeOptions = {}): Row {
     this.track(table, this.rowsOf(table).touch(row, true), options);
     return row;
   }
@@ -242,9 +242,7 @@ export class Write {
     const { byId } = this.rowsOf(table);
     const missing = [...ids].filter((id) => !byId.has(id));
     if (missing.length > 0) {
-      const fetched = await this.stored.rows<Row>(
-        sql`select ${table.all} from ${raw(table.name)} where id = any(${missing})`,
-      );
+      const fetched = await this.stored.select(table, sql`id = any(${missing})`);
       this.adopt(
         table,
         fetched.filter((row) => row.workspace_id === this.workspace.id),
@@ -262,10 +260,8 @@ export class Write {
 
   /** `condition` follows `where`, and must keep to this workspace. */
   async select<Row extends TableRow>(table: Table<Row>, condition: Sql): Promise<Row[]> {
-    return this.adopt(
-      table,
-      await this.query<Row>(sql`select ${table.all} from ${raw(table.name)} where ${condition}`),
-    );
+    await this.save();
+    return this.adopt(table, await this.stored.select(table, condition));
   }
 
   /** Reads, seeing every change made so far. */

@@ -13,9 +13,11 @@ const positionOf = (row: AssignmentRow): string => row.position;
 
 export function addHistoryRoutes({ route, db }: Context): void {
   route(api.listChatAssignments, async ({ workspaceId, params, query: { cursor = '', limit } }) => {
-    const rows = await db.rows<AssignmentRow>(sql`select ${assignments.all} from assignments
-      where conversation_id = ${params.id} and workspace_id = ${workspaceId} and position > ${cursor}
-      order by position limit ${limit + 1}`);
+    const rows = await db.select(
+      assignments,
+      sql`conversation_id = ${params.id} and workspace_id = ${workspaceId} and position > ${cursor}
+      order by position limit ${limit + 1}`,
+    );
     if (rows.length === 0) await readChat(db, workspaceId, params.id);
     return toPage(rows, limit, positionOf);
   });
@@ -29,9 +31,11 @@ export function addHistoryRoutes({ route, db }: Context): void {
         from contacts where id = ${params.id} and workspace_id = ${workspaceId}`),
         'contact',
       );
-      const rows = await db.rows<AssignmentRow>(sql`select ${assignments.all} from assignments
-      where (contact_id = ${params.id} or conversation_id = any(${chat_ids})) and position < ${cursor}
-      order by position desc limit ${limit + 1}`);
+      const rows = await db.select(
+        assignments,
+        sql`(contact_id = ${params.id} or conversation_id = any(${chat_ids})) and position < ${cursor}
+      order by position desc limit ${limit + 1}`,
+      );
       return toPage(rows, limit, positionOf);
     },
   );

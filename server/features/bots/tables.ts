@@ -2,7 +2,7 @@
 import { BotFlow } from '@team-inbox/contract';
 import { defineTable } from '../../core/schema/table';
 
-export const botFlows = defineTable<BotFlow>({
+export const botFlows = defineTable<BotFlow>()({
   name: 'bot_flows',
   columns: BotFlow.keyof().options,
   announce: (data) => ({ type: 'bot_flow.updated', data }),
@@ -24,7 +24,7 @@ export interface BookingRow extends Slot {
   status: 'booked' | 'unpaid' | 'cancelled';
 }
 
-export const bookings = defineTable<BookingRow>({
+export const bookings = defineTable<BookingRow>()({
   name: 'bookings',
   columns: ['id', 'workspace_id', 'conversation_id', 'starts_at', 'ends_at', 'time_zone', 'status'],
   announce: ({ id }) => ({ type: 'booking.updated', data: { id } }),

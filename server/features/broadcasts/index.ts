@@ -39,9 +39,11 @@ export function broadcastsFeature(context: Context): void {
   }
 
   route(api.listBroadcasts, async ({ workspaceId, query: { cursor, limit } }) => {
-    const rows = await db.rows<BroadcastRow>(sql`select ${broadcasts.all} from broadcasts
-      where workspace_id = ${workspaceId} and ${isNotHidden('id')} ${cursor ? sql`and id < ${splitCursor(cursor).id}` : empty}
-      order by id desc limit ${limit + 1}`);
+    const rows = await db.select(
+      broadcasts,
+      sql`workspace_id = ${workspaceId} and ${isNotHidden('id')} ${cursor ? sql`and id < ${splitCursor(cursor).id}` : empty}
+      order by id desc limit ${limit + 1}`,
+    );
     return toPage(rows, limit, (broadcast) => broadcast.id);
   });
   route(api.getBroadcast, (input) => readOwn(db, broadcasts, input, 'broadcast'));

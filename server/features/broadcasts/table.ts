@@ -37,7 +37,7 @@ export const QUIET = { quiet: true };
 
 const ADMINS: Addressing = { member_id: null, audience: 'admins', channel_id: null };
 
-export const broadcasts = defineTable<BroadcastRow>({
+export const broadcasts = defineTable<BroadcastRow>()({
   name: 'broadcasts',
   columns: [
     ...Broadcast.keyof().options,

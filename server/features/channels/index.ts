@@ -70,9 +70,7 @@ export async function channelsFeature(context: Context): Promise<void> {
 
   route(api.listChannels, async ({ workspaceId }) =>
     wholeList(
-      await db.rows<ChannelRow>(
-        sql`select ${channels.all} from channels where workspace_id = ${workspaceId} and ${isNotHidden('id')} order by id`,
-      ),
+      await db.select(channels, sql`workspace_id = ${workspaceId} and ${isNotHidden('id')} order by id`),
     ),
   );
 

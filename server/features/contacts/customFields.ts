@@ -26,7 +26,7 @@ const MAX_FIELDS = 100;
 
 type FieldInput = CheckedInput<typeof api.updateCustomField>['body'];
 
-const customFields = defineTable<CustomField>({
+const customFields = defineTable<CustomField>()({
   name: 'custom_fields',
   columns: CustomField.keyof().options,
   announce: (data) => ({ type: 'custom_field.updated', data }),
@@ -128,11 +128,7 @@ async function refuseToBreakFlows(write: Write, { key }: CustomField): Promise<v
 export function addCustomFieldRoutes(context: Context): void {
   const { route, db, writes } = context;
   route(api.listCustomFields, async ({ workspaceId }) =>
-    wholeList(
-      await db.rows<CustomField>(
-        sql`select ${customFields.all} from custom_fields where workspace_id = ${workspaceId} order by id`,
-      ),
-    ),
+    wholeList(await db.select(customFields, sql`workspace_id = ${workspaceId} order by id`)),
   );
   route(api.getCustomField, (input) => readOwn(db, customFields, input, 'custom field'));
 

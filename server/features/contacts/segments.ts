@@ -12,7 +12,7 @@ import type { Write } from '../../core/writes/write';
 
 const MAX_SEGMENTS = 200;
 
-const segments = defineTable<Segment>({
+const segments = defineTable<Segment>()({
   name: 'segments',
   columns: Segment.keyof().options,
   announce: (data) => ({ type: 'segment.updated', data }),
@@ -37,11 +37,7 @@ async function updateSegment(write: Write, segment: Segment, fields: Partial<Seg
 
 export function addSegmentRoutes({ route, db, writes }: Context): void {
   route(api.listSegments, async ({ workspaceId }) =>
-    wholeList(
-      await db.rows<Segment>(
-        sql`select ${segments.all} from segments where workspace_id = ${workspaceId} order by lower(name)`,
-      ),
-    ),
+    wholeList(await db.select(segments, sql`workspace_id = ${workspaceId} order by lower(name)`)),
   );
 
   route(api.createSegment, ({ workspaceId, body }) =>

@@ -10,7 +10,7 @@ import { type ChatState, STATE_FIELDS } from './lifecycle/state';
 const PublicChat = z.compile(Conversation);
 
 /** Previews, unread counts and addresses are plain updates. The rest changes through `applyEvent`. */
-export const conversations = defineTable<ChatRow, keyof ChatState>({
+export const conversations = defineTable<ChatRow, keyof ChatState>()({
   name: 'conversations',
   columns: [
     ...new Set([...Conversation.keyof().exclude(['contact']).options, ...STATE_FIELDS]),
@@ -22,6 +22,7 @@ export const conversations = defineTable<ChatRow, keyof ChatState>({
     'away_sent_at',
     'group_alerts',
   ],
+  joined: ['contact'],
   derived: {
     line_id: lineId,
     wait_rank: (chat) => chat.wait && waitRank(chat),

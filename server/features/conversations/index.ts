@@ -5,7 +5,6 @@ import { sql } from '../../core/database/reader';
 import { invalid } from '../../core/errors';
 import { toPage, wholeList } from '../../core/paging';
 import { isNotHidden, readOwn } from '../../core/records';
-import type { MessageRow } from '../../core/schema/rows';
 import { contacts, messages, notes } from '../../core/schema/tables';
 import type { Write } from '../../core/writes/write';
 import { addChatCommands } from './chatCommands';
@@ -60,9 +59,11 @@ export function conversationsFeature(context: Context): void {
     api.listMessages,
     async ({ workspaceId, params, query: { cursor = AFTER_EVERY_POSITION, limit } }) => {
       await readChat(db, workspaceId, params.id);
-      const rows = await db.rows<MessageRow>(sql`select ${messages.all} from messages
-      where conversation_id = ${params.id} and workspace_id = ${workspaceId} and position < ${cursor}
-      order by position desc limit ${limit + 1}`);
+      const rows = await db.select(
+        messages,
+        sql`conversation_id = ${params.id} and workspace_id = ${workspaceId} and position < ${cursor}
+      order by position desc limit ${limit + 1}`,
+      );
       return toPage(rows, limit, (message) => message.position);
     },
   );

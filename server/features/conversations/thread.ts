@@ -49,8 +49,6 @@ export async function readThread(
   const quotedIds = page.items.flatMap(
     (item) => (item.type === 'message' && item.data.meta.reply_to_id) || [],
   );
-  const quoted = quotedIds.length
-    ? await db.rows<Message>(sql`select ${messages.all} from messages where id = any(${quotedIds})`)
-    : [];
+  const quoted = quotedIds.length ? await db.select(messages, sql`id = any(${quotedIds})`) : [];
   return { ...page, quoted: fitting(quoted) };
 }

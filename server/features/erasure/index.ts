@@ -1,5 +1,5 @@
 // The route that shows how far large removals have come.
-import { api, type Removal } from '@team-inbox/contract';
+import { api } from '@team-inbox/contract';
 import type { Context } from '../../core/context';
 import { sql } from '../../core/database/reader';
 import { removals } from '../../core/jobs/removals';
@@ -7,10 +7,6 @@ import { wholeList } from '../../core/paging';
 
 export function erasureFeature({ route, db }: Context): void {
   route(api.listRemovals, async ({ workspaceId }) =>
-    wholeList(
-      await db.rows<Removal>(
-        sql`select ${removals.all} from removals where workspace_id = ${workspaceId} order by id`,
-      ),
-    ),
+    wholeList(await db.select(removals, sql`workspace_id = ${workspaceId} order by id`)),
   );
 }

@@ -51,12 +51,10 @@ function recipientFinder({ db, bus, secrets, config }: Context): (ids: Set<strin
   bus.on('channels', () => cache.clear());
   bus.on('gap', () => cache.clear());
   const lookUp = async (condition: Sql): Promise<Recipient[]> =>
-    (await db.rows<ChannelRow>(sql`select ${channels.all} from channels where ${condition}`)).map(
-      (channel) => ({
-        ...channel,
-        appSecret: channel.app_secret_ref ? secrets.decrypt(channel.app_secret_ref) : config.metaAppSecret,
-      }),
-    );
+    (await db.select(channels, sql`${condition}`)).map((channel) => ({
+      ...channel,
+      appSecret: channel.app_secret_ref ? secrets.decrypt(channel.app_secret_ref) : config.metaAppSecret,
+    }));
   function lookUpOnce(key: string, condition: Sql): Promise<Recipient[]> {
     const cached = cache.get(key);
     if (cached) return cached;

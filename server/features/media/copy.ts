@@ -80,8 +80,10 @@ export async function copyMedia(
   const { db, writes } = context;
   const file = await readMedia(db, payload.mediaId);
   if (!file || file.state === 'ready') return;
-  const channel = await db.row<ChannelRow>(sql`select ${channels.all} from channels
-    where id = (select channel_id from conversations where id = ${file.conversation_id})`);
+  const channel = await db.selectOne(
+    channels,
+    sql`id = (select channel_id from conversations where id = ${file.conversation_id})`,
+  );
   if (!channel) return;
   const settle = (outcome: Outcome): Promise<void> =>
     writes.run(workspaceId, (write) => record(write, file.id, outcome));

@@ -29,7 +29,7 @@ const linkQuery = z.object({
 });
 
 export function readMedia(db: Reader, id: string): Promise<MediaRow | undefined> {
-  return db.row<MediaRow>(sql`select ${mediaFiles.all} from media_files where id = ${id}`);
+  return db.selectOne(mediaFiles, sql`id = ${id}`);
 }
 
 /** Null for no range, or for one that HTTP lets a server ignore. */

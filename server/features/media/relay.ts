@@ -3,7 +3,7 @@ import { type Download, ProviderError } from '../../adapters/messaging';
 import type { Context } from '../../core/context';
 import { sql } from '../../core/database/reader';
 import { found, Refusal } from '../../core/errors';
-import type { ChannelRow, MediaRow } from '../../core/schema/rows';
+import type { MediaRow } from '../../core/schema/rows';
 import { channels, messages } from '../../core/schema/tables';
 import type { Write } from '../../core/writes/write';
 import { getChat } from '../conversations/chats';
@@ -28,8 +28,10 @@ export async function openRelayed(
   range: string | undefined,
 ): Promise<Download> {
   const channel = found(
-    await db.row<ChannelRow>(sql`select ${channels.all} from channels
-      where id = (select channel_id from conversations where id = ${file.conversation_id})`),
+    await db.selectOne(
+      channels,
+      sql`id = (select channel_id from conversations where id = ${file.conversation_id})`,
+    ),
     'file',
   );
   try {

@@ -22,9 +22,7 @@ async function loadAlerts(
   const older = chatIds.filter((id) => !write.isNew(conversations, id));
   if (older.length === 0) return new Map();
   const orGroups = groupIds.length ? sql`or id = any(${[...new Set(groupIds)]})` : sql``;
-  const stored = await write.stored.rows<NotificationRow>(
-    sql`select ${notifications.all} from notifications where conversation_id = any(${older}) ${orGroups}`,
-  );
+  const stored = await write.stored.select(notifications, sql`conversation_id = any(${older}) ${orGroups}`);
   return groupBy(write.adopt(notifications, stored), (row) => row.conversation_id);
 }
 

@@ -14,7 +14,7 @@ import { iso, later } from '../../core/clock';
 import type { Context } from '../../core/context';
 import { sql } from '../../core/database/reader';
 import { defineJob } from '../../core/jobs/job';
-import type { MemberRow, NotificationRow } from '../../core/schema/rows';
+import type { MemberRow } from '../../core/schema/rows';
 import { members, notifications } from '../../core/schema/tables';
 import { loadRoster } from '../../core/writes/roster';
 import type { Step } from '../../core/writes/writeQueue';
@@ -131,9 +131,7 @@ async function fulfil(
   const orderedAt = new Map<string, string>();
   for (const { ids, at = iso(context.clock.now()) } of orders)
     for (const id of ids) orderedAt.set(id, later(orderedAt.get(id) ?? null, at));
-  const standing = await context.db.rows<NotificationRow>(
-    sql`select ${notifications.all} from notifications where id = any(${[...orderedAt.keys()]})`,
-  );
+  const standing = await context.db.select(notifications, sql`id = any(${[...orderedAt.keys()]})`);
   const alerts = [
     ...standing.filter(({ id, at }) => at <= (orderedAt.get(id) ?? '')),
     ...orders.flatMap(({ digests = [] }) => digests.map(digestOf)),

@@ -27,10 +27,12 @@ function runKey(topic: string | null, actorId: string | null, to: Address): stri
 async function loadRunning(write: Write, raisings: Raising[]): Promise<Map<string, NotificationRow>> {
   const continuing = raisings.filter(({ occasion }) => occasion?.continuing);
   if (continuing.length === 0) return new Map();
-  const rows = await write.stored.rows<NotificationRow>(sql`select ${notifications.all} from notifications
-    where (member_id = any(${[...new Set(continuing.map(({ wanted }) => wanted.to.member_id))]}::uuid[])
+  const rows = await write.stored.select(
+    notifications,
+    sql`(member_id = any(${[...new Set(continuing.map(({ wanted }) => wanted.to.member_id))]}::uuid[])
         or audience is not null and workspace_id = ${write.workspace.id})
-      and conversation_id is null and at > ${iso(write.now - RUN_MS)} order by at`);
+      and conversation_id is null and at > ${iso(write.now - RUN_MS)} order by at`,
+  );
   return new Map(write.adopt(notifications, rows).map((row) => [runKey(row.topic, row.actor_id, row), row]));
 }
 

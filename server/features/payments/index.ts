@@ -7,7 +7,7 @@ import { wholeList } from '../../core/paging';
 import { readChat } from '../conversations/chats';
 import { readCheckout } from './checkout';
 import { findLostSecrets, reportLostSecret } from './lostSecret';
-import { expirePaymentJob, type PaymentRow, payments, settlePayment } from './payments';
+import { expirePaymentJob, payments, settlePayment } from './payments';
 import { receivePaymentWebhooks, WEBHOOK_PATH } from './webhook';
 
 export async function paymentsFeature(context: Context): Promise<void> {
@@ -41,11 +41,7 @@ export async function paymentsFeature(context: Context): Promise<void> {
 
   route(api.listPayments, async ({ workspaceId, params }) => {
     const chat = await readChat(db, workspaceId, params.id);
-    return wholeList(
-      await db.rows<PaymentRow>(
-        sql`select ${payments.all} from payments where conversation_id = ${chat.id} order by id desc`,
-      ),
-    );
+    return wholeList(await db.select(payments, sql`conversation_id = ${chat.id} order by id desc`));
   });
 
   jobs.handle(expirePaymentJob, ({ workspaceId, payload }) =>

@@ -25,7 +25,7 @@ const NOTICES: Record<PaymentOutcome, string> = {
   expired: 'Payment link expired',
 };
 
-export const payments = defineTable<PaymentRow>({
+export const payments = defineTable<PaymentRow>()({
   name: 'payments',
   columns: [...Payment.keyof().options, 'workspace_id', 'booking_ids'],
 });

@@ -34,9 +34,7 @@ export function providerAccount(secrets: Secrets, channel: ChannelRow): Provider
 }
 
 export function readChannel(db: Reader, workspaceId: string, id: string): Promise<ChannelRow | undefined> {
-  return db.row<ChannelRow>(
-    sql`select ${channels.all} from channels where id = ${id} and workspace_id = ${workspaceId} and ${isNotHidden('id')}`,
-  );
+  return db.selectOne(channels, sql`id = ${id} and workspace_id = ${workspaceId} and ${isNotHidden('id')}`);
 }
 
 /** Sets the channel to error if the failure is the channel's rather than one call's. */

@@ -9,6 +9,7 @@ import {
   mediaProblem,
   scheduleProblem,
   type sendMessageBody,
+  takesCaption,
   templateSlots,
 } from '@team-inbox/contract';
 import type { z } from 'zod';
@@ -140,7 +141,7 @@ function sendDraft(write: Write, { chatId, authorId, draft }: SendRequest): Mess
 
   // Where the provider has no captions, the words follow as a message of their own.
   const isMedia = MediaKind.safeParse(content.kind).success;
-  const captionApart = isMedia && content.body !== '' && (channel !== 'whatsapp' || content.kind === 'audio');
+  const captionApart = isMedia && content.body !== '' && !takesCaption(channel, content.kind);
   const limit =
     content.kind !== 'template' && exceededTextLimit(channel, content.body, isMedia && !captionApart);
   if (limit) throw invalid(`This channel takes at most ${limit.max} ${limit.unit} in one message.`, 'body');

@@ -24,7 +24,7 @@ interface Choice {
 
 type ChoiceRow = Pick<Choice, 'stopped' | 'at'> & { id: string; workspace_id: string };
 
-const marketingChoices = defineTable<ChoiceRow>({
+const marketingChoices = defineTable<ChoiceRow>()({
   name: 'marketing_choices',
   columns: ['id', 'workspace_id', 'stopped', 'at'],
 });

@@ -7,7 +7,6 @@ import { OK } from '../../core/http/routes';
 import { finishRemovals, remover } from '../../core/jobs/removals';
 import { splitCursor, toPage } from '../../core/paging';
 import { readOwn } from '../../core/records';
-import type { MemberRow } from '../../core/schema/rows';
 import { members } from '../../core/schema/tables';
 import { addInvitations } from './invitations';
 import { changeMember, handOverFor } from './memberChanges';
@@ -28,10 +27,12 @@ export function teamFeature(context: Context): void {
   route(api.markActive, async () => OK);
 
   route(api.listMembers, async ({ workspaceId, query: { cursor, limit, include_removed } }) => {
-    const rows = await db.rows<MemberRow>(sql`select ${members.all} from members
-      where workspace_id = ${workspaceId} and (${include_removed} or status <> 'removed')
+    const rows = await db.select(
+      members,
+      sql`workspace_id = ${workspaceId} and (${include_removed} or status <> 'removed')
         ${cursor ? sql`and id > ${splitCursor(cursor).id}` : sql``}
-      order by id limit ${limit + 1}`);
+      order by id limit ${limit + 1}`,
+    );
     return toPage(rows, limit, (member) => member.id);
   });
 

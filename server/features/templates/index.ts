@@ -30,9 +30,7 @@ async function askProvider<Answer>(
 }
 
 async function whatsAppChannel({ db }: Context, workspaceId: string, id?: string): Promise<ChannelRow> {
-  const numbers = await db.rows<ChannelRow>(
-    sql`select ${channels.all} from channels where workspace_id = ${workspaceId} and kind = 'whatsapp'`,
-  );
+  const numbers = await db.select(channels, sql`workspace_id = ${workspaceId} and kind = 'whatsapp'`);
   const [channel, other] = id ? numbers.filter((number) => number.id === id) : numbers;
   if (!channel || other)
     throw invalid('Choose one of your WhatsApp numbers. Only they have templates.', 'channel_id');
@@ -112,10 +110,12 @@ export function templatesFeature(context: Context): void {
   );
 
   route(api.listTemplates, async ({ workspaceId, query: { channel_id, cursor, limit } }) => {
-    const rows = await db.rows<TemplateRow>(sql`select ${templates.all} from templates
-      where workspace_id = ${workspaceId} ${channel_id ? sql`and channel_id = ${channel_id}` : empty}
+    const rows = await db.select(
+      templates,
+      sql`workspace_id = ${workspaceId} ${channel_id ? sql`and channel_id = ${channel_id}` : empty}
         ${cursor ? sql`and id > ${splitCursor(cursor).id}` : empty}
-      order by id limit ${limit + 1}`);
+      order by id limit ${limit + 1}`,
+    );
     return toPage(rows, limit, (template) => template.id);
   });
   route(api.getTemplate, (input) => readOwn(db, templates, input, 'template'));

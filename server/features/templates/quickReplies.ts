@@ -13,7 +13,7 @@ import type { Write } from '../../core/writes/write';
 
 const MAX_QUICK_REPLIES = 2000;
 
-const quickReplies = defineTable<QuickReply>({
+const quickReplies = defineTable<QuickReply>()({
   name: 'quick_replies',
   columns: QuickReply.keyof().options,
   announce: (data) => ({ type: 'quick_reply.updated', data }),
@@ -41,9 +41,11 @@ async function updateReply(
 
 export function addQuickReplyRoutes({ route, db, writes }: Context): void {
   route(api.listQuickReplies, async ({ workspaceId, query: { cursor, limit } }) => {
-    const rows = await db.rows<QuickReply>(sql`select ${quickReplies.all} from quick_replies
-      where workspace_id = ${workspaceId} ${cursor ? sql`and shortcut > ${cursor}` : empty}
-      order by shortcut limit ${limit + 1}`);
+    const rows = await db.select(
+      quickReplies,
+      sql`workspace_id = ${workspaceId} ${cursor ? sql`and shortcut > ${cursor}` : empty}
+      order by shortcut limit ${limit + 1}`,
+    );
     return toPage(rows, limit, (reply) => reply.shortcut);
   });
   route(api.getQuickReply, (input) => readOwn(db, quickReplies, input, 'quick reply'));

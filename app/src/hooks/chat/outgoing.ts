@@ -1,5 +1,11 @@
 // Turns what is in the composer into outbox entries, or says why it cannot go.
-import { type ChannelKind, exceededTextLimit, LIMITS, scheduleProblem } from '@team-inbox/contract';
+import {
+  type ChannelKind,
+  exceededTextLimit,
+  LIMITS,
+  scheduleProblem,
+  takesCaption,
+} from '@team-inbox/contract';
 import { t } from '../../locales';
 import type { Attachment, Draft, MessageInput, StagedFile } from '../../stores/slices/outbox';
 import { formatNumber } from '../../utils/format';
@@ -14,8 +20,8 @@ export function partsOf(channel: ChannelKind, text: string, staged: readonly Sta
   const body = text.trim();
   const parts: Part[] = staged.map(({ kind, file }) => ({ input: { kind, voice: file.voice }, file }));
   const [first] = parts;
-  const takesCaption = channel === 'whatsapp' && first?.input.kind !== 'audio';
-  if (first && takesCaption && !exceededTextLimit(channel, body, true)) first.input.body = body;
+  if (first && takesCaption(channel, first.input.kind) && !exceededTextLimit(channel, body, true))
+    first.input.body = body;
   else if (body) parts.push({ input: { kind: 'text', body } });
   return parts;
 }

@@ -25,7 +25,7 @@ export interface WaitRow {
   held_seconds: number;
 }
 
-export const waitRows = defineTable<WaitRow>({
+export const waitRows = defineTable<WaitRow>()({
   name: 'waits',
   columns: [
     'id',
