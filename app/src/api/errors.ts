@@ -1,5 +1,6 @@
 // The one error that calls and actions throw.
 import type { ErrorBody } from '@team-inbox/contract';
+import { t } from '../locales';
 
 export class ApiError extends Error {
   override readonly name = 'ApiError';
@@ -21,14 +22,8 @@ export class ApiError extends Error {
   }
 }
 
-const NO_ANSWER = {
-  unreachable: 'The server cannot be reached',
-  timeout: 'The server took too long to answer',
-  offline: 'You are offline. This needs a connection',
-};
-
-export function noAnswer(code: keyof typeof NO_ANSWER): ApiError {
-  return new ApiError(0, { code, message: NO_ANSWER[code] });
+export function noAnswer(code: 'unreachable' | 'timeout' | 'offline'): ApiError {
+  return new ApiError(0, { code, message: t(`common.errors.${code}`) });
 }
 
 /** Whether the same call may succeed later with nothing changed. */

@@ -1,5 +1,6 @@
 // The device's copy of a chosen file passes from a draft to the outbox, and goes when neither holds it.
 import { ApiError } from '../api/errors';
+import { t } from '../locales';
 import type { Attachment, Draft, OutboxSlice, Outgoing } from '../stores/slices/outbox';
 import type { Context } from './context';
 
@@ -27,7 +28,7 @@ export async function keepCopy(
 }
 
 export function fileMissing(): ApiError {
-  return new ApiError(410, { code: 'file_missing', message: 'The file is no longer on this device' });
+  return new ApiError(410, { code: 'file_missing', message: t('common.errors.file_missing') });
 }
 
 export async function locateCopy({ platform }: Context, copyId: string | undefined): Promise<string> {

@@ -4,13 +4,10 @@ import { type AlertTarget, alertPath } from '@team-inbox/contract';
 import { newId } from '../api/network';
 import { deviceStorage } from '../storage/deviceStorage';
 import type { PushPermission } from '../stores/slices/device';
-import type { Twin } from '../utils/twin';
 import { playChime, prepareChime } from './browser/chime';
 import { isLeadingTab, standForLead } from './browser/leadingTab';
 import { showCountInTab } from './browser/tabCount';
 import type { Notifier } from './pushTypes';
-
-export type FitsNative = Twin<typeof import('./pushNotifier'), typeof import('./pushNotifier.web')>;
 
 const TOKEN = 'push_token';
 

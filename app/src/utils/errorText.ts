@@ -3,9 +3,5 @@ import { ApiError } from '../api/errors';
 import { t } from '../locales';
 
 export function errorText(error: unknown): string {
-  if (!(error instanceof ApiError)) return t('common.errors.unknown');
-  const { code } = error;
-  return code === 'unreachable' || code === 'timeout' || code === 'offline'
-    ? t(`common.errors.${code}`)
-    : error.message;
+  return error instanceof ApiError ? error.message : t('common.errors.unknown');
 }

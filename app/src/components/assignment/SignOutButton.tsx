@@ -6,13 +6,28 @@ import { useConnection } from '../../hooks/selectors';
 import { useSignOut } from '../../hooks/ui/useSignOut';
 import { t } from '../../locales';
 import { call } from '../../services/call';
+import { confirm } from '../../services/confirm';
+import { toast } from '../../services/toast';
+import { errorText } from '../../utils/errorText';
 import { Button } from '../ui';
 import { LeavingSheet } from './LeavingSheet';
 
 /** With no answer it asks nothing, and colleagues cover the chats. */
 async function chatsLeftWaiting({ id }: Member): Promise<number> {
   const held = await call(api.memberHoldings, { params: { id } }).catch(() => undefined);
-  return held && held.sign_ins <= 1 ? held.waiting_chats : 0;
+  if (!held?.waiting_chats || held.sign_ins <= 1) return held?.waiting_chats ?? 0;
+  // The other sign-in may be a forgotten one.
+  const goesOff = await confirm({
+    title: t('account.signOut.elsewhere.title'),
+    message: t('account.signOut.elsewhere.message', { count: held.waiting_chats }),
+    confirmLabel: t('account.signOut.elsewhere.confirm'),
+    cancelLabel: t('account.signOut.elsewhere.cancel'),
+  });
+  if (goesOff)
+    await call(api.updateMember, { params: { id }, body: { availability: 'off' } }).catch((error) =>
+      toast.error(errorText(error)),
+    );
+  return 0;
 }
 
 export function SignOutButton({ me }: { me: Member }): ReactNode {

@@ -19,6 +19,15 @@ export const account = {
   },
   signOut: {
     label: 'Sign out',
+    elsewhere: {
+      title: 'Go off as well?',
+      message_one:
+        'You are still signed in on another device, and a customer is waiting for you. If you go off, a colleague covers the chat.',
+      message_other:
+        'You are still signed in on another device, and {{count}} customers are waiting for you. If you go off, colleagues cover their chats.',
+      confirm: 'Go off',
+      cancel: 'Keep working there',
+    },
     title_one: 'Sign out with {{count}} unsent message?',
     title_other: 'Sign out with {{count}} unsent messages?',
     message:

@@ -40,6 +40,8 @@ export const common = {
     unreachable: 'The server cannot be reached. Check your connection and try again.',
     timeout: 'The server took too long to answer. Try again.',
     offline: 'You are offline. This needs a connection.',
+    too_large: 'This is too large for the server',
+    file_missing: 'The file is no longer on this device',
     unknown: 'Something went wrong. Try again.',
   },
   crash: {
