@@ -8,7 +8,7 @@ const splashImage = './assets/splash.png';
 const config: ExpoConfig = {
   name: 'Team Inbox',
   slug: 'team-inbox',
-  version: '0.1.0',
+  version: '0.2.0',
   scheme: 'teaminbox',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',

@@ -1,9 +1,12 @@
 // The compiler sees only a module's native file. This checks that each `.web` twin can stand in for it.
 
 type Fits<Web extends Native, Native> = Web;
+/** For twins whose values are each platform's own. */
+type HasSameNames<Web extends Record<keyof Native, unknown>, Native> = Web;
 
 export type Twins = [
   Fits<typeof import('./api/network.web'), typeof import('./api/network')>,
+  Fits<typeof import('./components/inbox/Swipeable.web'), typeof import('./components/inbox/Swipeable')>,
   Fits<typeof import('./components/thread/Scroller.web'), typeof import('./components/thread/Scroller')>,
   Fits<
     typeof import('./components/thread/VideoPlayer.web'),
@@ -12,6 +15,8 @@ export type Twins = [
   Fits<typeof import('./components/ui/DateTimeField.web'), typeof import('./components/ui/DateTimeField')>,
   Fits<typeof import('./components/ui/SwitchMark.web'), typeof import('./components/ui/SwitchMark')>,
   Fits<typeof import('./components/ui/keyboard.web'), typeof import('./components/ui/keyboard')>,
+  HasSameNames<typeof import('./components/ui/motion.web'), typeof import('./components/ui/motion')>,
+  HasSameNames<typeof import('./components/ui/svg.web'), typeof import('./components/ui/svg')>,
   Fits<typeof import('./hooks/chat/useBrowserInput.web'), typeof import('./hooks/chat/useBrowserInput')>,
   Fits<typeof import('./hooks/chat/useRecorder.web'), typeof import('./hooks/chat/useRecorder')>,
   Fits<typeof import('./hooks/chat/useSound.web'), typeof import('./hooks/chat/useSound')>,

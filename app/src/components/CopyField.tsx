@@ -4,7 +4,7 @@ import Copy from 'lucide-react-native/icons/copy';
 import type { ReactNode } from 'react';
 import { t } from '../locales';
 import { toast } from '../services/toast';
-import { RADIUS } from '../theme';
+import { RADIUS, SPACE } from '../theme';
 import { Field, IconButton, Text, XStack } from './ui';
 
 export function CopyField({ label, value }: { label: string; value: string }): ReactNode {
@@ -12,8 +12,8 @@ export function CopyField({ label, value }: { label: string; value: string }): R
     setStringAsync(value).then(() => toast.success(t('common.copied')), toast.failure);
   return (
     <Field label={label}>
-      <XStack paddingLeft={12} borderRadius={RADIUS.medium} backgroundColor="hovered">
-        <Text selectable variant="small" grow style={{ paddingVertical: 8 }}>
+      <XStack paddingLeft={SPACE.medium} borderRadius={RADIUS.medium} backgroundColor="hovered">
+        <Text selectable variant="small" grow style={{ paddingVertical: SPACE.small }}>
           {value}
         </Text>
         <IconButton icon={Copy} color="muted" label={t('common.copyNamed', { name: label })} onPress={copy} />

@@ -94,6 +94,16 @@ export const TYPE = {
 } as const satisfies Record<string, { fontSize: number; lineHeight: number; weight: Weight }>;
 export type TextVariant = keyof typeof TYPE;
 
+export const SPACE = {
+  hair: 2,
+  tiny: 4,
+  snug: 6,
+  small: 8,
+  medium: 12,
+  large: 16,
+  wide: 24,
+  huge: 32,
+} as const;
 export const RADIUS = { small: 8, medium: 12, large: 16, bubble: 20, pill: 999 } as const;
 export const TARGET = 44;
 export const WIDTH = {

@@ -112,7 +112,7 @@ async function updateField(write: Write, id: string, input: FieldInput): Promise
   return write.update(customFields, field, changed);
 }
 
-const MAX_FLOWS_NAMED = 5;
+const MAX_FLOWS_NAMED = 3;
 
 async function refuseToBreakFlows(write: Write, { key }: CustomField): Promise<void> {
   const flows = await write.query<{ name: string }>(sql`select name from bot_flows

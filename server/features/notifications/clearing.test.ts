@@ -89,7 +89,7 @@ test('a message updates the assignment’s alert in place, and does not put off 
   expect(await shop.alerts(bea)).toMatchObject([{ id, kind: 'assignment', body: 'Still there?', count: 2 }]);
   await shop.settle(MINUTE);
   expect(mailbox.mails.filter(({ to }) => to.includes(bea.email)).at(-1).subject).toBe(
-    '1 chat assigned to you in Team Inbox',
+    'Adam Adler assigned Customer 1 to you · Corner Shop',
   );
 });
 

@@ -8,7 +8,7 @@ import { alertBanner, useAlertBanner } from '../../services/alertBanner';
 import { haptic } from '../../services/haptics';
 import { openAlert } from '../../services/openAlert';
 import type { PushPayload } from '../../services/pushTypes';
-import { AlwaysDark, FLOATING_SHADOW, PALETTES, RADIUS, useIsWide } from '../../theme';
+import { AlwaysDark, FLOATING_SHADOW, PALETTES, RADIUS, SPACE, useIsWide } from '../../theme';
 import { HEADER_HEIGHT, IconButton, Tappable, Text } from '../ui';
 import { AlertIcon } from './AlertIcon';
 
@@ -83,7 +83,7 @@ const styles = StyleSheet.create({
   card: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingRight: 4,
+    paddingRight: SPACE.tiny,
     borderRadius: RADIUS.large,
     borderWidth: 1,
     borderColor: PALETTES.dark.inputBorder,
@@ -94,8 +94,8 @@ const styles = StyleSheet.create({
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 12,
-    padding: 8,
+    gap: SPACE.medium,
+    padding: SPACE.small,
     borderRadius: RADIUS.large,
   },
   lines: { flex: 1 },

@@ -12,7 +12,7 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Timer from 'lucide-react-native/icons/timer';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactNode } from 'react';
-import { RADIUS, TONES, type Tone } from '../../theme';
+import { RADIUS, SPACE, TONES, type Tone } from '../../theme';
 import { type Glyph, Icon, YStack } from '../ui';
 
 const KINDS: Record<NotificationKind, { icon: Glyph; tone: Tone }> = {
@@ -35,7 +35,7 @@ const KINDS: Record<NotificationKind, { icon: Glyph; tone: Tone }> = {
 export function AlertIcon({ kind }: { kind: NotificationKind }): ReactNode {
   const { icon, tone } = KINDS[kind];
   return (
-    <YStack padding={8} borderRadius={RADIUS.pill} backgroundColor={TONES[tone].fill}>
+    <YStack padding={SPACE.small} borderRadius={RADIUS.pill} backgroundColor={TONES[tone].fill}>
       <Icon icon={icon} size={20} color={TONES[tone].ink} />
     </YStack>
   );

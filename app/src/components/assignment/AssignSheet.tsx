@@ -10,6 +10,7 @@ import { t } from '../../locales';
 import { store } from '../../services/client';
 import { confirm } from '../../services/confirm';
 import { shownChat } from '../../stores/views';
+import { SPACE } from '../../theme';
 import { Icon, SwitchRow, Text, XStack } from '../ui';
 import { moveAgreed, moveManyAgreed } from './assignWithUndo';
 import { BulkResultsSheet } from './BulkResultsSheet';
@@ -55,7 +56,7 @@ function whereText({ assignee_id, department_id }: Conversation): string {
 /** One line whatever it says, so that news of a move does not shift the rows beneath it. */
 function Whereabouts({ chat, hasMoved }: { chat: Conversation; hasMoved: boolean }): ReactNode {
   return (
-    <XStack testID="whereabouts" role="status" aria-live="polite" gap={6}>
+    <XStack testID="whereabouts" role="status" aria-live="polite" gap={SPACE.snug}>
       {hasMoved && <Icon icon={TriangleAlert} size={14} color="warning" />}
       <Text
         grow

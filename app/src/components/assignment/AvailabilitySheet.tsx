@@ -11,6 +11,7 @@ import { t } from '../../locales';
 import { call } from '../../services/call';
 import { haptic } from '../../services/haptics';
 import { toast } from '../../services/toast';
+import { SPACE } from '../../theme';
 import { formatDateTime, formatDuration } from '../../utils/format';
 import { AbsenceSheet } from '../hours/AbsenceSheet';
 import { Button, Chip, ChipRow, DateTimeField, type Glyph, Icon, ListRow, Sheet, YStack } from '../ui';
@@ -119,7 +120,7 @@ function Choices({ member, onClose }: { member: Member; onClose: () => void }): 
     >
       {choice('available')}
       {choice('break')}
-      <YStack paddingLeft={48} paddingRight={8}>
+      <YStack paddingLeft={48} paddingRight={SPACE.small}>
         <ChipRow>
           {BREAK_LENGTHS.map((ms) => (
             <Chip

@@ -1,7 +1,7 @@
 // What a history row adds to its sentence: the router's explanation and the hand-over note.
 import type { Assignment } from '@team-inbox/contract';
 import type { ReactNode } from 'react';
-import { RADIUS } from '../../theme';
+import { RADIUS, SPACE } from '../../theme';
 import { Text, YStack } from '../ui';
 import { explanationText } from './assignmentSentence';
 
@@ -18,9 +18,9 @@ export function MoveDetails({ assignment }: { assignment: Assignment }): ReactNo
         <YStack
           alignSelf="flex-start"
           maxWidth="100%"
-          marginVertical={2}
-          paddingHorizontal={8}
-          paddingVertical={6}
+          marginVertical={SPACE.hair}
+          paddingHorizontal={SPACE.small}
+          paddingVertical={SPACE.snug}
           borderRadius={RADIUS.small}
           backgroundColor="note"
         >

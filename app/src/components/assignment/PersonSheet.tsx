@@ -12,7 +12,7 @@ import { t } from '../../locales';
 import { confirmDiscard } from '../../services/confirm';
 import { haptic } from '../../services/haptics';
 import { toast } from '../../services/toast';
-import { useIsWide } from '../../theme';
+import { SPACE, useIsWide } from '../../theme';
 import { formatNumber } from '../../utils/format';
 import { filterByWords } from '../../utils/search';
 import { Button, SearchField, Sheet, Text, TextField, YStack } from '../ui';
@@ -186,7 +186,7 @@ function Picker({ members, ...props }: PersonSheetProps & { members: Member[] })
   );
   return (
     <Sheet title={title} body={long ? 'list' : 'rows'} footer={below} onClose={leave}>
-      <YStack gap={8} paddingHorizontal={16} paddingBottom={8}>
+      <YStack gap={SPACE.small} paddingHorizontal={SPACE.large} paddingBottom={SPACE.small}>
         {notice}
         {note !== null && (
           <TextField
@@ -214,7 +214,7 @@ function Picker({ members, ...props }: PersonSheetProps & { members: Member[] })
         )}
       </YStack>
       {rows.length === 0 && (
-        <Text color="muted" center style={{ padding: 24 }}>
+        <Text color="muted" center style={{ padding: SPACE.wide }}>
           {t('common.noMatches')}
         </Text>
       )}

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import type { Carried } from '../../hooks/assignment/useWorkload';
 import { useMember, useMyId } from '../../hooks/selectors';
 import { t } from '../../locales';
+import { SPACE } from '../../theme';
 import { type Glyph, Icon, ListRow, type ListRowProps, Text, YStack } from '../ui';
 import { MemberAvatar } from './MemberAvatar';
 import { availabilityText, isAtLimit, loadText } from './memberFacts';
@@ -38,7 +39,7 @@ function ChoiceRow({ chosen, facts, warning, ...row }: ChoiceProps & Facts & Lis
 
 export function PlaceRow({ icon, ...row }: ChoiceProps & Facts & { title: string; icon: Glyph }): ReactNode {
   const leading = (
-    <YStack padding={8} borderRadius={18} backgroundColor="track">
+    <YStack padding={SPACE.small} borderRadius={18} backgroundColor="track">
       <Icon icon={icon} size={20} />
     </YStack>
   );

@@ -7,6 +7,7 @@ import { useChannels, useMember, useMembers, useRouting } from '../../hooks/sele
 import { t } from '../../locales';
 import { call } from '../../services/call';
 import { toast } from '../../services/toast';
+import { SPACE } from '../../theme';
 import { errorText } from '../../utils/errorText';
 import { formatNumber } from '../../utils/format';
 import { Banner, Button, SelectField, Sheet, Skeleton, StatTile, Text, XStack } from '../ui';
@@ -83,7 +84,7 @@ export function RemoveMemberSheet({ member, onClose }: { member: Member; onClose
       title={t('team.remove.title', { name })}
       onClose={onClose}
       footer={
-        <XStack gap={8} alignItems="stretch">
+        <XStack gap={SPACE.small} alignItems="stretch">
           <Button grow kind="secondary" label={t('common.cancel')} onPress={onClose} />
           <Button
             grow
@@ -108,7 +109,7 @@ export function RemoveMemberSheet({ member, onClose }: { member: Member; onClose
       {held && !holdsSomething && <Text color="muted">{t('team.remove.holdsNothing')}</Text>}
       {held && holdsSomething && (
         <>
-          <XStack gap={4} alignItems="stretch">
+          <XStack gap={SPACE.tiny} alignItems="stretch">
             {HOLDINGS.map((kind) => (
               <StatTile
                 key={kind}

@@ -7,6 +7,7 @@ import type { PagedState } from '../../hooks/data/usePagedCall';
 import { useNow } from '../../hooks/inbox/useNow';
 import { useMembersById, useMyId } from '../../hooks/selectors';
 import { t } from '../../locales';
+import { SPACE } from '../../theme';
 import { errorText } from '../../utils/errorText';
 import { formatDateTime, formatDuration } from '../../utils/format';
 import { Avatar, Banner, Button, Icon, Skeleton, Text, XStack, YStack } from '../ui';
@@ -44,18 +45,18 @@ export function Timeline({ source, placeOf }: TimelineProps): ReactNode {
     const holder = members.get(move.member_id ?? '');
     const last = index === items.length - 1;
     return (
-      <XStack key={move.id} role="listitem" gap={12} alignItems="stretch">
+      <XStack key={move.id} role="listitem" gap={SPACE.medium} alignItems="stretch">
         <YStack alignItems="center">
           {holder ? (
             <Avatar id={holder.id} name={holder.display_name} size={32} />
           ) : (
-            <YStack padding={8} borderRadius={16} backgroundColor="track">
+            <YStack padding={SPACE.small} borderRadius={16} backgroundColor="track">
               <Icon icon={Inbox} size={16} />
             </YStack>
           )}
-          {!last && <YStack flex={1} width={2} marginVertical={4} backgroundColor="track" />}
+          {!last && <YStack flex={1} width={2} marginVertical={SPACE.tiny} backgroundColor="track" />}
         </YStack>
-        <YStack flex={1} gap={2} paddingBottom={last ? 0 : 16}>
+        <YStack flex={1} gap={SPACE.hair} paddingBottom={last ? 0 : 16}>
           <Text variant="label">{moveText(move, members, myId, departments)}</Text>
           <MoveDetails assignment={move} />
           <Text variant="caption" color="muted">
@@ -67,7 +68,7 @@ export function Timeline({ source, placeOf }: TimelineProps): ReactNode {
   });
 
   return (
-    <YStack gap={12}>
+    <YStack gap={SPACE.medium}>
       {rows.length > 0 && <YStack role="list">{rows}</YStack>}
       {rows.length === 0 && !error && <Text color="muted">{t('assignment.history.empty')}</Text>}
       {error && (

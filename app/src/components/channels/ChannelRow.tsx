@@ -1,6 +1,7 @@
 // A channel's name, address and status.
 import type { Channel } from '@team-inbox/contract';
 import type { ReactNode } from 'react';
+import { SPACE } from '../../theme';
 import { Badge, CHANNEL_KINDS, channelMark, ListRow, XStack } from '../ui';
 
 export function ChannelRow({ channel, actions }: { channel: Channel; actions?: ReactNode }): ReactNode {
@@ -12,7 +13,7 @@ export function ChannelRow({ channel, actions }: { channel: Channel; actions?: R
       subtitle={[label, channel.address].filter(Boolean).join(' · ')}
       actions={actions}
     >
-      <XStack marginTop={4}>
+      <XStack marginTop={SPACE.tiny}>
         <Badge {...channelMark(channel)} />
       </XStack>
     </ListRow>

@@ -9,7 +9,7 @@ import { useBrowserInput } from '../../hooks/chat/useBrowserInput';
 import { type ComposerOptions, type ComposerState, useComposer } from '../../hooks/chat/useComposer';
 import { useSuggestions } from '../../hooks/chat/useSuggestions';
 import { t } from '../../locales';
-import { RADIUS, TARGET, usePalette } from '../../theme';
+import { RADIUS, SPACE, TARGET, usePalette } from '../../theme';
 import { BareInput, ErrorText, Icon, IconButton, Tappable } from '../ui';
 import { ComposerSheets } from './ComposerSheets';
 import { Notices } from './Notices';
@@ -66,7 +66,7 @@ function Tray({ children }: { children: ReactNode }): ReactNode {
       onContentSizeChange={showEnd}
       keyboardShouldPersistTaps="handled"
       style={{ flexGrow: 0 }}
-      contentContainerStyle={{ gap: 4 }}
+      contentContainerStyle={{ gap: SPACE.tiny }}
     >
       {children}
     </ScrollView>
@@ -129,7 +129,7 @@ export const Composer = memo(function Composer(options: ComposerOptions): ReactN
           onChangeText={composer.type}
           onFocus={() => setFocused(true)}
           onBlur={() => setFocused(false)}
-          style={[styles.input, mode === 'note' && { paddingLeft: 16 }]}
+          style={[styles.input, mode === 'note' && { paddingLeft: SPACE.large }]}
         />
         {mode === 'reply' && draft.text === '' && (
           <IconButton
@@ -147,7 +147,13 @@ export const Composer = memo(function Composer(options: ComposerOptions): ReactN
 });
 
 const styles = StyleSheet.create({
-  composer: { flexShrink: 1, gap: 4, paddingHorizontal: 12, paddingTop: 4, paddingBottom: 8 },
+  composer: {
+    flexShrink: 1,
+    gap: SPACE.tiny,
+    paddingHorizontal: SPACE.medium,
+    paddingTop: SPACE.tiny,
+    paddingBottom: SPACE.small,
+  },
   pill: { flexDirection: 'row', alignItems: 'flex-end', padding: 1, borderRadius: 24, borderWidth: 1 },
   input: {
     minHeight: TARGET,
@@ -164,5 +170,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: RADIUS.pill,
   },
-  send: { padding: 8, borderRadius: RADIUS.pill },
+  send: { padding: SPACE.small, borderRadius: RADIUS.pill },
 });

@@ -9,7 +9,7 @@ import { useDepartment } from '../../hooks/assignment/useDepartments';
 import type { ComposerState } from '../../hooks/chat/useComposer';
 import { useMember, useMyId, useQuotedMessage } from '../../hooks/selectors';
 import { t } from '../../locales';
-import { RADIUS } from '../../theme';
+import { RADIUS, SPACE } from '../../theme';
 import { formatDateTime } from '../../utils/format';
 import { assignWithUndo } from '../assignment/assignWithUndo';
 import { Quote } from '../thread/Quote';
@@ -30,11 +30,11 @@ function ColleaguesChat({
     <XStack
       testID="colleagues-chat"
       flexWrap="wrap"
-      paddingLeft={12}
+      paddingLeft={SPACE.medium}
       borderRadius={RADIUS.medium}
       backgroundColor="hovered"
     >
-      <XStack flexGrow={1} flexShrink={1} gap={8} paddingVertical={8}>
+      <XStack flexGrow={1} flexShrink={1} gap={SPACE.small} paddingVertical={SPACE.small}>
         <Avatar id={holder.id} name={holder.display_name} size={22} />
         <Text variant="small" weight={500} style={{ flexShrink: 1 }}>
           {t('chat.composer.theirs', { name: holder.display_name })}
@@ -76,12 +76,12 @@ function ClosedWindow({
   return (
     <YStack
       testID="window-closed"
-      gap={8}
-      padding={12}
+      gap={SPACE.small}
+      padding={SPACE.medium}
       borderRadius={RADIUS.medium}
       backgroundColor="warningTint"
     >
-      <XStack gap={8} role="status">
+      <XStack gap={SPACE.small} role="status">
         <Icon icon={TimerOff} size={16} color="warning" />
         <Text variant="small" weight={500} grow>
           {channel === 'whatsapp' ? withTemplates : without}

@@ -10,6 +10,7 @@ import { useSelector } from '../../hooks/selectors';
 import { t } from '../../locales';
 import { explainFailure, PermissionDenied } from '../../services/permissions';
 import { toast } from '../../services/toast';
+import { SPACE } from '../../theme';
 import { formatSeconds } from '../../utils/format';
 import { Button, Icon, IconButton, Text, XStack } from '../ui';
 
@@ -56,7 +57,14 @@ export function RecorderBar({
   }
 
   return (
-    <XStack gap={8} padding={1} borderRadius={24} borderWidth={1} borderColor="danger" backgroundColor="card">
+    <XStack
+      gap={SPACE.small}
+      padding={1}
+      borderRadius={24}
+      borderWidth={1}
+      borderColor="danger"
+      backgroundColor="card"
+    >
       <IconButton
         icon={Trash}
         color="muted"

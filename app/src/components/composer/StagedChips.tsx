@@ -10,7 +10,7 @@ import { t } from '../../locales';
 import { client } from '../../services/client';
 import { toast } from '../../services/toast';
 import type { Attachment, StagedFile } from '../../stores/slices/outbox';
-import { RADIUS } from '../../theme';
+import { RADIUS, SPACE } from '../../theme';
 import { formatBytes } from '../../utils/format';
 import { AudioControls } from '../thread/AudioPlayer';
 import { Disc } from '../thread/Tile';
@@ -78,14 +78,14 @@ export function StagedChips({ staged: { files, set } }: { staged: StagedFiles })
       onContentSizeChange={() => strip.current?.scrollToEnd()}
       horizontal
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ gap: 8 }}
+      contentContainerStyle={{ gap: SPACE.small }}
     >
       {files.map(({ kind, file }) => (
         <XStack
           key={file.copy_id}
-          gap={8}
-          paddingLeft={4}
-          paddingVertical={4}
+          gap={SPACE.small}
+          paddingLeft={SPACE.tiny}
+          paddingVertical={SPACE.tiny}
           borderRadius={RADIUS.medium}
           backgroundColor="bubble"
         >

@@ -2,7 +2,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import type { Suggestions } from '../../hooks/chat/useSuggestions';
-import { RADIUS, TARGET, usePalette } from '../../theme';
+import { RADIUS, SPACE, TARGET, usePalette } from '../../theme';
 import { Banner, Tappable, Text } from '../ui';
 
 export function SuggestionList({
@@ -34,9 +34,9 @@ export function SuggestionList({
           style={{
             flexDirection: 'row',
             alignItems: 'center',
-            gap: 12,
+            gap: SPACE.medium,
             minHeight: TARGET,
-            paddingHorizontal: 16,
+            paddingHorizontal: SPACE.large,
             backgroundColor: index === activeIndex ? palette.accentTint : undefined,
           }}
         >

@@ -13,6 +13,7 @@ import { useTemplates } from '../../hooks/selectors';
 import { refusedSaves } from '../../hooks/ui/useSubmit';
 import { t } from '../../locales';
 import type { Attachment } from '../../stores/slices/outbox';
+import { SPACE } from '../../theme';
 import { slotProblem, TemplateFields } from '../templates/TemplateFields';
 import { TemplatePreview } from '../templates/TemplatePreview';
 import { Badge, EditorSheet, GroupLabel, type PickerOption, PickerSheet, YStack } from '../ui';
@@ -59,7 +60,7 @@ export function TemplateSheet({
       onSave={send}
       onClose={onClose}
     >
-      <YStack gap={8}>
+      <YStack gap={SPACE.small}>
         <GroupLabel>{t('chat.template.preview')}</GroupLabel>
         <TemplatePreview testID="template-preview" template={template} values={variables} />
       </YStack>

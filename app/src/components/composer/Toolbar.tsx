@@ -13,7 +13,7 @@ import { useNow } from '../../hooks/inbox/useNow';
 import { keyFor, SEND_AND_ARCHIVE_KEYS } from '../../hooks/keys/shortcuts';
 import { t } from '../../locales';
 import { haptic } from '../../services/haptics';
-import { RADIUS, TARGET } from '../../theme';
+import { RADIUS, SPACE, TARGET } from '../../theme';
 import { formatDuration } from '../../utils/format';
 import { Badge, IconButton, Tappable, Text, XStack } from '../ui';
 import type { ComposerSheet } from './sheetProps';
@@ -45,8 +45,8 @@ function SendAndArchive({ onPress }: { onPress(): void }): ReactNode {
       }}
     >
       <XStack
-        paddingHorizontal={8}
-        paddingVertical={6}
+        paddingHorizontal={SPACE.small}
+        paddingVertical={SPACE.snug}
         borderRadius={RADIUS.pill}
         borderWidth={1}
         borderColor="accent"
@@ -78,7 +78,7 @@ export function Toolbar({
     composer.focus();
   }
   return (
-    <XStack paddingLeft={2}>
+    <XStack paddingLeft={SPACE.hair}>
       <IconButton
         icon={StickyNote}
         color="muted"
@@ -120,7 +120,7 @@ export function Toolbar({
           onPress={toggleHolding}
         />
       )}
-      <XStack flex={1} justifyContent="flex-end" paddingRight={4}>
+      <XStack flex={1} justifyContent="flex-end" paddingRight={SPACE.tiny}>
         {composer.canFinish && <SendAndArchive onPress={composer.sendAndArchive} />}
         {mode === 'reply' && !composer.canFinish && <Countdown lastInboundAt={chat.last_inbound_at} />}
         {mode === 'note' && <Badge icon={Lock} tone="warning" label={t('chat.composer.teamOnly')} />}

@@ -1,7 +1,7 @@
 // The member and their availability, which they change from here.
 import { type ReactNode, useState } from 'react';
 import { useMe } from '../../hooks/selectors';
-import { RADIUS, TARGET } from '../../theme';
+import { RADIUS, SPACE, TARGET } from '../../theme';
 import { AvailabilitySheet } from '../assignment/AvailabilitySheet';
 import { availabilityText } from '../assignment/memberFacts';
 import { AVAILABILITY_TONES, Avatar, StatusDot, Tappable, Text, XStack, YStack } from '../ui';
@@ -20,9 +20,9 @@ export function AvailabilityButton(): ReactNode {
           flex: 1,
           flexDirection: 'row',
           alignItems: 'center',
-          gap: 10,
+          gap: SPACE.medium,
           minHeight: TARGET,
-          paddingHorizontal: 8,
+          paddingHorizontal: SPACE.small,
           borderRadius: RADIUS.small,
         }}
       >
@@ -31,7 +31,7 @@ export function AvailabilityButton(): ReactNode {
           <Text variant="small" weight={600} numberOfLines={1}>
             {me.display_name}
           </Text>
-          <XStack gap={6}>
+          <XStack gap={SPACE.snug}>
             <StatusDot tone={AVAILABILITY_TONES[me.availability]} />
             <Text variant="caption" color="muted" grow numberOfLines={1}>
               {availabilityText(me)}

@@ -5,6 +5,7 @@ import { useChannels, useSelectedChannelId } from '../../hooks/selectors';
 import { t } from '../../locales';
 import { selectChannel } from '../../services/client';
 import { openSection } from '../../services/navigate';
+import { SPACE } from '../../theme';
 import { CHANNEL_KINDS, channelMark, GroupLabel, StatusDot, YStack } from '../ui';
 import { DrawerRow } from './DrawerRow';
 
@@ -19,7 +20,7 @@ export function DrawerChannels(): ReactNode {
   if (channels.length === 0) return null;
   return (
     <YStack>
-      <YStack paddingHorizontal={12} paddingVertical={6}>
+      <YStack paddingHorizontal={SPACE.medium} paddingVertical={SPACE.snug}>
         <GroupLabel>{t('account.drawer.channels')}</GroupLabel>
       </YStack>
       <YStack role="radiogroup" aria-label={t('account.drawer.channels')}>

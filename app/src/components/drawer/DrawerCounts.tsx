@@ -4,6 +4,7 @@ import { useCounts } from '../../hooks/data/useCounts';
 import { t } from '../../locales';
 import { setInboxFilter } from '../../services/client';
 import { openSection } from '../../services/navigate';
+import { SPACE } from '../../theme';
 import { formatCount } from '../../utils/format';
 import { StatTile, XStack } from '../ui';
 
@@ -16,7 +17,7 @@ export function DrawerCounts(): ReactNode {
   const counts = useCounts();
   const figure = (count: number | undefined): string => (count === undefined ? '–' : formatCount(count));
   return (
-    <XStack gap={4} alignItems="stretch">
+    <XStack gap={SPACE.tiny} alignItems="stretch">
       <StatTile
         label={t('account.drawer.mine')}
         value={figure(counts?.mine)}

@@ -18,7 +18,7 @@ import { useOpenRoutes } from '../../hooks/ui/useOpenRoutes';
 import { t } from '../../locales';
 import { openSection } from '../../services/navigate';
 import { ROUTES, type RouteName } from '../../services/routes';
-import { AlwaysDark, useIsWide } from '../../theme';
+import { AlwaysDark, SPACE, useIsWide } from '../../theme';
 import { Divider, type Glyph, IconButton, XStack, YStack } from '../ui';
 import { AvailabilityButton } from './AvailabilityButton';
 import { DrawerChannels } from './DrawerChannels';
@@ -55,10 +55,10 @@ export function DrawerPanel({ current }: { current: RouteName }): ReactNode {
       style={[{ flex: 1, paddingTop: top, paddingBottom: bottom, paddingLeft: left }, shut && OUT_OF_REACH]}
     >
       <AlwaysDark>
-        <YStack padding={8} paddingBottom={4}>
+        <YStack padding={SPACE.small} paddingBottom={SPACE.tiny}>
           <WorkspaceSwitcher />
         </YStack>
-        <ScrollView contentContainerStyle={{ gap: 8, padding: 8, paddingTop: 0 }}>
+        <ScrollView contentContainerStyle={{ gap: SPACE.small, padding: SPACE.small, paddingTop: 0 }}>
           <DrawerCounts />
           <YStack>
             {LINKS.filter(([name]) => openRoutes.includes(name)).map(([name, icon]) => (
@@ -75,7 +75,7 @@ export function DrawerPanel({ current }: { current: RouteName }): ReactNode {
           <DrawerChannels />
         </ScrollView>
         <Divider />
-        <XStack padding={8} gap={4}>
+        <XStack padding={SPACE.small} gap={SPACE.tiny}>
           <AvailabilityButton />
           <IconButton
             icon={Settings}

@@ -1,6 +1,6 @@
 // One line of the drawer. The open one is lit, with an accent bar.
 import type { ReactNode } from 'react';
-import { RADIUS, TARGET, usePalette } from '../../theme';
+import { RADIUS, SPACE, TARGET, usePalette } from '../../theme';
 import { type Glyph, Icon, Tappable, Text, YStack } from '../ui';
 
 interface DrawerRowProps {
@@ -26,9 +26,9 @@ export function DrawerRow({ label, icon, trailing, kind, active, onPress }: Draw
       style={{
         flexDirection: 'row',
         alignItems: 'center',
-        gap: 12,
+        gap: SPACE.medium,
         minHeight: TARGET,
-        paddingHorizontal: 12,
+        paddingHorizontal: SPACE.medium,
         borderRadius: RADIUS.small,
         backgroundColor: active ? palette[link ? 'pressed' : 'hovered'] : undefined,
       }}

@@ -10,7 +10,7 @@ import { useMe, useWorkspace } from '../../hooks/selectors';
 import { t } from '../../locales';
 import { account, goToStep } from '../../services/client';
 import { toast } from '../../services/toast';
-import { RADIUS, TARGET } from '../../theme';
+import { RADIUS, SPACE, TARGET } from '../../theme';
 import { membershipLine } from '../membershipLine';
 import {
   Avatar,
@@ -106,9 +106,9 @@ export function WorkspaceSwitcher(): ReactNode {
         style={{
           flexDirection: 'row',
           alignItems: 'center',
-          gap: 10,
+          gap: SPACE.medium,
           minHeight: TARGET,
-          paddingHorizontal: 8,
+          paddingHorizontal: SPACE.small,
           borderRadius: RADIUS.small,
         }}
       >

@@ -3,7 +3,7 @@ import { timeOfDayField } from '@team-inbox/contract';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { t } from '../../locales';
-import { TARGET, usePalette } from '../../theme';
+import { SPACE, TARGET, usePalette } from '../../theme';
 import { BareInput, ErrorText, fieldBox, Text, XStack } from '../ui';
 import { useShownWhenFaulty } from '../ui/FormScrollView';
 import { type Spans, tidyTime } from './weeks';
@@ -53,8 +53,8 @@ export function SpanFields({ name, span, errors, onChange }: SpanFieldsProps): R
   const [start, end] = span.map((time) => timeOfDayField.safeParse(tidyTime(time)).data);
   const passesMidnight = start && end && (end === start || (end < start && end !== '00:00'));
   return (
-    <View ref={ref} collapsable={false} style={{ flex: 1, gap: 2 }}>
-      <XStack gap={4}>
+    <View ref={ref} collapsable={false} style={{ flex: 1, gap: SPACE.hair }}>
+      <XStack gap={SPACE.tiny}>
         <TimeInput
           label={t('hours.week.from', { span: name })}
           value={from}

@@ -5,7 +5,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useState } from 'react';
 import { t } from '../../locales';
-import { TARGET } from '../../theme';
+import { SPACE, TARGET } from '../../theme';
 import { ActionSheet, Chip, Field, IconButton, Text, XStack, YStack } from '../ui';
 import { SpanFields } from './SpanFields';
 import { type Spans, tidyTime, typedWeek, USUAL_DAY, WORKDAYS } from './weeks';
@@ -28,7 +28,7 @@ interface DaySpansProps {
 function DaySpans({ day, spans, problemAt, onChange, onCopy }: DaySpansProps): ReactNode {
   const named = { day: t(`hours.days.${day}`) };
   return (
-    <YStack flex={1} gap={4}>
+    <YStack flex={1} gap={SPACE.tiny}>
       {[...spans.entries()].map(([place, span]) => {
         const name = place === 0 ? named.day : t('hours.week.laterSpan', { ...named, number: place + 1 });
         return (
@@ -104,7 +104,7 @@ export function WeekEditor({ label, emptyDay, week, refused, onChange }: WeekEdi
       error={problems.find(({ path }) => path.length < 2)?.message}
     >
       {WEEKDAYS.map((day) => (
-        <XStack key={day} gap={4} alignItems="flex-start">
+        <XStack key={day} gap={SPACE.tiny} alignItems="flex-start">
           <XStack minWidth={76}>
             <Chip
               label={t(`hours.shortDays.${day}`)}

@@ -6,6 +6,7 @@ import { useCall } from '../../hooks/data/useCall';
 import { useChannels, useSelectedChannelId } from '../../hooks/selectors';
 import { t } from '../../locales';
 import { selectChannel } from '../../services/client';
+import { SPACE } from '../../theme';
 import { formatNumber } from '../../utils/format';
 import { Badge, CHANNEL_KINDS, channelMark, PickerSheet, YStack } from '../ui';
 
@@ -38,7 +39,7 @@ export function ChannelSheet({ onClose }: { onClose(): void }): ReactNode {
           hint: `${CHANNEL_KINDS[channel.kind].label} · ${channel.address}`,
           icon: CHANNEL_KINDS[channel.kind].icon,
           trailing: (
-            <YStack alignItems="flex-end" gap={4}>
+            <YStack alignItems="flex-end" gap={SPACE.tiny}>
               {waitingOn(channel.id)}
               {channel.status !== 'connected' && <Badge {...channelMark(channel)} />}
             </YStack>

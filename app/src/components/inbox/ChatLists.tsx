@@ -22,6 +22,7 @@ import { useConnection } from '../../hooks/selectors';
 import { t } from '../../locales';
 import { currentChat } from '../../services/navigate';
 import { filterKey } from '../../stores/slices/inbox';
+import { SPACE } from '../../theme';
 import { EmptyState, PagedList, Text } from '../ui';
 import { ChatRow } from './ChatRow';
 import { HiddenMatches } from './HiddenMatches';
@@ -142,7 +143,11 @@ export function FoundChats({ typed, onAnswer, ...rows }: FoundProps): ReactNode 
     <>
       {!offline && <HiddenMatches q={source.q} />}
       {offline && (
-        <Text variant="small" color="muted" style={{ paddingHorizontal: 16, paddingBottom: 8 }}>
+        <Text
+          variant="small"
+          color="muted"
+          style={{ paddingHorizontal: SPACE.large, paddingBottom: SPACE.small }}
+        >
           {t('inbox.searchOffline')}
         </Text>
       )}

@@ -7,7 +7,7 @@ import { usePointerMenu } from '../../hooks/inbox/usePointerMenu';
 import { useChat } from '../../hooks/selectors';
 import { t } from '../../locales';
 import { haptic } from '../../services/haptics';
-import { RADIUS, usePalette } from '../../theme';
+import { RADIUS, SPACE, usePalette } from '../../theme';
 import { IconButton, Tappable } from '../ui';
 import { ChatRowBody } from './ChatRowBody';
 import { type RowHandlers, rowActions } from './rowActions';
@@ -109,12 +109,18 @@ export const ChatRow = memo(function ChatRow(props: ChatRowProps): ReactNode {
 
 const styles = StyleSheet.create({
   card: {
-    marginHorizontal: 16,
-    marginVertical: 2,
+    marginHorizontal: SPACE.large,
+    marginVertical: SPACE.hair,
     overflow: 'hidden',
     borderRadius: RADIUS.medium,
     borderWidth: 1,
   },
-  row: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingHorizontal: 12, paddingVertical: 9 },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.medium,
+    paddingHorizontal: SPACE.medium,
+    paddingVertical: 9,
+  },
   more: { position: 'absolute', top: 4, right: 4, borderWidth: 1, borderRadius: RADIUS.medium },
 });

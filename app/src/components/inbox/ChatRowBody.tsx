@@ -14,7 +14,7 @@ import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { PixelRatio, StyleSheet, View } from 'react-native';
 import { t } from '../../locales';
-import { RADIUS, TONES, usePalette } from '../../theme';
+import { RADIUS, SPACE, TONES, usePalette } from '../../theme';
 import { UrgentMark } from '../assignment/UrgentMark';
 import { Avatar, CHANNEL_KINDS, CountBadge, type Glyph, Icon, Text } from '../ui';
 import { hitSnippet } from './hitSnippet';
@@ -218,8 +218,8 @@ export function ChatRowBody({ chat, facts, hit, checked }: ChatRowBodyProps): Re
 }
 
 const styles = StyleSheet.create({
-  lines: { flex: 1, gap: 2 },
-  line: { flexDirection: 'row', alignItems: 'center', gap: 6, minHeight: 20 },
+  lines: { flex: 1, gap: SPACE.hair },
+  line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.snug, minHeight: 20 },
   marks: {
     flex: 1,
     flexDirection: 'row',
@@ -231,16 +231,16 @@ const styles = StyleSheet.create({
   pill: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 4,
+    gap: SPACE.tiny,
     maxWidth: 120,
-    paddingHorizontal: 7,
+    paddingHorizontal: SPACE.small,
     paddingVertical: 1,
     borderWidth: 1,
     borderRadius: RADIUS.pill,
   },
   wide: { maxWidth: '100%' },
   channel: { flexBasis: 40, flexGrow: 1 },
-  wait: { flexDirection: 'row', alignItems: 'center', gap: 3 },
+  wait: { flexDirection: 'row', alignItems: 'center', gap: SPACE.tiny },
   // Right-to-left text keeps its own direction, but lines up with the other rows.
   start: { textAlign: 'left' },
   grows: { flex: 1 },

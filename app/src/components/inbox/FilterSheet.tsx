@@ -7,6 +7,7 @@ import { changeFilter, clearFilters, useInboxFilter } from '../../hooks/inbox/us
 import { useMembers, useMyId } from '../../hooks/selectors';
 import { t } from '../../locales';
 import { store } from '../../services/client';
+import { SPACE } from '../../theme';
 import { namesakesAmong } from '../assignment/memberFacts';
 import {
   Avatar,
@@ -161,7 +162,7 @@ function DepartmentField({ chosenId }: { chosenId: string | undefined }): ReactN
 export function FilterSheet({ onClose }: { onClose(): void }): ReactNode {
   const filter = useInboxFilter();
   const footer = (
-    <XStack gap={8}>
+    <XStack gap={SPACE.small}>
       <Button grow kind="secondary" label={t('inbox.filter.clear')} onPress={clearFilters} />
       <Button grow label={t('inbox.filter.show')} onPress={onClose} />
     </XStack>

@@ -7,6 +7,7 @@ import { useShortcuts } from '../../hooks/keys/useShortcuts';
 import { useCounts } from '../../hooks/selectors';
 import { t } from '../../locales';
 import { setInboxFilter } from '../../services/client';
+import { SPACE } from '../../theme';
 import { formatCount } from '../../utils/format';
 import { useTakeNext } from '../assignment/useTakeNext';
 import { Button, Chip, ChipRow, Segmented, XStack, YStack } from '../ui';
@@ -37,7 +38,7 @@ export const InboxFilters = memo(function InboxFilters(): ReactNode {
   const { takeNext, taking } = useTakeNext();
   useShortcuts({ takeNext });
   return (
-    <YStack paddingHorizontal={16}>
+    <YStack paddingHorizontal={SPACE.large}>
       <Segmented
         label={t('inbox.tabs.label')}
         value={filter.assignee ?? ALL}
@@ -48,7 +49,7 @@ export const InboxFilters = memo(function InboxFilters(): ReactNode {
           { value: ALL, label: t('inbox.tabs.all'), count: counts?.all },
         ]}
       />
-      <XStack alignItems="flex-start" marginRight={-8} paddingTop={2}>
+      <XStack alignItems="flex-start" marginRight={-8} paddingTop={SPACE.hair}>
         <YStack flex={1}>
           <ChipRow>
             <Chip

@@ -16,7 +16,7 @@ import {
 import { t } from '../../locales';
 import { navigate } from '../../services/navigate';
 import type { Connection } from '../../stores/slices/connection';
-import { RADIUS, TARGET, type Tone } from '../../theme';
+import { RADIUS, SPACE, TARGET, type Tone } from '../../theme';
 import { AvailabilitySheet } from '../assignment/AvailabilitySheet';
 import { AVAILABILITY_TONES, Avatar, Header, Icon, IconButton, StatusDot, Tappable, Text } from '../ui';
 import { ChannelSheet } from './ChannelSheet';
@@ -101,10 +101,10 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     flexShrink: 1,
-    gap: 6,
+    gap: SPACE.snug,
     minHeight: TARGET,
     marginLeft: -4,
-    paddingHorizontal: 4,
+    paddingHorizontal: SPACE.tiny,
     borderRadius: RADIUS.medium,
   },
   name: { flexShrink: 1 },

@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Selection } from '../../hooks/inbox/useSelection';
 import { t } from '../../locales';
+import { SPACE } from '../../theme';
 import { Button, Header, IconButton, XStack } from '../ui';
 
 export function SelectionHeader({
@@ -42,9 +43,9 @@ export function SelectionFooter({ count, onAssign, onSnooze, onMore }: Selection
   const { bottom } = useSafeAreaInsets();
   return (
     <XStack
-      gap={8}
-      padding={16}
-      paddingTop={12}
+      gap={SPACE.small}
+      padding={SPACE.large}
+      paddingTop={SPACE.medium}
       paddingBottom={Math.max(16, bottom)}
       borderTopWidth={1}
       borderColor="divider"

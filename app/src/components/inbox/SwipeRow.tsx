@@ -3,10 +3,11 @@ import { type ReactNode, type RefObject, useLayoutEffect, useRef, useState } fro
 import { StyleSheet, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { haptic } from '../../services/haptics';
-import { usePalette } from '../../theme';
+import { SPACE, usePalette } from '../../theme';
 import { Icon, Tappable, Text } from '../ui';
 import type { RowAction } from './rowActions';
-import { Swipeable, type SwipeableMethods } from './Swipeable';
+import { Swipeable } from './Swipeable';
+import type { SwipeableMethods } from './swipeableProps';
 
 const ACTION_WIDTH = 76;
 const TINTED = ['take', 'assign'];
@@ -95,5 +96,5 @@ export function SwipeRow({ id, actions, enabled, children }: SwipeRowProps): Rea
 
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row' },
-  action: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 4 },
+  action: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: SPACE.tiny },
 });

@@ -1,5 +1,6 @@
 // A row that slides aside. The web twin does without Reanimated.
-export {
-  default as Swipeable,
-  type SwipeableMethods,
-} from 'react-native-gesture-handler/ReanimatedSwipeable';
+import type { ReactNode } from 'react';
+import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import type { SwipeableProps } from './swipeableProps';
+
+export const Swipeable = ReanimatedSwipeable as (props: SwipeableProps) => ReactNode;

@@ -1,22 +1,12 @@
-// A row that slides to the left in a browser, with those props of the phone's that SwipeRow uses.
-import { type ReactNode, type Ref, useEffect, useImperativeHandle, useMemo, useRef, useState } from 'react';
+// A row that slides to the left in a browser.
+import { type ReactNode, useEffect, useImperativeHandle, useMemo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useReducedMotion } from '../ui/motion';
+import type { SwipeableProps } from './swipeableProps';
 
 const SETTLE_MS = 180;
 const DRAG_START = 10;
-
-interface SwipeableProps {
-  ref: Ref<{ close(): void; reset(): void }>;
-  enabled: boolean;
-  rightThreshold: number;
-  dragOffsetFromLeftEdge: number;
-  onSwipeableOpenStartDrag(): void;
-  onSwipeableClose(): void;
-  renderRightActions(): ReactNode;
-  children: ReactNode;
-}
 
 interface Slide {
   phase: 'closed' | 'dragged' | 'open' | 'closing';

@@ -4,11 +4,12 @@ import { ALT, keyFor, SEND_AND_ARCHIVE_KEYS, type Shortcut, SINGLE_KEYS } from '
 import { usePreference } from '../../hooks/selectors';
 import { t } from '../../locales';
 import { setPreferences } from '../../services/client';
+import { SPACE } from '../../theme';
 import { GroupLabel, SwitchRow, Text, XStack, YStack } from '../ui';
 
 function Line({ label, keys }: { label: string; keys: string[] }): ReactNode {
   return (
-    <XStack gap={4}>
+    <XStack gap={SPACE.tiny}>
       <Text variant="label" weight={400} grow>
         {label}
       </Text>
@@ -16,8 +17,8 @@ function Line({ label, keys }: { label: string; keys: string[] }): ReactNode {
         <YStack
           key={key}
           minWidth={24}
-          paddingHorizontal={6}
-          paddingVertical={2}
+          paddingHorizontal={SPACE.snug}
+          paddingVertical={SPACE.hair}
           borderRadius={6}
           backgroundColor="track"
         >
@@ -34,14 +35,14 @@ export function ShortcutList(): ReactNode {
   const singleKeysOff = usePreference('singleKeysOff');
   return (
     <>
-      <YStack gap={6}>
+      <YStack gap={SPACE.snug}>
         <GroupLabel>{t('triage.keys.anywhere')}</GroupLabel>
         <Line label={t('triage.sendAndArchive')} keys={SEND_AND_ARCHIVE_KEYS} />
         <Line label={t('triage.keys.nextChat')} keys={[ALT, '↓']} />
         <Line label={t('triage.keys.previousChat')} keys={[ALT, '↑']} />
         <Line label={t('triage.keys.leaveField')} keys={['Esc']} />
       </YStack>
-      <YStack gap={6}>
+      <YStack gap={SPACE.snug}>
         <GroupLabel>{t('triage.keys.single')}</GroupLabel>
         {(Object.keys(SINGLE_KEYS) as Shortcut[]).map((name) => (
           <Line key={name} label={t(`triage.keys.${name}`)} keys={[keyFor(name)]} />

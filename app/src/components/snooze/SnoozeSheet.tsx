@@ -12,6 +12,7 @@ import { useRouting } from '../../hooks/selectors';
 import { t } from '../../locales';
 import { store } from '../../services/client';
 import { shownChat } from '../../stores/views';
+import { SPACE } from '../../theme';
 import { formatUntil } from '../../utils/formatUntil';
 import { Button, DateTimeField, ListRow, Sheet, Text, YStack } from '../ui';
 import { snoozeTimes } from './snoozeTimes';
@@ -32,7 +33,7 @@ function OwnTime({ onChoose }: { onChoose: (at: number) => void }): ReactNode {
   }
 
   return (
-    <YStack gap={12} paddingHorizontal={16} paddingVertical={8}>
+    <YStack gap={SPACE.medium} paddingHorizontal={SPACE.large} paddingVertical={SPACE.small}>
       <DateTimeField
         label={t('snooze.until')}
         value={time}
@@ -79,7 +80,11 @@ export function SnoozeSheet({ conversationIds, onClose, onSnoozed }: SnoozeSheet
       }
       onClose={onClose}
     >
-      <Text variant="small" color="muted" style={{ paddingHorizontal: 16, paddingBottom: 8 }}>
+      <Text
+        variant="small"
+        color="muted"
+        style={{ paddingHorizontal: SPACE.large, paddingBottom: SPACE.small }}
+      >
         {t('snooze.hint')}
       </Text>
       {snoozeTimes(hours, now).map(({ name, at }) => (

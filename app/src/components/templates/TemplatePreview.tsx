@@ -2,7 +2,7 @@
 import { fillParts, fillTemplate, type TemplateContent } from '@team-inbox/contract';
 import type { ReactNode } from 'react';
 import { t } from '../../locales';
-import { RADIUS } from '../../theme';
+import { RADIUS, SPACE } from '../../theme';
 import { TemplateEnding } from '../thread/Cards';
 import { RichText } from '../thread/RichText';
 import { Text, YStack } from '../ui';
@@ -18,7 +18,13 @@ export function TemplatePreview({ template, values, fileName, testID }: Template
   const { header, footer, buttons } = fillParts(template, values);
   const format = template.parts?.header?.format ?? 'text';
   return (
-    <YStack testID={testID} gap={4} padding={12} borderRadius={RADIUS.bubble} backgroundColor="hovered">
+    <YStack
+      testID={testID}
+      gap={SPACE.tiny}
+      padding={SPACE.medium}
+      borderRadius={RADIUS.bubble}
+      backgroundColor="hovered"
+    >
       {format !== 'text' && (
         <Text variant="small" color="muted">
           {t('templates.values.file', { kind: t(`chat.attach.${format}`) })}

@@ -11,7 +11,7 @@ import type { ShownFile } from '../../hooks/chat/fileLinks';
 import { useFileUrl } from '../../hooks/chat/fileLinks';
 import { useSound } from '../../hooks/chat/useSound';
 import { t } from '../../locales';
-import { RADIUS, TARGET } from '../../theme';
+import { RADIUS, SPACE, TARGET } from '../../theme';
 import { formatNumber, formatSeconds } from '../../utils/format';
 import { Tappable, Text, YStack } from '../ui';
 import { Disc, TILE, Tile } from './Tile';
@@ -65,7 +65,7 @@ export function AudioControls({
             seek(position + (nativeEvent.actionName === 'increment' ? STEP_SECONDS : -STEP_SECONDS))
           }
           onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-          style={{ flex: 1, justifyContent: 'flex-end', gap: 6, height: TARGET }}
+          style={{ flex: 1, justifyContent: 'flex-end', gap: SPACE.snug, height: TARGET }}
         >
           <YStack height={4} borderRadius={2} overflow="hidden" backgroundColor="track">
             <YStack

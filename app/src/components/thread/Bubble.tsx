@@ -6,7 +6,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { usePointerMenu } from '../../hooks/inbox/usePointerMenu';
 import { t } from '../../locales';
 import type { Written } from '../../stores/threadRows';
-import { type ColorName, RADIUS, TARGET, usePalette } from '../../theme';
+import { type ColorName, RADIUS, SPACE, TARGET, usePalette } from '../../theme';
 import { formatTime } from '../../utils/format';
 import { type Glyph, Icon, IconButton, Text } from '../ui';
 import { STATUS_MARKS } from './statusMarks';
@@ -130,21 +130,27 @@ export function LastLine({ at, status, edited, children }: LastLineProps): React
 }
 
 const styles = StyleSheet.create({
-  row: { paddingHorizontal: 12 },
+  row: { paddingHorizontal: SPACE.medium },
   width: { maxWidth: '85%' },
   bubble: {
-    gap: 4,
+    gap: SPACE.tiny,
     maxWidth: 560,
     paddingHorizontal: SIDE_PADDING,
-    paddingVertical: 8,
+    paddingVertical: SPACE.small,
     borderRadius: RADIUS.bubble,
     borderWidth: 1,
     cursor: 'auto',
   },
   pictureWide: { maxWidth: CARD_WIDTH + 2 * (SIDE_PADDING + 1) },
   menu: { position: 'absolute', top: -2 },
-  caption: { flexDirection: 'row', alignItems: 'center', gap: 4 },
-  lastLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', columnGap: 8 },
-  stamp: { flexDirection: 'row', alignItems: 'center', gap: 4, marginLeft: 'auto', paddingBottom: 1 },
-  ticks: { flexDirection: 'row', alignItems: 'center', gap: 2 },
+  caption: { flexDirection: 'row', alignItems: 'center', gap: SPACE.tiny },
+  lastLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', columnGap: SPACE.small },
+  stamp: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.tiny,
+    marginLeft: 'auto',
+    paddingBottom: 1,
+  },
+  ticks: { flexDirection: 'row', alignItems: 'center', gap: SPACE.hair },
 });

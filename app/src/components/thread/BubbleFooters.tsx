@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { cancelSending, failureOf, retryLabel, retrySending } from '../../hooks/chat/messageCommands';
 import { t } from '../../locales';
 import type { Written } from '../../stores/threadRows';
-import { RADIUS } from '../../theme';
+import { RADIUS, SPACE } from '../../theme';
 import { formatDateTime } from '../../utils/format';
 import { Button, Text, XStack } from '../ui';
 
@@ -18,9 +18,9 @@ export function Reactions({ reactions }: { reactions: Record<string, string> }):
       aria-label={t('chat.message.reactions', { emoji })}
       position="relative"
       marginTop={-6}
-      marginHorizontal={12}
-      paddingHorizontal={6}
-      paddingVertical={2}
+      marginHorizontal={SPACE.medium}
+      paddingHorizontal={SPACE.snug}
+      paddingVertical={SPACE.hair}
       borderRadius={RADIUS.pill}
       borderWidth={1}
       borderColor="track"
@@ -41,7 +41,7 @@ function Line({
   children?: ReactNode;
 }): ReactNode {
   return (
-    <XStack maxWidth="90%" gap={4} paddingTop={2}>
+    <XStack maxWidth="90%" gap={SPACE.tiny} paddingTop={SPACE.hair}>
       <Text variant="small" color={failed ? 'danger' : 'muted'} style={{ flexShrink: 1, textAlign: 'right' }}>
         {text}
       </Text>

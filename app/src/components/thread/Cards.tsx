@@ -12,7 +12,7 @@ import { Platform } from 'react-native';
 import { copyText } from '../../hooks/chat/messageCommands';
 import { useNow } from '../../hooks/inbox/useNow';
 import { t } from '../../locales';
-import { RADIUS, TARGET } from '../../theme';
+import { RADIUS, SPACE, TARGET } from '../../theme';
 import { Avatar, type Glyph, Icon, Tappable, Text, XStack, YStack } from '../ui';
 import { Caption } from './Bubble';
 import { openLink } from './RichText';
@@ -81,9 +81,9 @@ function Copyable({ icon, value }: { icon: Glyph; value: string }): ReactNode {
       style={{
         flexDirection: 'row',
         alignItems: 'center',
-        gap: 16,
+        gap: SPACE.large,
         minHeight: TARGET,
-        paddingHorizontal: 12,
+        paddingHorizontal: SPACE.medium,
         borderRadius: RADIUS.small,
       }}
     >
@@ -102,8 +102,8 @@ function keyed<Item>(items: readonly Item[]): [number, Item][] {
 
 export function ContactCards({ cards }: { cards: ContactCard[] }): ReactNode {
   return keyed(cards).map(([key, { name, phones, emails }]) => (
-    <YStack key={key} width={CARD_WIDTH} maxWidth="100%" paddingTop={4}>
-      <XStack gap={8} paddingHorizontal={2}>
+    <YStack key={key} width={CARD_WIDTH} maxWidth="100%" paddingTop={SPACE.tiny}>
+      <XStack gap={SPACE.small} paddingHorizontal={SPACE.hair}>
         <Avatar id={name} name={name} size={34} />
         <Text weight={600} grow>
           {name || t('inbox.kind.contact')}
@@ -118,10 +118,10 @@ export function ContactCards({ cards }: { cards: ContactCard[] }): ReactNode {
 
 export function OrderCard({ order: { items, total, currency } }: { order: Meta['order'] }): ReactNode {
   return (
-    <YStack width={CARD_WIDTH} maxWidth="100%" gap={6}>
+    <YStack width={CARD_WIDTH} maxWidth="100%" gap={SPACE.snug}>
       <Caption icon={ShoppingBag}>{t('inbox.kind.order')}</Caption>
       {keyed(items).map(([key, { product, quantity, price }]) => (
-        <XStack key={key} gap={12} alignItems="flex-start">
+        <XStack key={key} gap={SPACE.medium} alignItems="flex-start">
           <Text variant="label" weight={400} grow>
             {t('chat.message.orderLine', { quantity, product })}
           </Text>
@@ -130,7 +130,7 @@ export function OrderCard({ order: { items, total, currency } }: { order: Meta['
           </Text>
         </XStack>
       ))}
-      <XStack gap={12} paddingTop={6} borderTopWidth={1} borderColor="divider">
+      <XStack gap={SPACE.medium} paddingTop={SPACE.snug} borderTopWidth={1} borderColor="divider">
         <Text variant="label" weight={600} grow>
           {t('chat.message.total')}
         </Text>
@@ -144,7 +144,7 @@ export function OrderCard({ order: { items, total, currency } }: { order: Meta['
 
 export function FormAnswers({ answers }: { answers: Meta['form'] }): ReactNode {
   return (
-    <YStack width={CARD_WIDTH} maxWidth="100%" gap={6}>
+    <YStack width={CARD_WIDTH} maxWidth="100%" gap={SPACE.snug}>
       <Caption icon={ClipboardList}>{t('inbox.kind.form')}</Caption>
       {keyed(answers).map(([key, { name, value }]) => (
         <YStack key={key}>
@@ -163,7 +163,13 @@ export function Choices({ choices }: { choices: Meta['choices'] }): ReactNode {
   return (
     <YStack role="list" aria-label={t('chat.message.choices')}>
       {choices.map(({ id, title }) => (
-        <YStack key={id} role="listitem" paddingVertical={6} borderTopWidth={1} borderColor="divider">
+        <YStack
+          key={id}
+          role="listitem"
+          paddingVertical={SPACE.snug}
+          borderTopWidth={1}
+          borderColor="divider"
+        >
           <Text variant="label" color="muted" center>
             {title}
           </Text>

@@ -11,7 +11,7 @@ import { type ShownFile, saveFile, useFileUrl } from '../../hooks/chat/fileLinks
 import { useConnection, useUploadProgress } from '../../hooks/selectors';
 import { t } from '../../locales';
 import type { Written } from '../../stores/threadRows';
-import { RADIUS, usePalette } from '../../theme';
+import { RADIUS, SPACE, usePalette } from '../../theme';
 import { formatBytes } from '../../utils/format';
 import { Spinner, Tappable, Text } from '../ui';
 import { AudioPlayer } from './AudioPlayer';
@@ -176,13 +176,13 @@ const styles = StyleSheet.create({
   frame: {
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 4,
+    gap: SPACE.tiny,
     maxWidth: '100%',
-    marginTop: 4,
+    marginTop: SPACE.tiny,
     overflow: 'hidden',
     borderRadius: RADIUS.medium,
   },
   // The same in both themes, as it lies on the video's own picture.
   play: { padding: 14, borderRadius: RADIUS.pill, backgroundColor: 'rgba(0, 0, 0, 0.65)' },
-  progress: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  progress: { flexDirection: 'row', alignItems: 'center', gap: SPACE.small },
 });

@@ -9,7 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ShownFile } from '../../hooks/chat/fileLinks';
 import { saveFile, useFileUrl } from '../../hooks/chat/fileLinks';
 import { t } from '../../locales';
-import { AlwaysDark } from '../../theme';
+import { AlwaysDark, SPACE } from '../../theme';
 import { Button, IconButton, Overlay, Spinner, Text, XStack } from '../ui';
 import { Moving, springTo, useMotionValue } from '../ui/motion';
 import { UnplayableActions, useUnplayableReason } from './Unplayable';
@@ -81,7 +81,7 @@ export function FileViewer({ onClose, ...shown }: ShownFile & { onClose: () => v
     <Overlay label={title} onClose={onClose}>
       <AlwaysDark>
         <View style={{ flex: 1, paddingTop: top, paddingBottom: bottom, backgroundColor: 'black' }}>
-          <XStack gap={8} padding={4}>
+          <XStack gap={SPACE.small} padding={SPACE.tiny}>
             <IconButton icon={X} label={t('common.close')} onPress={onClose} />
             <Text variant="label" grow numberOfLines={1}>
               {file.filename ?? title}
@@ -92,7 +92,7 @@ export function FileViewer({ onClose, ...shown }: ShownFile & { onClose: () => v
           </XStack>
           <View style={{ flex: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' }}>
             {failed && file.kind === 'video' && (
-              <View style={{ alignItems: 'center', gap: 8, padding: 24 }}>
+              <View style={{ alignItems: 'center', gap: SPACE.small, padding: SPACE.wide }}>
                 <Text center>{unplayable}</Text>
                 <UnplayableActions {...shown} onRetry={retry} />
               </View>

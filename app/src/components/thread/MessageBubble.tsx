@@ -17,7 +17,7 @@ import { useQuotedMessage, useSelector } from '../../hooks/selectors';
 import { t } from '../../locales';
 import type { AppState } from '../../stores/state';
 import { timeOf, type Written } from '../../stores/threadRows';
-import { RADIUS } from '../../theme';
+import { RADIUS, SPACE } from '../../theme';
 import { type Glyph, Icon, Tappable, Text } from '../ui';
 import { Bubble, Caption, LastLine } from './Bubble';
 import { Outcome, Reactions } from './BubbleFooters';
@@ -69,7 +69,7 @@ function QuoteLink({ chatId, messageId }: { chatId: string; messageId: string })
     <Tappable
       feedback="dim"
       onPress={() => goTo(quoted)}
-      style={{ marginTop: 2, borderRadius: RADIUS.small }}
+      style={{ marginTop: SPACE.hair, borderRadius: RADIUS.small }}
     >
       <Quote message={quoted} />
     </Tappable>
@@ -78,7 +78,7 @@ function QuoteLink({ chatId, messageId }: { chatId: string; messageId: string })
 
 function Placeholder({ icon, text }: { icon: Glyph; text: string }): ReactNode {
   return (
-    <View style={{ flexDirection: 'row', alignItems: 'center', flexShrink: 1, gap: 6 }}>
+    <View style={{ flexDirection: 'row', alignItems: 'center', flexShrink: 1, gap: SPACE.snug }}>
       <Icon icon={icon} size={16} color="muted" />
       <Text variant="label" weight={400} color="muted" style={{ flexShrink: 1, fontStyle: 'italic' }}>
         {text}

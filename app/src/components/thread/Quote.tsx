@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSelector } from '../../hooks/selectors';
 import { t } from '../../locales';
-import { RADIUS, TARGET, usePalette } from '../../theme';
+import { RADIUS, SPACE, TARGET, usePalette } from '../../theme';
 import { Text } from '../ui';
 import { senderName, summaryOf } from './wording';
 
@@ -16,8 +16,8 @@ export function Quote({ message }: { message: Message | undefined }): ReactNode 
       style={{
         justifyContent: 'center',
         minHeight: TARGET,
-        paddingHorizontal: 8,
-        paddingVertical: 4,
+        paddingHorizontal: SPACE.small,
+        paddingVertical: SPACE.tiny,
         borderRadius: RADIUS.small,
         borderLeftWidth: 3,
         borderColor: palette.accent,

@@ -8,7 +8,7 @@ import { useDepartments } from '../../hooks/assignment/useDepartments';
 import { useMembersById, useMyId, useSelector } from '../../hooks/selectors';
 import { t } from '../../locales';
 import type { Row, Written } from '../../stores/threadRows';
-import { usePalette } from '../../theme';
+import { SPACE, usePalette } from '../../theme';
 import { formatDay, formatTime } from '../../utils/format';
 import { formatUntil } from '../../utils/formatUntil';
 import { assignmentSentence } from '../assignment/assignmentSentence';
@@ -129,14 +129,19 @@ export const ThreadRow = memo(function ThreadRow({
 });
 
 const styles = StyleSheet.create({
-  noteHead: { flexDirection: 'row', alignItems: 'center', gap: 8 },
-  system: { gap: 2, paddingHorizontal: 32, paddingTop: 12, paddingBottom: 2 },
+  noteHead: { flexDirection: 'row', alignItems: 'center', gap: SPACE.small },
+  system: {
+    gap: SPACE.hair,
+    paddingHorizontal: SPACE.huge,
+    paddingTop: SPACE.medium,
+    paddingBottom: SPACE.hair,
+  },
   separator: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 12,
-    paddingHorizontal: 16,
-    paddingTop: 16,
-    paddingBottom: 2,
+    gap: SPACE.medium,
+    paddingHorizontal: SPACE.large,
+    paddingTop: SPACE.large,
+    paddingBottom: SPACE.hair,
   },
 });

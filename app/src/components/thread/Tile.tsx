@@ -1,7 +1,7 @@
 // An icon on a disc with a title and a detail: how a bubble shows a document, a place or an ad.
 import type { ReactNode } from 'react';
 import { View, type ViewStyle } from 'react-native';
-import { RADIUS, usePalette } from '../../theme';
+import { RADIUS, SPACE, usePalette } from '../../theme';
 import { type Glyph, Icon, Tappable, Text } from '../ui';
 
 export const CARD_WIDTH = 240;
@@ -9,16 +9,18 @@ export const CARD_WIDTH = 240;
 export const TILE: ViewStyle = {
   flexDirection: 'row',
   alignItems: 'center',
-  gap: 10,
+  gap: SPACE.medium,
   width: CARD_WIDTH,
   maxWidth: '100%',
-  paddingVertical: 4,
+  paddingVertical: SPACE.tiny,
   borderRadius: RADIUS.medium,
 };
 
 export function Disc({ icon }: { icon: Glyph }): ReactNode {
   return (
-    <View style={{ padding: 12, borderRadius: RADIUS.pill, backgroundColor: usePalette().accentTint }}>
+    <View
+      style={{ padding: SPACE.medium, borderRadius: RADIUS.pill, backgroundColor: usePalette().accentTint }}
+    >
       <Icon icon={icon} color="accent" />
     </View>
   );

@@ -2,7 +2,7 @@
 import User from 'lucide-react-native/icons/user';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AVATAR_HUES, RADIUS, usePalette } from '../../theme';
+import { AVATAR_HUES, RADIUS, SPACE, usePalette } from '../../theme';
 import { Text } from './Text';
 
 function initialsOf(name: string): string[] {
@@ -44,5 +44,5 @@ export function Avatar({ id, name, size = 40, corner }: AvatarProps): ReactNode 
 
 const styles = StyleSheet.create({
   disc: { borderRadius: RADIUS.pill, alignItems: 'center', justifyContent: 'center' },
-  corner: { position: 'absolute', right: -3, bottom: -3, padding: 2, borderRadius: RADIUS.pill },
+  corner: { position: 'absolute', right: -3, bottom: -3, padding: SPACE.hair, borderRadius: RADIUS.pill },
 });

@@ -1,7 +1,7 @@
 // Small marks of state: a word on a tint, a count, a dot.
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { RADIUS, TONES, type Tone, usePalette } from '../../theme';
+import { RADIUS, SPACE, TONES, type Tone, usePalette } from '../../theme';
 import { formatCount } from '../../utils/format';
 import { type Glyph, Icon } from './Icon';
 import { Text } from './Text';
@@ -22,9 +22,9 @@ export function Badge({
         flexDirection: 'row',
         alignItems: 'center',
         flexShrink: 1,
-        gap: 4,
-        paddingHorizontal: 8,
-        paddingVertical: 2,
+        gap: SPACE.tiny,
+        paddingHorizontal: SPACE.small,
+        paddingVertical: SPACE.hair,
         borderRadius: RADIUS.pill,
         backgroundColor: usePalette()[fill],
       }}
@@ -80,5 +80,5 @@ export function StatusDot({
 }
 
 const styles = StyleSheet.create({
-  count: { minWidth: 18, paddingHorizontal: 5, paddingVertical: 1, borderRadius: RADIUS.pill },
+  count: { minWidth: 18, paddingHorizontal: SPACE.snug, paddingVertical: 1, borderRadius: RADIUS.pill },
 });

@@ -6,7 +6,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { t } from '../../locales';
-import { RADIUS, TARGET, TONES, type Tone } from '../../theme';
+import { RADIUS, SPACE, TARGET, TONES, type Tone } from '../../theme';
 import { Button, IconButton } from './Button';
 import { type Glyph, Icon } from './Icon';
 import { XStack } from './Stack';
@@ -44,7 +44,7 @@ export function Banner({
     <XStack
       testID={testID}
       role={tone === 'danger' ? 'alert' : 'status'}
-      gap={8}
+      gap={SPACE.small}
       minHeight={strip ? 32 : TARGET}
       paddingLeft={strip ? 16 : 12}
       paddingRight={action || onDismiss ? 4 : 12}
@@ -57,7 +57,7 @@ export function Banner({
         weight={500}
         color={tone === 'danger' ? 'danger' : 'text'}
         grow
-        style={{ paddingVertical: 8 }}
+        style={{ paddingVertical: SPACE.small }}
       >
         {message}
       </Text>

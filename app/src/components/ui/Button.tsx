@@ -1,7 +1,7 @@
 // Buttons with a word, and buttons with only an icon.
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { type ColorName, RADIUS, TARGET, usePalette } from '../../theme';
+import { type ColorName, RADIUS, SPACE, TARGET, usePalette } from '../../theme';
 import { CountBadge } from './Badge';
 import { type Glyph, Icon, Spinner } from './Icon';
 import { Tappable } from './Tappable';
@@ -55,11 +55,11 @@ export function Button({
         flexDirection: 'row',
         alignItems: 'center',
         justifyContent: 'center',
-        gap: 8,
+        gap: SPACE.small,
         flex: grow ? 1 : undefined,
         minHeight: large ? 52 : TARGET,
         paddingHorizontal: fill ? 16 : 12,
-        paddingVertical: 8,
+        paddingVertical: SPACE.small,
         borderRadius: large ? RADIUS.large : RADIUS.medium,
         backgroundColor: fill ? palette[fill] : undefined,
       }}

@@ -1,6 +1,6 @@
 // Cards that group a page's content, and the tiles that show one figure.
 import type { ReactNode } from 'react';
-import { type ColorName, RADIUS } from '../../theme';
+import { type ColorName, RADIUS, SPACE } from '../../theme';
 import { type Glyph, Icon } from './Icon';
 import { XStack, YStack } from './Stack';
 import { Tappable } from './Tappable';
@@ -28,7 +28,13 @@ export function Card({ title, icon, action, flush, children, testID }: CardProps
       overflow="hidden"
     >
       {title !== undefined && (
-        <XStack gap={8} minHeight={52} paddingTop={4} paddingLeft={16} paddingRight={8}>
+        <XStack
+          gap={SPACE.small}
+          minHeight={52}
+          paddingTop={SPACE.tiny}
+          paddingLeft={SPACE.large}
+          paddingRight={SPACE.small}
+        >
           {icon && <Icon icon={icon} size={18} color="muted" />}
           <Text role="heading" aria-level={2} variant="heading" grow>
             {title}
@@ -39,7 +45,7 @@ export function Card({ title, icon, action, flush, children, testID }: CardProps
       {flush ? (
         children
       ) : (
-        <YStack gap={12} padding={16} paddingTop={title === undefined ? 16 : 0}>
+        <YStack gap={SPACE.medium} padding={SPACE.large} paddingTop={title === undefined ? 16 : 0}>
           {children}
         </YStack>
       )}
@@ -65,8 +71,8 @@ export function StatTile({ value, label, hint, color = 'accent', onPress }: Stat
       flexGrow={1}
       flexBasis={onPress ? 'auto' : 0}
       alignItems="center"
-      paddingVertical={8}
-      paddingHorizontal={4}
+      paddingVertical={SPACE.small}
+      paddingHorizontal={SPACE.tiny}
       borderRadius={RADIUS.medium}
       backgroundColor="hovered"
     >

@@ -4,7 +4,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { t } from '../../locales';
 import { haptic } from '../../services/haptics';
-import { RADIUS, TARGET } from '../../theme';
+import { RADIUS, SPACE, TARGET } from '../../theme';
 import { type Glyph, Icon } from './Icon';
 import { XStack } from './Stack';
 import { Tappable } from './Tappable';
@@ -27,9 +27,9 @@ export function Chip({ label, icon, selected, onPress, onRemove, disabled }: Chi
   const act = onRemove ?? onPress;
   const pill = (
     <XStack
-      gap={4}
-      paddingHorizontal={12}
-      paddingVertical={6}
+      gap={SPACE.tiny}
+      paddingHorizontal={SPACE.medium}
+      paddingVertical={SPACE.snug}
       borderRadius={RADIUS.pill}
       borderWidth={1}
       borderColor={selected ? 'accent' : 'divider'}
@@ -63,7 +63,7 @@ export function Chip({ label, icon, selected, onPress, onRemove, disabled }: Chi
 
 export function ChipRow({ children }: { children: ReactNode }): ReactNode {
   return (
-    <XStack flexWrap="wrap" columnGap={8}>
+    <XStack flexWrap="wrap" columnGap={SPACE.small}>
       {children}
     </XStack>
   );

@@ -3,6 +3,7 @@ import { type ReactNode, useEffect } from 'react';
 import { t } from '../../locales';
 import { answer, useAsked } from '../../services/confirm';
 import { navigationRef } from '../../services/navigate';
+import { SPACE } from '../../theme';
 import { Button } from './Button';
 import { Sheet } from './Sheet';
 import { XStack } from './Stack';
@@ -27,7 +28,7 @@ export function ConfirmHost(): ReactNode {
   return (
     <Sheet title={asked.title} onClose={() => answer(false)}>
       {asked.message ? <Text color="muted">{asked.message}</Text> : null}
-      <XStack gap={8} alignItems="stretch">
+      <XStack gap={SPACE.small} alignItems="stretch">
         <Button
           grow
           kind="secondary"

@@ -2,7 +2,7 @@
 import { lightFormat } from 'date-fns/lightFormat';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
-import { fontOf, TYPE, usePalette, useScheme } from '../../theme';
+import { fontOf, SPACE, TYPE, usePalette, useScheme } from '../../theme';
 import type { DateTimeFieldProps } from './dateTimeProps';
 import { Field, fieldBox } from './Field';
 
@@ -59,7 +59,7 @@ export function DateTimeField({
           style={{
             flex: 1,
             minWidth: 0,
-            padding: 12,
+            padding: SPACE.medium,
             border: 0,
             background: 'none',
             color: palette.text,

@@ -2,6 +2,7 @@
 import type { ReactNode } from 'react';
 import { t } from '../../locales';
 import { confirmDiscard } from '../../services/confirm';
+import { SPACE } from '../../theme';
 import { Banner } from './Banner';
 import { Button } from './Button';
 import { Sheet, type SheetProps } from './Sheet';
@@ -32,8 +33,8 @@ export function EditorSheet({
     if (!dirty || (await confirmDiscard())) onClose();
   }
   const header = (
-    <YStack gap={4} paddingBottom={4}>
-      <XStack gap={4} paddingHorizontal={4}>
+    <YStack gap={SPACE.tiny} paddingBottom={SPACE.tiny}>
+      <XStack gap={SPACE.tiny} paddingHorizontal={SPACE.tiny}>
         <Button kind="quiet" label={t('common.cancel')} onPress={leave} />
         <Text role="heading" aria-level={2} variant="heading" center grow numberOfLines={2}>
           {sheet.title}

@@ -3,7 +3,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactNode } from 'react';
 import { View, type ViewStyle } from 'react-native';
 import { t } from '../../locales';
-import { type Palette, RADIUS, usePalette } from '../../theme';
+import { type Palette, RADIUS, SPACE, usePalette } from '../../theme';
 import { useShownWhenFaulty } from './FormScrollView';
 import { type Glyph, Icon } from './Icon';
 import { Tappable } from './Tappable';
@@ -18,7 +18,7 @@ export interface FieldProps {
 export function Field({ label, hint, error, children }: FieldProps & { children: ReactNode }): ReactNode {
   const ref = useShownWhenFaulty(Boolean(error));
   return (
-    <View ref={ref} collapsable={false} style={{ gap: 6 }}>
+    <View ref={ref} collapsable={false} style={{ gap: SPACE.snug }}>
       <Text variant="small" weight={600}>
         {label}
       </Text>
@@ -72,7 +72,7 @@ export function SelectField({
         aria-label={`${field.label}: ${value || placeholder}`}
         disabled={disabled}
         onPress={onPress}
-        style={[fieldBox(palette, field.error), { gap: 8, paddingHorizontal: 12 }]}
+        style={[fieldBox(palette, field.error), { gap: SPACE.small, paddingHorizontal: SPACE.medium }]}
       >
         <Text grow numberOfLines={1} color={value ? 'text' : 'muted'}>
           {value || placeholder}

@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '../../locales';
 import { goBack, openDrawer } from '../../services/navigate';
 import { ROUTES, type RouteName } from '../../services/routes';
-import { type Tone, useIsWide } from '../../theme';
+import { SPACE, type Tone, useIsWide } from '../../theme';
 import { StatusDot } from './Badge';
 import { IconButton } from './Button';
 import { XStack, YStack } from './Stack';
@@ -41,11 +41,16 @@ export function Header({
   const button = wanted === 'menu' && drawerIsPermanent ? 'none' : wanted;
   return (
     <YStack paddingTop={top} borderBottomWidth={1} borderColor="divider">
-      <XStack minHeight={HEADER_HEIGHT} gap={4} paddingLeft={button === 'none' ? 16 : 4} paddingRight={4}>
+      <XStack
+        minHeight={HEADER_HEIGHT}
+        gap={SPACE.tiny}
+        paddingLeft={button === 'none' ? 16 : 4}
+        paddingRight={SPACE.tiny}
+      >
         {button === 'menu' && <IconButton icon={Menu} label={t('common.menu')} onPress={openDrawer} />}
         {button === 'back' && <IconButton icon={ChevronLeft} label={t('common.back')} onPress={onBack} />}
         <YStack flex={1}>
-          <XStack gap={8}>
+          <XStack gap={SPACE.small}>
             {typeof title === 'string' ? (
               <Text
                 role="heading"

@@ -2,7 +2,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { View, type ViewStyle } from 'react-native';
-import { RADIUS, usePalette } from '../../theme';
+import { RADIUS, SPACE, usePalette } from '../../theme';
 import { type Glyph, Icon } from './Icon';
 import { Tappable, type TappableProps } from './Tappable';
 import { Text } from './Text';
@@ -33,9 +33,9 @@ const ROW: ViewStyle = {
   flex: 1,
   flexDirection: 'row',
   alignItems: 'center',
-  gap: 12,
+  gap: SPACE.medium,
   minHeight: 48,
-  paddingHorizontal: 16,
+  paddingHorizontal: SPACE.large,
   paddingVertical: 10,
 };
 
@@ -64,7 +64,7 @@ export function ListRow(props: ListRowProps): ReactNode {
     <>
       {leading}
       {icon && <Icon icon={icon} color={destructive ? 'danger' : 'muted'} />}
-      <View style={{ flex: 1, gap: 2 }}>
+      <View style={{ flex: 1, gap: SPACE.hair }}>
         <Text
           weight={500}
           color={destructive ? 'danger' : 'text'}
@@ -89,8 +89,8 @@ export function ListRow(props: ListRowProps): ReactNode {
       style={[
         { flexDirection: 'row', alignItems: 'center' },
         card && {
-          marginHorizontal: 16,
-          marginVertical: 2,
+          marginHorizontal: SPACE.large,
+          marginVertical: SPACE.hair,
           overflow: 'hidden',
           borderRadius: RADIUS.medium,
           borderWidth: 1,
@@ -110,7 +110,9 @@ export function ListRow(props: ListRowProps): ReactNode {
         </View>
       )}
       {actions && (
-        <View style={{ flexDirection: 'row', alignItems: 'center', paddingRight: 8 }}>{actions}</View>
+        <View style={{ flexDirection: 'row', alignItems: 'center', paddingRight: SPACE.small }}>
+          {actions}
+        </View>
       )}
     </View>
   );

@@ -4,6 +4,7 @@ import type { ReactElement, ReactNode, Ref } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ListSource } from '../../hooks/data/usePagedCall';
 import { t } from '../../locales';
+import { SPACE } from '../../theme';
 import { errorText } from '../../utils/errorText';
 import { Banner } from './Banner';
 import { Spinner } from './Icon';
@@ -33,7 +34,7 @@ export function PagedList<Item>({ source, empty, ...list }: PagedListProps<Item>
       }}
       ListEmptyComponent={placeholder}
       ListFooterComponent={
-        <YStack padding={16} paddingBottom={16 + bottom}>
+        <YStack padding={SPACE.large} paddingBottom={16 + bottom}>
           {loadingMore && <Spinner />}
           {error && items.length > 0 ? (
             <Banner

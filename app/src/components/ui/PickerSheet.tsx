@@ -4,7 +4,7 @@ import Check from 'lucide-react-native/icons/check';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { t } from '../../locales';
 import { haptic } from '../../services/haptics';
-import { useIsWide } from '../../theme';
+import { SPACE, useIsWide } from '../../theme';
 import { filterByWords } from '../../utils/search';
 import { Button } from './Button';
 import { type Glyph, Icon } from './Icon';
@@ -90,12 +90,12 @@ function OpenPicker<Value extends string>({
       footer={footer ?? (several && <Button label={t('common.done')} onPress={sheet.onClose} />)}
     >
       {long && (
-        <YStack paddingHorizontal={16} paddingBottom={8}>
+        <YStack paddingHorizontal={SPACE.large} paddingBottom={SPACE.small}>
           <SearchField value={typed} onChangeText={setTyped} autoFocus={hasKeyboardRoom} />
         </YStack>
       )}
       {shown.length === 0 && (
-        <Text color="muted" center style={{ padding: 24 }}>
+        <Text color="muted" center style={{ padding: SPACE.wide }}>
           {typed ? t('common.noMatches') : (emptyText ?? t('common.nothingToChoose'))}
         </Text>
       )}

@@ -3,7 +3,7 @@ import { BlurView } from 'expo-blur';
 import { type ReactNode, useState } from 'react';
 import { Platform, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { usePalette, useScheme, WIDTH } from '../../theme';
+import { SPACE, usePalette, useScheme, WIDTH } from '../../theme';
 import { ConnectionBanner } from './ConnectionBanner';
 import { FormScrollView } from './FormScrollView';
 import { HEADER_HEIGHT, Header, type HeaderProps } from './Header';
@@ -61,8 +61,8 @@ export function Screen({ scroll, fullWidth, footer, children, ...header }: Scree
             column,
             {
               flexGrow: 1,
-              gap: 16,
-              padding: 16,
+              gap: SPACE.large,
+              padding: SPACE.large,
               paddingTop: 16 + (frosted ? barHeight : 0),
               paddingBottom: footer ? 16 : 24 + bottom,
             },
@@ -74,7 +74,11 @@ export function Screen({ scroll, fullWidth, footer, children, ...header }: Scree
         <View style={[column, { flex: 1 }]}>{children}</View>
       )}
       {footer && (
-        <View style={[column, { gap: 8, padding: 16, paddingBottom: Math.max(16, bottom) }]}>{footer}</View>
+        <View
+          style={[column, { gap: SPACE.small, padding: SPACE.large, paddingBottom: Math.max(16, bottom) }]}
+        >
+          {footer}
+        </View>
       )}
     </KeyboardAvoidingView>
   );

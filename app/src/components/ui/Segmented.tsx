@@ -2,7 +2,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { haptic } from '../../services/haptics';
-import { RADIUS, TARGET, usePalette } from '../../theme';
+import { RADIUS, SPACE, TARGET, usePalette } from '../../theme';
 import { formatCount } from '../../utils/format';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
@@ -63,8 +63,8 @@ export function Segmented<Value extends string>({
                 flexDirection: 'row',
                 alignItems: 'center',
                 justifyContent: 'center',
-                gap: 5,
-                paddingHorizontal: 4,
+                gap: SPACE.snug,
+                paddingHorizontal: SPACE.tiny,
                 borderRadius: RADIUS.medium - 3,
                 backgroundColor: chosen ? palette.page : undefined,
               }}

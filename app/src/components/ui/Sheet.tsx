@@ -5,7 +5,7 @@ import { Pressable, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '../../locales';
-import { FLOATING_SHADOW, RADIUS, useIsWide, usePalette, WIDTH } from '../../theme';
+import { FLOATING_SHADOW, RADIUS, SPACE, useIsWide, usePalette, WIDTH } from '../../theme';
 import { IconButton } from './Button';
 import { FormScrollView } from './FormScrollView';
 import { KeyboardAvoidingView } from './keyboard';
@@ -54,7 +54,7 @@ function Panel({ onClose, title, header, footer, body = 'form', children }: Shee
       if (event.translationY > DISMISS_DRAG) onClose();
     });
   const shape: ViewStyle = centred
-    ? { maxWidth: WIDTH.dialog, maxHeight: '88%', borderRadius: RADIUS.large, paddingBottom: 4 }
+    ? { maxWidth: WIDTH.dialog, maxHeight: '88%', borderRadius: RADIUS.large, paddingBottom: SPACE.tiny }
     : {
         borderTopLeftRadius: RADIUS.bubble,
         borderTopRightRadius: RADIUS.bubble,
@@ -88,12 +88,12 @@ function Panel({ onClose, title, header, footer, body = 'form', children }: Shee
         ]}
       >
         <GestureDetector gesture={drag}>
-          <View collapsable={false} style={{ paddingTop: 8 }}>
+          <View collapsable={false} style={{ paddingTop: SPACE.small }}>
             {!centred && (
               <YStack alignSelf="center" width={36} height={4} borderRadius={2} backgroundColor="track" />
             )}
             {header ?? (
-              <XStack paddingLeft={16} paddingRight={8} paddingVertical={2}>
+              <XStack paddingLeft={SPACE.large} paddingRight={SPACE.small} paddingVertical={SPACE.hair}>
                 <Text role="heading" aria-level={2} variant="heading" grow numberOfLines={2}>
                   {title}
                 </Text>
@@ -109,14 +109,16 @@ function Panel({ onClose, title, header, footer, body = 'form', children }: Shee
             keyboardShouldPersistTaps="handled"
             style={{ flexGrow: 0 }}
             contentContainerStyle={
-              body === 'form' ? { gap: 16, padding: 16, paddingTop: 8 } : { paddingBottom: 8 }
+              body === 'form'
+                ? { gap: SPACE.large, padding: SPACE.large, paddingTop: SPACE.small }
+                : { paddingBottom: SPACE.small }
             }
           >
             {children}
           </FormScrollView>
         )}
         {footer && (
-          <YStack gap={8} padding={16} paddingTop={8}>
+          <YStack gap={SPACE.small} padding={SPACE.large} paddingTop={SPACE.small}>
             {footer}
           </YStack>
         )}

@@ -2,6 +2,7 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
 import { t } from '../../locales';
+import { SPACE } from '../../theme';
 import { errorText } from '../../utils/errorText';
 import { Button } from './Button';
 import { type Glyph, Icon } from './Icon';
@@ -22,11 +23,11 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps): R
       flexGrow={1}
       alignItems="center"
       justifyContent="center"
-      gap={8}
-      paddingHorizontal={32}
+      gap={SPACE.small}
+      paddingHorizontal={SPACE.huge}
       paddingVertical={48}
     >
-      <YStack padding={14} marginBottom={8} borderRadius={26} backgroundColor="accentTint">
+      <YStack padding={14} marginBottom={SPACE.small} borderRadius={26} backgroundColor="accentTint">
         <Icon icon={icon} size={24} color="accent" />
       </YStack>
       <Text role="heading" aria-level={2} variant="title" center>
@@ -38,7 +39,7 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps): R
         </Text>
       ) : null}
       {action && (
-        <YStack marginTop={12}>
+        <YStack marginTop={SPACE.medium}>
           <Button kind="tinted" {...action} />
         </YStack>
       )}
@@ -61,9 +62,9 @@ export function Skeleton({ rows = 6 }: { rows?: number }): ReactNode {
   return (
     <Pulsing accessible role="progressbar" aria-label={t('common.loading')}>
       {[...Array(rows).keys()].map((row) => (
-        <XStack key={row} gap={12} padding={16}>
+        <XStack key={row} gap={SPACE.medium} padding={SPACE.large}>
           <YStack width={40} height={40} borderRadius={20} backgroundColor="track" />
-          <YStack flex={1} gap={8}>
+          <YStack flex={1} gap={SPACE.small}>
             <YStack height={12} width="40%" borderRadius={6} backgroundColor="track" />
             <YStack height={12} width="85%" borderRadius={6} backgroundColor="track" />
           </YStack>

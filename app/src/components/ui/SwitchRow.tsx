@@ -2,6 +2,7 @@
 import type { ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 import { haptic } from '../../services/haptics';
+import { SPACE } from '../../theme';
 import { SwitchMark } from './SwitchMark';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
@@ -30,10 +31,10 @@ export function SwitchRow({ label, hint, hideLabel, value, onChange, disabled }:
         haptic('select');
         onChange(!value);
       }}
-      style={{ flexDirection: 'row', alignItems: 'center', gap: 12, minHeight: 44 }}
+      style={{ flexDirection: 'row', alignItems: 'center', gap: SPACE.medium, minHeight: 44 }}
     >
       {!hideLabel && (
-        <View style={{ flex: 1, gap: 2 }}>
+        <View style={{ flex: 1, gap: SPACE.hair }}>
           <Text weight={500}>{label}</Text>
           {hint ? (
             <Text variant="small" color="muted">

@@ -4,6 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { type ReactNode, useEffect, useState } from 'react';
 import useLatestCallback from 'use-latest-callback';
 import { t } from '../../locales';
+import { SPACE } from '../../theme';
 import { filterByWords } from '../../utils/search';
 import { Chip, ChipRow } from './Chip';
 import type { FieldProps } from './Field';
@@ -62,7 +63,7 @@ export function TagInput({
   useEffect(() => (inForm ? undefined : addTyped), [inForm, addTyped]);
 
   return (
-    <YStack gap={4}>
+    <YStack gap={SPACE.tiny}>
       <TextField
         {...field}
         error={tagsField.safeParse([...chips, ...partsOf(typed)]).error?.issues[0]?.message ?? error}

@@ -5,7 +5,7 @@ import { type ReactNode, type Ref, useState } from 'react';
 import { type Control, type FieldPath, type FieldValues, useController } from 'react-hook-form';
 import { TextInput, type TextInputProps, View } from 'react-native';
 import { t } from '../../locales';
-import { fontOf, RADIUS, TARGET, TYPE, usePalette, useScheme } from '../../theme';
+import { fontOf, RADIUS, SPACE, TARGET, TYPE, usePalette, useScheme } from '../../theme';
 import { IconButton } from './Button';
 import { Field, type FieldProps, fieldBox } from './Field';
 import { Icon } from './Icon';
@@ -64,7 +64,11 @@ export function TextField({
             setFocused(false);
             onBlur?.(event);
           }}
-          style={[{ padding: 12 }, input.multiline && { minHeight: 104, textAlignVertical: 'top' }, style]}
+          style={[
+            { padding: SPACE.medium },
+            input.multiline && { minHeight: 104, textAlignVertical: 'top' },
+            style,
+          ]}
         />
         {trailing}
       </View>
@@ -109,7 +113,7 @@ export function SearchField({
       style={{
         flexDirection: 'row',
         alignItems: 'center',
-        paddingLeft: 12,
+        paddingLeft: SPACE.medium,
         borderRadius: RADIUS.medium,
         backgroundColor: palette.hovered,
         boxShadow: focused ? `inset 0 0 0 2px ${palette.accent}` : `inset 0 0 0 1px ${palette.divider}`,
@@ -126,7 +130,7 @@ export function SearchField({
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
         {...input}
-        style={{ minHeight: TARGET, paddingHorizontal: 8 }}
+        style={{ minHeight: TARGET, paddingHorizontal: SPACE.small }}
       />
       {input.value !== '' && (
         <IconButton

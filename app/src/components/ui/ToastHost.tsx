@@ -7,7 +7,17 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { create } from 'zustand';
 import { raiseToast, type ToastContent, toast } from '../../services/toast';
-import { AlwaysDark, FLOATING_SHADOW, PALETTES, RADIUS, TARGET, TONES, useIsSplit, WIDTH } from '../../theme';
+import {
+  AlwaysDark,
+  FLOATING_SHADOW,
+  PALETTES,
+  RADIUS,
+  SPACE,
+  TARGET,
+  TONES,
+  useIsSplit,
+  WIDTH,
+} from '../../theme';
 import { TONE_ICONS } from './Banner';
 import { Button } from './Button';
 import { Icon } from './Icon';
@@ -54,11 +64,11 @@ function ToastCard({ kind, title, detail, action }: ToastContent): ReactNode {
       style={{
         flexDirection: 'row',
         alignItems: 'center',
-        gap: 10,
+        gap: SPACE.medium,
         ...(isBelowBar && BELOW_BAR),
         width: '92%',
         maxWidth: WIDTH.dialog,
-        paddingLeft: 16,
+        paddingLeft: SPACE.large,
         paddingRight: action ? 4 : 16,
         borderRadius: RADIUS.large,
         borderWidth: 1,

@@ -4,7 +4,7 @@ import { type ReactNode, useEffect } from 'react';
 import { BackHandler, Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '../../locales';
-import { useIsWide, usePalette, WIDTH } from '../../theme';
+import { SPACE, useIsWide, usePalette, WIDTH } from '../../theme';
 import { Banner } from './Banner';
 import { IconButton } from './Button';
 import { FormScrollView } from './FormScrollView';
@@ -35,7 +35,7 @@ const COLUMN = { width: '100%', maxWidth: WIDTH.dialog, alignSelf: 'center' } as
 
 function Dots({ step, steps }: { step: number; steps: number }): ReactNode {
   return (
-    <XStack role="img" aria-label={t('common.step', { step, steps })} gap={6}>
+    <XStack role="img" aria-label={t('common.step', { step, steps })} gap={SPACE.snug}>
       {[...Array(steps).keys()].map((dot) => (
         <YStack
           key={dot}
@@ -76,7 +76,7 @@ export function Wizard({
   const failure = error ? <Banner tone="danger" message={error} /> : null;
   return (
     <YStack flex={1} paddingTop={insets.top} backgroundColor="page">
-      <XStack minHeight={52} paddingHorizontal={4}>
+      <XStack minHeight={52} paddingHorizontal={SPACE.tiny}>
         <XStack flex={1}>
           {onBack && <IconButton icon={ChevronLeft} label={t('common.back')} onPress={onBack} />}
         </XStack>
@@ -92,14 +92,14 @@ export function Wizard({
         style={{ backgroundColor: palette.page }}
         contentContainerStyle={{
           ...COLUMN,
-          gap: 16,
-          padding: 24,
+          gap: SPACE.large,
+          padding: SPACE.wide,
           paddingTop: wide ? 48 : 16,
           paddingBottom: pinFooter ? 12 : 24 + insets.bottom,
         }}
       >
-        <YStack alignItems="center" gap={8} marginBottom={8}>
-          {mark && <YStack marginBottom={12}>{mark}</YStack>}
+        <YStack alignItems="center" gap={SPACE.small} marginBottom={SPACE.small}>
+          {mark && <YStack marginBottom={SPACE.medium}>{mark}</YStack>}
           <Text role="heading" aria-level={1} variant="display" center>
             {title}
           </Text>
@@ -113,7 +113,7 @@ export function Wizard({
         {!pinFooter && (
           <>
             {failure}
-            <YStack gap={8} marginTop={8}>
+            <YStack gap={SPACE.small} marginTop={SPACE.small}>
               {footer}
             </YStack>
           </>
@@ -121,9 +121,9 @@ export function Wizard({
       </FormScrollView>
       {pinFooter && (
         <YStack borderTopWidth={1} borderColor="divider" paddingBottom={insets.bottom}>
-          <YStack {...COLUMN} gap={8} paddingHorizontal={24} paddingVertical={12}>
+          <YStack {...COLUMN} gap={SPACE.small} paddingHorizontal={SPACE.wide} paddingVertical={SPACE.medium}>
             {failure}
-            <XStack flexDirection="row-reverse" justifyContent="center" flexWrap="wrap" gap={8}>
+            <XStack flexDirection="row-reverse" justifyContent="center" flexWrap="wrap" gap={SPACE.small}>
               {footer}
             </XStack>
           </YStack>

@@ -12,6 +12,7 @@ import { usePagedCall } from '../../hooks/data/usePagedCall';
 import { useChannel, useMembersById, useMyId } from '../../hooks/selectors';
 import { t } from '../../locales';
 import { navigate, openChatOnTop } from '../../services/navigate';
+import { SPACE } from '../../theme';
 import { formatDateTime } from '../../utils/format';
 import { type LogFilter, LogFilters } from './LogFilters';
 
@@ -64,7 +65,7 @@ export function AssignmentLogScreen(): ReactNode {
       title={t('common.screens.AssignmentLog')}
       actions={<ExportButton name="assignment-log" route={api.listAssignments} query={query} />}
     >
-      <YStack paddingHorizontal={16} paddingTop={12}>
+      <YStack paddingHorizontal={SPACE.large} paddingTop={SPACE.medium}>
         <SearchField
           label={t('assignmentLog.search')}
           value={typed}

@@ -12,6 +12,7 @@ import { departmentName } from '../../hooks/assignment/names';
 import { useDepartments } from '../../hooks/assignment/useDepartments';
 import { useMember, useMembers, useMembersById } from '../../hooks/selectors';
 import { t } from '../../locales';
+import { SPACE } from '../../theme';
 
 export interface LogFilter {
   person?: string;
@@ -61,7 +62,7 @@ export function LogFilters({
     );
 
   return (
-    <YStack paddingHorizontal={16} paddingVertical={4}>
+    <YStack paddingHorizontal={SPACE.large} paddingVertical={SPACE.tiny}>
       <ChipRow>
         {chip('person', User, person?.display_name)}
         {(departments.length > 0 || filter.department !== undefined) &&

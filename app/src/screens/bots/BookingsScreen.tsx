@@ -7,6 +7,7 @@ import { usePagedCall } from '../../hooks/data/usePagedCall';
 import { t } from '../../locales';
 import { call } from '../../services/call';
 import { openChat } from '../../services/navigate';
+import { SPACE } from '../../theme';
 import { formatDateTime, formatTime } from '../../utils/format';
 
 function BookingRow({
@@ -49,7 +50,7 @@ export function BookingsScreen(): ReactNode {
     <Screen title={t('common.screens.Bookings')}>
       <PagedList
         source={source}
-        contentContainerStyle={{ paddingTop: 12 }}
+        contentContainerStyle={{ paddingTop: SPACE.medium }}
         keyExtractor={(booking) => booking.id}
         renderItem={({ item }) => <BookingRow booking={item} onCancelled={source.refetch} />}
         empty={

@@ -12,6 +12,7 @@ import { t } from '../../locales';
 import { call } from '../../services/call';
 import { navigate } from '../../services/navigate';
 import { toast } from '../../services/toast';
+import { SPACE } from '../../theme';
 import { CheckoutSheet } from './CheckoutSheet';
 
 function FlowRow({ flow, onChanged }: { flow: BotFlow; onChanged: () => Promise<void> }): ReactNode {
@@ -68,7 +69,7 @@ export function BotFlowsScreen(): ReactNode {
       <RemovalProgress strip kind="flow" />
       <PagedList
         source={{ ...state, items: data?.items ?? [] }}
-        contentContainerStyle={{ paddingTop: 12 }}
+        contentContainerStyle={{ paddingTop: SPACE.medium }}
         keyExtractor={(flow) => flow.id}
         renderItem={({ item }) => <FlowRow flow={item} onChanged={state.refetch} />}
         empty={

@@ -9,6 +9,7 @@ import { Fragment, type ReactNode, useState } from 'react';
 import { ActionSheet, Button, Card, Divider, IconButton, ListRow, Text, YStack } from '../../components/ui';
 import { useDepartments } from '../../hooks/assignment/useDepartments';
 import { t } from '../../locales';
+import { SPACE } from '../../theme';
 import { StepSheet } from './StepSheet';
 import { useCustomFields } from './stepControls';
 import {
@@ -105,7 +106,7 @@ export function StepList({ nodes, onChange }: StepListProps): ReactNode {
           </Fragment>
         );
       })}
-      <YStack padding={16} paddingTop={8}>
+      <YStack padding={SPACE.large} paddingTop={SPACE.small}>
         <Button kind="tinted" icon={Plus} label={t('bots.editor.addStep')} onPress={() => setAdding(true)} />
       </YStack>
       <ActionSheet

@@ -32,6 +32,7 @@ import {
 } from '../../components/ui';
 import { useCall } from '../../hooks/data/useCall';
 import { t } from '../../locales';
+import { SPACE } from '../../theme';
 import { CheckoutSheet } from './CheckoutSheet';
 import { CustomFieldChoice, StepChoice, StepText, TargetChoice } from './stepControls';
 import { dayName, WEEK } from './stepKinds';
@@ -59,7 +60,7 @@ export function ButtonsFields({ nodes }: BranchingProps): ReactNode {
         const label = t('bots.step.button', { number });
         const removal = { label: t('common.removeNamed', { name: label }), onPress: () => remove(index) };
         return (
-          <YStack key={id} gap={8}>
+          <YStack key={id} gap={SPACE.small}>
             <StepText
               name={`options.${index}.title`}
               label={label}

@@ -20,6 +20,7 @@ import { t } from '../../locales';
 import { call } from '../../services/call';
 import { navigate, openSection, type ScreenProps } from '../../services/navigate';
 import { toast } from '../../services/toast';
+import { SPACE } from '../../theme';
 import { formatDateTime, formatNumber } from '../../utils/format';
 import { Failures } from './Failures';
 import { audienceText, MessagePreview, StatusBadge } from './facts';
@@ -36,12 +37,12 @@ function Results({ counts }: { counts: BroadcastCounts }): ReactNode {
   );
   return (
     <Card testID="broadcast-results" title={t('broadcasts.results')}>
-      <XStack gap={8} alignItems="stretch">
+      <XStack gap={SPACE.small} alignItems="stretch">
         {tile('recipients')}
         {tile('sent')}
         {tile('failed')}
       </XStack>
-      <XStack gap={8} alignItems="stretch">
+      <XStack gap={SPACE.small} alignItems="stretch">
         {tile('delivered', rates?.delivered)}
         {tile('read', rates?.read)}
         {tile('replied')}
@@ -96,7 +97,7 @@ function Actions({ broadcast, refetch }: ActionProps): ReactNode {
   const params = { id };
   const isActive = status === 'scheduled' || status === 'sending' || status === 'paused';
   return (
-    <YStack gap={8}>
+    <YStack gap={SPACE.small}>
       {status === 'paused' && <ResumeButton broadcast={broadcast} refetch={refetch} />}
       {status !== 'paused' && isUnstarted(broadcast) && (
         <Button label={t('common.edit')} onPress={() => navigate('BroadcastBuilder', { broadcastId: id })} />
@@ -148,12 +149,12 @@ export function BroadcastScreen({ route: { params } }: ScreenProps<'Broadcast'>)
             flush
             title={t('broadcasts.message')}
             action={
-              <YStack paddingRight={8}>
+              <YStack paddingRight={SPACE.small}>
                 <StatusBadge broadcast={broadcast} />
               </YStack>
             }
           >
-            <YStack paddingHorizontal={16} paddingBottom={4}>
+            <YStack paddingHorizontal={SPACE.large} paddingBottom={SPACE.tiny}>
               <MessagePreview template={{ body: broadcast.template_body, parts }} vars={broadcast.vars} />
             </YStack>
             <ListRow title={t('broadcasts.to')} subtitle={audienceText(broadcast)} />

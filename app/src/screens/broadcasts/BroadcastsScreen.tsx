@@ -8,6 +8,7 @@ import { EmptyState, IconButton, ListRow, PagedList, Screen, Text } from '../../
 import { usePagedCall } from '../../hooks/data/usePagedCall';
 import { t } from '../../locales';
 import { navigate } from '../../services/navigate';
+import { SPACE } from '../../theme';
 import { formatDateTime, formatNumber } from '../../utils/format';
 import { audienceText, StatusBadge } from './facts';
 
@@ -47,7 +48,7 @@ export function BroadcastsScreen(): ReactNode {
       <RemovalProgress strip kind="broadcast" />
       <PagedList
         source={source}
-        contentContainerStyle={{ paddingTop: 12 }}
+        contentContainerStyle={{ paddingTop: SPACE.medium }}
         keyExtractor={(broadcast) => broadcast.id}
         renderItem={broadcastRow}
         empty={

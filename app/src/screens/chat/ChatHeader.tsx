@@ -38,7 +38,7 @@ import { useChannel, useConnection, useMember, useMyId, usePreference } from '..
 import { t } from '../../locales';
 import { setPreferences, store } from '../../services/client';
 import { pressUndo } from '../../services/undoToast';
-import { RADIUS, TARGET, useFitsCustomer } from '../../theme';
+import { RADIUS, SPACE, TARGET, useFitsCustomer } from '../../theme';
 import { formatUntil } from '../../utils/formatUntil';
 import { addressOf } from './addressOf';
 import { type HeaderSheet, HeaderSheets } from './HeaderSheets';
@@ -60,7 +60,7 @@ function ContactTitle({ chat, onPress }: { chat: Conversation; onPress: () => vo
         <Text role="heading" aria-level={1} variant="heading" numberOfLines={1} style={{ textAlign: 'left' }}>
           {contact.name}
         </Text>
-        <XStack gap={6}>
+        <XStack gap={SPACE.snug}>
           {urgent && <UrgentMark />}
           <Text variant="caption" color="muted" numberOfLines={1} style={{ flexShrink: 1 }}>
             {[channel?.label, addressOf(chat)].filter(Boolean).join(' · ')}
@@ -168,7 +168,12 @@ export const ChatHeader = memo(function ChatHeader({ chat, onClose }: ChatHeader
         leading={onClose ? 'none' : 'back'}
         actions={actions}
       />
-      <XStack paddingLeft={onClose ? 16 : 8} paddingRight={4} borderBottomWidth={1} borderColor="divider">
+      <XStack
+        paddingLeft={onClose ? 16 : 8}
+        paddingRight={SPACE.tiny}
+        borderBottomWidth={1}
+        borderColor="divider"
+      >
         <AssigneeButton chat={chat} onPress={() => setSheet('assign')} />
         <XStack flexGrow={1} flexBasis={TARGET} minWidth={TARGET} justifyContent="flex-end">
           <TagsButton tags={chat.contact.tags} onPress={() => setSheet('tags')} />
@@ -232,10 +237,10 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     flexShrink: 1,
-    gap: 8,
+    gap: SPACE.small,
     minHeight: TARGET,
-    paddingLeft: 4,
-    paddingRight: 8,
+    paddingLeft: SPACE.tiny,
+    paddingRight: SPACE.small,
     borderRadius: RADIUS.medium,
   },
 });

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { Icon, Text, XStack } from '../../components/ui';
 import { useMembersById, useViewers } from '../../hooks/selectors';
 import { t } from '../../locales';
+import { SPACE } from '../../theme';
 
 const NAMED = 2;
 
@@ -22,7 +23,13 @@ export function Presence({ chatId }: { chatId: string }): ReactNode {
     all.length > NAMED ? t('chat.presence.others', { names: first, count: all.length - NAMED }) : first;
   const color = typing ? 'warning' : 'muted';
   return (
-    <XStack testID="presence" role="status" gap={6} paddingHorizontal={16} paddingVertical={4}>
+    <XStack
+      testID="presence"
+      role="status"
+      gap={SPACE.snug}
+      paddingHorizontal={SPACE.large}
+      paddingVertical={SPACE.tiny}
+    >
       <Icon icon={typing ? PencilLine : Eye} size={14} color={color} />
       <Text variant="small" weight={500} color={color} grow numberOfLines={1}>
         {t(typing ? 'chat.presence.typing' : 'chat.presence.viewing', { names, count: all.length })}

@@ -19,6 +19,7 @@ import { t } from '../../locales';
 import { call } from '../../services/call';
 import { openChat } from '../../services/navigate';
 import { toast } from '../../services/toast';
+import { SPACE } from '../../theme';
 import { formatListTime } from '../../utils/format';
 
 function PastChat({ chat }: { chat: Conversation }): ReactNode {
@@ -49,7 +50,7 @@ export function ContactChats({
     <Card flush title={t('contacts.conversations')}>
       {!data && (error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton rows={1} />)}
       {data?.items.length === 0 && (
-        <Text color="muted" style={{ padding: 16, paddingTop: 0 }}>
+        <Text color="muted" style={{ padding: SPACE.large, paddingTop: 0 }}>
           {t('contacts.noConversations')}
         </Text>
       )}

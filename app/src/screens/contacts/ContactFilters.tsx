@@ -14,6 +14,7 @@ import {
 } from '../../components/contacts/tagFilter';
 import { Button, Chip, Sheet } from '../../components/ui';
 import { t } from '../../locales';
+import { SPACE } from '../../theme';
 import { SegmentEditor } from './SegmentEditor';
 
 interface ContactFiltersProps {
@@ -42,7 +43,7 @@ export function ContactFilters({ value, onChange }: ContactFiltersProps): ReactN
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
         style={{ flexGrow: 0, flexShrink: 0 }}
-        contentContainerStyle={{ gap: 8, paddingHorizontal: 16 }}
+        contentContainerStyle={{ gap: SPACE.small, paddingHorizontal: SPACE.large }}
       >
         <Chip icon={Tag} label={t('contacts.tags')} onPress={() => setSheet('tags')} />
         {!isSaved && tagChips('include_tags')}

@@ -5,6 +5,7 @@ import { Avatar, Badge, CHANNEL_KINDS, Icon, ListRow, XStack } from '../../compo
 import { useChannels } from '../../hooks/selectors';
 import { t } from '../../locales';
 import { navigate } from '../../services/navigate';
+import { SPACE } from '../../theme';
 
 const TAGS_SHOWN = 3;
 
@@ -23,7 +24,7 @@ export function ContactRow({ contact }: { contact: ListedContact }): ReactNode {
       onPress={() => navigate('Contact', { contactId: id })}
     >
       {tags.length > 0 && (
-        <XStack gap={4} paddingTop={2}>
+        <XStack gap={SPACE.tiny} paddingTop={SPACE.hair}>
           {tags.slice(0, TAGS_SHOWN).map((tag) => (
             <Badge key={tag} label={tag} />
           ))}

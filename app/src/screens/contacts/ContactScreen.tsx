@@ -31,6 +31,7 @@ import { useContact, useIsAdmin, useIsDeleted, useMember } from '../../hooks/sel
 import { t } from '../../locales';
 import { call } from '../../services/call';
 import { openSection, type ScreenProps } from '../../services/navigate';
+import { SPACE } from '../../theme';
 import { ContactChats, MessageButton } from './ContactChats';
 import { ContactEditor } from './ContactEditor';
 
@@ -43,7 +44,7 @@ function valueText(field: CustomField, contact: Contact): string {
 function Identity({ contact }: { contact: Contact }): ReactNode {
   const { id, name, phone, handle, is_group, tags } = contact;
   return (
-    <YStack alignItems="center" gap={8}>
+    <YStack alignItems="center" gap={SPACE.small}>
       <Avatar id={id} name={name} size={72} />
       <Text role="heading" aria-level={2} variant="title" center>
         {name}
@@ -51,7 +52,7 @@ function Identity({ contact }: { contact: Contact }): ReactNode {
       <Text color="muted" center selectable>
         {is_group ? t('contacts.group') : [phone, handle].filter(Boolean).join(' · ')}
       </Text>
-      <XStack flexWrap="wrap" justifyContent="center" gap={6}>
+      <XStack flexWrap="wrap" justifyContent="center" gap={SPACE.snug}>
         {tags.map((tag) => (
           <Badge key={tag} label={tag} />
         ))}

@@ -12,6 +12,7 @@ import { usePagedCall } from '../../hooks/data/usePagedCall';
 import { t } from '../../locales';
 import { hasAddressBook, pickAddressBookContact } from '../../services/addressBook';
 import { explainFailure } from '../../services/permissions';
+import { SPACE } from '../../theme';
 import { ContactEditor, type ContactStart } from './ContactEditor';
 import { ContactFilters } from './ContactFilters';
 import { ContactRow } from './ContactRow';
@@ -55,7 +56,7 @@ export function ContactsScreen(): ReactNode {
       }
     >
       <RemovalProgress strip kind="contact" />
-      <YStack paddingHorizontal={16} paddingTop={8}>
+      <YStack paddingHorizontal={SPACE.large} paddingTop={SPACE.small}>
         <SearchField
           label={t('contacts.search')}
           maxLength={LIMITS.searchChars}

@@ -25,6 +25,7 @@ import { useSubmit } from '../../hooks/ui/useSubmit';
 import { t } from '../../locales';
 import { call } from '../../services/call';
 import { insistIfRefused } from '../../services/insist';
+import { SPACE } from '../../theme';
 
 const schema = z.object({
   label: nameField,
@@ -116,7 +117,7 @@ export function CustomFieldsScreen(): ReactNode {
       <RemovalProgress strip kind="custom_field" />
       <PagedList
         source={{ ...state, items: data?.items ?? [] }}
-        contentContainerStyle={{ paddingTop: 12 }}
+        contentContainerStyle={{ paddingTop: SPACE.medium }}
         keyExtractor={(field) => field.id}
         renderItem={({ item: field }) => (
           <ListRow

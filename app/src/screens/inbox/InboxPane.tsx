@@ -33,7 +33,7 @@ import { useChat, useSelector } from '../../hooks/selectors';
 import { t } from '../../locales';
 import { store } from '../../services/client';
 import { openChat } from '../../services/navigate';
-import { useIsSplit } from '../../theme';
+import { SPACE, useIsSplit } from '../../theme';
 
 type OpenSheet =
   | { type: 'filter' | 'selection' }
@@ -115,7 +115,12 @@ export const InboxPane = memo(function InboxPane({
         <NoChannel />
       ) : (
         <YStack flex={1}>
-          <XStack paddingLeft={16} paddingRight={typed ? 16 : 4} paddingVertical={8} gap={4}>
+          <XStack
+            paddingLeft={SPACE.large}
+            paddingRight={typed ? 16 : 4}
+            paddingVertical={SPACE.small}
+            gap={SPACE.tiny}
+          >
             <YStack flex={1}>
               <SearchField
                 ref={searchField}

@@ -11,6 +11,7 @@ import { useChat, useSelector } from '../../hooks/selectors';
 import { t } from '../../locales';
 import type { ScreenProps } from '../../services/navigate';
 import { openAlert } from '../../services/openAlert';
+import { SPACE } from '../../theme';
 
 const GONE = 404;
 
@@ -60,7 +61,7 @@ export function AlertChatsScreen({ route }: ScreenProps<'AlertChats'>): ReactNod
         renderItem={({ item }) => <CountedChat listed={item} />}
         ListHeaderComponent={
           alert && (
-            <YStack gap={4} padding={16} paddingBottom={8}>
+            <YStack gap={SPACE.tiny} padding={SPACE.large} paddingBottom={SPACE.small}>
               <Text role="heading" aria-level={2} variant="heading">
                 {alert.title}
               </Text>

@@ -22,6 +22,7 @@ import { chats } from '../../services/client';
 import { confirm } from '../../services/confirm';
 import { openAlert } from '../../services/openAlert';
 import { toast } from '../../services/toast';
+import { SPACE } from '../../theme';
 import { formatAgo } from '../../utils/format';
 
 function dismiss(ids?: string[]): void {
@@ -70,7 +71,7 @@ function NotificationRow({ notification }: { notification: Notification }): Reac
       }
       onPress={() => open(notification)}
     >
-      <XStack flexWrap="wrap" gap={6}>
+      <XStack flexWrap="wrap" gap={SPACE.snug}>
         {chat?.urgent && <UrgentMark />}
         <Text variant="caption" color="muted">
           {[newName, formatAgo(at, now), messages].filter(Boolean).join(' · ')}
@@ -92,7 +93,7 @@ export function NotificationsScreen(): ReactNode {
     >
       <PagedList
         source={{ items, loading: !loaded }}
-        contentContainerStyle={{ paddingTop: 8 }}
+        contentContainerStyle={{ paddingTop: SPACE.small }}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <NotificationRow notification={item} />}
         empty={

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 import { Text, XStack, YStack } from '../../components/ui';
 import { t } from '../../locales';
-import { usePalette } from '../../theme';
+import { SPACE, usePalette } from '../../theme';
 import { formatNumber } from '../../utils/format';
 
 const CELL_HEIGHT = 18;
@@ -57,7 +57,7 @@ export function ArrivalsGrid({ week }: { week: number[][] }): ReactNode {
           })}
         </Text>
       )}
-      <YStack gap={2}>
+      <YStack gap={SPACE.hair}>
         {days.map(({ day, counts }) => (
           <View
             key={day}
@@ -82,7 +82,7 @@ export function ArrivalsGrid({ week }: { week: number[][] }): ReactNode {
           ))}
         </XStack>
       </YStack>
-      <XStack aria-hidden gap={6}>
+      <XStack aria-hidden gap={SPACE.snug}>
         <Text {...MARK} grow>
           {t('reports.scale')}
         </Text>

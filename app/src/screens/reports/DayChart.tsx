@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import Svg, { Circle, Line, Rect } from 'react-native-svg';
 import { Text, XStack, YStack } from '../../components/ui';
 import { t } from '../../locales';
-import { usePalette } from '../../theme';
+import { SPACE, usePalette } from '../../theme';
 import { dayText, type FigureName, figureText } from './figures';
 
 const HEIGHT = 112;
@@ -58,13 +58,18 @@ export function DayChart({ days, figure, shape }: DayChartProps): ReactNode {
       accessible
       role="img"
       aria-label={t('reports.chart', { name, highest: spoken(highest), lowest: spoken(lowest) })}
-      style={{ gap: 2 }}
+      style={{ gap: SPACE.hair }}
     >
       <Text variant="small" weight={600}>
         {name}
       </Text>
       <XStack alignItems="stretch">
-        <YStack width={SCALE_WIDTH} paddingRight={6} alignItems="flex-end" justifyContent="space-between">
+        <YStack
+          width={SCALE_WIDTH}
+          paddingRight={SPACE.snug}
+          alignItems="flex-end"
+          justifyContent="space-between"
+        >
           {[figureText(figure, top), '0'].map((mark) => (
             <Text key={mark} variant="caption" color="muted" maxFontSizeMultiplier={1.3}>
               {mark}

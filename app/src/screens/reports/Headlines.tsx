@@ -8,7 +8,7 @@ import { showChats } from '../../hooks/inbox/useInboxFilter';
 import { useNow } from '../../hooks/inbox/useNow';
 import { useIsAdmin } from '../../hooks/selectors';
 import { t } from '../../locales';
-import { type ColorName, RADIUS, useIsSplit, usePalette } from '../../theme';
+import { type ColorName, RADIUS, SPACE, useIsSplit, usePalette } from '../../theme';
 import { formatDuration, formatNumber } from '../../utils/format';
 import { type FigureName, figureText } from './figures';
 
@@ -29,8 +29,8 @@ function Tile({ name, value, note, counts, across, onPress }: TileProps): ReactN
   const style: ViewStyle = {
     flexGrow: 1,
     flexBasis: `${90 / (useIsSplit() ? across : 2)}%`,
-    gap: 2,
-    padding: 12,
+    gap: SPACE.hair,
+    padding: SPACE.medium,
     borderRadius: RADIUS.medium,
     backgroundColor: usePalette().bubble,
   };
@@ -88,7 +88,7 @@ export function Headlines({ names, total, before, waiting }: HeadlinesProps): Re
   const across = waiting ? 3 : names.length;
   const duration = waiting?.oldest_since && formatDuration(now - Date.parse(waiting.oldest_since));
   return (
-    <XStack flexWrap="wrap" alignItems="stretch" gap={8}>
+    <XStack flexWrap="wrap" alignItems="stretch" gap={SPACE.small}>
       {waiting && (
         <Tile
           across={across}

@@ -6,7 +6,7 @@ import { Button, Divider, Text, XStack, YStack } from '../../components/ui';
 import { departmentName, nameOf } from '../../hooks/assignment/names';
 import { useChannels } from '../../hooks/selectors';
 import { t } from '../../locales';
-import { useIsSplit, usePalette } from '../../theme';
+import { SPACE, useIsSplit, usePalette } from '../../theme';
 import { dayText, figureText } from './figures';
 
 const COLUMNS = ReportFigures.keyof().options;
@@ -16,7 +16,12 @@ type Row = Report['rows'][number] & { name: string };
 
 function Columns({ by, rows }: { by: ReportGrouping; rows: Row[] }): ReactNode {
   const { divider } = usePalette();
-  const line: ViewStyle = { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 10 };
+  const line: ViewStyle = {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.medium,
+    paddingVertical: 10,
+  };
   return (
     <View role="table" aria-label={t('reports.table')}>
       <View role="row" style={line}>
@@ -55,12 +60,12 @@ function Columns({ by, rows }: { by: ReportGrouping; rows: Row[] }): ReactNode {
 
 function Block({ row }: { row: Row }): ReactNode {
   return (
-    <YStack testID="report-row" gap={8}>
+    <YStack testID="report-row" gap={SPACE.small}>
       <Divider />
       <Text role="heading" aria-level={3} weight={600}>
         {row.name}
       </Text>
-      <XStack flexWrap="wrap" alignItems="flex-end" rowGap={8}>
+      <XStack flexWrap="wrap" alignItems="flex-end" rowGap={SPACE.small}>
         {COLUMNS.map((name) => (
           <View key={name} accessible style={{ width: '33.3%' }}>
             <Text variant="caption" color="muted">

@@ -21,6 +21,7 @@ import { type CallOptions, type CallState, useCall } from '../../hooks/data/useC
 import { useNow } from '../../hooks/inbox/useNow';
 import { useIsAdmin } from '../../hooks/selectors';
 import { t } from '../../locales';
+import { SPACE } from '../../theme';
 import { formatDate } from '../../utils/format';
 import { ArrivalsGrid } from './ArrivalsGrid';
 import { DayChart } from './DayChart';
@@ -79,7 +80,7 @@ export function ReportsScreen(): ReactNode {
         <ExportButton name={`report-by-${by}-${dates}`} route={api.getReport} query={{ ...query, by }} />
       }
     >
-      <YStack gap={8}>
+      <YStack gap={SPACE.small}>
         <Segmented
           label={t('reports.period')}
           options={CHOICES.map((value) => ({ value, label: t(`reports.periods.${value}`) }))}

@@ -24,6 +24,7 @@ import { useHours } from '../../hooks/assignment/useHours';
 import { useSubmit } from '../../hooks/ui/useSubmit';
 import { t } from '../../locales';
 import { call } from '../../services/call';
+import { SPACE } from '../../theme';
 import { deviceZone } from '../../utils/deviceZone';
 import { formatDate } from '../../utils/format';
 
@@ -100,7 +101,7 @@ export function HoursSheet({ onClose }: { onClose: () => void }): ReactNode {
           </ChipRow>
         )}
       </YStack>
-      <YStack gap={8}>
+      <YStack gap={SPACE.small}>
         <DateTimeField
           mode="date"
           label={t('hours.closedDates')}

@@ -6,6 +6,7 @@ import { useMembers } from '../../hooks/selectors';
 import { t } from '../../locales';
 import { confirmDiscard } from '../../services/confirm';
 import { toast } from '../../services/toast';
+import { SPACE } from '../../theme';
 import { formatNumber } from '../../utils/format';
 import { changeRouting } from './changeRouting';
 import { memberOptions } from './memberOptions';
@@ -38,7 +39,7 @@ export function PoolSheet({ channel, pools, onClose }: PoolSheetProps): ReactNod
       onPick={(id) => setChosen((ids) => toggled(ids, id))}
       onClose={leave}
       footer={
-        <XStack gap={8} alignItems="stretch">
+        <XStack gap={SPACE.small} alignItems="stretch">
           <Button
             grow
             kind="secondary"

@@ -8,6 +8,7 @@ import { useChannels, useMember, useMembers, useMyId } from '../../hooks/selecto
 import { t } from '../../locales';
 import { navigate } from '../../services/navigate';
 import { toast } from '../../services/toast';
+import { SPACE } from '../../theme';
 import { formatNumber } from '../../utils/format';
 import { changeRouting } from './changeRouting';
 import { PoolSheet } from './PoolSheet';
@@ -71,7 +72,7 @@ export function PoolsCard({ routing, turns }: { routing: Routing; turns: readonl
         );
       })}
       <Divider />
-      <YStack paddingHorizontal={16} paddingVertical={12}>
+      <YStack paddingHorizontal={SPACE.large} paddingVertical={SPACE.medium}>
         <SwitchRow
           label={t('routing.pools.includeMe')}
           hint={t('routing.pools.includeMeHint')}

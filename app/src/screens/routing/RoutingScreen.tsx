@@ -10,6 +10,7 @@ import { t } from '../../locales';
 import { confirm } from '../../services/confirm';
 import { openSection } from '../../services/navigate';
 import { toast } from '../../services/toast';
+import { SPACE } from '../../theme';
 import { formatDuration, formatNumber } from '../../utils/format';
 import { changeRouting } from './changeRouting';
 import { DepartmentsCard } from './DepartmentsCard';
@@ -40,7 +41,7 @@ function SwitchCard({
 
   return (
     <Card flush>
-      <YStack padding={16}>
+      <YStack padding={SPACE.large}>
         <SwitchRow
           label={t('routing.switch')}
           hint={t(routing.enabled ? 'routing.onHint' : 'routing.offHint')}

@@ -8,6 +8,7 @@ import { NumberSheet } from '../../components/assignment/NumberSheet';
 import { Card, Divider, ListRow, SwitchRow, YStack } from '../../components/ui';
 import { t } from '../../locales';
 import { toast } from '../../services/toast';
+import { SPACE } from '../../theme';
 import { formatDuration } from '../../utils/format';
 import { changeRouting } from './changeRouting';
 
@@ -64,7 +65,7 @@ export function RulesCard({
         onPress={() => setEditing('unopened')}
       />
       <Divider />
-      <YStack paddingHorizontal={16} paddingVertical={12}>
+      <YStack paddingHorizontal={SPACE.large} paddingVertical={SPACE.medium}>
         <SwitchRow
           label={t('routing.sticky.label')}
           hint={t('routing.sticky.hint')}

@@ -20,6 +20,7 @@ import { t } from '../../locales';
 import { call } from '../../services/call';
 import { canOpenPushSettings, openPushSettings, requestPushPermission } from '../../services/push';
 import { toast } from '../../services/toast';
+import { SPACE } from '../../theme';
 import { ReachResults } from './ReachResults';
 
 const KINDS = NotificationKind.exclude(['server', 'test']).options;
@@ -113,7 +114,7 @@ export function AlertsCard({ preferences }: { preferences: AlertPreferences }): 
       />
       <Divider />
       <YStack>
-        <XStack gap={8}>
+        <XStack gap={SPACE.small}>
           <Text role="heading" aria-level={3} weight={600} grow>
             {t('notifications.reach.title')}
           </Text>
@@ -125,7 +126,7 @@ export function AlertsCard({ preferences }: { preferences: AlertPreferences }): 
       </YStack>
       {tested && <ReachResults test={tested} />}
       <Sheet open={choosing} title={t('settings.alerts.choose')} onClose={() => setChoosing(false)}>
-        <YStack gap={4}>
+        <YStack gap={SPACE.tiny}>
           {KINDS.map((kind) => (
             <SwitchRow
               key={kind}

@@ -6,6 +6,7 @@ import type { ReactNode } from 'react';
 import { Banner, Button, IconButton, Text, XStack, YStack } from '../../components/ui';
 import { useCall } from '../../hooks/data/useCall';
 import { t } from '../../locales';
+import { SPACE } from '../../theme';
 import { errorText } from '../../utils/errorText';
 import { formatAgo, formatNumber } from '../../utils/format';
 
@@ -32,8 +33,8 @@ export function ChannelHealth({ channel, onReplaceCredential }: ChannelHealthPro
     : t('settings.channels.noEvent');
   return (
     <>
-      <XStack paddingLeft={16} paddingRight={8}>
-        <YStack flex={1} paddingVertical={8}>
+      <XStack paddingLeft={SPACE.large} paddingRight={SPACE.small}>
+        <YStack flex={1} paddingVertical={SPACE.small}>
           <Text variant="small" color="muted">
             {error ? errorText(error) : data ? lastEvent : t('common.loading')}
           </Text>
@@ -54,13 +55,13 @@ export function ChannelHealth({ channel, onReplaceCredential }: ChannelHealthPro
       {problems.map(
         ({ message, severity }) =>
           message && (
-            <YStack key={message} paddingHorizontal={12} paddingBottom={12}>
+            <YStack key={message} paddingHorizontal={SPACE.medium} paddingBottom={SPACE.medium}>
               <Banner tone={severity === 'error' ? 'danger' : 'warning'} message={message} />
             </YStack>
           ),
       )}
       {problems.some(({ code }) => HELPED_BY_NEW_CREDENTIAL.includes(code)) && (
-        <YStack paddingHorizontal={12} paddingBottom={12}>
+        <YStack paddingHorizontal={SPACE.medium} paddingBottom={SPACE.medium}>
           <Button icon={KeyRound} label={t('settings.channels.replace')} onPress={onReplaceCredential} />
         </YStack>
       )}

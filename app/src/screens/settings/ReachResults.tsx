@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { Icon, Text, TONE_ICONS, XStack, YStack } from '../../components/ui';
 import { useMe, usePushPermission, useSelector } from '../../hooks/selectors';
 import { t } from '../../locales';
-import { TONES, type Tone } from '../../theme';
+import { SPACE, TONES, type Tone } from '../../theme';
 
 const GATEWAY_TONES: Record<ReachTest['gateway'], Tone> = {
   confirmed: 'accent',
@@ -25,7 +25,7 @@ const MAIL_TONES: Record<ReachTest['mail'], Tone> = {
 
 function Way({ tone, name, finding }: { tone: Tone; name: string; finding: string }): ReactNode {
   return (
-    <XStack testID="reach-result" gap={12} alignItems="flex-start">
+    <XStack testID="reach-result" gap={SPACE.medium} alignItems="flex-start">
       <Icon icon={TONE_ICONS[tone]} size={20} color={TONES[tone].ink} />
       <YStack flex={1}>
         <Text variant="label" weight={600}>
@@ -46,7 +46,7 @@ export function ReachResults({ test }: { test: ReachTest }): ReactNode {
   const hasArrived = useSelector(({ cursor }) => (cursor ?? 0) >= seq);
   const device = !hasArrived ? 'waiting' : isPermitted ? 'works' : 'inAppOnly';
   return (
-    <YStack role="status" gap={12}>
+    <YStack role="status" gap={SPACE.medium}>
       <Way
         tone={device === 'works' ? 'accent' : 'warning'}
         name={t('notifications.reach.device.name')}

@@ -20,6 +20,7 @@ import {
 } from '../../components/ui';
 import { useDirectoryLoaded, useMembers, useMyId } from '../../hooks/selectors';
 import { t } from '../../locales';
+import { SPACE } from '../../theme';
 import { formatNumber } from '../../utils/format';
 import { filterByWords } from '../../utils/search';
 import { InviteSheet } from './InviteSheet';
@@ -72,7 +73,7 @@ export function TeamScreen(): ReactNode {
     >
       <RemovalProgress strip kind="member" />
       <RemovalProgress strip kind="hand_over" />
-      <YStack paddingHorizontal={16} paddingTop={12} paddingBottom={8}>
+      <YStack paddingHorizontal={SPACE.large} paddingTop={SPACE.medium} paddingBottom={SPACE.small}>
         <SearchField label={t('assignment.searchPeople')} value={typed} onChangeText={setTyped} />
       </YStack>
       <PagedList

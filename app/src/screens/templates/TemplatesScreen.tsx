@@ -26,6 +26,7 @@ import {
 } from '../../hooks/selectors';
 import { t } from '../../locales';
 import type { Tone } from '../../theme';
+import { SPACE } from '../../theme';
 import { QuickReplyEditor } from './QuickReplyEditor';
 import { AuthenticationTemplate, TemplateSubmission } from './TemplateSubmission';
 
@@ -86,7 +87,7 @@ export function TemplatesScreen(): ReactNode {
 
   return (
     <Screen title={t('common.screens.Templates')} actions={add && <IconButton icon={Plus} {...add} />}>
-      <YStack paddingHorizontal={16} paddingVertical={8}>
+      <YStack paddingHorizontal={SPACE.large} paddingVertical={SPACE.small}>
         <Segmented
           label={t('templates.tabs')}
           options={[

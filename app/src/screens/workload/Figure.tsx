@@ -3,7 +3,7 @@ import type { InboxFilter } from '@team-inbox/contract';
 import type { ReactNode } from 'react';
 import { Tappable, Text } from '../../components/ui';
 import { showChats } from '../../hooks/inbox/useInboxFilter';
-import { RADIUS, TARGET } from '../../theme';
+import { RADIUS, SPACE, TARGET } from '../../theme';
 
 interface FigureProps {
   value: string;
@@ -24,7 +24,7 @@ export function Figure({ value, label, owner, warns, chats }: FigureProps): Reac
         justifyContent: 'center',
         minWidth: 56,
         minHeight: TARGET,
-        paddingHorizontal: 4,
+        paddingHorizontal: SPACE.tiny,
         borderRadius: RADIUS.small,
       }}
     >

@@ -20,6 +20,7 @@ import type { Carried } from '../../hooks/assignment/useWorkload';
 import { useNow } from '../../hooks/inbox/useNow';
 import { useMyId } from '../../hooks/selectors';
 import { t } from '../../locales';
+import { SPACE } from '../../theme';
 import { formatDuration, formatNumber } from '../../utils/format';
 import { filterByWords } from '../../utils/search';
 import { Figure } from './Figure';
@@ -101,7 +102,7 @@ export function PeopleList({ carried }: { carried: ReadonlyMap<string, Carried> 
   return (
     <>
       {(people.length >= SEARCH_FROM || typed !== '') && (
-        <YStack paddingHorizontal={16} paddingBottom={8}>
+        <YStack paddingHorizontal={SPACE.large} paddingBottom={SPACE.small}>
           <SearchField label={t('assignment.searchPeople')} value={typed} onChangeText={setTyped} />
         </YStack>
       )}

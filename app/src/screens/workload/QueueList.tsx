@@ -15,6 +15,7 @@ import { useChannel } from '../../hooks/selectors';
 import { t } from '../../locales';
 import { client } from '../../services/client';
 import { openChatOnTop } from '../../services/navigate';
+import { SPACE } from '../../theme';
 import { formatDuration, formatNumber } from '../../utils/format';
 
 interface QueueRowProps {
@@ -59,7 +60,7 @@ function QueueRow({ chat, reason, onAssign }: QueueRowProps): ReactNode {
       <Text variant="small" color="muted">
         {reason}
       </Text>
-      <XStack flexWrap="wrap" gap={4}>
+      <XStack flexWrap="wrap" gap={SPACE.tiny}>
         {chat.urgent && <UrgentMark />}
         {left <= LIMITS.closingSoonMs && (
           <Badge
@@ -97,7 +98,7 @@ export function QueueList({ workload }: { workload: Workload }): ReactNode {
           <>
             <QueueRow chat={item} reason={queueReason(item, workload)} onAssign={() => assign(item)} />
             {rest > 0 && index === items.length - 1 && (
-              <Text variant="small" color="muted" center style={{ paddingTop: 16 }}>
+              <Text variant="small" color="muted" center style={{ paddingTop: SPACE.large }}>
                 {t('workload.more', { number: formatNumber(rest) })}
               </Text>
             )}

@@ -18,6 +18,7 @@ import { useNow } from '../../hooks/inbox/useNow';
 import { useIsAdmin, useRouting } from '../../hooks/selectors';
 import { t } from '../../locales';
 import { openSection } from '../../services/navigate';
+import { SPACE } from '../../theme';
 import { formatDuration, formatNumber } from '../../utils/format';
 import { DepartmentList } from './DepartmentList';
 import { PeopleList } from './PeopleList';
@@ -32,7 +33,7 @@ function Summary({ workload: { queue, oldest_wait_since, lapsed } }: { workload:
   const available = serving.filter(({ availability }) => availability === 'available').length;
   return (
     <>
-      <XStack gap={8} alignItems="stretch">
+      <XStack gap={SPACE.small} alignItems="stretch">
         <StatTile
           color={queue.size > 0 ? 'warning' : 'accent'}
           label={t('workload.inQueue')}
@@ -91,7 +92,12 @@ export function WorkloadScreen(): ReactNode {
     >
       {data ? (
         <>
-          <YStack gap={8} paddingHorizontal={16} paddingTop={12} paddingBottom={8}>
+          <YStack
+            gap={SPACE.small}
+            paddingHorizontal={SPACE.large}
+            paddingTop={SPACE.medium}
+            paddingBottom={SPACE.small}
+          >
             <Summary workload={data} />
             <Segmented
               label={t('common.screens.Workload')}

@@ -526,7 +526,7 @@ test('a reply that waited in an outbox, or is retried, does not answer what the 
   await shop.settle(MINUTE);
   await meta.sendStatus(meta.received(shop.number, customer(1))[0].id, 'failed', 131026);
   await shop.write(customer(1), 'One more thing');
-  await shop.do(shop.agent, api.retryMessage, failed, {});
+  await shop.do(shop.agent, api.retryMessage, failed, { confirmed: true });
   await shop.reply(shop.agent, chat, 'Written offline', { written_after: chat.last_inbound_at });
   expect((await shop.fresh(chat)).waiting_since).toBe(chat.waiting_since);
 });

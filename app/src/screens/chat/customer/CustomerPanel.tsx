@@ -10,6 +10,7 @@ import { keyFor } from '../../../hooks/keys/shortcuts';
 import { useChat } from '../../../hooks/selectors';
 import { t } from '../../../locales';
 import { setPreferences } from '../../../services/client';
+import { SPACE } from '../../../theme';
 import { addressOf } from '../addressOf';
 
 const CustomerDetails = lazyPart(async () => (await import('./CustomerDetails')).CustomerDetails);
@@ -40,8 +41,8 @@ export const CustomerPanel = memo(function CustomerPanel({
     <YStack testID="customer" width={width} paddingTop={top} borderLeftWidth={1} borderColor="divider">
       <XStack
         minHeight={HEADER_HEIGHT + 1}
-        paddingLeft={16}
-        paddingRight={4}
+        paddingLeft={SPACE.large}
+        paddingRight={SPACE.tiny}
         borderBottomWidth={1}
         borderColor="divider"
       >
@@ -58,7 +59,7 @@ export const CustomerPanel = memo(function CustomerPanel({
       </XStack>
       <ScrollView
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ gap: 16, padding: 16, paddingBottom: 16 + bottom }}
+        contentContainerStyle={{ gap: SPACE.large, padding: SPACE.large, paddingBottom: 16 + bottom }}
       >
         {chat && (
           <>
