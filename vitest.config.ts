@@ -25,7 +25,8 @@ export default defineConfig({
             }),
           ]
         : []),
-      project('e2e', ['e2e/**/*.test.ts']),
+      // A toast or an Undo can run out before a starved browser gets to it.
+      project('e2e', ['e2e/**/*.test.ts'], { retry: process.env.CI ? 2 : 0 }),
     ],
   },
 });

@@ -74,6 +74,8 @@ export async function newVisitor(browser: Browser, baseURL: string, device: Devi
     baseURL,
     viewport: SIZES[size],
     colorScheme: scheme,
+    // A click can otherwise miss a sheet that is about to slide.
+    reducedMotion: 'reduce',
     permissions,
     serviceWorkers: device.serviceWorker ? 'allow' : 'block',
     locale: 'en-US',

@@ -1,16 +1,26 @@
 // Addresses of screens: /app/… on the web, and teaminbox://app/… on a phone.
 import { getStateFromPath, type LinkingOptions, type PathConfigMap } from '@react-navigation/native';
-import { Linking, Platform } from 'react-native';
+import { Dimensions, Linking, Platform } from 'react-native';
 import { t } from '../locales';
 import { store } from '../services/client';
 import type { ShellParams } from '../services/navigate';
 import { ROUTE_NAMES, ROUTES, type RouteName, type RouteParams } from '../services/routes';
+import { WIDTH } from '../theme';
 
 /** The screens that Back passes through from `name`, Inbox first. */
 function screensBeneath(name: RouteName): { name: RouteName }[] {
   if (name === 'Inbox') return [];
   const parent = ROUTES[name].parent ?? 'Inbox';
   return [...screensBeneath(parent), { name: parent }];
+}
+
+/** Moving the chat once it is drawn would close whatever had been opened in it meanwhile. */
+function fittedToWidth(
+  name: RouteName,
+  { conversationId, onTop }: Partial<RouteParams['Chat']> = {},
+): RouteName {
+  if (!conversationId || onTop || (name !== 'Chat' && name !== 'Inbox')) return name;
+  return Dimensions.get('window').width >= WIDTH.split ? 'Inbox' : 'Chat';
 }
 
 const paths: PathConfigMap<RouteParams> = Object.fromEntries(
@@ -35,7 +45,8 @@ export const linking: LinkingOptions<ShellParams> = {
   getStateFromPath(path, config) {
     const target = getStateFromPath(path, config)?.routes[0]?.state?.routes.at(-1);
     if (!target) return undefined;
-    const routes = [...screensBeneath(target.name as RouteName), target];
+    const name = fittedToWidth(target.name as RouteName, target.params);
+    const routes = [...screensBeneath(name), name === target.name ? target : { name, params: target.params }];
     return { routes: [{ name: 'Main', state: { routes } }] };
   },
 };

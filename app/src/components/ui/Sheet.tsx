@@ -9,7 +9,7 @@ import { FLOATING_SHADOW, RADIUS, SPACE, useIsWide, usePalette, WIDTH } from '..
 import { IconButton } from './Button';
 import { FormScrollView } from './FormScrollView';
 import { KeyboardAvoidingView } from './keyboard';
-import { Moving, springTo, useMotionValue } from './motion';
+import { Moving, springTo, useMotionValue, useReducedMotion } from './motion';
 import { Overlay } from './Overlay';
 import { XStack, YStack } from './Stack';
 import { Text } from './Text';
@@ -42,7 +42,7 @@ function Panel({ onClose, title, header, footer, body = 'form', children }: Shee
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const centred = useIsWide();
-  const offset = useMotionValue(centred ? 12 : 160);
+  const offset = useMotionValue(useReducedMotion() ? 0 : centred ? 12 : 160);
   useEffect(() => springTo(offset, 0), [offset]);
   const drag = Gesture.Pan()
     .enabled(!centred)

@@ -65,7 +65,6 @@ function OtherChats({ chat, onLeave }: DetailsProps): ReactNode {
 
 export function CustomerDetails({ chat, onLeave }: DetailsProps): ReactNode {
   const { contact } = chat;
-  const address = chat.customer_phone ?? contact.phone ?? contact.handle;
   const fields = useCustomFields().data?.items ?? [];
   const usual = useMember(contact.assignee_id);
   const [choosing, setChoosing] = useState(false);
@@ -75,11 +74,6 @@ export function CustomerDetails({ chat, onLeave }: DetailsProps): ReactNode {
   }
   return (
     <>
-      {address ? (
-        <Text color="muted" selectable>
-          {address}
-        </Text>
-      ) : null}
       <ContactTags contact={contact} />
       {fields.map((field) => (
         <FieldInPlace key={field.id} contact={contact} field={field} />
