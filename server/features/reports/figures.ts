@@ -79,6 +79,7 @@ interface Moves {
   timed_out: number;
 }
 
+/** Each row names the member whom the moves left, or the one to whom they went. */
 function readMoves(
   db: Reader,
   { workspaceId }: Scope,
@@ -88,7 +89,7 @@ function readMoves(
   const upTo = (time: number): Sql =>
     sql`workspace_id = ${workspaceId} and position >= ${positionAt(start)} and position < ${positionAt(time)}`;
   return db.rows(sql`
-    select ${KEYS[by]} as key, from_member_id, member_id, count(*) as moves,
+    select ${KEYS[by === 'member' ? 'day' : by]} as key, from_member_id, member_id, count(*) as moves,
       count(*) filter (where reason in ('manual', 'released')) as handed_over,
       count(*) filter (where reason = 'unanswered') as timed_out
     from assignments
@@ -96,7 +97,7 @@ function readMoves(
       and id not in (
         select reversed.id from (select conversation_id, seq from assignments where ${upTo(end + UNDO_REACH_MS)} and reason = 'undone') undo,
           lateral (select id from assignments where conversation_id = undo.conversation_id and seq < undo.seq order by seq desc limit 1) reversed)
-    group by 1, 2, 3`);
+    group by 1, grouping sets (from_member_id, member_id)`);
 }
 
 export async function readFigures(

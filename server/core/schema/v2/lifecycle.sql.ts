@@ -55,7 +55,7 @@ update notifications set
 
 /** Alarms that are overdue count as over, and a chat that an absent assignee held outside the queue as kept. */
 const chats = `
-drop index routing_queue, routing_load;
+drop index inbox, inbox_unassigned, routing_queue, routing_load;
 alter table conversations
   add handed_over_by uuid[] not null default '{}', add department_id uuid, add urgent boolean not null default false,
   add snoozed_until timestamptz, add wait_stage text, add is_load boolean not null default false,
@@ -131,6 +131,11 @@ update conversations set
 where waiting_since is not null;
 
 alter table conversations drop needs_cover, drop shared_alert_id, drop held_by, drop timer_moves, drop timer_alerted;
+-- With the snooze in them, tab counts need only these two.
+create index inbox on conversations (workspace_id, status, last_message_at, id) include (snoozed_until)
+  where last_message_at is not null;
+create index inbox_unassigned on conversations (workspace_id, status, last_message_at, id) include (snoozed_until)
+  where assignee_id is null and last_message_at is not null;
 create index routing_line on conversations (line_id, wait_rank, waiting_since, wait_order) where line_id is not null;
 create index routing_load on conversations (assignee_id, is_load) include (waiting_since, wait_stage)
   where assignee_id is not null and (is_load or waiting_since is not null);
