@@ -30,10 +30,10 @@ export function fromCustomer(kind, { mimeType, buffer }: Sample) {
 
 export async function attach(page: Page, option: string, file: Sample): Promise<void> {
   // Asked for early: Playwright takes a moment to start catching file dialogs.
-  const choosing = page.waitForEvent('filechooser');
-  await press(page, 'Attach');
-  await press(page, new RegExp(`^${option}`));
-  const chooser = await choosing;
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    press(page, 'Attach').then(() => press(page, new RegExp(`^${option}`))),
+  ]);
   await chooser.setFiles(file);
 }
 
