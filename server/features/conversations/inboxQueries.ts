@@ -57,10 +57,11 @@ async function readNewest(db: Reader, member: Membership, query: PageQuery): Pro
     ? sql`and (last_message_at, id) < (${start.time}::timestamptz, ${start.id}::uuid)`
     : sql``;
   // The indexes lead with the status, so both statuses are two ordered reads, merged.
-  const statuses = query.status === 'any' ? (['open', 'archived'] as const) : [query.status];
+  const statuses =
+    query.status === 'any' ? [sql`and status = 'open'`, sql`and status = 'archived'`] : [sql``];
   const pages = await Promise.all(
     statuses.map((status) =>
-      readOrdered(db, query, sql`${inboxCondition(member, { ...query, status })} ${older} ${NEWEST_FIRST}`),
+      readOrdered(db, query, sql`${inboxCondition(member, query)} ${status} ${older} ${NEWEST_FIRST}`),
     ),
   );
   const keyOf = (chat: ListedChat): string => `${chat.last_message_at}${chat.id}`;

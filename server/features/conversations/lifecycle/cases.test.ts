@@ -320,6 +320,7 @@ test('case 27: a snoozed chat is out of the list and the load, and wakes on time
   await system.stopServer();
   await system.startServer();
   await expect.poll(() => shop.chats()).toEqual([]);
+  expect(await shop.chats({ status: 'any' })).toHaveLength(2);
   expect(await shop.chats({ snoozed: true })).toMatchObject(
     times(2, () => ({ waiting_since: null, is_load: false })),
   );

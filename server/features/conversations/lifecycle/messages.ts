@@ -63,7 +63,9 @@ export function replied(state: ChatState, message: MessageRow, moment: Moment): 
     busy_until: shifted(moment.now, LIMITS.busyMs),
     routed: state.routed && by !== state.assignee_id,
   };
-  if (!answers(state, message)) return meta.holding && !state.wait ? needsReply(spoken, by, moment) : spoken;
+  // An assignee's own late reply must not mark what they have not seen as seen.
+  const isFlagged = meta.holding && (!state.wait || by !== state.assignee_id);
+  if (!answers(state, message)) return isFlagged ? needsReply(spoken, by, moment) : spoken;
   if (!meta.holding) return endWait(spoken, 'replied', by, id);
   // A second holding answer leaves the team's own wait running.
   const isTeamsWait = state.wait !== null && state.wait.asked_at === undefined;

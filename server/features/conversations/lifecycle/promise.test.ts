@@ -146,6 +146,10 @@ function operations(shop, people, promise, desk) {
         of([{}, { off_until: inMs(HOUR) }, { hand_over_to: of([...people, null], b)?.id ?? null }], a),
       ),
     ],
+    allAgents: [
+      2,
+      ({ a }) => Promise.all(people.slice(2).map((agent) => shop.set(agent, of(['off', 'available'], a)))),
+    ],
     offKeeping: [
       1,
       async ({ who, chats }) => {
