@@ -72,6 +72,8 @@ export function moved(state: ChatState, move: Move, moment: Moment): ChatState {
   if (needsReply) next = startWait(next, moment.now, moment);
   if (next.wait) next = withWait(next, waitAfter(next.wait, to === from ? null : from, move, moment));
   next = withNews(withHandOver(endAlarms(next, ['unopened', 'closing']), from, move), 'moved', by, moment);
+  // Reopening a chat where it lies is no choice of an absent assignee.
+  if (to === from) next = withWait(next, { kept: undefined });
   if (manner === 'unseen') next = withWait(next, { unopened_since: moment.now });
   // Whoever lost it to the queue hears so in an alert of their own.
   if (to === null && from !== null && by !== null && from !== by && manner !== 'leaving') {
