@@ -81,9 +81,12 @@ test('a screen that fails to draw leaves the rest working', async () => {
   logged.mockRestore();
 });
 
-test('a link opens its screen above those that Back should lead to', () => {
+test('a link opens its screen above those that Back should lead to', async () => {
   const open = (path) =>
     linking.getStateFromPath(path, linking.config)?.routes[0].state.routes.map(({ name }) => name);
+  await resize(1280);
+  expect(open('/app/chats/c1')).toEqual(['Inbox']);
+  await resize(390);
   expect(open('app/settings/channels')).toEqual(['Inbox', 'Settings', 'Channels']);
   expect(open('/app/chats/c1')).toEqual(['Inbox', 'Chat']);
   expect(open('/app/nowhere')).toBeUndefined();
