@@ -20,6 +20,7 @@ import { searchSchema } from './v2/search.sql';
 import { templatePartsSchema } from './v2/templates.sql';
 import { threadOrderSchema } from './v2/threadOrder.sql';
 import { triageSchema } from './v2/triage.sql';
+import { upkeepSchema } from './v2/upkeep.sql';
 
 export const MIGRATIONS: readonly string[] = [
   [teamSchema, conversationsSchema, botsSchema, outreachSchema].join('\n'),
@@ -39,6 +40,7 @@ export const MIGRATIONS: readonly string[] = [
     consentSchema,
     threadOrderSchema,
     triageSchema,
+    upkeepSchema,
   ].join('\n'),
 ];
 const MIGRATION_LOCK = 7_310_001;
