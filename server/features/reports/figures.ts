@@ -1,8 +1,9 @@
 // Works out a period's figures from its wait rows and its assignment history.
-import type { Report, ReportFigures, ReportGrouping } from '@team-inbox/contract';
+import type { Report, ReportGrouping } from '@team-inbox/contract';
 import { type Reader, raw, type Sql, sql } from '../../core/database/reader';
 import { positionAt } from '../../core/writes/write';
 import { type Day, endedOn, forEachDay, type Scope } from './period';
+import { Tally } from './tally';
 
 /** Longer than any move can wait for its Undo. */
 const UNDO_REACH_MS = 60_000;
@@ -14,60 +15,15 @@ const KEYS: Record<ReportGrouping, Sql> = {
   day: raw('null::uuid'),
 };
 
-/** By nearest rank. */
-function percentile(sorted: Int32Array, percent: number): number | null {
-  return sorted[Math.ceil((sorted.length * percent) / 100) - 1] ?? null;
-}
-
-class Tally {
-  readonly counts = { waits: 0, windows_missed: 0, assigned: 0, handed_over: 0, timed_out: 0 };
-  /** Packed as `packedTimes` writes them. */
-  readonly times: Buffer[] = [];
-
-  addWaits(waits: number, missed: number, times: Buffer | null): void {
-    this.counts.waits += waits;
-    this.counts.windows_missed += missed;
-    if (times) this.times.push(times);
-  }
-
-  figures(): ReportFigures {
-    const bytes = Buffer.concat(this.times);
-    const packed = new Int32Array(bytes.length / 4).map((_, index) => bytes.readInt32BE(index * 4)).sort();
-    const seconds = (times: Int32Array, percent: number): number | null => {
-      const time = percentile(times, percent);
-      return time && time >> 1;
-    };
-    return {
-      ...this.counts,
-      replied: packed.length,
-      median_reply_seconds: seconds(packed, 50),
-      p90_reply_seconds: seconds(packed, 90),
-      median_first_reply_seconds: seconds(
-        packed.filter((time) => time & 1),
-        50,
-      ),
-    };
-  }
-}
-
-/** Four bytes a reply: twice its seconds, plus one for a first wait. Rows or text would take far longer to pass on. */
-function packedTimes(column: 'seconds' | 'held_seconds'): Sql {
-  return raw(`string_agg(int4send(${column} * 2 + is_first::int), '') filter (where outcome = 'replied')`);
-}
-
-function readWaits(db: Reader, scope: Scope, day: Day, by: ReportGrouping) {
-  const isPersonal = scope.onlyMemberId !== null;
-  return db.rows<{
-    key: string | null;
-    waits: number;
-    missed: number;
-    times: Buffer | null;
-    own_times: Buffer | null;
-  }>(sql`
-    select ${KEYS[by]} as key, count(*) as waits, count(*) filter (where window_missed) as missed,
-      ${packedTimes(isPersonal ? 'held_seconds' : 'seconds')} as times,
-      ${by === 'member' ? packedTimes('held_seconds') : raw('null')} as own_times
-    from waits where ${endedOn(day, scope)} group by 1`);
+function readWaits(
+  db: Reader,
+  scope: Scope,
+  day: Day,
+  by: ReportGrouping,
+): Promise<{ key: string | null; packed: Buffer }[]> {
+  return db.rows(
+    sql`select ${KEYS[by]} as key, string_agg(packed, null) as packed from waits where ${endedOn(day, scope)} group by 1`,
+  );
 }
 
 interface Moves {
@@ -105,6 +61,7 @@ export async function readFigures(
   scope: Scope,
   by: ReportGrouping,
 ): Promise<Pick<Report, 'total' | 'rows'>> {
+  const isPersonal = scope.onlyMemberId !== null;
   const total = new Tally();
   const rows = new Map<string | null, Tally>(
     by === 'day' ? scope.days.map(({ date }) => [date, new Tally()]) : [],
@@ -113,9 +70,9 @@ export async function readFigures(
 
   await forEachDay(scope, async (day) => {
     const idOf = (key: string | null): string | null => (by === 'day' ? day.date : key);
-    for (const { key, waits, missed, times, own_times } of await readWaits(db, scope, day, by)) {
-      total.addWaits(waits, missed, times);
-      if (key !== null || by !== 'member') rowOf(idOf(key)).addWaits(waits, missed, own_times ?? times);
+    for (const { key, packed } of await readWaits(db, scope, day, by)) {
+      total.addWaits(packed, isPersonal);
+      if (key !== null || by !== 'member') rowOf(idOf(key)).addWaits(packed, isPersonal || by === 'member');
     }
     for (const moves of await readMoves(db, scope, day, by)) {
       const count = (figure: keyof Tally['counts'], memberId: string | null, amount: number): void => {
