@@ -1,6 +1,6 @@
 // Checks on each alert two minutes after its news, and orders a mail for whoever it did not reach.
 import { isListedFor, MINUTE, reachOf, wantsToHear } from '@team-inbox/contract';
-import { earliest, iso, shifted } from '../../core/clock';
+import { earliest, iso, later, shifted } from '../../core/clock';
 import type { Context } from '../../core/context';
 import { type Sql, sql } from '../../core/database/reader';
 import { groupBy } from '../../core/groupBy';
@@ -13,6 +13,7 @@ import { orderAlertMail } from './alertMail';
 import { inheritedChats } from './inherited';
 import { claimUnmailed } from './mailedMatters';
 import { FOLLOW_UP_MS, MAILED_KINDS } from './raise';
+import { addressKey } from './wantedAlerts';
 
 const MAIL_GAP_MS = 30 * MINUTE;
 /** Time enough for an app or the gateway to say that an alert arrived. */
@@ -26,20 +27,39 @@ const inheritedJob = defineJob<{ memberIds: string[]; at: string }>('follow_up_i
   unhurried: true,
 });
 
-function missedBy(write: Write, times: Times, alert: NotificationRow): MemberRow[] {
-  const { team, workspace } = write;
-  const isForPool = alert.audience === 'pool' || alert.audience === 'pool_and_admins';
-  if (workspace.closed_since !== null && (isForPool || alert.kind === 'closing')) return [];
+interface Told {
+  members: MemberRow[];
+  /** The last time that any of them was reached. */
+  reachedAt: string;
+}
+
+function toldOf(write: Write, times: Times, alert: NotificationRow): Told {
+  const { team } = write;
   const reach = reachOf(alert, team);
   const candidates = alert.audience
     ? [...write.members.values()]
     : [write.members.get(alert.member_id ?? '')];
-  const told = candidates.flatMap((member) =>
-    member && isListedFor(alert, member, team, reach) && wantsToHear(member, alert.kind) ? member : [],
-  );
-  const missed = told.filter(({ id }) => (times.get(id)?.reached_at ?? '') < alert.at);
-  const isKnownToPool = isForPool && (missed.length < told.length || alert.seen_by.length > 0);
-  return isKnownToPool ? [] : missed;
+  const members = candidates
+    .filter((member) => member !== undefined)
+    .filter((member) => isListedFor(alert, member, team, reach) && wantsToHear(member, alert.kind));
+  return {
+    members,
+    reachedAt: members.reduce((last, { id }) => later(times.get(id)?.reached_at ?? null, last), ''),
+  };
+}
+
+/** Returns the function that says who missed an alert. A backlog's alerts share a pool, which is gone through once. */
+function missFinder(write: Write, times: Times): (alert: NotificationRow) => MemberRow[] {
+  const known = new Map<string, Told>();
+  return (alert) => {
+    const isForPool = alert.audience === 'pool' || alert.audience === 'pool_and_admins';
+    if (write.workspace.closed_since !== null && (isForPool || alert.kind === 'closing')) return [];
+    const key = `${addressKey(alert)} ${alert.kind} ${alert.seen_by}`;
+    const told = known.get(key) ?? toldOf(write, times, alert);
+    known.set(key, told);
+    const isKnownToPool = isForPool && (told.reachedAt >= alert.at || alert.seen_by.length > 0);
+    return isKnownToPool ? [] : told.members.filter(({ id }) => (times.get(id)?.reached_at ?? '') < alert.at);
+  };
 }
 
 /** When a member who missed this alert may be mailed, if that is not yet. */
@@ -63,10 +83,11 @@ function selectFollowed(write: Write, when: Sql): Promise<NotificationRow[]> {
 async function followUp(write: Write): Promise<{ missedAt: Map<string, string>; more: boolean }> {
   const due = await selectFollowed(write, sql`follow_up_at <= ${write.nowIso}`);
   const times = await readTimes(write.stored, write.members.keys());
+  const missedBy = missFinder(write, times);
   const missedAt = new Map<string, string>();
   const dueTo = new Map<NotificationRow, MemberRow[]>();
   for (const alert of due) {
-    const missed = missedBy(write, times, alert);
+    const missed = missedBy(alert);
     for (const { id } of missed) if (alert.at > (missedAt.get(id) ?? '')) missedAt.set(id, alert.at);
     const readers = missed.filter(({ preferences }) => preferences.mail);
     const holds = readers.map(({ id }) => heldUntil(write, times.get(id), alert));
@@ -85,7 +106,7 @@ async function followUp(write: Write): Promise<{ missedAt: Map<string, string>; 
       sql`follow_up_at > ${write.nowIso} and at <= ${iso(write.now - ANSWER_MS)}`,
     );
     const alsoTo = younger.map(
-      (alert) => [alert, missedBy(write, times, alert).filter(({ id }) => mails.has(id))] as const,
+      (alert) => [alert, missedBy(alert).filter(({ id }) => mails.has(id))] as const,
     );
     for (const item of await claimUnmailed(write, new Map(alsoTo))) mails.get(item.memberId)?.push(item);
     for (const [memberId, items] of mails) orderAlertMail(write, memberId, items);
