@@ -4,7 +4,8 @@ import { idOfAge } from '../../core/ids';
 import type { Write } from '../../core/writes/write';
 import type { BroadcastRow } from './table';
 
-export const FEED_EVERY_MS = 100;
+/** Eight steps take just over a second, so the ninth finds the first one's room free again. */
+export const FEED_EVERY_MS = 128;
 const USUAL_PER_SECOND = 80;
 /** A step that comes late makes up for this much at most, so that a second's worth never leaves at once. */
 const CATCH_UP_MS = 300;
