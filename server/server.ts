@@ -7,6 +7,7 @@ import { Callers } from './core/callers';
 import type { Clock } from './core/clock';
 import type { Config } from './core/config';
 import type { Context } from './core/context';
+import { readRowLayouts } from './core/database/binaryRows';
 import { Reader, sql } from './core/database/reader';
 import type { Database } from './core/database/types';
 import { Refusal } from './core/errors';
@@ -64,7 +65,7 @@ export async function buildServer({ config, database, clock, adapters }: ServerP
   const bus = new Bus(database);
   const jobs = new JobLoop(db, clock, log);
   const chores = new Chores(log);
-  const writes = new WriteQueue(database.pool, clock, bus, () => jobs.wake());
+  const writes = new WriteQueue(database.pool, await readRowLayouts(db), clock, bus, () => jobs.wake());
   const callers = new Callers(db, clock, bus);
   const context: Context = {
     config,

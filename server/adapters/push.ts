@@ -1,6 +1,9 @@
 // Pushes to closed apps, through a gorush gateway that the operator runs.
+import { text } from 'node:stream/consumers';
 import { ANDROID_CHANNELS, CHIME_FILE } from '@team-inbox/contract';
 import { z } from 'zod';
+import { exchange, jsonPayload } from './graph/exchange';
+import { ProviderError } from './messaging';
 import type { Push, PushGateway, PushOutcome } from './types';
 
 /** gorush refuses a larger request unless its `max_notification` is raised. */
@@ -12,8 +15,6 @@ const TOKENS_PER_NOTIFICATION = 500;
 
 /** `BadDeviceToken` is not among these, since the wrong `production` setting gives it too. */
 const DEAD_TOKEN = /\b(Unregistered|ExpiredToken|NotRegistered|Requested entity was not found)\b/i;
-/** Failures to connect, after which nothing can have been sent. */
-const NEVER_CONNECTED = ['ECONNREFUSED', 'ENOTFOUND', 'EAI_AGAIN', 'EHOSTUNREACH', 'UND_ERR_CONNECT_TIMEOUT'];
 const GATEWAY_TIMEOUT = 504;
 
 const Answer = z.object({
@@ -105,27 +106,32 @@ function readAnswer(
 }
 
 export function createPushGateway({ url, sync, iosBundleId, timeoutMs }: GatewaySettings): PushGateway {
-  const endpoint = `${url.replace(/(\/api\/push)?\/*$/, '')}/api/push`;
+  const endpoint = new URL(`${url.replace(/(\/api\/push)?\/*$/, '')}/api/push`);
 
   async function request(groups: Alike[]): Promise<PushOutcome[]> {
     const tokens = [...new Set(groups.flatMap((group) => group.tokens))];
     const all = (state: PushOutcome['state'], error: string): PushOutcome[] =>
       tokens.map((token) => ({ token, state, error }));
     try {
-      const response = await fetch(endpoint, {
-        method: 'POST',
-        headers: { 'content-type': 'application/json' },
-        body: JSON.stringify({ notifications: groups.map((group) => notificationOf(group, iosBundleId)) }),
-        signal: AbortSignal.timeout(timeoutMs),
+      const payload = jsonPayload({
+        notifications: groups.map((group) => notificationOf(group, iosBundleId)),
       });
-      const text = await response.text();
-      if (response.ok) return readAnswer(Answer.parse(JSON.parse(text)), tokens, sync);
-      const state = response.status === GATEWAY_TIMEOUT ? 'no_answer' : 'not_sent';
-      return all(state, `The push gateway answered ${response.status}`);
+      const response = await exchange(endpoint, {
+        method: 'POST',
+        credential: null,
+        payload,
+        timeoutMs,
+        once: true,
+      });
+      const [answer, status = 0] = [await text(response), response.statusCode];
+      if (status < 300) return readAnswer(Answer.parse(JSON.parse(answer)), tokens, sync);
+      return all(
+        status === GATEWAY_TIMEOUT ? 'no_answer' : 'not_sent',
+        `The push gateway answered ${status}`,
+      );
     } catch (error) {
-      const { code = '' } = (error as { cause?: { code?: string } }).cause ?? {};
-      return NEVER_CONNECTED.includes(code)
-        ? all('not_sent', `The push gateway cannot be reached (${code})`)
+      return error instanceof ProviderError && error.failure === 'retry'
+        ? all('not_sent', 'The push gateway cannot be reached')
         : all('no_answer', 'The push gateway gave no answer that could be read');
     }
   }

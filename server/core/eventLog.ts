@@ -10,7 +10,7 @@ export interface LoggedEvent {
   type: string;
   /** With how far it had to go when it was committed. */
   to: (Addressing & { reach?: Reach }) | null;
-  json: string;
+  json: Buffer;
 }
 
 export interface Commit {
@@ -36,13 +36,15 @@ export function loggedEvent(seq: number, { to, type, data }: Announcement, team:
     seq,
     type,
     to: to ? { ...to, reach: reachOf(to, team) } : null,
-    json: JSON.stringify({ seq, type, data }),
+    json: Buffer.from(JSON.stringify({ seq, type, data })),
   };
 }
 
 /** One line an event: its type, its addressing and its JSON, apart by tabs, which JSON never holds bare. */
 export function appendToLog({ workspaceId, firstSeq, lastSeq, events }: Commit, at: string): Sql {
-  const lines = events.map(({ type, to, json }) => `${type}\t${JSON.stringify(to)}\t${json}`).join('\n');
+  const lines = Buffer.concat(
+    events.flatMap(({ type, to, json }) => [Buffer.from(`\n${type}\t${JSON.stringify(to)}\t`), json]),
+  ).subarray(1);
   return sql`insert into event_log values (${workspaceId}, ${firstSeq}, ${lastSeq}, ${at}, ${lines})`;
 }
 
@@ -60,7 +62,7 @@ export async function readLog(db: Reader, workspaceId: string, since: number | n
   const events = rows.flatMap((row) =>
     (row.events ?? '').split('\n').map((line, index): LoggedEvent => {
       const [type = '', to = 'null', json = ''] = line.split('\t');
-      return { seq: (row.first_seq ?? 0) + index, type, to: JSON.parse(to), json };
+      return { seq: (row.first_seq ?? 0) + index, type, to: JSON.parse(to), json: Buffer.from(json) };
     }),
   );
   return { cursor, events: events.filter((event) => event.seq > since) };

@@ -18,7 +18,11 @@ export function phoneSpellings(phone: string): string[] {
   return long === short ? [short] : [short, long];
 }
 
-/** As it is dialled within its country, such as 8 916… in Russia or 011 15… in Argentina. */
-export function nationalForm(phone: string): string {
-  return parsePhoneNumberFromString(phone)?.formatNational() ?? phone;
+/** Everywhere else, a number is dialled at home as its last digits, after a zero or not. Parsing one is slow. */
+const DIALLED_WITH_OTHER_DIGITS = /^\+(7|36|54|375|993)/;
+
+/** As it is dialled within its country, where that adds digits, such as 8 916… in Russia or 011 15… in Argentina. */
+export function nationalForms(phone: string): string[] {
+  const read = DIALLED_WITH_OTHER_DIGITS.test(phone) && parsePhoneNumberFromString(phone);
+  return read ? [read.formatNational()] : [];
 }

@@ -1,9 +1,10 @@
 // Words for search. PostgreSQL's own parser depends on the locale and misses non-Latin text.
 
 import { plainDigits } from '@team-inbox/contract';
-import { nationalForm, phoneSpellings, withoutTrunkPrefix } from './phones';
+import { nationalForms, phoneSpellings, withoutTrunkPrefix } from './phones';
 
 const ACCENTS = /[\u0300-\u036f]|[\u0591-\u05bd]|[\u064b-\u065f]|\u0640|[\ufe00-\ufe0f]/g;
+const BEYOND_ASCII = /\P{ASCII}/u;
 const OTHER_DIGITS = /[^\P{Nd}0-9]+/gu;
 const PLAIN_LETTERS: Record<string, string> = {
   ß: 'ss',
@@ -32,6 +33,7 @@ const DIGITS_OR_LETTERS = /\d+|\D+/g;
 const PAIR = new RegExp(`^[${UNSPACED}]{2}$`, 'u');
 
 export function foldText(text: string): string {
+  if (!BEYOND_ASCII.test(text)) return text.toLowerCase();
   return text
     .normalize('NFKD')
     .replace(ACCENTS, '')
@@ -42,8 +44,8 @@ export function foldText(text: string): string {
 }
 
 /** Scripts without spaces become overlapping pairs. A stored text also gets each run's last letter alone. */
-function words(text: string, isStored: boolean): string[] {
-  return Array.from(foldText(text).matchAll(WORD)).flatMap(([word, unspaced]) => {
+function words(folded: string, isStored: boolean): string[] {
+  return Array.from(folded.matchAll(WORD)).flatMap(([word, unspaced]) => {
     if (!unspaced) return word.length > MAX_WORD_CHARS ? [...word].slice(0, MAX_WORD_CHARS).join('') : word;
     const letters = [...word];
     const pairs = letters.map((letter, index) => letter + (letters[index + 1] ?? ''));
@@ -78,13 +80,13 @@ export function storedWords(fullText: string): string[] {
 export function phoneWords(phone: string): string[] {
   return phoneSpellings(phone).flatMap((spelling) => [
     ...tailsOf(digitsOf(spelling)),
-    digitsOf(nationalForm(spelling)).replace(/^0+(?=\d)/, ''),
+    ...nationalForms(spelling).map((form) => digitsOf(form).replace(/^0+(?=\d)/, '')),
   ]);
 }
 
 /** Typed digits as one number: without leading zeros, and read as an international one where they begin so. */
 function dialledForms(typed: string): string[] {
-  const digits = words(typed.replace('(0)', ''), false).join('');
+  const digits = words(foldText(typed.replace('(0)', '')), false).join('');
   if (!/^0*[1-9]\d*$/.test(digits)) return [];
   const international = withoutTrunkPrefix(`+${digits.replace(/^(00|011)(?=\d{7})/, '')}`);
   const forms = [digits, digitsOf(international)].map((form) => form.replace(/^0+/, ''));
@@ -92,7 +94,7 @@ function dialledForms(typed: string): string[] {
 }
 
 function termsOf(typed: string, minPrefixLetters: number): string[] {
-  const wanted = words(typed, false);
+  const wanted = words(foldText(typed), false);
   const term = (word: string, isLast: boolean): string => {
     const isLongEnough = word.length >= (/^\d+$/.test(word) ? MIN_TAIL_CHARS : minPrefixLetters);
     return (isLast || isLongEnough) && !PAIR.test(word) ? `${word}:*` : word;

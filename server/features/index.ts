@@ -15,7 +15,7 @@ import { erasureFeature } from './erasure';
 import { inboundFeature } from './inbound';
 import { mediaFeature } from './media';
 import { notificationsFeature } from './notifications';
-import { decideAlerts } from './notifications/decide';
+import { decideAlerts, prepareAlerts } from './notifications/decide';
 import { startPushes } from './notifications/pushes';
 import { paymentsFeature } from './payments';
 import { realtimeFeature } from './realtime';
@@ -65,6 +65,7 @@ export async function installFeatures(context: Context): Promise<void> {
       keepCustomers,
       copyTagsToChats,
       updateCensus,
+      prepareAlerts,
       startRouting(context),
       decideAlerts,
       startPushes(context),

@@ -1,4 +1,6 @@
 // The HTTP server with what every route shares: headers, limits, errors, OpenAPI and the web app.
+import { IncomingMessage, type OutgoingHttpHeaders, ServerResponse } from 'node:http';
+import { Socket } from 'node:net';
 import cors from '@fastify/cors';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
@@ -42,8 +44,9 @@ function answerError(error: FastifyError | Refusal, request: FastifyRequest, rep
   }
 }
 
-function securityHeaders({ publicUrl }: Config): ReturnType<typeof helmet> {
-  return helmet({
+/** They are the same for every answer, so they are worked out once. */
+function securityHeaders({ publicUrl }: Config): OutgoingHttpHeaders {
+  const addHeaders = helmet({
     strictTransportSecurity: publicUrl.startsWith('https:'),
     contentSecurityPolicy: {
       directives: {
@@ -57,10 +60,13 @@ function securityHeaders({ publicUrl }: Config): ReturnType<typeof helmet> {
       },
     },
   });
+  const sample = new ServerResponse(new IncomingMessage(new Socket()));
+  addHeaders(sample.req, sample, () => {});
+  return { ...sample.getHeaders() };
 }
 
 export function createHttp(config: Config): FastifyInstance {
-  const addHeaders = securityHeaders(config);
+  const headers = securityHeaders(config);
   const http = Fastify({
     // The logger's own stream tries a failed write for ever, which freezes a server whose log is on a full disk.
     logger: {
@@ -71,15 +77,22 @@ export function createHttp(config: Config): FastifyInstance {
     },
     // Addresses hold search words and signed links.
     logController: new LogController({ disableRequestLogging: true }),
+    // Requests are not logged, so none needs a logger of its own.
+    childLoggerFactory: (logger) => logger,
     trustProxy: config.trustProxy,
     bodyLimit: LIMITS.requestBytes,
     // No hook runs before this answer. The stock one would quote the address.
     frameworkErrors: (_error, request, reply) =>
-      addHeaders(request.raw, reply.raw, () =>
-        answerError(new Refusal(400, 'bad_request', 'That address is not valid.'), request, reply),
+      answerError(
+        new Refusal(400, 'bad_request', 'That address is not valid.'),
+        request,
+        reply.headers(headers),
       ),
   });
-  http.addHook('onRequest', (request, reply, done) => addHeaders(request.raw, reply.raw, () => done()));
+  http.addHook('onRequest', (_request, reply, done) => {
+    reply.headers(headers);
+    done();
+  });
   http.setErrorHandler(answerError);
   http.setNotFoundHandler(() => {
     throw new Refusal(404, 'not_found', 'There is no such address on this server.');

@@ -21,6 +21,15 @@ function unstorable(value: unknown, depth = 0): string | null {
   return null;
 }
 
+const compiledSchemas = new Map<z.ZodType, z.ZodType>();
+
+/** At first use, since compiling them all would slow the server's start. */
+function compiled(schema: z.ZodType): z.ZodType {
+  const ready = compiledSchemas.get(schema) ?? z.compile(schema);
+  compiledSchemas.set(schema, ready);
+  return ready;
+}
+
 function firstProblem({ issues: [issue] }: z.ZodError): Refusal {
   return invalid(issue?.message ?? 'That input is not valid.', issue?.path.join('.') || undefined);
 }
@@ -36,17 +45,14 @@ export function validateWithSchemas(http: FastifyInstance): void {
   http.setValidatorCompiler<z.ZodType>(({ schema, httpPart }) => (input) => {
     const problem = unstorable(input);
     if (problem) return { error: invalid(problem) };
-    const checked = schema.safeParse(input ?? {}, { error: plainProblem });
+    const checked = compiled(schema).safeParse(input ?? {}, { error: plainProblem });
     if (checked.success) return { value: checked.data };
     return { error: httpPart === 'params' ? notFound('record') : firstProblem(checked.error) };
   });
 
-  http.setSerializerCompiler<z.ZodType>(({ schema }) => {
-    let compiled: z.ZodType | undefined;
-    return (data) => {
-      if (data instanceof WrittenJson) return data.text;
-      compiled ??= z.compile(schema);
-      return JSON.stringify(compiled.parse(data));
-    };
-  });
+  http.setSerializerCompiler<z.ZodType>(
+    ({ schema }) =>
+      (data) =>
+        data instanceof WrittenJson ? data.text : JSON.stringify(compiled(schema).parse(data)),
+  );
 }

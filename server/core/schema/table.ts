@@ -1,6 +1,6 @@
 // Describes a table whose rows a write can hold in memory, change, and save with the rest in one statement.
 import type { Addressing, Change } from '@team-inbox/contract';
-import { type RowSource, raw, type Sql } from '../database/reader';
+import { type RowSource, raw, type Sql, sql } from '../database/reader';
 
 /** With `to`, only those members hear of it. */
 export type Announcement = Change & { to?: Addressing };
@@ -15,6 +15,8 @@ interface TableDescription<Row extends TableRow> {
   columns: readonly (keyof Row & string)[];
   /** Columns that are written from the row and never read back into it. */
   derived?: { [column: string]: { of(row: Row): unknown }['of'] };
+  /** No id is ever inserted twice. Elsewhere, inserting replaces a stored row without reading it. */
+  hasFreshIds?: boolean;
   /** The event for a changed row, built at commit from its final state. `before` is null for a new row. */
   announce?(row: Row, before: Row | null): Announcement;
   announceDeletion?(row: Row): Announcement;
@@ -23,28 +25,25 @@ interface TableDescription<Row extends TableRow> {
 export interface Table<Row extends TableRow, Guarded = never> extends TableDescription<Row>, RowSource<Row> {
   /** Only carries the type: the fields that `update` refuses to change. */
   guarded?: (field: Guarded) => void;
-  /** Inserts or updates the rows in a JSON array, whose placeholder goes between the two parts. */
-  upsert: [Sql, Sql];
-  blank: Record<string, unknown>;
+  /** Saves rows that are in the database's binary format. Inserting them is quicker than allowing for either. */
+  save(rows: Buffer, areAllNew: boolean): Sql;
 }
 
 function buildTable<Row extends TableRow, Guarded = never>(
   description: TableDescription<Row>,
 ): Table<Row, Guarded> {
-  const { name, columns, derived = {} } = description;
-  const stored = [...columns, ...Object.keys(derived)];
-  const written = stored.map((column) => `"${column}"`);
+  const { name, columns, derived = {}, hasFreshIds } = description;
+  const written = [...columns, ...Object.keys(derived)].map((column) => `"${column}"`);
   const updates = written
     .filter((column) => column !== '"id"')
     .map((column) => `${column} = excluded.${column}`);
+  const opening = raw(`insert into ${name} (${written}) select ${written} from unnest(`);
+  const asNew = raw(`::${name}[])`);
+  const asEither = raw(`::${name}[]) on conflict (id) do update set ${updates}`);
   return {
     ...description,
-    blank: Object.fromEntries(stored.map((column) => [column, undefined])),
     all: raw(columns.map((column) => `${name}."${column}"`).join(', ')),
-    upsert: [
-      raw(`insert into ${name} (${written}) select ${written} from json_populate_recordset(null::${name}, `),
-      raw(`) on conflict (id) do update set ${updates}`),
-    ],
+    save: (rows, areAllNew) => sql`${opening}${rows}${areAllNew && hasFreshIds ? asNew : asEither}`,
   };
 }
 
@@ -65,16 +64,4 @@ export function defineTable<Row extends TableRow, Guarded = never>() {
       joined?: Joined[];
     } & NoneOf<Exclude<RequiredField<Row>, Column | Joined>>,
   ): Table<Row, Guarded> => buildTable(description);
-}
-
-export function storedValues<Row extends TableRow>(
-  table: Table<Row>,
-  row: NoInfer<Row>,
-): Record<string, unknown> {
-  // A copy of a template keeps V8's fast layout, which an object loses when it is given many keys one by one.
-  const values = { ...table.blank };
-  // A missing key is stored as null, and costs the database nothing to parse.
-  for (const column of table.columns) values[column] = row[column] ?? undefined;
-  for (const column in table.derived) values[column] = table.derived[column]?.(row) ?? undefined;
-  return values;
 }

@@ -1,6 +1,7 @@
 // The rows of one table that a write has in memory, and which of them it has changed.
+import { binaryRows, type RowLayout, type RowLayouts } from '../database/binaryRows';
 import { raw, type Sql, sql } from '../database/reader';
-import { storedValues, type Table, type TableRow } from '../schema/table';
+import type { Table, TableRow } from '../schema/table';
 
 export interface RowChange<Row> {
   row: Row;
@@ -13,6 +14,7 @@ export interface RowChange<Row> {
 export class HeldRows<Row extends TableRow> {
   readonly changes = new Map<string, RowChange<Row>>();
   private readonly unsaved = new Set<RowChange<Row>>();
+  private hasSaved = false;
 
   constructor(
     private readonly table: Table<Row>,
@@ -44,18 +46,22 @@ export class HeldRows<Row extends TableRow> {
   }
 
   /** The statements that bring the table up to date. The rows then count as saved. */
-  takeStatements(): Sql[] {
-    const saved: object[] = [];
+  takeStatements(layouts: RowLayouts): Sql[] {
+    if (this.unsaved.size === 0) return [];
+    const { name, derived, save } = this.table;
+    const saved: Row[] = [];
     const deletedIds: string[] = [];
-    for (const { row, deleted } of this.unsaved) {
+    let areAllNew = !this.hasSaved;
+    for (const { row, before, deleted } of this.unsaved) {
       if (deleted) deletedIds.push(row.id);
-      else saved.push(storedValues(this.table, row));
+      else saved.push(row);
+      areAllNew &&= deleted || before === null;
     }
     this.unsaved.clear();
-    const [opening, closing] = this.table.upsert;
+    this.hasSaved = true;
     return [
-      ...(saved.length ? [sql`${opening}${JSON.stringify(saved)}${closing}`] : []),
-      ...(deletedIds.length ? [sql`delete from ${raw(this.table.name)} where id = any(${deletedIds})`] : []),
+      ...(saved.length ? [save(binaryRows(layouts[name] as RowLayout, saved, derived), areAllNew)] : []),
+      ...(deletedIds.length ? [sql`delete from ${raw(name)} where id = any(${deletedIds})`] : []),
     ];
   }
 }

@@ -1,6 +1,6 @@
 // What every write needs of its workspace. It is kept in memory for as long as the stored revision matches.
 
-import type { Routing } from '@team-inbox/contract';
+import type { Routing, Team } from '@team-inbox/contract';
 import { type Reader, sql } from '../database/reader';
 import { found } from '../errors';
 import type { ChannelRow, MemberRow, WorkspaceRow } from '../schema/rows';
@@ -42,4 +42,14 @@ export async function readRouting(db: Reader, workspaceId: string): Promise<Rout
     sql`select routing from workspaces where id = ${workspaceId}`,
   );
   return found(workspace, 'workspace').routing;
+}
+
+/** Only what decides who hears an alert, which is far less to read than the roster. */
+export async function readTeam(db: Reader, workspaceId: string): Promise<Team> {
+  const row = await db.row<{ routing: Routing; people: MemberRow[] }>(sql`
+    select routing, (select coalesce(json_agg(member), '[]') from (
+      select id, role, status, availability, not_responding from members where workspace_id = workspaces.id) member) as people
+    from workspaces where id = ${workspaceId}`);
+  const { routing, people } = found(row, 'workspace');
+  return { routing, members: new Map(people.map((member) => [member.id, member])) };
 }

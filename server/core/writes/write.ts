@@ -3,6 +3,7 @@
 import type { Routing, Team } from '@team-inbox/contract';
 import type { Bus, Notice } from '../bus';
 import { iso } from '../clock';
+import type { RowLayouts } from '../database/binaryRows';
 import { join, type Reader, raw, type Sql, sql } from '../database/reader';
 import { found, memberRemoved, Refusal } from '../errors';
 import { appendToLog, type Commit, loggedEvent } from '../eventLog';
@@ -29,6 +30,8 @@ interface Hideable {
   channel_id?: string;
   contact_id?: string;
 }
+
+const MANY_EVENTS = 20;
 
 export class Write {
   readonly nowIso: string;
@@ -59,6 +62,7 @@ export class Write {
     readonly now: number,
     private readonly roster: Roster,
     private readonly start: Counters,
+    private readonly layouts: RowLayouts,
   ) {
     this.nowIso = iso(now);
     this.workspace = roster.workspace;
@@ -72,6 +76,12 @@ export class Write {
 
   get team(): Team {
     return { members: this.members, routing: this.workspace.routing };
+  }
+
+  /** As they are stored once this write commits. */
+  get counters(): Counters {
+    const { start, announcements, ordinal } = this;
+    return this.changeCount === 0 ? start : { seq: start.seq + announcements.length, ordinal };
   }
 
   /** Lets one item of a batch be refused without stopping the rest. A refusal after a change undoes the write. */
@@ -133,12 +143,15 @@ export class Write {
     patch: NoInfer<Partial<Row> & Partial<Record<Guarded & string, never>>>,
     options: ChangeOptions = {},
   ): Row {
-    const differing = Object.entries(patch).filter(
-      ([key, value]) => value !== undefined && value !== row[key as keyof Row],
-    );
-    if (differing.length === 0) return row;
-    this.track(table, this.rowsOf(table).touch(row, false), options);
-    return Object.assign(row, Object.fromEntries(differing));
+    let isTracked = false;
+    for (const key in patch as Partial<Row>) {
+      const value = (patch as Partial<Row>)[key];
+      if (value === undefined || value === row[key]) continue;
+      if (!isTracked) this.track(table, this.rowsOf(table).touch(row, false), options);
+      isTracked = true;
+      row[key] = value;
+    }
+    return row;
   }
 
   /** For when a derived column is out of date although the row itself is not. */
@@ -152,11 +165,11 @@ export class Write {
     this.changeCount += 1;
   }
 
-  /** For an answer that no other step needs: its query shares the next round trip, and is acted on last. */
-  beforeSeal<Answer>(asked: Promise<Answer>, act: (answer: Answer) => Promise<void>): void {
+  /** For an answer that is not needed yet: its query shares the next round trip, and `act` runs last. */
+  beforeSeal<Answer>(asked: Promise<Answer>, act?: (answer: Answer) => Promise<void>): void {
     // Its failure is reported by `postponedAnswers`.
     asked.catch(() => {});
-    this.postponed.push({ asked, finish: async () => act(await asked) });
+    this.postponed.push({ asked, finish: async () => act?.(await asked) });
   }
 
   postponedAnswers(): Promise<unknown> {
@@ -280,7 +293,7 @@ export class Write {
   async save(result: Sql = sql`select 1`): Promise<void> {
     // A fixed order keeps the number of distinct prepared statements small.
     const tables = [...this.held].sort(([a], [b]) => (a < b ? -1 : 1));
-    const statements = tables.flatMap(([, rows]) => rows.takeStatements());
+    const statements = tables.flatMap(([, rows]) => rows.takeStatements(this.layouts));
     statements.push(...this.unsavedStatements.splice(0));
     if (this.unsavedJobs.length > 0) statements.push(insertJobs(this.workspace.id, this.unsavedJobs));
     this.unsavedJobs = [];
@@ -292,11 +305,17 @@ export class Write {
   /** Saves everything. Returns the events, for the queue to publish after it commits. */
   async seal(bus: Bus): Promise<Commit | null> {
     if (this.changeCount === 0) return null;
+    // In a large write, the database saves the rows while their events are being written out.
+    const savingRows = this.announcements.length >= MANY_EVENTS && this.save();
+    return (await Promise.all([savingRows, this.saveWithEvents(bus)]))[1];
+  }
+
+  private async saveWithEvents(bus: Bus): Promise<Commit | null> {
     const { workspace, roster, start } = this;
     const commit: Commit = {
       workspaceId: workspace.id,
       firstSeq: start.seq + 1,
-      lastSeq: start.seq + this.announcements.length,
+      lastSeq: this.counters.seq,
       events: this.announcements.map((build, index) =>
         loggedEvent(start.seq + 1 + index, build(), this.team),
       ),
@@ -319,9 +338,8 @@ export class Write {
   }
 
   private rowsOf<Row extends TableRow>(table: Table<Row>): HeldRows<Row> {
-    const rows = this.held.get(table.name) ?? new HeldRows(table);
-    this.held.set(table.name, rows);
-    return rows as HeldRows<Row>;
+    if (!this.held.has(table.name)) this.held.set(table.name, new HeldRows(table));
+    return this.held.get(table.name) as HeldRows<Row>;
   }
 
   private track<Row extends TableRow>(

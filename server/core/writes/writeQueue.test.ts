@@ -98,3 +98,36 @@ test('a rush of sends never uses a credential that the next write changes and ro
     ),
   ).toEqual({ sent: 20 });
 });
+
+test('a save that the database refuses commits nothing, and takes no other request with it', async () => {
+  const { workspace } = await system.createTeam();
+  const { writes, db } = system.server().context;
+  const rename = (name, parts) =>
+    writes.run(workspace.id, async (write) => {
+      await write.execute(sql`update workspaces set name = name || ${name} where id = ${workspace.id}`);
+      write.alsoSave(
+        sql`update members set chat_limit = 12 / ${parts}::int where workspace_id = ${workspace.id}`,
+      );
+    });
+  const outcomes = await Promise.allSettled([rename('a', 1), rename('b', 0), rename('c', 2)]);
+  expect(outcomes.map(({ status }) => status)).toEqual(['fulfilled', 'rejected', 'fulfilled']);
+  expect(await db.row(sql`select name from workspaces where id = ${workspace.id}`)).toEqual({
+    name: `${workspace.name}ac`,
+  });
+});
+
+test.each([
+  ['seq = seq + 500', ({ seq }) => seq > 500],
+  ['ordinal = ordinal + 500', ({ ordinal }) => ordinal > 500],
+  [`name = 'Elsewhere', revision = gen_random_uuid()`, ({ name }) => name === 'Elsewhere'],
+])('a server that has long written alone still notices another’s write: %s', async (change, isSeen) => {
+  const { workspace } = await system.createTeam();
+  const { writes } = system.server().context;
+  const look = (write) => {
+    const { seq } = write.updateRouting({});
+    return { seq, ordinal: write.nextOrdinal(), name: write.workspace.name };
+  };
+  for (let turn = 0; turn < 30; turn++) expect(isSeen(await writes.run(workspace.id, look))).toBe(false);
+  await system.database.pool.query(`update workspaces set ${change} where id = $1`, [workspace.id]);
+  await writes.run(workspace.id, (write) => void expect(isSeen(look(write))).toBe(true));
+});

@@ -1,7 +1,7 @@
 // The last step of every write: keeps broadcasts in step with their messages and the replies to them.
 import { isDeepStrictEqual } from 'node:util';
 import { HOUR, hasReached } from '@team-inbox/contract';
-import { iso, TIME_GRAIN_MS } from '../../core/clock';
+import { TIME_GRAIN_MS } from '../../core/clock';
 import { sql } from '../../core/database/reader';
 import type { MessageRow } from '../../core/schema/rows';
 import { messages, templates } from '../../core/schema/tables';
@@ -120,9 +120,9 @@ async function markReplies(write: Write): Promise<string[]> {
     update broadcast_recipients set replied = true
     where conversation_id = any(${chatIds}::uuid[]) and not replied and status in ('sent', 'delivered', 'read')
       and exists (
-        select 1 from unnest(${chatIds}::uuid[], ${times.map((time) => iso(time - REPLY_WINDOW_MS))}::timestamptz[],
-          ${times.map((time) => iso(time + TIME_GRAIN_MS))}::timestamptz[]) reply(chat_id, earliest, latest)
-        where chat_id = conversation_id and queued_at between earliest and latest)
+        select 1 from unnest(${chatIds}::uuid[], ${times}::bigint[]) reply(chat_id, ms)
+        where chat_id = conversation_id
+          and ms - extract(epoch from queued_at) * 1000 between ${-TIME_GRAIN_MS} and ${REPLY_WINDOW_MS})
     returning broadcast_id`);
   return replies.map((reply) => reply.broadcast_id);
 }

@@ -13,7 +13,11 @@ import { applyEvent } from './lifecycle/applyEvent';
 import { insertNote } from './notes';
 import { undoLast } from './undo';
 
-export const readMarkJob = defineJob<{ chatId: string; externalId: string }>('read_mark', { maxAttempts: 3 });
+export const readMarkJob = defineJob<{ chatId: string; externalId: string }>('read_mark', {
+  concurrency: 32,
+  maxAttempts: 3,
+  unhurried: true,
+});
 
 type Command = (write: Write, chat: ChatRow, by: string, seenSeq?: number) => unknown;
 

@@ -10,6 +10,7 @@ import type { Batch } from '../../core/writes/writeQueue';
 import type { ChatRow } from './chatRow';
 import { conversations } from './chatTable';
 import { NEW_CHAT_STATE } from './lifecycle/state';
+import { askForAlerts } from './storedAlerts';
 
 /** `condition` follows `where`, and may end in `order by` and `limit`. */
 export async function readChats(db: Reader, condition: Sql): Promise<ChatRow[]> {
@@ -69,10 +70,8 @@ export function chatBatch<Input extends { chatId: string }, Output>(
   decide: (write: Write, chat: ChatRow, input: Input) => Output,
 ): Batch<Input, Output> {
   return async (write, inputs) => {
-    await loadChats(
-      write,
-      inputs.map((input) => input.chatId),
-    );
+    const chatIds = inputs.map((input) => input.chatId);
+    await Promise.all([loadChats(write, chatIds), askForAlerts(write, chatIds)]);
     return inputs.map((input) => write.orRefusal(() => decide(write, chatInUse(write, input.chatId), input)));
   };
 }
@@ -85,7 +84,6 @@ export function insertChat(
   options?: ChangeOptions,
 ): ChatRow {
   const chat: ChatRow = {
-    ...NEW_CHAT_STATE,
     id: newId(),
     seq: 0,
     workspace_id: write.workspace.id,
@@ -95,8 +93,6 @@ export function insertChat(
     customer_user_id: null,
     customer_phone: null,
     is_group: contact.is_group,
-    blocked: contact.blocked,
-    status: contact.blocked ? 'archived' : 'open',
     scheduled_count: 0,
     inbound_seq: 0,
     unread_count: 0,
@@ -107,6 +103,9 @@ export function insertChat(
     preview: null,
     away_sent_at: null,
     group_alerts: null,
+    ...NEW_CHAT_STATE,
+    blocked: contact.blocked,
+    status: contact.blocked ? 'archived' : 'open',
   };
   return write.insert(conversations, chat, options);
 }

@@ -64,8 +64,11 @@ async function readNewest(db: Reader, member: Membership, query: PageQuery): Pro
       readOrdered(db, query, sql`${inboxCondition(member, query)} ${status} ${older} ${NEWEST_FIRST}`),
     ),
   );
-  const keyOf = (chat: ListedChat): string => `${chat.last_message_at}${chat.id}`;
-  return pages.length > 1 ? pages.flat().sort((a, b) => (keyOf(a) < keyOf(b) ? 1 : -1)) : pages.flat();
+  if (pages.length === 1) return pages.flat();
+  return pages
+    .flat()
+    .map(({ json }) => ({ json, key: inboxSortKey(JSON.parse(json)) }))
+    .sort((a, b) => (a.key < b.key ? 1 : -1));
 }
 
 /** Those that need a reply in the queue's order, and then the rest. */
@@ -95,14 +98,18 @@ export async function readInboxPage(db: Reader, member: Membership, query: PageQ
   );
 }
 
+const TAB_COUNT = raw(String(LIMITS.tabCount));
+
 type TabCounts = Record<'mine' | 'unassigned' | 'all', number>;
 
 export async function countTabs(db: Reader, member: Membership, filter: InboxFilter): Promise<TabCounts> {
   const count = (assignee?: string): Sql => sql`(select count(*) from (
     select 1 from conversations where ${inboxCondition(member, { ...filter, assignee })}
-    limit ${raw(String(LIMITS.tabCount))}) tab)`;
+    limit ${TAB_COUNT}) tab)`;
   const [counts] = await db[filter.tags?.length ? 'planned' : 'rows']<TabCounts>(
-    sql`select ${count('me')} as mine, ${count('unassigned')} as unassigned, ${count()} as all`,
+    // The two tabs share no chat, so together they may fill the third without counting it.
+    sql`select *, case when mine + unassigned >= ${TAB_COUNT} then ${TAB_COUNT} else ${count()} end as all
+      from (select ${count('me')} as mine, ${count('unassigned')} as unassigned offset 0) own`,
   );
   return counts as TabCounts;
 }

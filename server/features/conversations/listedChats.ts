@@ -4,7 +4,7 @@ import { Contact, Conversation } from '@team-inbox/contract';
 import { type Reader, raw, type Sql, sql } from '../../core/database/reader';
 import { isNotHidden } from '../../core/records';
 
-export interface ListedChat extends Pick<Conversation, 'id' | 'last_message_at'> {
+export interface ListedChat {
   json: string;
 }
 
@@ -27,7 +27,7 @@ const CHAT_JSON = sql`(select row_to_json(chat)::text from (
 
 /** `condition` follows `where`, and may end in `order by` and `limit`. */
 export function listedChatsQuery(condition: Sql): Sql {
-  return sql`select id, last_message_at, ${CHAT_JSON} as json from conversations where ${isNotHidden('channel_id', 'contact_id')} and ${condition}`;
+  return sql`select ${CHAT_JSON} as json from conversations where ${isNotHidden('channel_id', 'contact_id')} and ${condition}`;
 }
 
 export async function readListedChats(db: Reader, condition: Sql): Promise<Conversation[]> {

@@ -98,7 +98,8 @@ export class Customers {
     const contact =
       this.contact(channel, customer) ??
       insertContact(write, { name: standIn, has_name: false, is_group: isGroup });
-    if (name && !contact.has_name) write.update(contacts, contact, { name, has_name: true });
+    if (name && !contact.has_name)
+      write.update(contacts, contact, { name, has_name: true, named_by: 'profile' });
     write.update(contacts, contact, { handle: customer.handle ?? undefined });
 
     const chat = this.chat(channel, customer) ?? insertChat(write, contact, channel.id);

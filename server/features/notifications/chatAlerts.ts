@@ -61,14 +61,28 @@ function previewFor(
 export function singleAlertFields(write: Write, { journal, slot, wanted, silent }: Raising) {
   const { chat } = journal;
   const { to, topic, actor_id, about_id, seen_by, note } = wanted;
-  const facts = { ...to, topic, actor_id, about_id, count: (slot === 'call' && chat.news?.messages) || 1 };
+  const { member_id, audience, department_id, except_id } = to;
+  const count = (slot === 'call' && chat.news?.messages) || 1;
+  const { kind, title } = worded(
+    write,
+    { topic, actor_id, about_id, department_id, count },
+    chat.contact.name,
+  );
   return {
-    ...facts,
-    ...worded(write, facts, chat.contact.name),
-    ...previewFor(journal, slot, note),
+    member_id,
+    audience,
+    department_id,
+    except_id,
     channel_id: chat.channel_id,
-    seen_by: to.audience ? seen_by : [],
+    topic,
+    kind,
+    title,
+    actor_id,
+    about_id,
+    count,
+    seen_by: audience ? seen_by : [],
     silent,
+    ...previewFor(journal, slot, note),
   } satisfies Partial<NotificationRow>;
 }
 

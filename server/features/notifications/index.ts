@@ -9,7 +9,7 @@ import { splitCursor, splitTimeCursor, toPage } from '../../core/paging';
 import { readOwn } from '../../core/records';
 import type { NotificationRow } from '../../core/schema/rows';
 import { members, notifications } from '../../core/schema/tables';
-import { loadRoster } from '../../core/writes/roster';
+import { readTeam } from '../../core/writes/roster';
 import { readListedChats } from '../conversations/listedChats';
 import { sendAlertMails } from './alertMail';
 import { dismiss } from './dismiss';
@@ -24,8 +24,7 @@ const MAX_PER_SWEEP = 1000;
 
 function addRoutes({ route, db, writes }: Context): void {
   route(api.listNotifications, async ({ workspaceId, member: { id }, query: { cursor, limit } }) => {
-    const roster = await loadRoster(db, workspaceId);
-    const team = { members: roster.members, routing: roster.workspace.routing };
+    const team = await readTeam(db, workspaceId);
     const [own, shared] = await listedFor(db, workspaceId, found(team.members.get(id), 'member'), team);
     const start = cursor ? splitTimeCursor(cursor) : null;
     const older = start ? sql`and (at, id) < (${start.time}::timestamptz, ${start.id}::uuid)` : sql``;

@@ -8,15 +8,17 @@ import {
   type Notification,
   pushText,
   reachOf,
+  type Teammate,
 } from '@team-inbox/contract';
 import type { Push, PushGateway, PushOutcome } from '../../adapters/types';
 import { iso, later } from '../../core/clock';
 import type { Context } from '../../core/context';
 import { sql } from '../../core/database/reader';
+import { groupBy } from '../../core/groupBy';
 import { defineJob } from '../../core/jobs/job';
 import type { MemberRow } from '../../core/schema/rows';
-import { members, notifications } from '../../core/schema/tables';
-import { loadRoster } from '../../core/writes/roster';
+import { notifications } from '../../core/schema/tables';
+import { readTeam } from '../../core/writes/roster';
 import type { Step } from '../../core/writes/writeQueue';
 import { saveTimes } from '../realtime/reach';
 import { readBadges } from './badges';
@@ -36,7 +38,8 @@ interface PushOrder {
 /** It names notifications rather than holding them, so one that is dealt with or erased meanwhile is not pushed. */
 const pushJob = defineJob<PushOrder>('push', { concurrency: 16, maxAttempts: 4, unhurried: true });
 
-type DeviceRow = MemberRow & Pick<Push, 'token' | 'platform'> & { own: number };
+type DeviceRow = Pick<MemberRow, keyof Teammate | 'preferences'> &
+  Pick<Push, 'token' | 'platform'> & { own: number };
 type Pushed = Omit<Notification, 'seq' | 'actor_id' | 'count'>;
 
 interface SharedSend {
@@ -66,15 +69,15 @@ export async function pushAlerts(
   const sentAt = alerts.reduce((time, { at }) => later(at, time), iso(clock.now()));
   const forMany = alerts.some((alert) => alert.audience !== null);
   const devices = await db.rows<DeviceRow>(sql`
-    select ${members.all}, devices.push_token as token, devices.platform,
+    select members.id, role, status, availability, preferences, devices.push_token as token, devices.platform,
       (select count(*) from (
         select 1 from notifications where member_id = members.id and audience is null limit ${MAX_BADGE}) own) as own
     from members join devices on devices.member_id = members.id
     where members.workspace_id = ${workspaceId} and members.status = 'active' and devices.platform <> 'web'
       and (${forMany} or members.id = any(${alerts.map((alert) => alert.member_id)}::uuid[]))`);
   if (devices.length === 0) return [];
-  const roster = await loadRoster(db, workspaceId);
-  const team = { members: roster.members, routing: roster.workspace.routing };
+  const team = await readTeam(db, workspaceId);
+  const devicesByMember = groupBy(devices, ({ id }): string | null => id);
 
   const wanted = alerts.flatMap((alert) => {
     const watching = presence
@@ -82,7 +85,7 @@ export async function pushAlerts(
       .map((viewer) => viewer.member_id);
     const reach = reachOf(alert, team);
     const data = { notification_id: alert.id, kind: alert.kind, ...alertTarget(alert) };
-    return devices.flatMap((device) => {
+    return (alert.audience ? devices : (devicesByMember.get(alert.member_id) ?? [])).flatMap((device) => {
       const text =
         isListedFor(alert, device, team, reach) && !watching.includes(device.id) && pushText(alert, device);
       return text ? { device, text, data } : [];

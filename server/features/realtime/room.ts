@@ -18,7 +18,9 @@ export interface Client extends Listener {
 const MAX_BUFFERED_BYTES = 16 * 1024 * 1024;
 
 /** While commits follow each other, they share a frame: writing to every socket is the dearest part of one. */
-const SHARED_FRAME_MS = 80;
+const SHARED_FRAME_MS = 100;
+/** What a read mark or archiving makes. Whoever did that has the answer already, and nobody else is waiting for it. */
+const UNHURRIED_EVENTS = ['conversation.updated', 'notification.deleted'];
 
 export function send(socket: WebSocket, frame: Buffer | string): void {
   if (socket.bufferedAmount > MAX_BUFFERED_BYTES) socket.terminate();
@@ -30,7 +32,7 @@ export class Room {
   private reading: Promise<void> | null = null;
   private readAgain = false;
   private held: Commit | null = null;
-  private heldSince = 0;
+  private sentAt = -Infinity;
   private timer: NodeJS.Timeout | undefined;
 
   constructor(
@@ -51,10 +53,12 @@ export class Room {
     this.held = held
       ? { ...held, lastSeq: commit.lastSeq, events: held.events.concat(commit.events) }
       : commit;
-    if (!held) this.heldSince = performance.now();
-    // Now is a better moment than the timer's, since the database is busy with the next commit.
-    if (!moreFollow || performance.now() - this.heldSince > SHARED_FRAME_MS / 2) this.release();
-    else if (!held) this.timer = setTimeout(() => this.release(), SHARED_FRAME_MS);
+    const mayWait = moreFollow || this.held.events.every(({ type }) => UNHURRIED_EVENTS.includes(type));
+    const waitMs = mayWait ? this.sentAt + SHARED_FRAME_MS - performance.now() : 0;
+    // The callers' answers leave first. Near its time, now is a better moment than the timer's, since the database
+    // is busy with the next commit.
+    if (waitMs < SHARED_FRAME_MS / 4) setImmediate(() => this.release());
+    else if (!held) this.timer = setTimeout(() => this.release(), waitMs);
   }
 
   /** Another process has committed, or may have. */
@@ -67,6 +71,7 @@ export class Room {
     if (!this.held) return;
     const { firstSeq, lastSeq, events } = this.held;
     this.held = null;
+    this.sentAt = performance.now();
     clearTimeout(this.timer);
     const upToDate = [...this.clients].filter((client) => client.cursor === firstSeq - 1);
     this.deliver(upToDate, lastSeq, events);

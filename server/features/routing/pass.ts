@@ -8,7 +8,7 @@ import type { RowChange } from '../../core/writes/heldRows';
 import { perWrite, type Write } from '../../core/writes/write';
 import { lineHead, poolIds } from '../assignment/queue';
 import type { ChatRow } from '../conversations/chatRow';
-import { heldChat, storedChats } from '../conversations/chats';
+import { heldChat, loadChats } from '../conversations/chats';
 import { conversations } from '../conversations/chatTable';
 import { lineId, passedOver } from '../conversations/derivedColumns';
 import { applyEvent } from '../conversations/lifecycle/applyEvent';
@@ -101,7 +101,15 @@ async function loadFront(
   const canGo = sql`wait_rank ${raw(stale ? '=' : '<')} ${STALE_RANK} and rest_until is null
     and (queued or ${isTimerOn}) and id <> all(${changed.map((chat) => chat.id)}::uuid[])
     and (passed_over = '{}' or not to_jsonb(passed_over) @> (${JSON.stringify(Object.fromEntries(takers))}::text::jsonb -> line_id::text))`;
-  const stored = await storedChats(write, lineHead([...takers.keys()], canGo, count));
+  // Lines are mostly empty, and finding no ids costs far less than finding no whole rows.
+  const heads = await write.stored.rows<{ id: string }>(
+    sql`select id from conversations where ${lineHead([...takers.keys()], canGo, count)}`,
+  );
+  await loadChats(
+    write,
+    heads.map(({ id }) => id),
+  );
+  const stored = heads.flatMap(({ id }) => write.peek(conversations, id) ?? []);
   const fresh = changed.filter(
     (chat) =>
       (waitRank(chat) === WAIT_RANK.stale) === stale &&

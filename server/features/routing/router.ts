@@ -70,19 +70,23 @@ function obstacle(seat: Seat, { skip, rank }: Needs): keyof PassedOver | null {
   return hasRoomFor(seat, rank) ? null : 'at_limit';
 }
 
+function standing({ id }: Seat, { lastChoice, contactAssigneeId }: Needs): number {
+  if (lastChoice.includes(id)) return 2;
+  return id === contactAssigneeId ? 0 : 1;
+}
+
 /** The contact's assignee if they can, else whoever's turn is oldest. Of equal turns, the first in the pool. */
 export function choose(
   pool: readonly Seat[],
   chat: Needs,
 ): { seat: Seat | undefined; explanation: RoutingExplanation } {
   const passed_over = { ...NOBODY_PASSED_OVER };
-  const standing = ({ id }: Seat): number =>
-    chat.lastChoice.includes(id) ? 2 : id === chat.contactAssigneeId ? 0 : 1;
   let best: Seat | undefined;
   for (const seat of pool) {
     const cause = obstacle(seat, chat);
     if (cause) passed_over[cause] = (passed_over[cause] ?? 0) + 1;
-    else if (!best || (standing(seat) - standing(best) || seat.lastTurn - best.lastTurn) < 0) best = seat;
+    else if (!best || (standing(seat, chat) - standing(best, chat) || seat.lastTurn - best.lastTurn) < 0)
+      best = seat;
   }
   const why = best?.id === chat.contactAssigneeId ? 'contact_assignee' : 'oldest_turn';
   return { seat: best, explanation: { why, passed_over } };

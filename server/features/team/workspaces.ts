@@ -8,7 +8,6 @@ import { onOneConnection } from '../../core/database/transaction';
 import { forbidden, invalid, Refusal } from '../../core/errors';
 import { OK } from '../../core/http/routes';
 import { newId } from '../../core/ids';
-import { members } from '../../core/schema/tables';
 import { workspaceRemover } from '../erasure/workspaceRemoval';
 import { whyNotCreator } from './creators';
 import { newMember } from './membership';
@@ -34,12 +33,11 @@ async function createOnce(
   const id = newId();
   const owner = newMember(id, userId, { email, role: 'owner', display_name });
   const workspace = { id, name, owner_id: owner.id, created_at: iso(clock.now()) };
-  const [opening, closing] = members.upsert;
   await db.rows(sql`
     with workspace as (
       insert into workspaces (id, name, owner_id, routing, created_at, client_id)
       values (${id}, ${name}, ${owner.id}, ${JSON.stringify(DEFAULT_ROUTING)}, ${workspace.created_at}, ${client_id})),
-    owner as (${opening}${JSON.stringify([owner])}${closing}),
+    owner as (insert into members select * from json_populate_record(null::members, ${JSON.stringify(owner)})),
     remembered as (update users set last_workspace_id = ${id} where id = ${userId})
     update sessions set member_id = ${owner.id} where id = ${sessionId} and member_id is null`);
   return workspace;

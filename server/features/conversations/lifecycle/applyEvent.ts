@@ -8,7 +8,7 @@ import { conversations } from '../chatTable';
 import { nextPosition } from '../nextPosition';
 import type { ChatEvent } from './events';
 import { type Entry, journals, type Occasion } from './journal';
-import { differences } from './state';
+import { changed, differences } from './state';
 import { transition } from './transition';
 import { keepWaitRows } from './waitRows';
 
@@ -43,7 +43,7 @@ function keepInView(write: Write, chat: ChatRow, { before, event }: Entry): void
 }
 
 export function applyEvent(write: Write, chat: ChatRow, event: ChatEvent, occasion?: Occasion): ChatRow {
-  const before = { ...chat };
+  const before = changed(chat);
   const moment = {
     now: write.nowIso,
     order: write.nextOrdinal(),

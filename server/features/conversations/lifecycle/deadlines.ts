@@ -2,7 +2,7 @@
 import { LIMITS, type WaitStage, windowClosesAt } from '@team-inbox/contract';
 import { earliest, iso } from '../../../core/clock';
 import { raiseAlarm, withWait } from './signals';
-import { awaitsPerson, type ChatState, type Moment } from './state';
+import { awaitsPerson, type ChatState, changed, type Moment } from './state';
 
 const STAGES = ['open', 'closing', 'closed', 'stale'] as const;
 
@@ -48,6 +48,6 @@ export function withoutExpired(state: ChatState, now: string): ChatState {
 }
 
 export function deadlinePassed(state: ChatState, moment: Moment): ChatState {
-  const current = { ...state, wait_stage: stageAt(state, moment.now) };
+  const current = changed(state, { wait_stage: stageAt(state, moment.now) });
   return owesClosingAlarm(current) ? raiseAlarm(current, 'closing', moment) : current;
 }

@@ -3,7 +3,7 @@ import { hasHandedOver, isWindowOpen, LIMITS } from '@team-inbox/contract';
 import { later, shifted } from '../../../core/clock';
 import type { MessageRow } from '../../../core/schema/rows';
 import { endAlarms, withNews, withWait } from './signals';
-import { type ChatState, type Moment, NO_BOT, type Wait } from './state';
+import { type ChatState, changed, type Moment, NO_BOT, type Wait } from './state';
 import { endWait, reopen, resumeWait, startWait, withFurtherReply } from './waits';
 
 /** Nobody reads and answers this fast, so it is a greeting or an away message set up in Meta's app. */
@@ -22,16 +22,15 @@ export function customerWrote(state: ChatState, { created_at: at }: MessageRow, 
     window_missed: window_missed || hadClosed || undefined,
     kept: undefined,
   });
-  return {
-    ...withNews(asking, 'message', null, moment),
+  return changed(withNews(asking, 'message', null, moment), {
     last_inbound_at: later(state.last_inbound_at, at),
     active_at: later(state.active_at, at),
-  };
+  });
 }
 
 export function needsReply(state: ChatState, by: string | null, moment: Moment): ChatState {
   const waiting = startWait(
-    reopen({ ...state, ...NO_BOT, active_at: moment.now }, moment),
+    reopen(changed(state, NO_BOT, { active_at: moment.now }), moment),
     moment.now,
     moment,
   );
@@ -55,14 +54,12 @@ export function answers(state: ChatState, message: MessageRow): boolean {
 export function replied(state: ChatState, message: MessageRow, moment: Moment): ChatState {
   if (isAutomatic(state, message)) return state;
   const { id, author_id: by, meta } = message;
-  const spoken: ChatState = {
-    ...state,
-    ...NO_BOT,
+  const spoken: ChatState = changed(state, NO_BOT, {
     last_reply_at: moment.now,
     active_at: moment.now,
     busy_until: shifted(moment.now, LIMITS.busyMs),
     routed: state.routed && by !== state.assignee_id,
-  };
+  });
   // An assignee's own late reply must not mark what they have not seen as seen.
   const isFlagged = meta.holding && (!state.wait || by !== state.assignee_id);
   if (!answers(state, message)) return isFlagged ? needsReply(spoken, by, moment) : spoken;
@@ -70,7 +67,7 @@ export function replied(state: ChatState, message: MessageRow, moment: Moment): 
   // A second holding answer leaves the team's own wait running.
   const isTeamsWait = state.wait !== null && state.wait.asked_at === undefined;
   const held = isTeamsWait
-    ? { ...spoken, ended_wait: withFurtherReply(state.ended_wait, id) }
+    ? changed(spoken, { ended_wait: withFurtherReply(state.ended_wait, id) })
     : endWait(spoken, 'replied', by, id);
   return needsReply(held, by, moment);
 }
@@ -79,6 +76,11 @@ export function withdrawReply(state: ChatState, replyId: string, moment: Moment)
   const ended = state.ended_wait;
   if (!ended?.reply_ids.includes(replyId)) return state;
   const reply_ids = ended.reply_ids.filter((id) => id !== replyId);
-  if (reply_ids.length > 0) return { ...state, ended_wait: { ...ended, reply_ids } };
-  return withNews(resumeWait(reopen({ ...state, active_at: moment.now }, moment)), 'resumed', null, moment);
+  if (reply_ids.length > 0) return changed(state, { ended_wait: { ...ended, reply_ids } });
+  return withNews(
+    resumeWait(reopen(changed(state, { active_at: moment.now }), moment)),
+    'resumed',
+    null,
+    moment,
+  );
 }

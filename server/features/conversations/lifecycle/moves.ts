@@ -3,7 +3,7 @@ import { LIMITS } from '@team-inbox/contract';
 import { shifted } from '../../../core/clock';
 import type { Move } from './events';
 import { endAlarms, see, withNews, withWait } from './signals';
-import { type ChatState, isOff, type Moment, NO_BOT, type Wait } from './state';
+import { type ChatState, changed, isOff, type Moment, NO_BOT, type Wait } from './state';
 import { reopen, startWait } from './waits';
 
 export function changesPlace(state: ChatState, { to, departmentId = state.department_id }: Move): boolean {
@@ -42,33 +42,31 @@ function waitAfter(wait: Wait, from: string | null, move: Move, { now, team }: M
 /** The router passes on the giver and note of a released chat. A person's move replaces them. */
 function withHandOver(state: ChatState, from: string | null, { to, by, note, manner }: Move): ChatState {
   if (by === null) return state;
-  if (by === to) return { ...state, hand_over: null };
+  if (by === to) return changed(state, { hand_over: null });
   const isSingle = manner === 'handOver';
   const givers = isSingle ? [by, from] : [state.wait && from];
-  return {
-    ...state,
+  return changed(state, {
     hand_over: { by, note: note || undefined, in_bulk: !isSingle || undefined },
     handed_over_by: [...new Set(givers)].filter((id): id is string => id !== null && id !== to),
-  };
+  });
 }
 
 export function moved(state: ChatState, move: Move, moment: Moment): ChatState {
   const { to, by, explanation, manner, needsReply, departmentId = state.department_id } = move;
   const from = state.assignee_id;
   const isMove = changesPlace(state, move);
-  const placed: ChatState = {
-    ...state,
+  const placed: ChatState = changed(state, {
     assignee_id: to,
     department_id: departmentId,
     assignment_version: state.assignment_version + (isMove ? 1 : 0),
     routed: explanation !== undefined,
     with_stand_in: explanation?.why === 'oldest_turn',
-  };
+  });
   const changesHands = to !== from || (isMove && to === null);
   const revives = manner === 'handOver' || needsReply;
   if (!changesHands && !revives) return placed;
 
-  let next = revives ? reopen({ ...placed, ...NO_BOT }, moment) : placed;
+  let next = revives ? reopen(changed(placed, NO_BOT), moment) : placed;
   if (needsReply) next = startWait(next, moment.now, moment);
   if (next.wait) next = withWait(next, waitAfter(next.wait, to === from ? null : from, move, moment));
   next = withNews(withHandOver(endAlarms(next, ['unopened', 'closing']), from, move), 'moved', by, moment);
@@ -79,13 +77,12 @@ export function moved(state: ChatState, move: Move, moment: Moment): ChatState {
   if (to === null && from !== null && by !== null && from !== by && manner !== 'leaving') {
     next = see(next, from, false);
   }
-  return {
-    ...next,
+  return changed(next, {
     // A tag does not overrule a person who took the chat out of its department.
     department_id: move.departmentId === null ? null : next.department_id,
     new_to_assignee: to !== null && (to !== by || manner === 'unseen'),
     assigned_at: moment.now,
     // Or clearing out someone's old chats would put them all ahead of today's customers.
     active_at: manner === 'leaving' || (manner === 'bulk' && to === null) ? state.active_at : moment.now,
-  };
+  });
 }

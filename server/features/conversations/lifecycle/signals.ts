@@ -1,11 +1,19 @@
 // A chat's news and alarms: what people should hear of, from which its alerts are worked out.
-import type { Alarm, ChatState, Moment, NewsCause, Signal, Wait } from './state';
+import {
+  type Alarm,
+  type ChatState,
+  changed,
+  type Moment,
+  type NewsCause,
+  type Signal,
+  type Wait,
+} from './state';
 
 export const ALARMS: readonly Alarm[] = ['unanswered', 'unopened', 'closing'];
 
 /** Changes the wait, if there is one. */
 export function withWait(state: ChatState, patch: Partial<Wait>): ChatState {
-  return state.wait ? { ...state, wait: { ...state.wait, ...patch } } : state;
+  return state.wait ? changed(state, { wait: { ...state.wait, ...patch } }) : state;
 }
 
 /** Whoever caused news knows of it. In the queue that is `put_by`, so that someone else is told. */
@@ -13,8 +21,7 @@ export function withNews(state: ChatState, cause: NewsCause, by: string | null, 
   const { news, wait, assignee_id } = state;
   const isOwn = by !== null && by === assignee_id;
   const unseen = news?.seen_by.length === 0 ? news.messages : 0;
-  return {
-    ...state,
+  return changed(state, {
     news: {
       order: moment.order,
       cause,
@@ -27,7 +34,7 @@ export function withNews(state: ChatState, cause: NewsCause, by: string | null, 
       put_by: assignee_id === null ? (by ?? wait.put_by) : undefined,
       unopened_since: assignee_id === null || isOwn ? undefined : (wait.unopened_since ?? moment.now),
     },
-  };
+  });
 }
 
 function withAlarms(
@@ -35,11 +42,11 @@ function withAlarms(
   which: readonly Alarm[],
   change: (signal: Signal) => Signal | 'over',
 ): ChatState {
-  return which.reduce((changed, alarm) => {
-    const alarms = changed.wait?.alarms;
+  return which.reduce((current, alarm) => {
+    const alarms = current.wait?.alarms;
     const signal = alarms?.[alarm];
-    if (!signal || signal === 'over') return changed;
-    return withWait(changed, { alarms: { ...alarms, [alarm]: change(signal) } });
+    if (!signal || signal === 'over') return current;
+    return withWait(current, { alarms: { ...alarms, [alarm]: change(signal) } });
   }, state);
 }
 
@@ -59,9 +66,9 @@ export function raiseAlarm(state: ChatState, alarm: Alarm, { order, isClosed }: 
 export function see(state: ChatState, by: string, opened: boolean): ChatState {
   const mark = <Kind extends Signal>(signal: Kind): Kind =>
     signal.seen_by.includes(by) ? signal : { ...signal, seen_by: [...signal.seen_by, by] };
-  const seen = withAlarms({ ...state, news: state.news && mark(state.news) }, ALARMS, mark);
+  const seen = withAlarms(changed(state, { news: state.news && mark(state.news) }), ALARMS, mark);
   if (by !== state.assignee_id) return seen;
-  if (!opened) return { ...seen, hand_over: null };
+  if (!opened) return changed(seen, { hand_over: null });
   const looked = seen.wait?.unopened_since ? withWait(seen, { unopened_since: undefined }) : seen;
-  return { ...endAlarms(looked, ['unopened']), hand_over: null, new_to_assignee: false };
+  return changed(endAlarms(looked, ['unopened']), { hand_over: null, new_to_assignee: false });
 }

@@ -158,11 +158,47 @@ export const NEW_CHAT_STATE: ChatState = {
 
 export const STATE_FIELDS = Object.keys(NEW_CHAT_STATE) as (keyof ChatState)[];
 
+/** A copy with some fields replaced. An event makes about ten, and naming each field is many times quicker than a spread. */
+export function changed(state: ChatState, ...patches: (Partial<ChatState> | undefined)[]): ChatState {
+  const copy: ChatState = {
+    status: state.status,
+    blocked: state.blocked,
+    snoozed_until: state.snoozed_until,
+    urgent: state.urgent,
+    department_id: state.department_id,
+    assignee_id: state.assignee_id,
+    assignment_version: state.assignment_version,
+    new_to_assignee: state.new_to_assignee,
+    handed_over_by: state.handed_over_by,
+    last_inbound_at: state.last_inbound_at,
+    waiting_since: state.waiting_since,
+    wait_order: state.wait_order,
+    wait_stage: state.wait_stage,
+    queued: state.queued,
+    is_load: state.is_load,
+    assigned_at: state.assigned_at,
+    routed: state.routed,
+    with_stand_in: state.with_stand_in,
+    last_reply_at: state.last_reply_at,
+    busy_until: state.busy_until,
+    active_at: state.active_at,
+    wait: state.wait,
+    ended_wait: state.ended_wait,
+    hand_over: state.hand_over,
+    news: state.news,
+    undo: state.undo,
+    bot_flow_id: state.bot_flow_id,
+    bot_node_id: state.bot_node_id,
+    bot_state: state.bot_state,
+  };
+  return Object.assign(copy, ...patches);
+}
+
 /** The values that `state` has where `other` differs from it. */
 export function differences(state: ChatState, other: ChatState): Partial<ChatState> {
-  return Object.fromEntries(
-    STATE_FIELDS.filter((field) => state[field] !== other[field]).map((field) => [field, state[field]]),
-  );
+  const differing: Record<string, unknown> = {};
+  for (const field of STATE_FIELDS) if (state[field] !== other[field]) differing[field] = state[field];
+  return differing;
 }
 
 /** Someone who has been removed counts as off for as long as chats still name them. */

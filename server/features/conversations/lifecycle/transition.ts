@@ -10,6 +10,7 @@ import { endAlarms, raiseAlarm, see, withNews, withWait } from './signals';
 import {
   awaitsPerson,
   type ChatState,
+  changed,
   differences,
   isOff,
   isStale,
@@ -34,11 +35,11 @@ function replyFailed(state: ChatState, { message }: EventOf<'replyFailed'>, mome
 
 function archived(state: ChatState, by: string): ChatState {
   const ended = endWait(state, 'archived', by);
-  return { ...ended, ...NO_BOT, status: 'archived', snoozed_until: null, urgent: false, busy_until: null };
+  return changed(ended, NO_BOT, { status: 'archived', snoozed_until: null, urgent: false, busy_until: null });
 }
 
 function noReplyNeeded(state: ChatState, by: string): ChatState {
-  return { ...endWait(state, 'no_reply_needed', by), busy_until: null };
+  return changed(endWait(state, 'no_reply_needed', by), { busy_until: null });
 }
 
 const CLEARINGS: Record<Clearing, (state: ChatState, by: string) => ChatState> = {
@@ -57,12 +58,12 @@ function unarchived(state: ChatState, by: string, moment: Moment): ChatState {
 
 /** A chat that its flow did not answer is announced as a new one is. */
 function botEnded(state: ChatState, answered: boolean, moment: Moment): ChatState {
-  const left = { ...state, ...NO_BOT };
+  const left = changed(state, NO_BOT);
   if (answered) return endWait(left, 'bot', null);
   if (!state.wait || !state.news) return left;
   const unopened_since = state.assignee_id ? moment.now : undefined;
   const news = { ...state.news, order: moment.order, seen_by: [] };
-  return withWait({ ...left, news }, { resumed_at: moment.now, unopened_since });
+  return withWait(changed(left, { news }), { resumed_at: moment.now, unopened_since });
 }
 
 function botHandedOff(state: ChatState, event: EventOf<'botHandedOff'>, moment: Moment): ChatState {
@@ -84,7 +85,7 @@ function react(state: ChatState, event: ChatEvent, moment: Moment): ChatState {
     case 'customerWrote':
       return customerWrote(state, event.message, moment);
     case 'customerCameBy':
-      return { ...state, last_inbound_at: later(state.last_inbound_at, event.at) };
+      return changed(state, { last_inbound_at: later(state.last_inbound_at, event.at) });
     case 'replied':
       return replied(state, event.message, moment);
     case 'replyFailed':
@@ -101,7 +102,7 @@ function react(state: ChatState, event: ChatEvent, moment: Moment): ChatState {
       return moved(state, event, moment);
     case 'undone': {
       const assignment_version = state.assignment_version + (state.undo?.of === 'move' ? 1 : 0);
-      return { ...state, ...state.undo?.earlier, assignment_version };
+      return changed(state, state.undo?.earlier, { assignment_version });
     }
     case 'seen':
       return see(state, event.by, event.opened);
@@ -118,12 +119,12 @@ function react(state: ChatState, event: ChatEvent, moment: Moment): ChatState {
     case 'snoozed': {
       const ended = endWait(state, 'snoozed', event.by);
       const routed = state.routed && event.by !== state.assignee_id;
-      return { ...ended, ...NO_BOT, status: 'open', snoozed_until: event.until, routed, busy_until: null };
+      return changed(ended, NO_BOT, { status: 'open', snoozed_until: event.until, routed, busy_until: null });
     }
     case 'woke':
       return woke(state, event.by, moment);
     case 'urgencySet':
-      return { ...state, urgent: event.urgent, active_at: event.urgent ? moment.now : state.active_at };
+      return changed(state, { urgent: event.urgent, active_at: event.urgent ? moment.now : state.active_at });
     case 'coverChanged':
       return coverChanged(state, event.keep, moment);
     case 'departmentDeleted':
@@ -131,7 +132,11 @@ function react(state: ChatState, event: ChatEvent, moment: Moment): ChatState {
     case 'botStarted':
       return reopen(state, moment);
     case 'botPaused':
-      return { ...state, bot_flow_id: event.flowId, bot_node_id: event.nodeId, bot_state: event.memory };
+      return changed(state, {
+        bot_flow_id: event.flowId,
+        bot_node_id: event.nodeId,
+        bot_state: event.memory,
+      });
     case 'botEnded':
       return botEnded(state, event.answered, moment);
     case 'botHandedOff':
@@ -152,7 +157,7 @@ function withConsequences(reacted: ChatState, { now, team }: Moment): ChatState 
     now,
   );
   const { wait, assignee_id, busy_until } = current;
-  const state = { ...current, wait_stage: stageAt(current, now) };
+  const state = changed(current, { wait_stage: stageAt(current, now) });
   state.department_id = departmentOf(state.department_id, team.routing)?.id ?? null;
   state.waiting_since = wait?.since ?? null;
   state.wait_order = wait?.order ?? state.wait_order;
@@ -182,11 +187,11 @@ const HARMLESS: readonly ChatEvent['type'][] = ['seen', 'urgencySet', 'coverChan
 
 function undoAfter(before: ChatState, after: ChatState, event: ChatEvent, { now }: Moment): Undo | null {
   // A flow that was stopped stays stopped: the answer that it waited for may have been dropped meanwhile.
-  const earlier = (): Partial<ChatState> => ({
-    ...differences({ ...before, ...(!after.bot_flow_id && NO_BOT) }, after),
-    new_to_assignee: before.new_to_assignee,
-    queued: before.queued,
-  });
+  const earlier = (): Partial<ChatState> =>
+    Object.assign(differences(after.bot_flow_id ? before : changed(before, NO_BOT), after), {
+      new_to_assignee: before.new_to_assignee,
+      queued: before.queued,
+    });
   if (event.type === 'snoozed') return { of: 'snooze', by: event.by, at: now, earlier: earlier() };
   if (event.type === 'blocked') return { of: 'block', by: event.by, at: now, earlier: earlier() };
   if (event.type === 'cleared')
@@ -209,5 +214,5 @@ export function transition(before: ChatState, event: ChatEvent, moment: Moment):
       : react(before, event, moment);
   const after = announced(before, withConsequences(reacted, moment), event, moment);
   const undo = undoAfter(before, after, event, moment);
-  return undo === after.undo ? after : { ...after, undo };
+  return undo === after.undo ? after : changed(after, { undo });
 }
