@@ -215,7 +215,11 @@ test('the unread line shows when a link opens the chat, with no cache and with a
 test('the unread line shows when the list of chats is slow to arrive', async () => {
   const { agent, path } = await teamWithChat(system);
   const { page } = await system.open(agent, { path: '/health' });
-  await page.route('**/conversations?*', (route) => setTimeout(() => route.continue().catch(() => {}), 1000));
+  const threadArrived = page.waitForResponse(/\/thread\b/).then((response) => response.finished());
+  await page.route('**/conversations?*', async (route) => {
+    await threadArrived;
+    await route.continue().catch(() => {});
+  });
   await page.goto(path);
   await page.getByText('1 unread message').waitFor();
 });

@@ -100,7 +100,9 @@ test('a swipe archives with undo, and takes a chat in one tap', async () => {
 
   await swipe(page, MARIA);
   await page.getByRole('button', { name: 'Archive', exact: true }).waitFor();
-  await page.waitForTimeout(600);
+  // A row that fails to stay open comes to rest back over its actions.
+  await (await row(page, MARIA).elementHandle()).waitForElementState('stable');
+  expect((await row(page, MARIA).boundingBox()).x).toBeLessThan(0);
   expect(await page.getByRole('button', { name: 'Archive', exact: true }).count()).toBe(1);
 
   await swipe(page, LENA);
