@@ -14,9 +14,20 @@ const project = (name: string, include: string[], settings = {}) => ({
   },
 });
 
+/** For `npm run check`: those of the `embedded` project that open no database and no port. */
+const QUICK = [
+  'contract/**/*.test.ts',
+  'server/adapters/metaWebhook.test.ts',
+  'server/cli/settings.test.ts',
+  'server/core/searchText.test.ts',
+  'server/features/bots/slots.test.ts',
+  'server/features/routing/router.test.ts',
+];
+
 export default defineConfig({
   test: {
     projects: [
+      project('quick', QUICK),
       project('embedded', ['{contract,server,standins}/**/*.test.ts']),
       ...(process.env.TEST_DATABASE_URL
         ? [
