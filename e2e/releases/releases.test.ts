@@ -20,8 +20,10 @@ const read = (version, name) =>
 
 test.each(versions)('the server database of %s opens whole', async (version) => {
   const home = await createTestDatabase();
-  await restore({ DATA_DIR: home.dataDir, DATABASE_URL: home.url }, join(FIXTURES, version, 'backup'));
-  const system = await startSystem({ home });
+  const backup = join(FIXTURES, version, 'backup');
+  await restore({ DATA_DIR: home.dataDir, DATABASE_URL: home.url }, backup);
+  const { created_at } = JSON.parse(readFileSync(join(backup, 'manifest.json')));
+  const system = await startSystem({ home, startsAt: Date.parse(created_at) });
   onTestFinished(() => system.close());
 
   const { server } = read(version, 'held');

@@ -7,8 +7,10 @@ import { join } from 'node:path';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { createTestDatabase, testDatabaseKind } from '../../testing/databases';
 import { connectEngine } from './embedded';
+import { checkpointGently } from './embeddedCheckpoint';
 import { copyRunningDatabase } from './embeddedCopy';
 import { startEngine } from './embeddedEngine';
+import { tableTidier } from './embeddedVacuum';
 import { embeddedFolder } from './open';
 
 async function newHome() {
@@ -150,6 +152,17 @@ describe.runIf(testDatabaseKind === 'embedded')('the embedded database', () => {
     expect(await value(await home.open(), 'select 1')).toBe(1);
   });
 
+  test('writes changed pages out ahead of a checkpoint', async () => {
+    const folder = embeddedFolder((await newHome()).dataDir);
+    const database = connectEngine({ folder });
+    onTestFinished(database.close);
+    await database.pool.query(`create table wide as select repeat('x', 1900) from generate_series(1, 8000)`);
+    await checkpointGently(database.pool, folder);
+    const cached = `select count(*) from upkeep.pg_buffercache where relfilenode = pg_relation_filenode('wide')`;
+    expect(await value(database, cached)).toBeLessThan(500);
+    expect(await value(database, 'select count(*) from wide')).toBe(8000);
+  });
+
   test('checkpoints and vacuums by itself', async () => {
     const database = await (await newHome()).open();
     const before = await value(database, 'select pg_current_wal_insert_lsn()');
@@ -159,6 +172,27 @@ describe.runIf(testDatabaseKind === 'embedded')('the embedded database', () => {
       expect(await value(database, `select redo_lsn > '${before}' from pg_control_checkpoint()`)).toBe(true);
       expect(await value(database, `select pg_stat_get_vacuum_count('churn'::regclass)`)).toBe(1);
     }, 30_000);
+  });
+
+  test('vacuums a large table only in a long lull, or once waiting has let it grow', async () => {
+    const database = connectEngine({ folder: embeddedFolder((await newHome()).dataDir) });
+    onTestFinished(database.close);
+    const churn = (rows) =>
+      database.pool.query(`insert into churn select repeat('x', 1900) from generate_series(1, ${rows});
+        delete from churn; select pg_stat_force_next_flush()`);
+    const tidy = tableTidier(database.pool);
+    async function vacuumsAfter(quietSteps) {
+      while (await tidy(0.1, quietSteps));
+      return value(database, `select pg_stat_get_vacuum_count('churn'::regclass)`);
+    }
+    await database.pool.query('create unlogged table churn (filler text)');
+    await churn(20_000);
+    expect(await vacuumsAfter(1)).toBe(0);
+    expect(await vacuumsAfter(5)).toBe(1);
+    await churn(20_000);
+    expect(await vacuumsAfter(0)).toBe(1);
+    await churn(15_000);
+    expect(await vacuumsAfter(0)).toBe(2);
   });
 
   test('leaves the event loop free during a slow query', async () => {
