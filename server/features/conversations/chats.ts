@@ -51,6 +51,13 @@ export async function loadChats(write: Write, ids: Iterable<string>): Promise<vo
   if (missing.length > 0) await storedChats(write, sql`id = any(${missing})`);
 }
 
+/** The database goes on to find their alerts while the chats are being decided. */
+export function loadChatsToChange(write: Write, ids: string[]): Promise<void> {
+  const loading = loadChats(write, ids);
+  askForAlerts(write, ids);
+  return loading;
+}
+
 export function heldChat(write: Write, id: string): ChatRow {
   return found(write.peek(conversations, id), 'chat');
 }
@@ -70,8 +77,10 @@ export function chatBatch<Input extends { chatId: string }, Output>(
   decide: (write: Write, chat: ChatRow, input: Input) => Output,
 ): Batch<Input, Output> {
   return async (write, inputs) => {
-    const chatIds = inputs.map((input) => input.chatId);
-    await Promise.all([loadChats(write, chatIds), askForAlerts(write, chatIds)]);
+    await loadChatsToChange(
+      write,
+      inputs.map((input) => input.chatId),
+    );
     return inputs.map((input) => write.orRefusal(() => decide(write, chatInUse(write, input.chatId), input)));
   };
 }

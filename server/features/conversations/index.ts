@@ -5,15 +5,15 @@ import { sql } from '../../core/database/reader';
 import { invalid } from '../../core/errors';
 import { toPage, wholeList } from '../../core/paging';
 import { isNotHidden, readOwn } from '../../core/records';
-import { contacts, messages, notes } from '../../core/schema/tables';
+import { contacts, messages } from '../../core/schema/tables';
 import type { Write } from '../../core/writes/write';
 import { addChatCommands } from './chatCommands';
 import { currentChat } from './chatNumbers';
 import type { ChatRow } from './chatRow';
-import { getChat, insertChat, readChat, readChats, selectChats } from './chats';
+import { insertChat, readChat, readChats, selectChats } from './chats';
 import { addClearingRoutes } from './clearing';
 import { countTabs, countWaiting, readInboxPage } from './inboxQueries';
-import { insertNote } from './notes';
+import { addNotes } from './notes';
 import { addQuietChatRoutes } from './quietChats';
 import { searchChats } from './search';
 import { AFTER_EVERY_POSITION, readThread } from './thread';
@@ -73,19 +73,6 @@ export function conversationsFeature(context: Context): void {
   );
 
   route(api.addNote, ({ workspaceId, member, params, body }) =>
-    writes.run(workspaceId, async (write) => {
-      const chat = await getChat(write, params.id);
-      const client_id = body.client_id ?? null;
-      const [repeated] = await write.select(
-        notes,
-        sql`conversation_id = ${chat.id} and client_id = ${client_id}`,
-      );
-      const mention_ids = [...new Set(body.mention_ids)].filter(
-        (id) => write.members.get(id)?.status === 'active',
-      );
-      return (
-        repeated ?? insertNote(write, chat, { body: body.body, author_id: member.id, client_id, mention_ids })
-      );
-    }),
+    writes.batch(workspaceId, addNotes, { ...body, chatId: params.id, authorId: member.id }),
   );
 }

@@ -8,7 +8,7 @@ import type { RowChange } from '../../core/writes/heldRows';
 import { perWrite, type Write } from '../../core/writes/write';
 import { lineHead, poolIds } from '../assignment/queue';
 import type { ChatRow } from '../conversations/chatRow';
-import { heldChat, loadChats } from '../conversations/chats';
+import { heldChat, loadChatsToChange } from '../conversations/chats';
 import { conversations } from '../conversations/chatTable';
 import { lineId, passedOver } from '../conversations/derivedColumns';
 import { applyEvent } from '../conversations/lifecycle/applyEvent';
@@ -105,7 +105,7 @@ async function loadFront(
   const heads = await write.stored.rows<{ id: string }>(
     sql`select id from conversations where ${lineHead([...takers.keys()], canGo, count)}`,
   );
-  await loadChats(
+  await loadChatsToChange(
     write,
     heads.map(({ id }) => id),
   );

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { inQueueOrder, roomOf, routeChats } from './router';
+import { choose, inQueueOrder, poolOf, roomOf, routeChats } from './router';
 
 const SEEDED = { seed: 20270106, numRuns: 300 };
 const EVERYONE = { pools: {}, serving_admin_ids: [], departments: [] };
@@ -85,6 +85,31 @@ test('the longest waits go first, ties by arrival', () => {
           .slice(0, routed.length)
           .map((chat) => chat.id),
       );
+    }),
+    SEEDED,
+  );
+});
+
+test('a few chats in a large team are decided and explained as if every seat were asked', () => {
+  const teams = fc
+    .array(rosters, { minLength: 8 })
+    .map((some) => some.flat().map((seat, index) => ({ ...seat, id: `m${index}` })));
+  fc.assert(
+    fc.property(queues, teams, fc.nat(2), (many, seats, rank) => {
+      const chats = many.slice(0, 4).map((chat, index) => (index ? chat : { ...chat, rank }));
+      const settings = {
+        ...EVERYONE,
+        pools: { b: seats.filter((_, index) => index % 2).map(({ id }) => id) },
+      };
+      const decisions = routeChats(chats, seats, settings);
+      const oneByOne = chats.toSorted(inQueueOrder).flatMap((chat, index) => {
+        const { seat, explanation } = choose(poolOf(seats, chat.poolId, settings), chat);
+        if (!seat) return [];
+        seat.load += 1;
+        if (explanation.why === 'oldest_turn') seat.lastTurn = 100 + index;
+        return { chatId: chat.id, memberId: seat.id, explanation };
+      });
+      expect(decisions).toMatchObject(oneByOne);
     }),
     SEEDED,
   );

@@ -92,20 +92,32 @@ export function choose(
   return { seat: best, explanation: { why, passed_over } };
 }
 
+/**
+ * A large team, less the free seats that these chats cannot reach: each chat uses up at most one of the older turns.
+ * Nobody is passed over for being free, so the explanations stay whole.
+ */
+function withinReach(pool: Seat[], chats: readonly WaitingChat[]): Seat[] {
+  const named = new Set(chats.flatMap((chat) => [chat.contactAssigneeId, ...chat.skip, ...chat.lastChoice]));
+  const strictest = Math.max(...chats.map(({ rank }) => rank));
+  const free = pool.filter((seat) => !named.has(seat.id) && hasRoomFor(seat, strictest));
+  const beyond = new Set(free.sort((a, b) => a.lastTurn - b.lastTurn).slice(chats.length));
+  return pool.filter((seat) => !beyond.has(seat));
+}
+
 export function routeChats(
   chats: readonly WaitingChat[],
   roster: readonly Seat[],
   settings: Pools,
 ): Decision[] {
-  const seats = roster.map((seat) => ({ ...seat }));
-  const pools = new Map<string, Seat[]>();
-  let turn = seats.reduce((latest, seat) => Math.max(latest, seat.lastTurn), 0);
+  const poolIds = [...new Set(chats.map(({ poolId }) => poolId))];
+  const reachable = new Set(poolIds.flatMap((id) => withinReach(poolOf(roster, id, settings), chats)));
+  const seats = roster.filter((seat) => reachable.has(seat)).map((seat) => ({ ...seat }));
+  const pools = new Map(poolIds.map((id) => [id, poolOf(seats, id, settings)]));
+  let turn = roster.reduce((latest, seat) => Math.max(latest, seat.lastTurn), 0);
   const decisions: Decision[] = [];
 
   for (const chat of chats.toSorted(inQueueOrder)) {
-    const pool = pools.get(chat.poolId) ?? poolOf(seats, chat.poolId, settings);
-    pools.set(chat.poolId, pool);
-    const { seat, explanation } = choose(pool, chat);
+    const { seat, explanation } = choose(pools.get(chat.poolId) ?? [], chat);
     if (!seat) continue;
     const isTurn = explanation.why === 'oldest_turn';
     if (isTurn) seat.lastTurn = ++turn;
