@@ -1,8 +1,9 @@
 // Pushes to closed apps, through a gorush gateway that the operator runs.
+import type { IncomingMessage } from 'node:http';
 import { text } from 'node:stream/consumers';
 import { ANDROID_CHANNELS, CHIME_FILE } from '@team-inbox/contract';
 import { z } from 'zod';
-import { exchange, jsonPayload } from './graph/exchange';
+import { exchange, jsonPayload, type Payload } from './graph/exchange';
 import { ProviderError } from './messaging';
 import type { Push, PushGateway, PushOutcome } from './types';
 
@@ -16,6 +17,8 @@ const TOKENS_PER_NOTIFICATION = 500;
 /** `BadDeviceToken` is not among these, since the wrong `production` setting gives it too. */
 const DEAD_TOKEN = /\b(Unregistered|ExpiredToken|NotRegistered|Requested entity was not found)\b/i;
 const GATEWAY_TIMEOUT = 504;
+const REPEAT_ELSEWHERE = [307, 308];
+const MAX_REDIRECTS = 3;
 
 const Answer = z.object({
   counts: z.number(),
@@ -105,6 +108,15 @@ function readAnswer(
   return tokens.map((token) => failed.get(token) ?? { token, state: sync ? 'confirmed' : 'unconfirmed' });
 }
 
+async function post(url: URL, payload: Payload, timeoutMs: number, redirects = 0): Promise<IncomingMessage> {
+  const response = await exchange(url, { method: 'POST', credential: null, payload, timeoutMs, once: true });
+  const { statusCode = 0, headers } = response;
+  if (!REPEAT_ELSEWHERE.includes(statusCode) || !headers.location || redirects === MAX_REDIRECTS)
+    return response;
+  response.destroy();
+  return post(new URL(headers.location, url), payload, timeoutMs, redirects + 1);
+}
+
 export function createPushGateway({ url, sync, iosBundleId, timeoutMs }: GatewaySettings): PushGateway {
   const endpoint = new URL(`${url.replace(/(\/api\/push)?\/*$/, '')}/api/push`);
 
@@ -116,13 +128,7 @@ export function createPushGateway({ url, sync, iosBundleId, timeoutMs }: Gateway
       const payload = jsonPayload({
         notifications: groups.map((group) => notificationOf(group, iosBundleId)),
       });
-      const response = await exchange(endpoint, {
-        method: 'POST',
-        credential: null,
-        payload,
-        timeoutMs,
-        once: true,
-      });
+      const response = await post(endpoint, payload, timeoutMs);
       const [answer, status = 0] = [await text(response), response.statusCode];
       if (status < 300) return readAnswer(Answer.parse(JSON.parse(answer)), tokens, sync);
       return all(
@@ -131,7 +137,10 @@ export function createPushGateway({ url, sync, iosBundleId, timeoutMs }: Gateway
       );
     } catch (error) {
       return error instanceof ProviderError && error.failure === 'retry'
-        ? all('not_sent', 'The push gateway cannot be reached')
+        ? all(
+            'not_sent',
+            `The push gateway cannot be reached (${(error.cause as NodeJS.ErrnoException).code ?? 'timed out'})`,
+          )
         : all('no_answer', 'The push gateway gave no answer that could be read');
     }
   }

@@ -140,6 +140,11 @@ test('a push is confirmed only if a gateway in sync mode counts it and logs no f
   expect(await states({ hideToken: false, platforms: [1] })).toBe('confirmed dead_token refused refused');
   expect(await states({ platforms: [2], androidError: 'bad key' })).toBe(all('refused'));
   expect(await states({ sync: false }, { pushGatewaySync: false })).toBe(all('unconfirmed'));
+  const proxy = await listen(({ url }, response) =>
+    response.writeHead(308, { location: `${new URL(url, outside.pushUrl)}` }).end(),
+  );
+  onTestFinished(proxy.close);
+  expect(await states({}, { pushGatewayUrl: proxy.url })).toBe('confirmed dead_token refused confirmed');
   expect(await states({ mode: 'failing' })).toBe(all('not_sent'));
   expect(await states({ mode: 'slow' }, { timeoutMs: 50 })).toBe(all('no_answer'));
 });

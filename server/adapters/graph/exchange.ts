@@ -70,7 +70,9 @@ export function exchange(url: URL, options: Exchange): Promise<IncomingMessage> 
     });
     request.once('timeout', () => request.destroy(new Error('Timed out')));
     request.once('finish', () => request.destroyed || dropIfTrickling(request, timeoutMs));
-    request.on('error', () => reject(unanswered(once && connected && request.writableEnded)));
+    request.on('error', (cause) =>
+      reject(Object.assign(unanswered(once && connected && request.writableEnded), { cause })),
+    );
     if (!payload || Buffer.isBuffer(payload.content)) request.end(payload?.content);
     else {
       pipeline(payload.content, request, (error) => {

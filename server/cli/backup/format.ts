@@ -33,7 +33,7 @@ export async function listTables(client: PoolClient): Promise<Table[]> {
     select relname as name, array_agg(attname::text order by attnum) as columns,
       array_agg(attname::text order by attnum) filter (where attgenerated = '') as stored
     from pg_class join pg_attribute on attrelid = pg_class.oid and attnum > 0 and not attisdropped
-    where relkind = 'r' and relnamespace = current_schema()::regnamespace and relname <> 'schema_versions'
+    where relkind = 'r' and relnamespace = quote_ident(current_schema())::regnamespace and relname <> 'schema_versions'
     group by relname order by relname`);
   return rows;
 }

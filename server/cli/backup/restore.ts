@@ -73,10 +73,10 @@ async function withoutKeysAndIndexes(client: PoolClient, load: () => Promise<voi
   const { rows: parts } = await client.query<{ remove: string; add: string }>(`
     select 1 as turn, format('alter table %s drop constraint %I', conrelid::regclass, conname) as remove,
       format('alter table %s add constraint %I %s', conrelid::regclass, conname, pg_get_constraintdef(oid)) as add
-    from pg_constraint where contype = 'f' and connamespace = current_schema()::regnamespace
+    from pg_constraint where contype = 'f' and connamespace = quote_ident(current_schema())::regnamespace
     union all
     select 2, format('drop index %s', oid::regclass), pg_get_indexdef(oid) from pg_class
-    where relkind = 'i' and relnamespace = current_schema()::regnamespace
+    where relkind = 'i' and relnamespace = quote_ident(current_schema())::regnamespace
       and not exists (select from pg_constraint where conindid = pg_class.oid)
     order by turn`);
   for (const { remove } of parts) await client.query(remove);

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { createTestDatabase } from '../../testing/databases';
 import { binaryRows, readRowLayouts } from './binaryRows';
 import { Reader, sql } from './reader';
@@ -49,9 +49,25 @@ test('search words are stored once each, as their literal would be', async () =>
   expect(stored).toMatchObject(await db.rows(sql`select unnest(${literals}::text[])::tsvector as search`));
 });
 
-test.each([{ id: 'not an id' }, { at: 'soon' }, { count: 2 ** 31 }, { seq: 0.5 }, { name: 'a\0b' }])(
-  'a value that its column cannot hold is refused: %j',
-  async (row) => {
-    await expect(async () => readBack([row])).rejects.toThrow();
-  },
-);
+test.each([
+  { id: 'not an id' },
+  { at: 'soon' },
+  { count: 2 ** 31 },
+  { count: 0.5 },
+  { seq: 2 ** 64 },
+  { is_on: 'true' },
+  { id: `${crypto.randomUUID()}:x` },
+  { id: 'x'.repeat(36) },
+  { name: 'a\0b' },
+])('a value that its column cannot hold is refused: %j', async (row) => {
+  await expect(async () => readBack([row])).rejects.toThrow();
+});
+
+test('tables are found in a schema whose name has capitals', async () => {
+  const client = await pool.connect();
+  onTestFinished(() => client.query('rollback').then(() => client.release()));
+  await client.query(
+    'begin; create schema "TeamInbox"; set local search_path = "TeamInbox"; create table other (id uuid)',
+  );
+  expect(Object.keys(await readRowLayouts(new Reader(client)))).toEqual(['other']);
+});

@@ -21,6 +21,7 @@ export interface RowLayout {
 export type RowLayouts = Record<string, RowLayout>;
 
 const POSTGRES_EPOCH = Date.UTC(2000, 0);
+const UUID_CHARS = 36;
 const NULL_LENGTH = -1;
 const JSONB_VERSION = '\x01';
 /** Ends a word, and says that it has no positions. */
@@ -34,11 +35,16 @@ export async function readRowLayouts(db: Reader): Promise<RowLayouts> {
       select json_agg(json_build_object(
         'name', attname, 'oid', atttypid::int4, 'type', typname, 'element_oid', typelem::int4) order by attnum)
       from pg_attribute join pg_type on pg_type.oid = atttypid where attrelid = pg_class.oid and attnum > 0) as columns
-    from pg_class where relkind = 'r' and relnamespace = current_schema()::regnamespace`);
+    from pg_class where relkind = 'r' and relnamespace = quote_ident(current_schema())::regnamespace`);
   return Object.fromEntries(tables.map((table) => [table.name, table]));
 }
 
 const viewOf = ({ buffer, byteOffset, length }: Buffer): DataView => new DataView(buffer, byteOffset, length);
+
+function whole(number: number): number {
+  if (!Number.isSafeInteger(number)) throw new RangeError(`${number} is not a whole number.`);
+  return number;
+}
 
 class Output {
   bytes: Buffer;
@@ -74,7 +80,7 @@ class Output {
   /** Refuses a number that does not fit. */
   checkedInt(number: number, size: number): void {
     const start = this.reserve(size);
-    this.bytes.writeIntBE(number, start, size);
+    this.bytes.writeIntBE(whole(number), start, size);
   }
 
   text(text: string): void {
@@ -99,7 +105,8 @@ class Output {
 const encodeText: Encode = (out, text: string) => out.text(text);
 
 const encodeUuid: Encode = (out, id: string) => {
-  const start = out.reserve(id.length);
+  if (id.length !== UUID_CHARS) throw new RangeError('That is not an id.');
+  const start = out.reserve(UUID_CHARS);
   out.end = start + out.bytes.write(id.replaceAll('-', ''), start, 'hex');
 };
 
@@ -118,7 +125,7 @@ const ENCODINGS: Record<string, Encode> = {
   bool: (out, isTrue: boolean) => out.checkedInt(Number(isTrue), 1),
   int2: (out, number: number) => out.checkedInt(number, 2),
   int4: (out, number: number) => out.checkedInt(number, 4),
-  int8: (out, number: number) => out.int64(BigInt(number)),
+  int8: (out, number: number) => out.int64(BigInt(whole(number))),
   timestamptz: (out, time: string) => out.int64(BigInt(Date.parse(time) - POSTGRES_EPOCH) * 1000n),
   jsonb: (out, value: unknown) => out.text(JSONB_VERSION + JSON.stringify(value)),
   tsvector(out, spaced: string) {

@@ -157,10 +157,29 @@ describe.runIf(testDatabaseKind === 'embedded')('the embedded database', () => {
     const database = connectEngine({ folder });
     onTestFinished(database.close);
     await database.pool.query(`create table wide as select repeat('x', 1900) from generate_series(1, 8000)`);
-    await checkpointGently(database.pool, folder);
+    await checkpointGently(database, folder);
     const cached = `select count(*) from upkeep.pg_buffercache where relfilenode = pg_relation_filenode('wide')`;
     expect(await value(database, cached)).toBeLessThan(500);
     expect(await value(database, 'select count(*) from wide')).toBe(8000);
+  });
+
+  test('recovers from its log when the disk fails a sync ahead of a checkpoint', async () => {
+    const folder = embeddedFolder((await newHome()).dataDir);
+    const database = connectEngine({ folder });
+    onTestFinished(database.close);
+    await database.pool.query(`create table wide as select repeat('x', 1900) from generate_series(1, 8000)`);
+    const table = await open(
+      join(folder, await value(database, `select pg_relation_filepath('wide')`)),
+      'r+',
+    );
+    onTestFinished(() => table.close());
+    const sync = vi.spyOn(Object.getPrototypeOf(table), 'sync').mockImplementation(async function () {
+      if ((await this.stat()).ino !== (await table.stat()).ino) return;
+      await table.write(Buffer.alloc(8192), 0, 8192, 0);
+      throw Object.assign(new Error('The first page was lost'), { code: 'EIO', syscall: 'fsync' });
+    });
+    await checkpointGently(database, folder).finally(() => sync.mockRestore());
+    await expect.poll(() => value(database, 'select count(*) from wide'), { timeout: 30_000 }).toBe(8000);
   });
 
   test('checkpoints and vacuums by itself', async () => {

@@ -42,6 +42,7 @@ class ThreadSocket extends Duplex {
 
 interface Bridge {
   createSocket(): Duplex;
+  abandon(): Promise<void>;
   close(): Promise<void>;
 }
 
@@ -81,6 +82,7 @@ export function createBridge(options: EngineOptions): Bridge {
       });
       return newest;
     },
+    abandon: async () => void (await worker?.terminate()),
     close: () =>
       new Promise((resolve) => {
         newest = null;

@@ -5,6 +5,12 @@ import type { Pool } from 'pg';
 import { unlessGone } from '../../adapters/disk';
 import { syncPath } from '../../adapters/syncToDisk';
 
+export interface Engine {
+  pool: Pool;
+  /** Ends it as a crash would. The next query starts it again, recovering from the log. */
+  abandon(): Promise<void>;
+}
+
 const PAGES_PER_STEP = 500;
 /** Pages change again while the others are written. */
 const MAX_ROUNDS = 3;
@@ -18,7 +24,7 @@ async function writeOutChangedPages(pool: Pool, folder: string): Promise<void> {
     group by step`);
   for (const { pages, files } of steps) {
     await pool.query('select count(upkeep.pg_buffercache_evict(page)) from unnest($1::int[]) page', [pages]);
-    await Promise.all(files.map((file) => syncPath(join(folder, file)).catch(unlessGone)));
+    for (const file of files) await syncPath(join(folder, file)).catch(unlessGone);
   }
 }
 
@@ -34,6 +40,12 @@ async function prepare(pool: Pool, folder: string): Promise<void> {
   }
 }
 
-export function checkpointGently(pool: Pool, folder: string): Promise<void> {
-  return prepare(pool, folder).finally(() => pool.query('checkpoint'));
+export async function checkpointGently({ pool, abandon }: Engine, folder: string): Promise<void> {
+  try {
+    await prepare(pool, folder);
+  } catch (error) {
+    // The system may report lost pages only once. A checkpoint would then drop the log that still holds them.
+    if ((error as NodeJS.ErrnoException).syscall === 'fsync') return abandon();
+  }
+  await pool.query('checkpoint');
 }

@@ -43,6 +43,7 @@ export function tableTidier(pool: Pool): (changedShare: number, quietSteps: numb
       bytesWhenPutOff.delete(name);
       return true;
     }
+    // This stays after a forced vacuum, or each round would allow more growth than the last.
     const before = bytesWhenPutOff.get(name) ?? bytes;
     bytesWhenPutOff.set(name, before);
     return bytes > before * MAX_GROWTH_WHILE_WAITING;

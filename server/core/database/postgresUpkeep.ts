@@ -3,7 +3,8 @@ import type { Pool } from 'pg';
 
 const STEP_MS = 1000;
 /** A condition on `pg_class`. Another program may keep tables in the schema, which only their owner may tidy. */
-const IS_OURS = "relnamespace = current_schema()::regnamespace and pg_has_role(relowner, 'usage')";
+const IS_OURS =
+  "relnamespace = quote_ident(current_schema())::regnamespace and pg_has_role(relowner, 'usage')";
 
 /** Runs `step` every second. The returned function stops it and waits for a step under way. */
 export function startUpkeep(step: () => Promise<unknown>): () => Promise<void> {

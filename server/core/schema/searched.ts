@@ -21,7 +21,7 @@ export function messageText({ body, meta }: Pick<Message, 'body' | 'meta'>): str
     .join(' · ');
 }
 
-/** These three give a `tsvector` literal. */
+/** These three give words with spaces between them. */
 export function messageSearch(message: Pick<Message, 'body' | 'meta'>): string | null {
   // One broadcast would otherwise match in every chat it went to.
   if (message.meta.source === 'broadcast') return null;

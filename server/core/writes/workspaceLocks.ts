@@ -10,6 +10,9 @@ import type { Counters } from './write';
 /** A wrong guess costs a whole write, so servers that share a workspace soon stop guessing. */
 const WRITES_BEFORE_GUESSING = 20;
 
+/** The write has read the clock by then. */
+const MAX_WAIT_MS = 1000;
+
 export class WrongGuess extends Error {}
 
 interface Memory {
@@ -49,8 +52,9 @@ export class WorkspaceLocks {
     this.memories.delete(workspaceId);
     const locking = takeLock(client, workspaceId);
     if (memory && memory.undisturbed >= WRITES_BEFORE_GUESSING) {
+      const askedAt = performance.now();
       const confirmed = locking.then((locked) => {
-        if (!isAsLeft(memory, locked)) throw new WrongGuess();
+        if (!isAsLeft(memory, locked) || performance.now() - askedAt > MAX_WAIT_MS) throw new WrongGuess();
       });
       confirmed.catch(() => {});
       return { ...memory, confirmed };

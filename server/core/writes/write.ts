@@ -1,5 +1,5 @@
 // One transaction under a workspace's lock. Rows are changed in memory, then saved with their events and
-// jobs in one statement, so a batch of any size costs the same number of round trips.
+// jobs in one round trip, whatever the size of the batch.
 import type { Routing, Team } from '@team-inbox/contract';
 import type { Bus, Notice } from '../bus';
 import { iso } from '../clock';
@@ -146,7 +146,7 @@ export class Write {
     let isTracked = false;
     for (const key in patch as Partial<Row>) {
       const value = (patch as Partial<Row>)[key];
-      if (value === undefined || value === row[key]) continue;
+      if (value === undefined || value === row[key] || key === 'seq') continue;
       if (!isTracked) this.track(table, this.rowsOf(table).touch(row, false), options);
       isTracked = true;
       row[key] = value;

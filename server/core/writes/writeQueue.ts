@@ -1,6 +1,6 @@
 // The one write path. Requests that arrive while a workspace is writing share its next commit, in arrival order.
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import pg from 'pg';
+import type pg from 'pg';
 import type { Bus } from '../bus';
 import type { Clock } from '../clock';
 import type { RowLayouts } from '../database/binaryRows';
@@ -146,7 +146,7 @@ export class WriteQueue {
   }
 
   private async settle(workspaceId: string, requests: Request[], overlap: Overlap): Promise<void> {
-    const progress = { deciding: false };
+    const progress = { isSafeToRerun: false };
     try {
       const results = await this.commit(workspaceId, requests, progress, overlap);
       for (const [index, request] of requests.entries()) {
@@ -157,7 +157,7 @@ export class WriteQueue {
       overlap.release();
       if (error instanceof WrongGuess) return this.settle(workspaceId, requests, overlap);
       // Only a failure that is known to have changed nothing is safe to run again.
-      if (progress.deciding && requests.length > 1) {
+      if (progress.isSafeToRerun && requests.length > 1) {
         for (const request of requests) {
           await this.settle(workspaceId, [request], overlap);
           overlap.release();
@@ -171,7 +171,7 @@ export class WriteQueue {
   private async commit(
     workspaceId: string,
     requests: Request[],
-    progress: { deciding: boolean },
+    progress: { isSafeToRerun: boolean },
     overlap: Overlap,
   ): Promise<unknown[]> {
     const { write, results, commit } = await onOneConnection(this.pool, async (client) => {
@@ -183,9 +183,9 @@ export class WriteQueue {
         results = await decide(write, requests);
         for (const step of this.lastSteps) await step(write);
       } finally {
-        // If one of these failed, later queries said only that the transaction was aborted.
         await lock.confirmed;
-        progress.deciding = true;
+        progress.isSafeToRerun = true;
+        // If one of these failed, later queries said only that the transaction was aborted.
         await write.postponedAnswers();
       }
       await write.finishPostponed();
@@ -193,13 +193,13 @@ export class WriteQueue {
       overlap.release();
       // By the next turn the save has either failed or left, and the commit can follow without waiting for it.
       await Promise.race([sealing, nextTurn()]);
-      progress.deciding = false;
-      const saving = sealing.catch((error: unknown) => {
+      progress.isSafeToRerun = false;
+      const committing = client.query('commit').then(({ command }) => {
         // A save that the database refuses turns the commit into a rollback.
-        progress.deciding = error instanceof pg.DatabaseError;
-        throw error;
+        progress.isSafeToRerun = command === 'ROLLBACK';
       });
-      const [commit] = await Promise.all([saving, client.query('commit')]);
+      await Promise.allSettled([sealing, committing]);
+      const [commit] = await Promise.all([sealing, committing]);
       this.locks.remember(lock, write.counters);
       return { write, results, commit };
     });
