@@ -16,13 +16,13 @@ export function DepartmentsCard({
   routing: Routing;
   turns: Workload['departments'];
 }): ReactNode {
-  const members = useMembers();
+  const memberIds = new Set(useMembers().map(({ id }) => id));
   const [editing, setEditing] = useState<{ department?: Department } | null>(null);
   return (
     <Card flush title={t('departments.title')}>
       {routing.departments.map((department) => {
         const turn = turns.find(({ department_id }) => department_id === department.id);
-        const count = members.filter(({ id }) => department.member_ids.includes(id)).length;
+        const count = department.member_ids.filter((id) => memberIds.has(id)).length;
         const tags = department.tags.join(', ');
         return (
           <ListRow

@@ -24,7 +24,9 @@ export function HoursCard(): ReactNode {
   const { active, count, gaps } = useMemo(() => {
     const active = members.filter(({ status }) => status === 'active');
     const weeks = active.flatMap(({ shifts }) => shifts ?? []);
-    return { active, count: weeks.length, gaps: weekText(uncoveredWeek(week, weeks)) };
+    // A large team shares a few patterns.
+    const patterns = new Map(weeks.map((shifts) => [JSON.stringify(shifts), shifts]));
+    return { active, count: weeks.length, gaps: weekText(uncoveredWeek(week, [...patterns.values()])) };
   }, [members, week]);
   const summary = [
     week ? weekText(week) : t('hours.alwaysOpen'),

@@ -6,6 +6,7 @@ import { afterPaint } from '../../utils/afterPaint';
 const PERMISSION_WAIT_MS = 300;
 
 let context: AudioContext | undefined;
+let samples: Float32Array | undefined;
 
 function wake(): Promise<void> {
   context ??= new AudioContext();
@@ -22,7 +23,7 @@ export function prepareChime(): void {
 export async function playChime(): Promise<boolean> {
   await Promise.race([wake(), new Promise((resolve) => setTimeout(resolve, PERMISSION_WAIT_MS))]);
   if (context?.state !== 'running') return false;
-  const samples = chimeSamples();
+  samples ??= chimeSamples();
   const source = context.createBufferSource();
   const buffer = context.createBuffer(1, samples.length, CHIME_RATE);
   buffer.getChannelData(0).set(samples);
