@@ -1,2 +1,5 @@
 // The entry point, on every platform.
-import './src/launch';
+import { registerRootComponent } from 'expo';
+import { App } from './App';
+
+registerRootComponent(App);

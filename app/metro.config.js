@@ -4,6 +4,11 @@ const { getDefaultConfig } = require('expo/metro-config');
 const config = getDefaultConfig(__dirname);
 config.resolver.assetExts.push('wasm', 'woff2');
 
+// A module runs when it is first used, so the first screen does not wait for the code of every other.
+config.transformer.getTransformOptions = async (_, { platform }) => ({
+  transform: { experimentalImportSupport: true, inlineRequires: platform === 'web' },
+});
+
 config.resolver.resolveRequest = (context, name, platform) => {
   // Zod's translations, which the app never uses, would add 40 kB to the first load.
   if (/[\\/]zod[\\/]/.test(context.originModulePath) && name.startsWith('../locales/index.')) {

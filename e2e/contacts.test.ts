@@ -102,12 +102,12 @@ test('a contact with no number or handle is listed with their channel, and their
 
 test('a screen that cannot be downloaded says so, and opens on another try', async () => {
   const { page } = await system.open((await system.createTeam()).agent, { size: 'desktop' });
+  await page.route('**/later-*.js', (route) => route.abort());
+  await page.reload();
   await page.getByText('No conversations yet').waitFor();
-  await page.route('**/ContactsScreen-*.js', (route) => route.abort(), { times: 1 });
   await page.getByText('Contacts', { exact: true }).click();
   await page.getByText('cannot be reached').waitFor();
-  // A failed download is remembered for half a second.
-  await page.waitForTimeout(600);
+  await page.unroute('**/later-*.js');
   await press(page, 'Try again');
   await page.getByText('No contacts yet').waitFor();
 });

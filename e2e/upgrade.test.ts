@@ -2,10 +2,12 @@
 import { cp, mkdtemp, readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { gunzipSync } from 'node:zlib';
 import { afterAll, afterEach, beforeAll, expect, test } from 'vitest';
 import { findWebApp } from '../server/cli/running';
-import { teamWithChat } from './support/chatting';
+import { bubble, teamWithChat } from './support/chatting';
 import { fill, press } from './support/controls';
+import { cutOffApi, oldCacheText } from './support/cutOff';
 import { startSystem } from './support/system';
 
 let system = null;
@@ -43,13 +45,11 @@ test('a screen that the old app can no longer fetch offers a reload, which keeps
   const { agent, path } = await teamWithChat(system);
   const { page } = await system.open(agent, { path });
   await fill(page, 'Message', 'Half a thought');
-  await upgrade('x');
-  await press(page, 'More actions');
-  await press(page, 'Contact profile');
+  await page.route('**/later-*.js', (route) => upgrade('x').then(() => route.continue()), { times: 1 });
+  await page.reload();
   await page.getByText('Team Inbox has been updated').waitFor();
   await press(page, 'Reload');
   await page.getByText('+15555550101').filter({ visible: true }).first().waitFor();
-  await page.goto(path);
   expect(await page.getByLabel('Message', { exact: true }).inputValue()).toBe('Half a thought');
 });
 
@@ -74,4 +74,44 @@ test('the stored app gives way to the new one at the next load, and holds no dat
     '/offline-register.js',
   ]);
   expect(await (await page.goto('/openapi.json')).json()).toHaveProperty('openapi');
+});
+
+test('the SQLite cache of 0.1.0 is read offline, and then leaves nothing behind', async () => {
+  const sample = await readFile(new URL('support/files/browser-cache-0.1.0.json.gz', import.meta.url));
+  const { serverUrl, memberId, files } = JSON.parse(gunzipSync(sample).toString());
+  const { agent } = await system.createTeam();
+  const { page, crashes } = await system.open(agent);
+  await page.getByText('No conversations yet').waitFor();
+  await page.goto('/health');
+  // The sample becomes this member's. Each text keeps its length, so the database stays whole.
+  expect(system.url).toHaveLength(serverUrl.length);
+  const own = files.map((file) => file.replaceAll(serverUrl, system.url).replaceAll(memberId, agent.id));
+  await page.evaluate(async (contents) => {
+    await new Promise((resolve) =>
+      indexedDB.deleteDatabase('team-inbox-cache').addEventListener('success', resolve),
+    );
+    const root = await navigator.storage.getDirectory();
+    const folder = await root.getDirectoryHandle('expo-sqlite', { create: true });
+    for (const [index, bytes] of contents.entries()) {
+      const file = await (await folder.getFileHandle(`file${index}`, { create: true })).createWritable();
+      await file.write(Uint8Array.from(bytes, (byte) => byte.charCodeAt(0)));
+      await file.close();
+    }
+  }, own);
+  expect(await oldCacheText(page)).toContain('parcel');
+
+  await cutOffApi(page);
+  await page.goto('/');
+  await press(page, /^Maya Lind/);
+  await bubble(page, 'Where is my parcel?').waitFor();
+  expect(await oldCacheText(page)).not.toContain('parcel');
+
+  // The last page's worker may not have let go of the files yet, which leaves them to the next launch.
+  async function leftAfterLaunch() {
+    await page.reload();
+    await bubble(page, 'Where is my parcel?').waitFor();
+    return oldCacheText(page);
+  }
+  await expect.poll(leftAfterLaunch, { timeout: 60_000 }).toBe('');
+  expect(crashes).toEqual([]);
 });

@@ -13,7 +13,9 @@ export type Twins = [
     typeof import('./components/thread/VideoPlayer')
   >,
   Fits<typeof import('./components/ui/DateTimeField.web'), typeof import('./components/ui/DateTimeField')>,
+  Fits<typeof import('./components/ui/Stack.web'), typeof import('./components/ui/Stack')>,
   Fits<typeof import('./components/ui/SwitchMark.web'), typeof import('./components/ui/SwitchMark')>,
+  HasSameNames<typeof import('./components/ui/gestures.web'), typeof import('./components/ui/gestures')>,
   Fits<typeof import('./components/ui/keyboard.web'), typeof import('./components/ui/keyboard')>,
   HasSameNames<typeof import('./components/ui/motion.web'), typeof import('./components/ui/motion')>,
   HasSameNames<typeof import('./components/ui/svg.web'), typeof import('./components/ui/svg')>,
@@ -22,8 +24,7 @@ export type Twins = [
   Fits<typeof import('./hooks/chat/useSound.web'), typeof import('./hooks/chat/useSound')>,
   Fits<typeof import('./hooks/inbox/usePointerMenu.web'), typeof import('./hooks/inbox/usePointerMenu')>,
   Fits<typeof import('./hooks/keys/useShortcuts.web'), typeof import('./hooks/keys/useShortcuts')>,
-  Fits<typeof import('./launch.web'), typeof import('./launch')>,
-  Fits<typeof import('./screens/chat/WarmChat.web'), typeof import('./screens/chat/WarmChat')>,
+  Fits<typeof import('./screens/chat/ChatSlot.web'), typeof import('./screens/chat/ChatSlot')>,
   Fits<typeof import('./services/addressBook.web'), typeof import('./services/addressBook')>,
   Fits<typeof import('./services/filePicker.web'), typeof import('./services/filePicker')>,
   Fits<typeof import('./services/jpeg.web'), typeof import('./services/jpeg')>,
@@ -33,4 +34,5 @@ export type Twins = [
   Fits<typeof import('./services/upgrade.web'), typeof import('./services/upgrade')>,
   Fits<typeof import('./storage/deviceStorage.web'), typeof import('./storage/deviceStorage')>,
   Fits<typeof import('./theme/fonts.web'), typeof import('./theme/fonts')>,
+  Fits<typeof import('./theme/tamagui.web'), typeof import('./theme/tamagui')>,
 ];

@@ -17,8 +17,19 @@ export async function cutOffApi(page: Page): Promise<() => Promise<void>> {
   };
 }
 
-/** The cache shows no sign of having been saved, so its files are read. */
+/** The cache shows no sign of having been saved, so its rows are read. */
 export function cacheText(page: Page): Promise<string> {
+  return page.evaluate(async () => {
+    const opening = indexedDB.open('team-inbox-cache');
+    await new Promise((resolve) => opening.addEventListener('success', resolve));
+    const reading = opening.result.transaction('rows').objectStore('rows').getAll();
+    await new Promise((resolve) => reading.addEventListener('success', resolve));
+    return reading.result.join();
+  });
+}
+
+/** What is left of the files in which release 0.1.0 kept the cache. */
+export function oldCacheText(page: Page): Promise<string> {
   return page.evaluate(async () => {
     let text = '';
     const entries = [await navigator.storage.getDirectory()];
@@ -35,6 +46,7 @@ export function keptFiles(page: Page): Promise<number> {
   return page.evaluate(async () => {
     let count = 0;
     for (const { name } of await indexedDB.databases()) {
+      if (name === 'team-inbox-cache') continue;
       const opening = indexedDB.open(name);
       await new Promise((resolve) => opening.addEventListener('success', resolve));
       const [store] = opening.result.objectStoreNames;

@@ -18,7 +18,7 @@ interface State {
   error: Error | null;
 }
 
-/** In a browser, a rarely opened screen is downloaded on first use. */
+/** In a browser, the screens other than Inbox are a second download. */
 const isDownloadFailure = (error: Error): boolean => error.name === 'AsyncRequireError';
 
 function DownloadFailure({ onRetry }: { onRetry: () => void }): ReactNode {

@@ -1,6 +1,9 @@
-// Starts i18next, with keys checked against the English resources.
+// Starts i18next, with keys checked against the English resources, and gives zod its plain messages.
+
+import { plainProblem } from '@team-inbox/contract';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
+import { z } from 'zod';
 import { en } from './en';
 
 declare module 'i18next' {
@@ -16,6 +19,8 @@ i18next.use(initReactI18next).init({
   // React escapes text itself.
   interpolation: { escapeValue: false },
 });
+
+z.config({ customError: plainProblem });
 
 /** The language never changes while the app runs, so components need no hook. */
 export const t = i18next.t;

@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { NameSheet } from '../components/NameSheet';
 import { useAccountStatus, useMe, useSelector } from '../hooks/selectors';
+import { LaterParts } from '../screens/laterPart';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
 import { SignInScreen } from '../screens/signin/SignInScreen';
 import { MainNavigator } from './MainNavigator';
@@ -32,6 +33,7 @@ export function AccountGate(): ReactNode {
   return (
     <>
       <MainNavigator key={memberId} />
+      <LaterParts />
       <AskNameOnce />
     </>
   );

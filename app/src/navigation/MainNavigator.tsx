@@ -6,17 +6,16 @@ import {
   type ComponentType,
   type ReactElement,
   type ReactNode,
-  Suspense,
   startTransition,
   useEffect,
   useState,
 } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { Platform, useWindowDimensions } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { AlertBanner } from '../components/alerts/AlertBanner';
 import { DrawerPanel } from '../components/drawer/DrawerPanel';
 import { ErrorBoundary } from '../components/ErrorBoundary';
-import { Header, Screen, Skeleton } from '../components/ui';
+import { Header } from '../components/ui';
 import { useReducedMotion } from '../components/ui/motion';
 import { useOpenRoutes } from '../hooks/ui/useOpenRoutes';
 import { t } from '../locales';
@@ -38,17 +37,7 @@ function frameScreen({ route, children }: { route: { name: RouteName }; children
   const title = t(`common.screens.${route.name}`);
   return (
     <SafeAreaView {...KEEPS_LAYOUT} role="main" edges={['left', 'right']} style={{ flex: 1 }}>
-      <ErrorBoundary header={<Header title={title} />}>
-        <Suspense
-          fallback={
-            <Screen title={title}>
-              <Skeleton />
-            </Screen>
-          }
-        >
-          {children}
-        </Suspense>
-      </ErrorBoundary>
+      <ErrorBoundary header={<Header title={title} />}>{children}</ErrorBoundary>
     </SafeAreaView>
   );
 }
@@ -94,7 +83,7 @@ export function MainNavigator(): ReactNode {
   const split = useIsSplit();
   const [current, setCurrent] = useState<RouteName | null>(null);
   const ready = current !== null;
-  // A transition, so that the new screen is drawn before the drawer catches up with it.
+  // A transition, so that the new screen is drawn before the drawer and the tab's title catch up with it.
   const noteCurrent = (): void =>
     startTransition(() =>
       setCurrent((navigationRef.getCurrentRoute()?.name as RouteName | undefined) ?? null),
@@ -103,6 +92,10 @@ export function MainNavigator(): ReactNode {
   useEffect(() => {
     if (current) fitChatToWidth(split);
   }, [current, split]);
+  useEffect(() => {
+    if (current && Platform.OS === 'web')
+      document.title = `${t(`common.screens.${current}`)} · ${t('common.appName')}`;
+  }, [current]);
   useEffect(() => {
     if (!ready) return;
     runWaitingMove();
@@ -114,9 +107,7 @@ export function MainNavigator(): ReactNode {
       ref={navigationRef}
       linking={linking}
       theme={{ ...base, colors: { ...base.colors, background: palette.page, card: palette.page } }}
-      documentTitle={{
-        formatter: (options) => [options?.title, t('common.appName')].filter(Boolean).join(' · '),
-      }}
+      documentTitle={{ enabled: false }}
       onReady={noteCurrent}
       onStateChange={noteCurrent}
     >

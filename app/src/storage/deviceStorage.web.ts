@@ -1,8 +1,7 @@
-// A browser's storage. Only one tab can open SQLite, so what must never be lost is kept where all can.
-
-import { openDatabaseAsync } from 'expo-sqlite';
-import { createStore, del, entries, get, set, type UseStore } from 'idb-keyval';
-import { sqliteRows } from './sqliteRows';
+// A browser's storage. One tab keeps the cache, and all share what must never be lost.
+import { createStore, del, entries, get, promisifyRequest, set, type UseStore } from 'idb-keyval';
+import { indexedRows } from './indexedRows';
+import { withSqliteCache } from './sqliteCache';
 import type { DeviceStorage, FileStore, OtherTabs, PictureStore, RowStore, SecretStore } from './types';
 
 /** Long enough for a page that is being reloaded to let go. */
@@ -23,14 +22,21 @@ function takeLock(): Promise<boolean> {
   });
 }
 
-async function openTabCache(): Promise<RowStore> {
-  // Locks, like SQLite's file system, exist only on https and localhost.
-  if (!navigator.locks) return noCache;
+async function leadsTabs(): Promise<boolean> {
   for (let tries = 1; !(await takeLock()); tries++) {
-    if (tries === LOCK_TRIES) return noCache;
+    if (tries === LOCK_TRIES) return false;
     await new Promise((resolve) => setTimeout(resolve, LOCK_RETRY_MS));
   }
-  return sqliteRows(() => openDatabaseAsync('cache.db'));
+  return true;
+}
+
+async function openTabCache(): Promise<RowStore> {
+  // Locks exist only on https and localhost.
+  if (!navigator.locks) return noCache;
+  const store = createStore('team-inbox-cache', 'rows');
+  // Asked first, so that the database opens while the lock is awaited. A failure shows again at the first read.
+  const count = store('readonly', (rows) => promisifyRequest(rows.count())).catch(() => 0);
+  return (await leadsTabs()) ? withSqliteCache(indexedRows(store), count) : noCache;
 }
 
 const tabCache = openTabCache();

@@ -1,7 +1,6 @@
 // The one source of light or dark, for Tamagui's stacks and for everything that needs a raw colour.
-import { TamaguiProvider, Theme } from '@tamagui/core';
 import { createContext, type ReactNode, use } from 'react';
-import { tamaguiConfig } from './tamagui';
+import { StackTheme, StackThemeRoot } from './tamagui';
 import { PALETTES, type Palette, type Scheme } from './tokens';
 
 const AppScheme = createContext<Scheme>('light');
@@ -17,25 +16,25 @@ export function usePalette(): Palette {
 
 export function ThemeProvider({ scheme, children }: { scheme: Scheme; children: ReactNode }): ReactNode {
   return (
-    <TamaguiProvider config={tamaguiConfig} defaultTheme={scheme}>
+    <StackThemeRoot scheme={scheme}>
       <AppScheme value={scheme}>{children}</AppScheme>
-    </TamaguiProvider>
+    </StackThemeRoot>
   );
 }
 
 export function AlwaysDark({ children }: { children: ReactNode }): ReactNode {
   return (
-    <Theme name="dark">
+    <StackTheme scheme="dark">
       <LocalScheme value="dark">{children}</LocalScheme>
-    </Theme>
+    </StackTheme>
   );
 }
 
 /** Returns to the app's own scheme, for a sheet that was opened from something always dark. */
 export function AppTheme({ children }: { children: ReactNode }): ReactNode {
   return (
-    <Theme name={use(AppScheme)} forceClassName>
+    <StackTheme scheme={use(AppScheme)}>
       <LocalScheme value={null}>{children}</LocalScheme>
-    </Theme>
+    </StackTheme>
   );
 }

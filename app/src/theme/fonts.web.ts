@@ -14,6 +14,8 @@ for (const [unicodeRange, file] of Object.entries(SCRIPTS)) {
   const source = `url("${Asset.fromModule(file).uri}")`;
   document.fonts.add(new FontFace('Inter', source, { unicodeRange, weight: '100 900', display: 'swap' }));
 }
+// Asked for ahead of any text, or the first screen would be laid out in another font and then again.
+document.fonts.load('1em Inter').catch(() => {});
 
 export function fontOf(weight: Weight): TextStyle {
   return { fontFamily: 'Inter, system-ui, sans-serif', fontWeight: weight };

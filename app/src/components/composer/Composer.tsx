@@ -10,6 +10,7 @@ import { type ComposerOptions, type ComposerState, useComposer } from '../../hoo
 import { useSuggestions } from '../../hooks/chat/useSuggestions';
 import { t } from '../../locales';
 import { RADIUS, SPACE, TARGET, usePalette } from '../../theme';
+import { Shortcuts } from '../keys/Shortcuts';
 import { BareInput, ErrorText, Icon, IconButton, Tappable } from '../ui';
 import { ComposerSheets } from './ComposerSheets';
 import { Notices } from './Notices';
@@ -73,14 +74,16 @@ function Tray({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
-export const Composer = memo(function Composer(options: ComposerOptions): ReactNode {
+interface PillProps {
+  composer: ComposerState;
+  hidden: boolean;
+  onAttach(): void;
+  onRecord(): void;
+}
+
+function Pill({ composer, hidden, onAttach, onRecord }: PillProps): ReactNode {
   const palette = usePalette();
-  const composer = useComposer(options);
-  const suggestions = useSuggestions(composer);
-  const [sheet, setSheet] = useState<ComposerSheet | null>(null);
   const [focused, setFocused] = useState(false);
-  const [recording, setRecording] = useState(false);
-  useBrowserInput(composer, suggestions);
   const { mode, draft } = composer;
   // A draft from before the window closed can still be copied, changed or cleared.
   const locked = mode === 'closed' && draft.text === '';
@@ -88,11 +91,57 @@ export const Composer = memo(function Composer(options: ComposerOptions): ReactN
   const border =
     mode === 'closed' ? 'divider' : mode === 'note' ? 'noteLabel' : focused ? 'accent' : 'inputBorder';
   return (
+    <View
+      style={[
+        styles.pill,
+        { backgroundColor: palette[fill], borderColor: palette[border] },
+        hidden && { display: 'none' },
+      ]}
+    >
+      {mode !== 'note' && (
+        <IconButton
+          icon={Plus}
+          label={t('chat.composer.attach')}
+          disabled={mode === 'closed'}
+          loading={composer.staged.preparing}
+          onPress={onAttach}
+        />
+      )}
+      <BareInput
+        ref={composer.input}
+        multiline
+        {...(Platform.OS === 'web' && { rows: 1 })}
+        aria-label={t(mode === 'note' ? 'chat.composer.note' : 'chat.composer.message')}
+        aria-invalid={Boolean(composer.problem)}
+        placeholder={placeholderOf(composer)}
+        // Not disabled: it would lose the focus, and the next letters typed would act as shortcuts.
+        editable={!locked}
+        value={draft.text}
+        onChangeText={composer.type}
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
+        style={[styles.input, mode === 'note' && { paddingLeft: SPACE.large }]}
+      />
+      {mode === 'reply' && draft.text === '' && (
+        <IconButton icon={Mic} color="muted" label={t('chat.voice.record')} onPress={onRecord} />
+      )}
+      <SendButton composer={composer} />
+    </View>
+  );
+}
+
+export const Composer = memo(function Composer(options: ComposerOptions): ReactNode {
+  const composer = useComposer(options);
+  const suggestions = useSuggestions(composer);
+  const [sheet, setSheet] = useState<ComposerSheet | null>(null);
+  const [recording, setRecording] = useState(false);
+  useBrowserInput(composer, suggestions);
+  return (
     <View testID="composer" style={styles.composer}>
       <SuggestionList suggestions={suggestions} />
       <Tray>
         <Notices composer={composer} onTemplates={() => setSheet('templates')} />
-        {mode !== 'note' && <StagedChips staged={composer.staged} />}
+        {composer.mode !== 'note' && <StagedChips staged={composer.staged} />}
       </Tray>
       <ErrorText>{composer.problem}</ErrorText>
       {recording ? (
@@ -100,47 +149,13 @@ export const Composer = memo(function Composer(options: ComposerOptions): ReactN
       ) : (
         <Toolbar composer={composer} onOpen={setSheet} />
       )}
-      <View
-        style={[
-          styles.pill,
-          { backgroundColor: palette[fill], borderColor: palette[border] },
-          recording && { display: 'none' },
-        ]}
-      >
-        {mode !== 'note' && (
-          <IconButton
-            icon={Plus}
-            label={t('chat.composer.attach')}
-            disabled={mode === 'closed'}
-            loading={composer.staged.preparing}
-            onPress={() => setSheet('attach')}
-          />
-        )}
-        <BareInput
-          ref={composer.input}
-          multiline
-          {...(Platform.OS === 'web' && { rows: 1 })}
-          aria-label={t(mode === 'note' ? 'chat.composer.note' : 'chat.composer.message')}
-          aria-invalid={Boolean(composer.problem)}
-          placeholder={placeholderOf(composer)}
-          // Not disabled: it would lose the focus, and the next letters typed would act as shortcuts.
-          editable={!locked}
-          value={draft.text}
-          onChangeText={composer.type}
-          onFocus={() => setFocused(true)}
-          onBlur={() => setFocused(false)}
-          style={[styles.input, mode === 'note' && { paddingLeft: SPACE.large }]}
-        />
-        {mode === 'reply' && draft.text === '' && (
-          <IconButton
-            icon={Mic}
-            color="muted"
-            label={t('chat.voice.record')}
-            onPress={() => setRecording(true)}
-          />
-        )}
-        <SendButton composer={composer} />
-      </View>
+      <Pill
+        composer={composer}
+        hidden={recording}
+        onAttach={() => setSheet('attach')}
+        onRecord={() => setRecording(true)}
+      />
+      <Shortcuts reply={() => composer.setNoteMode(false)} note={() => composer.setNoteMode(true)} />
       {sheet && <ComposerSheets sheet={sheet} composer={composer} onOpen={setSheet} />}
     </View>
   );

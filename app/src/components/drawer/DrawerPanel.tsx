@@ -11,7 +11,7 @@ import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Settings from 'lucide-react-native/icons/settings';
 import Split from 'lucide-react-native/icons/split';
 import Users from 'lucide-react-native/icons/users';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useOpenRoutes } from '../../hooks/ui/useOpenRoutes';
@@ -42,7 +42,7 @@ const LINKS: [RouteName, Glyph][] = [
 // In a browser, a drawer that is merely off screen would still take the Tab key.
 const OUT_OF_REACH = Platform.OS === 'web' && ({ display: 'none' } as const);
 
-export function DrawerPanel({ current }: { current: RouteName }): ReactNode {
+export const DrawerPanel = memo(function DrawerPanel({ current }: { current: RouteName }): ReactNode {
   const { top, bottom, left } = useSafeAreaInsets();
   const openRoutes = useOpenRoutes();
   const permanent = useIsWide();
@@ -87,4 +87,4 @@ export function DrawerPanel({ current }: { current: RouteName }): ReactNode {
       </AlwaysDark>
     </View>
   );
-}
+});

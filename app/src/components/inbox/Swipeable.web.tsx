@@ -1,12 +1,12 @@
 // A row that slides to the left in a browser.
-import { type ReactNode, useEffect, useImperativeHandle, useMemo, useRef, useState } from 'react';
+import { type ReactNode, useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { DRAG_START } from '../ui/dragProps';
 import { useReducedMotion } from '../ui/motion';
+import { PointerDrag } from '../ui/PointerDrag';
 import type { SwipeableProps } from './swipeableProps';
 
 const SETTLE_MS = 180;
-const DRAG_START = 10;
 
 interface Slide {
   phase: 'closed' | 'dragged' | 'open' | 'closing';
@@ -40,24 +40,23 @@ export function Swipeable({
     return () => clearTimeout(timer);
   }, [phase, x, onSwipeableClose]);
 
-  const drag = useMemo(() => {
-    const openX = (): number => -(actions.current?.offsetWidth ?? 0);
-    return Gesture.Pan()
-      .enabled(enabled)
-      .runOnJS(true)
-      .activeOffsetX([-DRAG_START, dragOffsetFromLeftEdge])
-      .onStart(onSwipeableOpenStartDrag)
-      .onUpdate(({ translationX }) =>
-        setSlide({ phase: 'dragged', x: Math.min(0, Math.max(openX(), restingX.current + translationX)) }),
-      )
-      .onEnd(({ translationX }) => {
-        const opens = translationX < (restingX.current === 0 ? -rightThreshold : rightThreshold);
-        setSlide(opens ? { phase: 'open', x: openX() } : CLOSING);
-      });
-  }, [enabled, dragOffsetFromLeftEdge, rightThreshold, onSwipeableOpenStartDrag]);
+  const openX = (): number => -(actions.current?.offsetWidth ?? 0);
+  function follow(distance: number): void {
+    setSlide({ phase: 'dragged', x: Math.min(0, Math.max(openX(), restingX.current + distance)) });
+  }
+  function release(distance: number): void {
+    const opens = distance < (restingX.current === 0 ? -rightThreshold : rightThreshold);
+    setSlide(opens ? { phase: 'open', x: openX() } : CLOSING);
+  }
 
   return (
-    <GestureDetector gesture={drag} touchAction="pan-y">
+    <PointerDrag
+      axis="x"
+      startsAt={(distance) => enabled && (distance < -DRAG_START || distance > dragOffsetFromLeftEdge)}
+      onStart={onSwipeableOpenStartDrag}
+      onMove={follow}
+      onEnd={release}
+    >
       <View style={styles.frame}>
         <View ref={actions} style={styles.actions}>
           {renderRightActions()}
@@ -74,7 +73,7 @@ export function Swipeable({
           {phase === 'open' && <View style={StyleSheet.absoluteFill} onPointerUp={() => setSlide(CLOSING)} />}
         </div>
       </View>
-    </GestureDetector>
+    </PointerDrag>
   );
 }
 

@@ -1,10 +1,8 @@
 // The sheet that "?" opens.
 import type { ReactNode } from 'react';
 import { t } from '../../locales';
-import { lazyPart } from '../lazyPart';
 import { Sheet } from '../ui';
-
-const ShortcutList = lazyPart(async () => (await import('./ShortcutList')).ShortcutList);
+import { ShortcutList } from './ShortcutList';
 
 export function ShortcutsSheet({ onClose }: { onClose(): void }): ReactNode {
   return (

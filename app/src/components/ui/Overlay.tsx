@@ -2,10 +2,10 @@
 import { NavigationContext, useIsFocused } from '@react-navigation/native';
 import { type ReactNode, use, useEffect, useId } from 'react';
 import { Modal, Platform } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { FullWindowOverlay } from 'react-native-screens';
 import { create } from 'zustand';
 import { AppTheme } from '../../theme';
+import { GestureRoot } from './gestures';
 import { useTakenFocus } from './keyboard';
 import { ToastHost } from './ToastHost';
 
@@ -40,12 +40,12 @@ function Layer({ label, onClose, children }: OverlayProps): ReactNode {
   const covered = useIsCovered();
   useTakenFocus();
   const layer = (
-    <GestureHandlerRootView style={{ flex: 1 }} onAccessibilityEscape={onClose}>
+    <GestureRoot style={{ flex: 1 }} onAccessibilityEscape={onClose}>
       <AppTheme>
         {children}
         <ToastHost />
       </AppTheme>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
   // iOS presents one Modal at a time, and a confirmation must open over an editor.
   if (Platform.OS === 'ios')

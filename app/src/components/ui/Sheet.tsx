@@ -2,12 +2,12 @@
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useEffect } from 'react';
 import { Pressable, StyleSheet, View, type ViewStyle } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '../../locales';
 import { FLOATING_SHADOW, RADIUS, SPACE, useIsWide, usePalette, WIDTH } from '../../theme';
 import { IconButton } from './Button';
 import { FormScrollView } from './FormScrollView';
+import { DragDown } from './gestures';
 import { KeyboardAvoidingView } from './keyboard';
 import { Moving, springTo, useMotionValue, useReducedMotion } from './motion';
 import { Overlay } from './Overlay';
@@ -44,15 +44,10 @@ function Panel({ onClose, title, header, footer, body = 'form', children }: Shee
   const centred = useIsWide();
   const offset = useMotionValue(useReducedMotion() ? 0 : centred ? 12 : 160);
   useEffect(() => springTo(offset, 0), [offset]);
-  const drag = Gesture.Pan()
-    .enabled(!centred)
-    .runOnJS(true)
-    .activeOffsetY(10)
-    .onUpdate((event) => offset.set(Math.max(0, event.translationY)))
-    .onEnd((event) => {
-      springTo(offset, 0);
-      if (event.translationY > DISMISS_DRAG) onClose();
-    });
+  function release(distance: number): void {
+    springTo(offset, 0);
+    if (distance > DISMISS_DRAG) onClose();
+  }
   const shape: ViewStyle = centred
     ? { maxWidth: WIDTH.dialog, maxHeight: '88%', borderRadius: RADIUS.large, paddingBottom: SPACE.tiny }
     : {
@@ -87,7 +82,7 @@ function Panel({ onClose, title, header, footer, body = 'form', children }: Shee
           shape,
         ]}
       >
-        <GestureDetector gesture={drag}>
+        <DragDown enabled={!centred} onMove={(distance) => offset.set(Math.max(0, distance))} onEnd={release}>
           <View collapsable={false} style={{ paddingTop: SPACE.small }}>
             {!centred && (
               <YStack alignSelf="center" width={36} height={4} borderRadius={2} backgroundColor="track" />
@@ -101,7 +96,7 @@ function Panel({ onClose, title, header, footer, body = 'form', children }: Shee
               </XStack>
             )}
           </View>
-        </GestureDetector>
+        </DragDown>
         {body === 'list' ? (
           <View style={{ flex: 1 }}>{children}</View>
         ) : (

@@ -1,6 +1,9 @@
 // Rows and columns. They take style props, with colours by palette name.
 import { styled, View } from '@tamagui/core';
+import type { ComponentType } from 'react';
+import type { StackProps } from './stackProps';
 
-// A browser lets content widen a flex item, which a phone never does.
-export const YStack = styled(View, { flexDirection: 'column', minWidth: 0, minHeight: 0 });
-export const XStack = styled(View, { flexDirection: 'row', alignItems: 'center', minWidth: 0, minHeight: 0 });
+type Stack = ComponentType<StackProps>;
+
+export const YStack = styled(View, { flexDirection: 'column' }) as Stack;
+export const XStack = styled(View, { flexDirection: 'row', alignItems: 'center' }) as Stack;

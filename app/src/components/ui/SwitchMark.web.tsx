@@ -11,7 +11,7 @@ export function SwitchMark({ on }: { on: boolean }): ReactNode {
       justifyContent={on ? 'flex-end' : 'flex-start'}
       backgroundColor={on ? 'accent' : 'inputBorder'}
     >
-      <YStack width={20} height={20} borderRadius={10} backgroundColor="#FFFFFF" />
+      <YStack width={20} height={20} borderRadius={10} style={{ backgroundColor: 'white' }} />
     </XStack>
   );
 }

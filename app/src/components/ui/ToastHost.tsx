@@ -43,7 +43,7 @@ export function useToastsBelowBar(isShown = true): void {
 const useFooterHeight = create<number | null>(() => null);
 
 /** The Inbox has its controls at the top, so its toasts go to the bottom, or beside the list if there is room. */
-export function useToastsClearOfList(footerHeight: number): void {
+export function ToastsClearOfList({ footerHeight }: { footerHeight: number }): null {
   const isFocused = useIsFocused();
   const split = useIsSplit();
   useToastsBelowBar(isFocused && split);
@@ -52,6 +52,7 @@ export function useToastsClearOfList(footerHeight: number): void {
     useFooterHeight.setState(footerHeight);
     return () => useFooterHeight.setState(null);
   }, [isFocused, split, footerHeight]);
+  return null;
 }
 
 function ToastCard({ kind, title, detail, action }: ToastContent): ReactNode {

@@ -6,7 +6,7 @@ import { t } from '../../locales';
 import { store } from '../../services/client';
 import { toast } from '../../services/toast';
 import type { StagedFile } from '../../stores/slices/outbox';
-import { isSteeringByKeys, useShortcuts } from '../keys/useShortcuts';
+import { isSteeringByKeys } from '../keys/useShortcuts';
 import type { ComposerState } from './useComposer';
 import type { Suggestions } from './useSuggestions';
 
@@ -32,7 +32,6 @@ function allowFileDrop(event: DragEvent): void {
 export function useBrowserInput(composer: ComposerState, suggestions: Suggestions): void {
   const input = composer.input as { current: unknown } as { current: HTMLTextAreaElement | null };
   const { text } = composer.draft;
-  useShortcuts({ reply: () => composer.setNoteMode(false), note: () => composer.setNoteMode(true) });
 
   useLayoutEffect(() => {
     const field = input.current;

@@ -1,16 +1,11 @@
 // Submitting a form: a refusal lands beside the field it names, and anything else above the form.
-import { plainProblem } from '@team-inbox/contract';
 import { useRef } from 'react';
 import { type FieldPath, type FieldValues, get, type UseFormReturn } from 'react-hook-form';
-import { z } from 'zod';
 import { ApiError } from '../../api/errors';
 import { newId } from '../../api/network';
 import { createSignal } from '../../realtime/timing';
 import { haptic } from '../../services/haptics';
 import { errorText } from '../../utils/errorText';
-
-// Every form is checked through this hook, so the words are set here, once.
-z.config({ customError: plainProblem });
 
 /** Tells of each refused save, since a second one changes nothing that a field could notice. */
 export const refusedSaves = createSignal<[]>();

@@ -15,6 +15,7 @@ import { memo, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { assignWithUndo } from '../../components/assignment/assignWithUndo';
 import { UrgentMark } from '../../components/assignment/UrgentMark';
+import { Shortcuts } from '../../components/keys/Shortcuts';
 import {
   Avatar,
   Badge,
@@ -33,7 +34,6 @@ import { useDepartment } from '../../hooks/assignment/useDepartments';
 import { archiveWithUndo, setIncognito, unarchive, wake } from '../../hooks/inbox/chatCommands';
 import { goOnFrom } from '../../hooks/inbox/goOn';
 import { keyFor } from '../../hooks/keys/shortcuts';
-import { useShortcuts } from '../../hooks/keys/useShortcuts';
 import { useChannel, useConnection, useMember, useMyId, usePreference } from '../../hooks/selectors';
 import { t } from '../../locales';
 import { setPreferences, store } from '../../services/client';
@@ -137,14 +137,6 @@ export const ChatHeader = memo(function ChatHeader({ chat, onClose }: ChatHeader
     if (hasPanel) setPreferences({ customerHidden: !store.getState().preferences.customerHidden });
     else setSheet('customer');
   }
-  useShortcuts({
-    assign: () => setSheet('assign'),
-    snooze: chat.blocked ? undefined : () => setSheet('snooze'),
-    archive: chat.status === 'open' ? archive : undefined,
-    customer: showCustomer,
-    help: () => setSheet('keys'),
-    undo: pressUndo,
-  });
   const actions = (
     <>
       {(chat.assignee_id === null || (chat.queued && chat.assignee_id !== myId)) && myId && (
@@ -163,6 +155,14 @@ export const ChatHeader = memo(function ChatHeader({ chat, onClose }: ChatHeader
   );
   return (
     <>
+      <Shortcuts
+        assign={() => setSheet('assign')}
+        snooze={chat.blocked ? undefined : () => setSheet('snooze')}
+        archive={chat.status === 'open' ? archive : undefined}
+        customer={showCustomer}
+        help={() => setSheet('keys')}
+        undo={pressUndo}
+      />
       <Header
         title={<ContactTitle chat={chat} onPress={showCustomer} />}
         leading={onClose ? 'none' : 'back'}

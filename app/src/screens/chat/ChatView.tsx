@@ -2,7 +2,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import Archive from 'lucide-react-native/icons/archive';
 import MessageCircleOff from 'lucide-react-native/icons/message-circle-off';
-import { type ReactNode, useReducer, useRef } from 'react';
+import { memo, type ReactNode, useReducer, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { WaitReasonStrip } from '../../components/assignment/WaitReasonStrip';
@@ -23,7 +23,7 @@ import { usePalette } from '../../theme';
 import { ChatHeader } from './ChatHeader';
 import { Presence } from './Presence';
 
-interface ChatViewProps {
+export interface ChatViewProps {
   conversationId: string;
   /** A search hit to open at. */
   position?: string;
@@ -41,8 +41,18 @@ function NextAfter({ chatId }: { chatId: string }): ReactNode {
   );
 }
 
+/** Apart from the chat, so that covering or uncovering it redraws nothing. */
+function OnScreen({ chatId }: { chatId: string }): null {
+  useChatOnScreen(chatId, useIsFocused());
+  return null;
+}
+
 /** Key it by `conversationId`. */
-export function ChatView({ conversationId, position, onClose }: ChatViewProps): ReactNode {
+export const ChatView = memo(function ChatView({
+  conversationId,
+  position,
+  onClose,
+}: ChatViewProps): ReactNode {
   const palette = usePalette();
   const { bottom } = useSafeAreaInsets();
   const chat = useChat(conversationId);
@@ -51,7 +61,6 @@ export function ChatView({ conversationId, position, onClose }: ChatViewProps): 
   const gone = useIsDeleted(conversationId) || thread.error?.status === 404;
   const composer = useRef<ComposerHandle>(null);
   const [sentCount, countSent] = useReducer((count: number) => count + 1, 0);
-  useChatOnScreen(conversationId, useIsFocused() && !gone);
 
   if (gone || !chat || !channel) {
     const leave = { label: t('chat.header.close'), onPress: closeChat };
@@ -65,6 +74,7 @@ export function ChatView({ conversationId, position, onClose }: ChatViewProps): 
             action={leave}
           />
         )}
+        {!gone && <OnScreen chatId={conversationId} />}
         {!gone && (thread.error ? <ErrorState error={thread.error} onRetry={thread.retry} /> : <Skeleton />)}
       </Screen>
     );
@@ -76,6 +86,7 @@ export function ChatView({ conversationId, position, onClose }: ChatViewProps): 
       keyboardVerticalOffset={-bottom}
       style={{ flex: 1, backgroundColor: palette.page }}
     >
+      <OnScreen chatId={conversationId} />
       <ChatHeader chat={chat} onClose={onClose} />
       <ScrollView
         keyboardShouldPersistTaps="handled"
@@ -106,4 +117,4 @@ export function ChatView({ conversationId, position, onClose }: ChatViewProps): 
       </View>
     </KeyboardAvoidingView>
   );
-}
+});

@@ -25,7 +25,7 @@ import { closeSwipedRow } from '../../components/inbox/SwipeRow';
 import { SelectionMenu } from '../../components/inbox/selection/SelectionMenu';
 import { SnoozeSheet } from '../../components/snooze/SnoozeSheet';
 import { ActionSheet, IconButton, SearchField, XStack, YStack } from '../../components/ui';
-import { useToastsClearOfList } from '../../components/ui/ToastHost';
+import { ToastsClearOfList } from '../../components/ui/ToastHost';
 import { useActiveFilters, useInboxFilter } from '../../hooks/inbox/useInboxFilter';
 import { useSelection } from '../../hooks/inbox/useSelection';
 import { useShortcuts } from '../../hooks/keys/useShortcuts';
@@ -67,7 +67,6 @@ export const InboxPane = memo(function InboxPane({
   const { ids } = selection;
   const offered = useOfferedChat();
   const { bottom } = useSafeAreaInsets();
-  useToastsClearOfList(ids ? SELECTION_FOOTER_HEIGHT : offered ? NEXT_CHAT_HEIGHT : 0);
   const searchField = useRef<TextInput>(null);
   useShortcuts({ search: () => searchField.current?.focus() });
 
@@ -171,6 +170,7 @@ export const InboxPane = memo(function InboxPane({
         />
       )}
       {offered && !ids && <NextChatBar chat={offered} onOpen={handlers.open} paddingBottom={bottom} />}
+      <ToastsClearOfList footerHeight={ids ? SELECTION_FOOTER_HEIGHT : offered ? NEXT_CHAT_HEIGHT : 0} />
 
       {sheet?.type === 'filter' && <FilterSheet onClose={closeSheet} />}
       {sheet?.type === 'menu' && <RowMenu chatId={sheet.chatId} handlers={handlers} onClose={closeSheet} />}

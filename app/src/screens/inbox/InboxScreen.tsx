@@ -3,17 +3,18 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { type ReactNode, useDeferredValue, useState } from 'react';
 import { Platform } from 'react-native';
 import { ShortcutsSheet } from '../../components/keys/ShortcutsSheet';
-import { EmptyState, XStack, YStack } from '../../components/ui';
+import { EmptyState, Skeleton, XStack, YStack } from '../../components/ui';
 import { useShortcuts } from '../../hooks/keys/useShortcuts';
 import { usePreference } from '../../hooks/selectors';
 import { t } from '../../locales';
 import { closeChat, type ScreenProps } from '../../services/navigate';
 import { pressUndo } from '../../services/undoToast';
 import { useFitsCustomer, useIsSplit } from '../../theme';
-import { ChatView } from '../chat/ChatView';
-import { CustomerPanel } from '../chat/customer/CustomerPanel';
-import { WarmChat } from '../chat/WarmChat';
+import { laterPart } from '../laterPart';
 import { InboxPane } from './InboxPane';
+
+const ChatSlot = laterPart('ChatSlot', <Skeleton />);
+const CustomerPanel = laterPart('CustomerPanel');
 
 const LIST_WIDTH = 376;
 
@@ -35,7 +36,7 @@ export function InboxScreen({ route }: ScreenProps<'Inbox'>): ReactNode {
       {split && (
         <YStack flex={1} borderLeftWidth={1} borderColor="divider">
           {conversationId ? (
-            <ChatView
+            <ChatSlot
               key={conversationId}
               conversationId={conversationId}
               position={position}
@@ -53,7 +54,6 @@ export function InboxScreen({ route }: ScreenProps<'Inbox'>): ReactNode {
       )}
       {conversationId && fitsCustomer && !customerHidden && <CustomerPanel chatId={currentId} />}
       {showsKeys && <ShortcutsSheet onClose={() => setShowsKeys(false)} />}
-      <WarmChat />
     </XStack>
   );
 }

@@ -10,11 +10,9 @@ import { useIsAdmin, usePreference } from '../../../hooks/selectors';
 import { t } from '../../../locales';
 import { toast } from '../../../services/toast';
 import { useTagSuggestions } from '../../contacts/useTagSuggestions';
-import { lazyPart } from '../../lazyPart';
 import { Button, ListRow, Sheet, TagInput } from '../../ui';
+import { QuietChatsForm } from './QuietChatsForm';
 import { clearWithUndo, markReadPrivately, tagWithUndo } from './selectionCommands';
-
-const QuietChatsForm = lazyPart(async () => (await import('./QuietChatsForm')).QuietChatsForm);
 
 interface SelectionMenuProps {
   /** Each chat as it was when its row was ticked. */

@@ -4,7 +4,6 @@ import PanelRightClose from 'lucide-react-native/icons/panel-right-close';
 import { memo, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { lazyPart } from '../../../components/lazyPart';
 import { HEADER_HEIGHT, IconButton, Sheet, Text, XStack, YStack } from '../../../components/ui';
 import { keyFor } from '../../../hooks/keys/shortcuts';
 import { useChat } from '../../../hooks/selectors';
@@ -12,8 +11,7 @@ import { t } from '../../../locales';
 import { setPreferences } from '../../../services/client';
 import { SPACE } from '../../../theme';
 import { addressOf } from '../addressOf';
-
-const CustomerDetails = lazyPart(async () => (await import('./CustomerDetails')).CustomerDetails);
+import { CustomerDetails } from './CustomerDetails';
 
 const SHARE_OF_WINDOW = 0.19;
 const WIDEST = 340;

@@ -1,5 +1,0 @@
-// Starts the app.
-import { registerRootComponent } from 'expo';
-import { App } from '../App';
-
-registerRootComponent(App);

@@ -1,0 +1,38 @@
+// Stands in for the parts in later.ts until they have loaded. Suspense would hold each back for 300 ms.
+import { type ComponentType, type ReactNode, useEffect, useState } from 'react';
+import { create } from 'zustand';
+import { useSelector } from '../hooks/selectors';
+import { afterPaint } from '../utils/afterPaint';
+
+type Later = typeof import('./later');
+
+const useLoaded = create<Later | null>(() => null);
+
+async function load(): Promise<void> {
+  useLoaded.setState(await import('./later'), true);
+}
+
+/**
+ * Loads them once the Inbox has drawn its list, and then has chats made ready. After a failure, the first part
+ * that is needed tries again.
+ */
+export function LaterParts(): ReactNode {
+  const later = useLoaded();
+  const hasList = useSelector((state) => state.lists.size > 0);
+  useEffect(() => (hasList ? afterPaint(() => load().catch(() => {})) : undefined), [hasList]);
+  return later && <later.DrawnChats />;
+}
+
+/** A failed download is thrown to the nearest error boundary. */
+export function laterPart<Name extends keyof Later>(name: Name, meanwhile?: ReactNode): Later[Name] {
+  function LaterPart(props: object): ReactNode {
+    const Part = useLoaded((later) => later?.[name]) as ComponentType | undefined;
+    const [failure, setFailure] = useState<Error>();
+    useEffect(() => {
+      if (!Part) load().catch(setFailure);
+    }, [Part]);
+    if (failure) throw failure;
+    return Part ? <Part {...props} /> : meanwhile;
+  }
+  return LaterPart as Later[Name];
+}

@@ -1,3 +1,0 @@
-// These screens load together.
-export { AlertChatsScreen } from './AlertChatsScreen';
-export { NotificationsScreen } from './NotificationsScreen';
