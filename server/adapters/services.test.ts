@@ -141,7 +141,7 @@ test('a push is confirmed only if a gateway in sync mode counts it and logs no f
   expect(await states({ platforms: [2], androidError: 'bad key' })).toBe(all('refused'));
   expect(await states({ sync: false }, { pushGatewaySync: false })).toBe(all('unconfirmed'));
   const proxy = await listen(({ url }, response) =>
-    response.writeHead(308, { location: `${new URL(url, outside.pushUrl)}` }).end(),
+    response.writeHead(308, { location: outside.pushUrl + url }).end(),
   );
   onTestFinished(proxy.close);
   expect(await states({}, { pushGatewayUrl: proxy.url })).toBe('confirmed dead_token refused confirmed');
