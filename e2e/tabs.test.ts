@@ -1,5 +1,11 @@
 // One member in two tabs of a browser.
-import { afterAll, afterEach, beforeAll, expect, test } from 'vitest';
+import { readFileSync } from 'node:fs';
+import { mkdtemp, readdir, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { chromium } from 'playwright-core';
+import { afterAll, afterEach, beforeAll, expect, onTestFinished, test } from 'vitest';
+import { findChromium } from '../scripts/steps/chromium.js';
 import { bubble, reply, teamWithChat } from './support/chatting';
 import { fill, press } from './support/controls';
 import { cacheText } from './support/cutOff';
@@ -76,4 +82,35 @@ test('signing out with no connection signs out the other tab too, and leaves not
   await first.getByText('Sign in to Team Inbox').waitFor();
   await expect.poll(() => cacheText(first)).not.toContain('Where is my parcel?');
   expect(await first.evaluate(() => JSON.stringify(localStorage))).not.toContain('Half a thought');
+});
+
+test('after signing out, no file of the browser holds a customer’s message', async () => {
+  const { agent, path } = await teamWithChat(system);
+  const profile = await mkdtemp(join(tmpdir(), 'team-inbox-profile-'));
+  onTestFinished(() => rm(profile, { recursive: true, force: true, maxRetries: 5 }));
+  async function filesWithMessageAfter(visit) {
+    const options = { executablePath: await findChromium(), baseURL: system.url, locale: 'en-US' };
+    const context = await chromium.launchPersistentContext(profile, options);
+    await visit(await context.newPage()).finally(() => context.close());
+    const entries = await readdir(profile, { recursive: true, withFileTypes: true });
+    const files = entries
+      .filter((entry) => entry.isFile())
+      .map(({ parentPath, name }) => join(parentPath, name));
+    return files.filter((file) => readFileSync(file).includes('Where is my parcel?'));
+  }
+
+  const whileSignedIn = await filesWithMessageAfter(async (page) => {
+    await page.goto('/health');
+    await page.evaluate((token) => localStorage.setItem('team-inbox.token', token), agent.token);
+    await page.goto(path);
+    await expect.poll(() => cacheText(page)).toContain('thread/');
+  });
+  expect(whileSignedIn).not.toEqual([]);
+  const left = await filesWithMessageAfter(async (page) => {
+    await page.goto('/app/settings');
+    await press(page, 'Sign out');
+    await page.getByText('Sign in to Team Inbox').waitFor();
+    await expect.poll(() => cacheText(page)).toBe('');
+  });
+  expect(left).toEqual([]);
 });

@@ -39,7 +39,8 @@ async function upgrade(mark) {
 }
 
 const scripts = (page) => page.evaluate(() => [...document.scripts].map(({ src }) => src).join());
-const storedVersions = (page) => page.evaluate(() => caches.keys());
+const storedVersions = async (page) =>
+  (await page.evaluate(() => caches.keys())).filter((name) => name !== 'records');
 
 test('a screen that the old app can no longer fetch offers a reload, which keeps the draft', async () => {
   const { agent, path } = await teamWithChat(system);
@@ -87,9 +88,7 @@ test('the SQLite cache of 0.1.0 is read offline, and then leaves nothing behind'
   expect(system.url).toHaveLength(serverUrl.length);
   const own = files.map((file) => file.replaceAll(serverUrl, system.url).replaceAll(memberId, agent.id));
   await page.evaluate(async (contents) => {
-    await new Promise((resolve) =>
-      indexedDB.deleteDatabase('team-inbox-cache').addEventListener('success', resolve),
-    );
+    await caches.delete('records');
     const root = await navigator.storage.getDirectory();
     const folder = await root.getDirectoryHandle('expo-sqlite', { create: true });
     for (const [index, bytes] of contents.entries()) {

@@ -1,9 +1,12 @@
-// A service worker that holds the web app's own files, so that it starts with no network. It stores no data.
+// A service worker that holds the web app's own files, so that it starts with no network. It stores no data itself.
 // It also hears clicks on the notifications that tabs show through it.
 // The build puts `self.build`, its version and files, ahead of this.
 const { version, files } = self.build;
 const APP_PAGE = /^\/(app(\/.*)?)?$/;
 const PAGE_WAIT_MS = 4000;
+
+/** The app's own cache of chats. */
+const RECORDS = 'records';
 
 const held = (path) => caches.match(path, { cacheName: version, ignoreVary: true });
 
@@ -21,7 +24,7 @@ async function install() {
 }
 
 async function activate() {
-  for (const name of await caches.keys()) if (name !== version) await caches.delete(name);
+  for (const name of await caches.keys()) if (name !== version && name !== RECORDS) await caches.delete(name);
   await self.clients.claim();
 }
 

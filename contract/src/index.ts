@@ -1,23 +1,31 @@
 // What the app and the server agree on. No I/O.
-export * from './api';
-export * from './calls/account';
-export * from './calls/assignment';
-export * from './calls/bots';
-export * from './calls/broadcasts';
-export * from './calls/call';
-export * from './calls/channels';
-export * from './calls/contacts';
-export * from './calls/conversations';
-export * from './calls/customFields';
-export * from './calls/departments';
-export * from './calls/hours';
-export * from './calls/messages';
-export * from './calls/notifications';
-export * from './calls/payments';
-export * from './calls/reports';
-export * from './calls/team';
-export * from './calls/templates';
-export * from './events';
+// The calls are exported by name, so that the app builds their schemas only after its first screen.
+export { api } from './api';
+export { codeField } from './calls/account';
+export { flowNodeField } from './calls/bots';
+export { broadcastBody } from './calls/broadcasts';
+export type { Call, CallInput, CallResult, CheckedInput, ErrorBody } from './calls/call';
+export { connectChannelBody } from './calls/channels';
+export { contactBody } from './calls/contacts';
+export { CUSTOM_KEY_CHARS } from './calls/customFields';
+export { departmentFields } from './calls/departments';
+export { weekField } from './calls/hours';
+export { sendMessageBody } from './calls/messages';
+export { webhookSecretField } from './calls/payments';
+export type { PeriodQuery } from './calls/reports';
+export { chatLimitField, type LeavingChoice } from './calls/team';
+export {
+  type Change,
+  type ChangesFrame,
+  ClientFrame,
+  type EventType,
+  HelloFrame,
+  type PresenceFrame,
+  type ServerFrame,
+  SOCKET_UNAUTHORIZED,
+  type Viewer,
+  type WorkspaceEvent,
+} from './events';
 export * from './fields';
 export * from './limits';
 export * from './records/assignments';

@@ -20,11 +20,8 @@ export async function cutOffApi(page: Page): Promise<() => Promise<void>> {
 /** The cache shows no sign of having been saved, so its rows are read. */
 export function cacheText(page: Page): Promise<string> {
   return page.evaluate(async () => {
-    const opening = indexedDB.open('team-inbox-cache');
-    await new Promise((resolve) => opening.addEventListener('success', resolve));
-    const reading = opening.result.transaction('rows').objectStore('rows').getAll();
-    await new Promise((resolve) => reading.addEventListener('success', resolve));
-    return reading.result.join();
+    const entries = (await caches.has('records')) ? await (await caches.open('records')).matchAll() : [];
+    return (await Promise.all(entries.map((entry) => entry.text()))).join();
   });
 }
 
@@ -46,7 +43,6 @@ export function keptFiles(page: Page): Promise<number> {
   return page.evaluate(async () => {
     let count = 0;
     for (const { name } of await indexedDB.databases()) {
-      if (name === 'team-inbox-cache') continue;
       const opening = indexedDB.open(name);
       await new Promise((resolve) => opening.addEventListener('success', resolve));
       const [store] = opening.result.objectStoreNames;

@@ -13,17 +13,17 @@ async function load(): Promise<void> {
 }
 
 /**
- * Loads them once the Inbox has drawn its list, and then has chats made ready. After a failure, the first part
- * that is needed tries again.
+ * Loads them once the Inbox has drawn its list, and then has chats made ready. After a failure, reconnecting
+ * tries again, as does the first part that is needed.
  */
 export function LaterParts(): ReactNode {
   const later = useLoaded();
-  const hasList = useSelector((state) => state.lists.size > 0);
-  useEffect(() => (hasList ? afterPaint(() => load().catch(() => {})) : undefined), [hasList]);
+  const occasion = useSelector(({ lists, connection }) => lists.size > 0 && connection);
+  useEffect(() => (occasion ? afterPaint(() => load().catch(() => {})) : undefined), [occasion]);
   return later && <later.DrawnChats />;
 }
 
-/** A failed download is thrown to the nearest error boundary. */
+/** A failed download is thrown to the nearest error boundary, unless the part shows nothing meanwhile. */
 export function laterPart<Name extends keyof Later>(name: Name, meanwhile?: ReactNode): Later[Name] {
   function LaterPart(props: object): ReactNode {
     const Part = useLoaded((later) => later?.[name]) as ComponentType | undefined;
@@ -31,7 +31,7 @@ export function laterPart<Name extends keyof Later>(name: Name, meanwhile?: Reac
     useEffect(() => {
       if (!Part) load().catch(setFailure);
     }, [Part]);
-    if (failure) throw failure;
+    if (failure && meanwhile) throw failure;
     return Part ? <Part {...props} /> : meanwhile;
   }
   return LaterPart as Later[Name];

@@ -1,6 +1,6 @@
 // A browser's storage. One tab keeps the cache, and all share what must never be lost.
-import { createStore, del, entries, get, promisifyRequest, set, type UseStore } from 'idb-keyval';
-import { indexedRows } from './indexedRows';
+import { createStore, del, entries, get, set, type UseStore } from 'idb-keyval';
+import { cachedRows, hasCachedRows } from './cachedRows';
 import { withSqliteCache } from './sqliteCache';
 import type { DeviceStorage, FileStore, OtherTabs, PictureStore, RowStore, SecretStore } from './types';
 
@@ -22,7 +22,7 @@ function takeLock(): Promise<boolean> {
   });
 }
 
-async function leadsTabs(): Promise<boolean> {
+async function winsCacheLock(): Promise<boolean> {
   for (let tries = 1; !(await takeLock()); tries++) {
     if (tries === LOCK_TRIES) return false;
     await new Promise((resolve) => setTimeout(resolve, LOCK_RETRY_MS));
@@ -33,10 +33,9 @@ async function leadsTabs(): Promise<boolean> {
 async function openTabCache(): Promise<RowStore> {
   // Locks exist only on https and localhost.
   if (!navigator.locks) return noCache;
-  const store = createStore('team-inbox-cache', 'rows');
-  // Asked first, so that the database opens while the lock is awaited. A failure shows again at the first read.
-  const count = store('readonly', (rows) => promisifyRequest(rows.count())).catch(() => 0);
-  return (await leadsTabs()) ? withSqliteCache(indexedRows(store), count) : noCache;
+  // Asked first, so that the storage opens while the lock is awaited. A failure shows again at the first read.
+  const hasRows = hasCachedRows().catch(() => false);
+  return (await winsCacheLock()) ? withSqliteCache(cachedRows(), hasRows) : noCache;
 }
 
 const tabCache = openTabCache();

@@ -88,6 +88,8 @@ export function routeAdder(http: FastifyInstance): AddRoute {
         response: { 200: call.response },
       },
       handler: async (request, reply) => {
+        // A copy in a device's own HTTP cache would outlast erasure and signing out.
+        reply.header('cache-control', 'no-store');
         const { params, query, body, caller } = request;
         if (!caller) return handler({ params, query, body, client: clientOf(request) } as never);
         const member = caller?.member;

@@ -17,10 +17,8 @@ export const WORKLOAD_EVENTS: readonly EventType[] = [
 /** No event announces that someone has not been reached. */
 const REFRESH_MS = 30_000;
 
-export function useWorkload(
-  isWanted = true,
-): CallState<Workload> & { carried: ReadonlyMap<string, Carried> } {
-  const state = useCall(api.getWorkload, isWanted ? {} : null, { refetchOn: WORKLOAD_EVENTS });
+export function useWorkload(): CallState<Workload> & { carried: ReadonlyMap<string, Carried> } {
+  const state = useCall(api.getWorkload, {}, { refetchOn: WORKLOAD_EVENTS });
   const { data, refetch } = state;
   useEffect(() => {
     const timer = setInterval(refetch, REFRESH_MS);

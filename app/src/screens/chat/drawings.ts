@@ -28,7 +28,14 @@ let count = 0;
 function basisOf(chatId: string): unknown[] {
   const state = store.getState();
   const { seq, unread_count } = shownChat(state, chatId) ?? {};
-  return [seq, unread_count, state.threads.get(chatId), state.drafts.get(chatId), innerHeight];
+  return [
+    seq,
+    unread_count,
+    state.threads.get(chatId),
+    state.drafts.get(chatId),
+    innerHeight,
+    new Date().toDateString(),
+  ];
 }
 
 const isReady = ({ opened, basis, chatId }: Drawing): boolean => !opened && shallow(basis, basisOf(chatId));
@@ -69,13 +76,16 @@ export function keepChatsReady(): () => void {
     const drawings = useDrawings.getState();
     const next = wanted.find((id) => !drawings.some(({ chatId }) => chatId === id));
     if (!next || !inFront) return;
-    if (drawings.every(({ element }) => element.hasChildNodes())) putDrawing(newDrawing(next));
+    const lastIsDrawn = drawings.every(({ element }) => element.hasChildNodes());
+    if (lastIsDrawn) putDrawing(newDrawing(next));
+    // Schedules the next look.
     step();
   }, STEP_MS);
-  const stops = [store.subscribe(step), useTopChatIds.subscribe(step), step.cancel];
+  const stops = [store.subscribe(step), useTopChatIds.subscribe(step)];
   step();
   return () => {
     for (const stop of stops) stop();
+    step.cancel();
     useDrawings.setState((drawings) => drawings.filter(({ opened }) => opened), true);
   };
 }

@@ -2,6 +2,7 @@
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { type ReactNode, useDeferredValue, useState } from 'react';
 import { Platform } from 'react-native';
+import { ErrorBoundary } from '../../components/ErrorBoundary';
 import { ShortcutsSheet } from '../../components/keys/ShortcutsSheet';
 import { EmptyState, Skeleton, XStack, YStack } from '../../components/ui';
 import { useShortcuts } from '../../hooks/keys/useShortcuts';
@@ -36,12 +37,9 @@ export function InboxScreen({ route }: ScreenProps<'Inbox'>): ReactNode {
       {split && (
         <YStack flex={1} borderLeftWidth={1} borderColor="divider">
           {conversationId ? (
-            <ChatSlot
-              key={conversationId}
-              conversationId={conversationId}
-              position={position}
-              onClose={closeChat}
-            />
+            <ErrorBoundary key={conversationId}>
+              <ChatSlot conversationId={conversationId} position={position} onClose={closeChat} />
+            </ErrorBoundary>
           ) : (
             <EmptyState
               icon={MessageCircle}
