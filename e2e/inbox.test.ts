@@ -167,6 +167,37 @@ test('archiving a row from its menu leaves the list where it was', async () => {
   expect(await page.getByTestId('chat-list').evaluate(scrolled)).toBe(0);
 });
 
+test('scrolling the list leaves the composer its focus', async () => {
+  const { admin, number } = await system.createTeam();
+  for (let index = 10; index < 24; index++)
+    await system.standins.meta.write(
+      number,
+      { name: `Guest ${index}`, phone: `+155555501${index}` },
+      'Hello',
+    );
+  const { page } = await system.open(admin, { size: 'desktop' });
+  await page.getByTestId('chat-row').first().click();
+  await fill(page, 'Message', 'H');
+  await page.getByTestId('chat-list').hover();
+  await page.mouse.wheel(0, 200);
+  await page.waitForFunction(() => document.querySelector('[data-testid=chat-list]').scrollTop > 0);
+  await page.keyboard.type('ello');
+  expect(await page.getByLabel('Message', { exact: true }).inputValue()).toBe('Hello');
+});
+
+test('a quick drag closes a sheet', async () => {
+  const { admin } = await busyTeam();
+  const { page } = await system.open(admin, { size: 'phone' });
+  await press(page, 'Filters');
+  const title = page.getByRole('dialog').getByRole('heading').first();
+  await title.hover();
+  const { x, y } = await title.boundingBox();
+  await page.mouse.down();
+  await page.mouse.move(x, y + 300, { steps: 3 });
+  await page.mouse.up();
+  await expect.poll(() => page.getByRole('dialog').count()).toBe(0);
+});
+
 test('selected chats are assigned together', async () => {
   const { admin, agent } = await busyTeam();
   const { page } = await system.open(admin);

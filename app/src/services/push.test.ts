@@ -146,6 +146,15 @@ test('behind other apps each of several alerts shows, and a rush sounds once', a
   expect(banner()).toEqual([]);
 });
 
+test('opening a chat takes it out of the banner, before it is read', async () => {
+  const { receive, banner, client } = await launch();
+  await receive(alert('n', { title: 'Maya', conversation_id: 'hers' }));
+  client.store.setState({ chatOnScreen: 'another' });
+  expect(banner()).toEqual(['Maya']);
+  client.store.setState({ chatOnScreen: 'hers' });
+  expect(banner()).toEqual([]);
+});
+
 test('without permission, an alert counts as shown only once the app is in front', async () => {
   mockPermission = { granted: false };
   const { receive, goBehind, banner, client, send } = await launch();

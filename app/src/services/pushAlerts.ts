@@ -111,7 +111,7 @@ export function followAlerts({ store, sync, faults }: Client, outlets: AlertOutl
     if (!afresh && [...before].every((id) => ids.has(id))) return;
     const kept = ids.size > 0 ? new Set([...ids, DIGEST_ID]) : ids;
     for (const id of unshown) if (!ids.has(id)) unshown.delete(id);
-    alertBanner.keepOnly(kept);
+    alertBanner.keepOnly(({ id }) => kept.has(id));
     inTurn(() => outlets.keepOnly(kept));
   }
 
@@ -137,6 +137,8 @@ export function followAlerts({ store, sync, faults }: Client, outlets: AlertOutl
     );
     // Until the first connection the cache may lack what a gateway has pushed since.
     if (hasLeft || hasConnected || (mayDiffer && state.syncCount > 0)) tidy(state, hasLeft || hasConnected);
+    if (state.chatOnScreen !== previous.chatOnScreen)
+      alertBanner.keepOnly(({ target }) => target.conversation_id !== state.chatOnScreen);
     if (isOtherMember) inTurn(() => outlets.serve(memberId));
     if (state.inFront && !previous.inFront) showWhatWasMissed(state);
     announce(state);

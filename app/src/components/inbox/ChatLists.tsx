@@ -12,6 +12,7 @@ import {
   useMemo,
   useRef,
 } from 'react';
+import { Platform } from 'react-native';
 import { useChatList } from '../../hooks/data/useChatList';
 import type { ListSource } from '../../hooks/data/usePagedCall';
 import { useFoundChats } from '../../hooks/inbox/useFoundChats';
@@ -89,7 +90,8 @@ const Rows = memo(function Rows(props: ListProps): ReactNode {
       renderItem={renderItem}
       // A phone's default. A browser's is twice this, and every row drawn ahead is redrawn in a flood.
       drawDistance={250}
-      keyboardDismissMode="on-drag"
+      // A browser would blur the composer at every scroll, and what is typed next would act as shortcuts.
+      keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
       onScroll={onScroll}
       onScrollBeginDrag={closeSwipedRow}
     />

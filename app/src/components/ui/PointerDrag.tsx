@@ -33,11 +33,17 @@ export function PointerDrag({
     onMove(distance);
   }
 
-  function end({ pointerId }: PointerEvent): void {
+  function end({ pointerId, type }: PointerEvent): void {
     const held = press.current;
     if (held?.id !== pointerId) return;
     press.current = null;
-    if (held.distance !== undefined) onEnd(held.distance);
+    if (held.distance !== undefined) onEnd(type === 'pointercancel' ? 0 : held.distance);
+  }
+
+  /** A quick mouse can leave before its first move is seen. A captured pointer leaves only once it is released. */
+  function leave(event: PointerEvent): void {
+    move(event);
+    if (!event.currentTarget.hasPointerCapture(event.pointerId)) end(event);
   }
 
   return (
@@ -48,8 +54,8 @@ export function PointerDrag({
       }}
       onPointerMove={move}
       onPointerUp={end}
-      // This also follows a cancelled press. A captured pointer leaves only once it has been released.
-      onPointerLeave={end}
+      onPointerCancel={end}
+      onPointerLeave={leave}
     >
       {children}
     </div>

@@ -11,6 +11,6 @@ export function DragDown({ enabled, onMove, onEnd, children }: DragDownProps): R
     .runOnJS(true)
     .activeOffsetY(DRAG_START)
     .onUpdate(({ translationY }) => onMove(translationY))
-    .onEnd(({ translationY }) => onEnd(translationY));
+    .onEnd(({ translationY }, wasReleased) => onEnd(wasReleased ? translationY : 0));
   return <GestureDetector gesture={drag}>{children}</GestureDetector>;
 }
