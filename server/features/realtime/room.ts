@@ -19,8 +19,8 @@ const MAX_BUFFERED_BYTES = 16 * 1024 * 1024;
 
 /** While commits follow each other, they share a frame: writing to every socket is the dearest part of one. */
 const SHARED_FRAME_MS = 100;
-/** What a read mark or archiving makes. Whoever did that has the answer already, and nobody else is waiting for it. */
-const UNHURRIED_EVENTS = ['conversation.updated', 'notification.deleted'];
+/** What a read mark, archiving or a timer makes. Whoever asked has the answer already, and nobody else is waiting. */
+const UNHURRIED_EVENTS = ['conversation.updated', 'notification.updated', 'notification.deleted'];
 
 export function send(socket: WebSocket, frame: Buffer | string): void {
   if (socket.bufferedAmount > MAX_BUFFERED_BYTES) socket.terminate();
