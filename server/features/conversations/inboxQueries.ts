@@ -103,13 +103,16 @@ const TAB_COUNT = raw(String(LIMITS.tabCount));
 type TabCounts = Record<'mine' | 'unassigned' | 'all', number>;
 
 export async function countTabs(db: Reader, member: Membership, filter: InboxFilter): Promise<TabCounts> {
-  const count = (assignee?: string): Sql => sql`(select count(*) from (
-    select 1 from conversations where ${inboxCondition(member, { ...filter, assignee })}
-    limit ${TAB_COUNT}) tab)`;
+  const tab = (assignee?: string): Sql =>
+    sql`from conversations where ${inboxCondition(member, { ...filter, assignee })}`;
+  const count = (rows: Sql): Sql => sql`(select count(*) from (select ${rows} limit ${TAB_COUNT}) tab)`;
+  // Skipping rows takes half as long as counting them.
+  const countLarge = (rows: Sql): Sql =>
+    sql`coalesce((select ${TAB_COUNT} ${rows} offset ${TAB_COUNT} - 1 limit 1), ${count(rows)})`;
   const [counts] = await db[filter.tags?.length ? 'planned' : 'rows']<TabCounts>(
     // The two tabs share no chat, so together they may fill the third without counting it.
-    sql`select *, case when mine + unassigned >= ${TAB_COUNT} then ${TAB_COUNT} else ${count()} end as all
-      from (select ${count('me')} as mine, ${count('unassigned')} as unassigned offset 0) own`,
+    sql`select *, case when mine + unassigned >= ${TAB_COUNT} then ${TAB_COUNT} else ${countLarge(tab())} end as all
+      from (select ${count(tab('me'))} as mine, ${countLarge(tab('unassigned'))} as unassigned offset 0) own`,
   );
   return counts as TabCounts;
 }

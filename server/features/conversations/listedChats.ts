@@ -1,6 +1,7 @@
 // Chats as clients see them, written as JSON by the database. An inbox page is passed on unparsed, which halves
 // what it costs the server's one thread.
 import { Contact, Conversation } from '@team-inbox/contract';
+import { z } from 'zod';
 import { type Reader, raw, type Sql, sql } from '../../core/database/reader';
 import { isNotHidden } from '../../core/records';
 
@@ -9,21 +10,30 @@ export interface ListedChat {
 }
 
 const TIME_COLUMN = /_(at|since|until)$/;
+const UUIDS_NEVER_NULL = ['id', 'workspace_id', 'channel_id', 'contact_id'];
+/** As `toISOString()` spells it, in quotes. */
+const TIME_FORMAT = String.raw`'\"YYYY-MM-DD"T"HH24:MI:SS.MS"Z"\"'`;
 
-/** Spells times as `toISOString()` does. */
-function selectList(columns: string[]): Sql {
-  const spelled = (column: string): string =>
-    TIME_COLUMN.test(column)
-      ? `to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as ${column}`
-      : column;
-  return raw(columns.map(spelled).join());
+/** Arguments for `concat`. `to_json` looks up the type of each value, so it is kept for those that need escaping. */
+function jsonValue(column: string, schema: z.ZodType): string {
+  if (schema instanceof z.ZodNumber) return column;
+  if (schema instanceof z.ZodBoolean) return `${column}::text`;
+  if (UUIDS_NEVER_NULL.includes(column)) return `'"', ${column}::uuid, '"'`;
+  const value = TIME_COLUMN.test(column)
+    ? `to_char(${column} at time zone 'UTC', ${TIME_FORMAT})`
+    : `to_json(${column})`;
+  return `coalesce(${value}, 'null')`;
 }
 
-const CHAT_JSON = sql`(select row_to_json(chat)::text from (
-  select ${selectList(Conversation.keyof().exclude(['contact']).options)},
-    (select row_to_json(contact) from (
-      select ${selectList(Contact.keyof().options)} from contacts where id = conversations.contact_id) contact) as contact
-  ) chat)`;
+function jsonFields(shape: Record<string, z.ZodType>): Sql {
+  const fields = Object.entries(shape).map(
+    ([column, schema], index) => `'${index ? ',' : ''}"${column}":', ${jsonValue(column, schema)}`,
+  );
+  return raw(fields.join());
+}
+
+const CHAT_JSON = sql`concat('{', ${jsonFields(Conversation.omit({ contact: true }).shape)}, ',"contact":{',
+  (select concat(${jsonFields(Contact.shape)}) from contacts where id = conversations.contact_id), '}}')`;
 
 /** `condition` follows `where`, and may end in `order by` and `limit`. */
 export function listedChatsQuery(condition: Sql): Sql {

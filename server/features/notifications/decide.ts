@@ -1,8 +1,6 @@
 // The step of a write that works out, after routing, who is told and which alerts are over.
 import { groupBy } from '../../core/groupBy';
-import { notifications } from '../../core/schema/tables';
 import type { Write } from '../../core/writes/write';
-import { groupAlertIds } from '../conversations/derivedColumns';
 import { journals } from '../conversations/lifecycle/journal';
 import { askForAlerts, storedAlerts } from '../conversations/storedAlerts';
 import { matchChatAlerts } from './chatAlerts';
@@ -11,28 +9,16 @@ import { announceInherited } from './inherited';
 import { alertAboutFailures, alertAboutMentions, followRevision, revisedMessages } from './messageAlerts';
 import { raiseTogether } from './raiseTogether';
 
-function loadGroups(write: Write): Promise<unknown> {
-  const ids = [...journals(write).values()].flatMap(({ chat }) => groupAlertIds(chat));
-  return write.load(notifications, new Set(ids));
-}
-
 /** A step ahead of routing, whose round trip it shares. */
 export function prepareAlerts(write: Write): void {
   askForAlerts(write, journals(write).keys());
-  write.beforeSeal(loadGroups(write));
 }
 
 export async function decideAlerts(write: Write): Promise<void> {
   const touched = [...journals(write).values()];
   const revised = revisedMessages(write);
-  const [own] = await Promise.all([
-    storedAlerts(
-      write,
-      new Set([...journals(write).keys(), ...revised.map((message) => message.conversation_id)]),
-    ),
-    loadGroups(write),
-  ]);
-  const stored = groupBy(own, (row) => row.conversation_id);
+  const chatIds = new Set([...journals(write).keys(), ...revised.map((message) => message.conversation_id)]);
+  const stored = groupBy(await storedAlerts(write, chatIds), (row) => row.conversation_id);
   await raiseTogether(
     write,
     touched.flatMap((journal) => matchChatAlerts(write, journal, stored.get(journal.chat.id) ?? [])),
