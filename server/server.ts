@@ -89,7 +89,7 @@ export async function buildServer({ config, database, clock, adapters }: ServerP
   guardRoutes(http, callers);
   addHealthCheck(context);
   await installFeatures(context);
-  await servePages(http, config.webRoot);
+  await servePages(http, config);
 
   chores.every(JOB_POLL_MS, 'due jobs', () => jobs.wake());
   chores.every(LOG_PRUNE_MS, 'prune the event log', () => pruneLog(db, clock.now()));

@@ -22,6 +22,13 @@ export type RowLayouts = Record<string, RowLayout>;
 
 const POSTGRES_EPOCH = Date.UTC(2000, 0);
 const UUID_CHARS = 36;
+/** Where each byte's two digits start, between the hyphens. */
+const UUID_PAIRS = [0, 2, 4, 6, 9, 11, 14, 16, 19, 21, 24, 26, 28, 30, 32, 34];
+const NOT_HEX = -256;
+const HEX_DIGITS = Int16Array.from({ length: 128 }, (_, code) => {
+  const digit = Number.parseInt(String.fromCharCode(code), 16);
+  return Number.isNaN(digit) ? NOT_HEX : digit;
+});
 const NULL_LENGTH = -1;
 const JSONB_VERSION = '\x01';
 /** Ends a word, and says that it has no positions. */
@@ -40,6 +47,8 @@ export async function readRowLayouts(db: Reader): Promise<RowLayouts> {
 }
 
 const viewOf = ({ buffer, byteOffset, length }: Buffer): DataView => new DataView(buffer, byteOffset, length);
+
+const hexDigit = (text: string, index: number): number => HEX_DIGITS[text.charCodeAt(index)] ?? NOT_HEX;
 
 function whole(number: number): number {
   if (!Number.isSafeInteger(number)) throw new RangeError(`${number} is not a whole number.`);
@@ -104,10 +113,14 @@ class Output {
 
 const encodeText: Encode = (out, text: string) => out.text(text);
 
+/** A row has up to ten of these, and `Buffer`'s own hex decoding costs a call into Node for each. */
 const encodeUuid: Encode = (out, id: string) => {
-  if (id.length !== UUID_CHARS) throw new RangeError('That is not an id.');
-  const start = out.reserve(UUID_CHARS);
-  out.end = start + out.bytes.write(id.replaceAll('-', ''), start, 'hex');
+  let at = out.reserve(UUID_PAIRS.length);
+  for (const pair of UUID_PAIRS) {
+    const byte = hexDigit(id, pair) * 16 + hexDigit(id, pair + 1);
+    if (byte < 0 || id.length !== UUID_CHARS) throw new RangeError('That is not an id.');
+    out.bytes[at++] = byte;
+  }
 };
 
 function arrayOf(encodeElement: Encode): Encode {

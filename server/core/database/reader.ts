@@ -1,5 +1,5 @@
 // Runs parameterised SQL on the pool or on a transaction's connection, as prepared statements.
-import type { Pool, PoolClient } from 'pg';
+import type { FieldDef, Pool, PoolClient } from 'pg';
 import sql, { raw, type Sql } from 'sql-template-tag';
 
 export { default as sql, empty, join, raw, type Sql } from 'sql-template-tag';
@@ -12,12 +12,22 @@ export interface RowSource<Row> {
   row?: Row;
 }
 
-const statementNames = new Map<string, string>();
+interface Statement {
+  name: string;
+  toRow?: (values: unknown[]) => unknown;
+}
 
-function statementName(text: string): string {
-  const name = statementNames.get(text) ?? `s${statementNames.size}`;
-  statementNames.set(text, name);
-  return name;
+const statements = new Map<string, Statement>();
+
+function statementOf(text: string): Statement {
+  if (!statements.has(text)) statements.set(text, { name: `s${statements.size}` });
+  return statements.get(text) as Statement;
+}
+
+/** An object literal is built several times as fast as `pg` builds a wide row. The names come from our own SQL. */
+function rowMaker(fields: FieldDef[]): NonNullable<Statement['toRow']> {
+  const properties = fields.map(({ name }, index) => `${JSON.stringify(name)}: values[${index}]`);
+  return new Function('values', `return { ${properties} }`) as () => unknown;
 }
 
 export class Reader {
@@ -26,7 +36,15 @@ export class Reader {
   /** Pass lists as one array value (`= any(${ids})`), so that a statement's text never depends on its input. */
   async rows<Row>(query: Sql): Promise<Row[]> {
     const { text, values } = query;
-    return (await this.connection.query({ name: statementName(text), text, values })).rows;
+    const statement = statementOf(text);
+    const { rows, fields } = await this.connection.query({
+      name: statement.name,
+      text,
+      values,
+      rowMode: 'array',
+    });
+    statement.toRow ??= rowMaker(fields);
+    return rows.map(statement.toRow) as Row[];
   }
 
   async row<Row>(query: Sql): Promise<Row | undefined> {

@@ -1,6 +1,4 @@
 // The HTTP server with what every route shares: headers, limits, errors, OpenAPI and the web app.
-import { IncomingMessage, type OutgoingHttpHeaders, ServerResponse } from 'node:http';
-import { Socket } from 'node:net';
 import cors from '@fastify/cors';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
@@ -14,11 +12,11 @@ import Fastify, {
   LogController,
 } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
-import helmet from 'helmet';
 import type { Config } from '../config';
 import { Refusal } from '../errors';
 import { hangUpWhenDrained } from './hangUp';
 import { quietRepeats } from './quietRepeats';
+import { answerHeaders } from './securityHeaders';
 import { validateWithSchemas } from './validation';
 
 const MAX_SOCKET_FRAME_BYTES = 4096;
@@ -44,29 +42,8 @@ function answerError(error: FastifyError | Refusal, request: FastifyRequest, rep
   }
 }
 
-/** They are the same for every answer, so they are worked out once. */
-function securityHeaders({ publicUrl }: Config): OutgoingHttpHeaders {
-  const addHeaders = helmet({
-    strictTransportSecurity: publicUrl.startsWith('https:'),
-    contentSecurityPolicy: {
-      directives: {
-        'script-src': ["'self'", "'wasm-unsafe-eval'"],
-        'worker-src': ["'self'", 'blob:'],
-        'img-src': ["'self'", 'data:', 'blob:'],
-        'media-src': ["'self'", 'blob:'],
-        // https: is for the crash reporter, whose address is fixed when the app is built.
-        'connect-src': ["'self'", 'blob:', 'data:', 'https:'],
-        'upgrade-insecure-requests': null,
-      },
-    },
-  });
-  const sample = new ServerResponse(new IncomingMessage(new Socket()));
-  addHeaders(sample.req, sample, () => {});
-  return { ...sample.getHeaders() };
-}
-
 export function createHttp(config: Config): FastifyInstance {
-  const headers = securityHeaders(config);
+  const headers = answerHeaders(config);
   const http = Fastify({
     // The logger's own stream tries a failed write for ever, which freezes a server whose log is on a full disk.
     logger: {
