@@ -1,4 +1,5 @@
 // Borrows a connection for one transaction.
+import { Socket } from 'node:net';
 import type { Pool, PoolClient } from 'pg';
 
 const ignore = (): void => {};
@@ -23,4 +24,14 @@ export async function onOneConnection<Result>(
     client.off('error', ignore);
     client.release(broken);
   }
+}
+
+/**
+ * Queries that start before the next tick leave together, so that PostgreSQL is woken once. The embedded database
+ * does better when it can start on the first.
+ */
+export function sendTogether({ connection: { stream } }: PoolClient): void {
+  if (!(stream instanceof Socket)) return;
+  stream.cork();
+  process.nextTick(() => stream.uncork());
 }

@@ -5,7 +5,7 @@ import type { Bus } from '../bus';
 import type { Clock } from '../clock';
 import type { RowLayouts } from '../database/binaryRows';
 import { Reader } from '../database/reader';
-import { onOneConnection } from '../database/transaction';
+import { onOneConnection, sendTogether } from '../database/transaction';
 import { Refusal } from '../errors';
 import type { Commit } from '../eventLog';
 import { Overlap } from './overlap';
@@ -175,12 +175,14 @@ export class WriteQueue {
     overlap: Overlap,
   ): Promise<unknown[]> {
     const { write, results, commit } = await onOneConnection(this.pool, async (client) => {
+      sendTogether(client);
       const lock = await this.locks.take(client, workspaceId);
       const write = new Write(new Reader(client), this.clock.now(), lock.roster, lock.counters, this.layouts);
       let results: unknown[];
       try {
         for (const step of this.firstSteps) await step(write);
         results = await decide(write, requests);
+        sendTogether(client);
         for (const step of this.lastSteps) await step(write);
       } finally {
         await lock.confirmed;
