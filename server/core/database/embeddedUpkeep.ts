@@ -9,6 +9,7 @@ import { analyzeGrownTable, filePendingEntries } from './postgresUpkeep';
 const MEGABYTE = 2 ** 20;
 /** Less log than this since the previous step counts as quiet. */
 const QUIET_LOG_BYTES = MEGABYTE / 16;
+const STEPS_OF_A_LULL = 3;
 const QUIET = { logBytes: 4 * MEGABYTE, changedShare: 0.1 };
 /** Each page goes into the log whole after a checkpoint, so frequent ones feed themselves. */
 const BUSY = { logBytes: 320 * MEGABYTE, changedShare: 0.5 };
@@ -40,9 +41,9 @@ export function createUpkeepStep(engine: Engine, folder: string): () => Promise<
   let quietSteps = 0;
   return async () => {
     const logBytes = await unsavedLogBytes(pool);
-    const limits = logBytes - previousLogBytes < QUIET_LOG_BYTES ? QUIET : BUSY;
-    quietSteps = limits === QUIET ? quietSteps + 1 : 0;
-    if (limits === QUIET) await filePendingEntries(pool);
+    quietSteps = logBytes - previousLogBytes < QUIET_LOG_BYTES ? quietSteps + 1 : 0;
+    const limits = quietSteps >= STEPS_OF_A_LULL ? QUIET : BUSY;
+    if (quietSteps > 0) await filePendingEntries(pool);
     // Never twice running, so that heavy writing cannot keep the tables from their turn.
     const isDue = !checkpointedLast && logBytes > limits.logBytes;
     checkpointedLast = isDue && (await checkpointUnlessCopying(engine, folder, logBytes));

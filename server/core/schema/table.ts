@@ -15,8 +15,11 @@ interface TableDescription<Row extends TableRow> {
   columns: readonly (keyof Row & string)[];
   /** Columns that are written from the row and never read back into it. */
   derived?: { [column: string]: { of(row: Row): unknown }['of'] };
-  /** No id is ever inserted twice. Elsewhere, inserting replaces a stored row without reading it. */
-  hasFreshIds?: boolean;
+  /**
+   * No held row refers to its rows, and no id is inserted twice. So they can be saved last, and new ones need no check
+   * for a stored row to replace.
+   */
+  isLeaf?: boolean;
   /** The event for a changed row, built at commit from its final state. `before` is null for a new row. */
   announce?(row: Row, before: Row | null): Announcement;
   announceDeletion?(row: Row): Announcement;
@@ -32,7 +35,7 @@ export interface Table<Row extends TableRow, Guarded = never> extends TableDescr
 function buildTable<Row extends TableRow, Guarded = never>(
   description: TableDescription<Row>,
 ): Table<Row, Guarded> {
-  const { name, columns, derived = {}, hasFreshIds } = description;
+  const { name, columns, derived = {}, isLeaf } = description;
   const written = [...columns, ...Object.keys(derived)].map((column) => `"${column}"`);
   const updates = written
     .filter((column) => column !== '"id"')
@@ -43,7 +46,7 @@ function buildTable<Row extends TableRow, Guarded = never>(
   return {
     ...description,
     all: raw(columns.map((column) => `${name}."${column}"`).join(', ')),
-    save: (rows, areAllNew) => sql`${opening}${rows}${areAllNew && hasFreshIds ? asNew : asEither}`,
+    save: (rows, areAllNew) => sql`${opening}${rows}${areAllNew && isLeaf ? asNew : asEither}`,
   };
 }
 

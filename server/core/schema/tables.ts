@@ -50,7 +50,6 @@ export const channels = defineTable<Rows.ChannelRow>()({
 
 export const contacts = defineTable<Rows.ContactRow>()({
   name: 'contacts',
-  hasFreshIds: true,
   columns: [...Contact.keyof().options, 'named_by'],
   derived: {
     phone_key: ({ phone }) => phone && phoneKey(phone),
@@ -68,7 +67,7 @@ export const identities = defineTable<Rows.IdentityRow>()({
 
 export const messages = defineTable<Rows.MessageRow>()({
   name: 'messages',
-  hasFreshIds: true,
+  isLeaf: true,
   columns: [...Message.keyof().options, 'workspace_id', 'channel_id', 'resends', 'started_at'],
   derived: { search: messageSearch },
   announce(row, before) {
@@ -108,7 +107,7 @@ export const notes = defineTable<Note>()({
 
 export const assignments = defineTable<Rows.AssignmentRow>()({
   name: 'assignments',
-  hasFreshIds: true,
+  isLeaf: true,
   columns: [...Assignment.keyof().options, 'workspace_id', 'channel_id'],
   announce: (row) => ({ type: 'assignment.created', data: PUBLIC.assignment.parse(row) }),
 });
@@ -119,7 +118,7 @@ function addressing({ member_id, audience, channel_id, department_id, except_id 
 
 export const notifications = defineTable<Rows.NotificationRow>()({
   name: 'notifications',
-  hasFreshIds: true,
+  isLeaf: true,
   columns: [
     ...Notification.keyof().options,
     'workspace_id',

@@ -17,7 +17,7 @@ export class HeldRows<Row extends TableRow> {
   private hasSaved = false;
 
   constructor(
-    private readonly table: Table<Row>,
+    readonly table: Table<Row>,
     readonly byId = new Map<string, Row>(),
   ) {}
 

@@ -48,7 +48,10 @@ export class Write {
   /** Rows were changed in SQL, so `changes` does not tell everything. */
   hasRawChanges = false;
 
-  private readonly held = new Map<string, Pick<HeldRows<TableRow>, 'takeStatements'>>();
+  private readonly held = new Map<
+    string,
+    Pick<HeldRows<TableRow>, 'takeStatements'> & { table: { isLeaf?: boolean } }
+  >();
   private readonly announcements: (() => Announcement)[] = [];
   private readonly unsavedStatements: Sql[] = [];
   private readonly postponed: { asked: Promise<unknown>; finish(): Promise<void> }[] = [];
@@ -290,13 +293,23 @@ export class Write {
     return this.query<Row>(statement);
   }
 
-  async save(result: Sql = sql`select 1`): Promise<void> {
-    // A fixed order keeps the number of distinct prepared statements small.
-    const tables = [...this.held].sort(([a], [b]) => (a < b ? -1 : 1));
-    const statements = tables.flatMap(([, rows]) => rows.takeStatements(this.layouts));
+  async save(result?: Sql): Promise<void> {
+    const statements = this.takeRowStatements({ withLeaves: true });
     statements.push(...this.unsavedStatements.splice(0));
     if (this.unsavedJobs.length > 0) statements.push(insertJobs(this.workspace.id, this.unsavedJobs));
     this.unsavedJobs = [];
+    await this.runAsOne(statements, result);
+  }
+
+  private takeRowStatements({ withLeaves }: { withLeaves: boolean }): Sql[] {
+    // A fixed order keeps the number of distinct prepared statements small.
+    const tables = [...this.held].sort(([a], [b]) => (a < b ? -1 : 1));
+    return tables.flatMap(([, rows]) =>
+      withLeaves || !rows.table.isLeaf ? rows.takeStatements(this.layouts) : [],
+    );
+  }
+
+  private async runAsOne(statements: Sql[], result: Sql = sql`select 1`): Promise<void> {
     if (statements.length === 0) return;
     const steps = statements.map((statement, index) => sql`${raw(`step${index}`)} as (${statement})`);
     await this.stored.rows(sql`with ${join(steps)} ${result}`);
@@ -305,8 +318,10 @@ export class Write {
   /** Saves everything. Returns the events, for the queue to publish after it commits. */
   async seal(bus: Bus): Promise<Commit | null> {
     if (this.changeCount === 0) return null;
-    // In a large write, the database saves the rows while their events are being written out.
-    const savingRows = this.announcements.length >= MANY_EVENTS && this.save();
+    // In a large write, the database saves the chats while the rest is being written out.
+    const savingRows =
+      this.announcements.length >= MANY_EVENTS &&
+      this.runAsOne(this.takeRowStatements({ withLeaves: false }));
     return (await Promise.all([savingRows, this.saveWithEvents(bus)]))[1];
   }
 

@@ -1,5 +1,5 @@
 // Fans notifications out to the operator's push gateway, after the commit and apart from all other work.
-import { setImmediate as nextTurn } from 'node:timers/promises';
+import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
 import {
   alertTarget,
   DIGEST_ID,
@@ -36,7 +36,10 @@ interface PushOrder {
 }
 
 /** It names notifications rather than holding them, so one that is dealt with or erased meanwhile is not pushed. */
-const pushJob = defineJob<PushOrder>('push', { concurrency: 16, maxAttempts: 4, unhurried: true });
+const pushJob = defineJob<PushOrder>('push', { concurrency: 64, maxAttempts: 4, unhurried: true });
+
+/** After so many together, the next ones gather for longer. An alert that is replaced meanwhile is pushed once. */
+const RUSH = { orders: 5, waitMs: 600 };
 
 type DeviceRow = Pick<MemberRow, keyof Teammate | 'preferences'> &
   Pick<Push, 'token' | 'platform'> & { own: number };
@@ -154,10 +157,12 @@ export function startPushes(context: Context): Step {
 
   // A workspace's jobs that start together share one look-up of its devices, and their calls to the gateway.
   const gathering = new Map<string, SharedSend>();
+  const inRush = new Set<string>();
   const gather = (workspaceId: string): SharedSend => {
     const orders: PushOrder[] = [];
-    const sent = nextTurn().then(() => {
+    const sent = (inRush.delete(workspaceId) ? sleep(RUSH.waitMs) : nextTurn()).then(() => {
       gathering.delete(workspaceId);
+      if (orders.length >= RUSH.orders) inRush.add(workspaceId);
       return fulfil(context, gateway, workspaceId, orders);
     });
     return { orders, sent };

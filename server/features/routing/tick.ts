@@ -12,9 +12,14 @@ import { addWorkloadRoute } from './workload';
 /** Finds a pass that a stopped server still owed. */
 const SWEEP_MS = MINUTE;
 
-function workspacesWithLines(db: Reader): Promise<{ id: string }[]> {
-  return db.rows(sql`select id from workspaces where (routing ->> 'enabled')::boolean and closed_since is null
-    and id in (select workspace_id from conversations where line_id is not null)`);
+/** With null, of all workspaces. */
+function workspacesWithLines(db: Reader, ids: string[] | null): Promise<{ id: string }[]> {
+  return db.rows(sql`select id from workspaces w
+    where ${ids ? sql`id = any(${ids})` : sql`true`} and (routing ->> 'enabled')::boolean and closed_since is null
+      and exists (select from (
+          select id from channels where workspace_id = w.id
+          union all select (jsonb_array_elements(routing -> 'departments') ->> 'id')::uuid) pool,
+        lateral (select from conversations where line_id = pool.id order by wait_rank limit 1) head)`);
 }
 
 export function startRouting(context: Context): Step {
@@ -47,10 +52,17 @@ export function startRouting(context: Context): Step {
     const isSweep = Math.abs(now - sweptAt) >= SWEEP_MS;
     const due = await workspacesDue(db, now, users);
     if (isSweep || due.length > 0) await use.save();
-    const swept = isSweep ? (await workspacesWithLines(db)).map(({ id }) => id) : [];
-    if (isSweep) sweptAt = now;
+    const looked = [...owed.keys()];
+    // A commit during the look owes another.
+    for (const id of looked) if (owed.get(id) === 'look') owed.delete(id);
+    const sweptBefore = sweptAt;
+    // If the look fails, the next tick sweeps.
+    sweptAt = 0;
+    const lined = isSweep || looked.length > 0 ? await workspacesWithLines(db, isSweep ? null : looked) : [];
+    sweptAt = isSweep ? now : sweptBefore;
+    const backlogs = looked.filter((id) => owed.get(id) === 'backlog');
     const outcomes = await Promise.allSettled(
-      Array.from(new Set([...owed.keys(), ...due, ...swept]), (id) => catchUp(id, users)),
+      Array.from(new Set([...backlogs, ...due, ...lined.map(({ id }) => id)]), (id) => catchUp(id, users)),
     );
     for (const outcome of outcomes) {
       // A workspace may have been deleted meanwhile.
