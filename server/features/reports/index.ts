@@ -71,9 +71,12 @@ export function reportsFeature({ route, db, clock }: Context): void {
     api.getReport,
     async ({ workspaceId, member, query }) => {
       const scope = await scopeOf(member, query);
-      const figures = await readFigures(db, scope, query.by);
+      const [present, figures] = await Promise.all([
+        readPresent(db, scope),
+        readFigures(db, scope, query.by),
+      ]);
       if (query.format === 'csv') return asCsv(await loadRoster(db, workspaceId), query.by, figures);
-      return { ...figures, ...(await readPresent(db, scope)) };
+      return { ...figures, ...present };
     },
     LIMIT,
   );

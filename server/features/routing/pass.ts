@@ -66,7 +66,7 @@ async function loadSeats(write: Write, changed: ChatRow[], forStaleChats: boolea
   const loads = await write.stored.rows<{ id: string; load: number }>(sql`
     select seat.id, (select count(*) from (
       select 1 from conversations
-      where assignee_id = seat.id and is_load and id <> all(${changed.map((chat) => chat.id)}::uuid[])
+      where assignee_id = seat.id and is_load and id not in (select unnest(${changed.map((chat) => chat.id)}::uuid[]))
       limit seat.cap) busy) as load
     from unnest(${[...counted.keys()]}::uuid[], ${Array.from(counted.values(), (seat) => seat.limit ?? 1)}::int[]) seat(id, cap)`);
   for (const { id, load } of loads) (counted.get(id) as Seat).load = load;

@@ -4,8 +4,9 @@ import { iso } from '../../core/clock';
 import { type Reader, raw, type Sql, sql } from '../../core/database/reader';
 import type { Write } from '../../core/writes/write';
 import type { ChatRow } from '../conversations/chatRow';
-import { selectChats } from '../conversations/chats';
+import { storedChats } from '../conversations/chats';
 import { conversations } from '../conversations/chatTable';
+import { timerFrom, unopenedFrom } from '../conversations/derivedColumns';
 import { applyEvent } from '../conversations/lifecycle/applyEvent';
 import type { EventOf } from '../conversations/lifecycle/events';
 import { markNotResponding } from './appUse';
@@ -13,8 +14,8 @@ import { CHATS_PER_PASS } from './pass';
 
 /** A chat stores when each started, so that changing a setting or the opening hours rewrites no chat. */
 const TIMERS = {
-  unanswered: { start: raw('timer_from'), setting: 'unanswered_minutes' },
-  unopened: { start: raw('unopened_from'), setting: 'unopened_minutes' },
+  unanswered: { start: raw('timer_from'), startOf: timerFrom, setting: 'unanswered_minutes' },
+  unopened: { start: raw('unopened_from'), startOf: unopenedFrom, setting: 'unopened_minutes' },
 } as const;
 type Timer = keyof typeof TIMERS;
 const TIMER_NAMES = Object.keys(TIMERS) as Timer[];
@@ -50,15 +51,22 @@ export async function workspacesDue(db: Reader, now: number, users: string[]): P
   return [...fixed, ...runOut].map(({ id }) => id);
 }
 
-async function dueChats(write: Write, timer: EventOf<'timerFired'>['timer']): Promise<ChatRow[]> {
+async function dueChats(
+  write: Write,
+  timer: EventOf<'timerFired'>['timer'],
+): Promise<Record<'stored' | 'due', ChatRow[]>> {
   const { id, routing, closed_since } = write.workspace;
   const column = timer === 'deadline' ? raw('due_at') : TIMERS[timer].start;
   const cutoff = timer === 'deadline' ? write.nowIso : !closed_since && cutoffOf(timer, routing, write.now);
-  if (!cutoff) return [];
-  return selectChats(
+  if (!cutoff) return { stored: [], due: [] };
+  const stored = await storedChats(
     write,
     sql`workspace_id = ${id} and ${column} <= ${cutoff} order by ${column} limit ${CHATS_PER_PASS}`,
   );
+  if (timer === 'deadline') return { stored, due: stored };
+  // An earlier timer's changes are laid over what is stored, so that each chat is saved only once.
+  const candidates = new Set([...stored, ...write.changes(conversations).map(({ row }) => row)]);
+  return { stored, due: [...candidates].filter((chat) => (TIMERS[timer].startOf(chat) ?? '~') <= cutoff) };
 }
 
 /** Returns whether more are due than one commit takes. */
@@ -66,14 +74,15 @@ export async function fireTimers(write: Write, continuing: boolean): Promise<boo
   const occasion = { continuing };
   const timedOut = new Set<ChatRow>();
   let isCut = false;
+  await write.save();
   for (const timer of ['deadline', 'unanswered', 'unopened'] as const) {
-    const chats = await dueChats(write, timer);
-    isCut ||= chats.length === CHATS_PER_PASS;
+    const { stored, due } = await dueChats(write, timer);
+    isCut ||= stored.length === CHATS_PER_PASS;
+    // Even if nothing else changes, they must not stay due.
+    for (const chat of stored) write.saveAgain(conversations, chat);
     // One that has just timed out may be about to move, and is then no longer unopened by this assignee.
-    for (const chat of chats.filter((due) => !(due.routed && timedOut.has(due)))) {
+    for (const chat of due.filter((one) => !(one.routed && timedOut.has(one)))) {
       applyEvent(write, chat, { type: 'timerFired', timer }, occasion);
-      // Even if nothing else changed, it must not stay due.
-      write.saveAgain(conversations, chat);
       if (timer === 'unanswered') timedOut.add(chat);
     }
   }
