@@ -19,6 +19,7 @@ jest.mock('../../components/ui/Text', () => {
 });
 
 test("typing redraws the composer and not the chat's row, which shows the draft once the chat is left", async () => {
+  jest.useFakeTimers();
   jest.spyOn(client.http, 'send').mockImplementation(() => new Promise(() => {}));
   const chat = aChat('a', {
     contact: aContact('c', { name: 'Maya' }),
@@ -35,7 +36,9 @@ test("typing redraws the composer and not the chat's row, which shows the draft 
     true,
   );
   renderInApp(<InboxScreen route={{ params: { conversationId: 'a' } }} />);
-  await act(() => new Promise((resolve) => setTimeout(resolve, 100)));
+  await screen.findByLabelText('Message');
+  // Parts of a chat follow its first frame.
+  await act(() => jest.advanceTimersByTimeAsync(1000));
   expect(screen.getByLabelText(/^Maya,/)).toBeTruthy();
 
   ui.Text.mockClear();
